@@ -1,0 +1,25 @@
+const shared = {
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify|@noble|@exodus|uuid|lucide-react-native|d3-[^/]*|internmap)/)',
+  ],
+};
+
+module.exports = {
+  testTimeout: 30000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+    },
+    {
+      ...shared,
+      displayName: 'screens',
+      testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transform: { '\\.mjs$': 'babel-jest' },
+    },
+  ],
+};

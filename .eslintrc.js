@@ -30,7 +30,9 @@ const mayImport = {
   components: ['theme', 'lib'],
   theme: [],
   native: ['bluetooth', 'theme', 'ports', 'lib'],
-  ...Object.fromEntries(topics.map(name => [name, [...topics, 'ports', 'lib']])),
+  ...Object.fromEntries(
+    topics.map(name => [name, [...topics, 'ports', 'lib']]),
+  ),
   ports: ['lib'],
   lib: [],
 };

@@ -1,0 +1,47 @@
+/**
+ * Long work, written as a generator that yields wherever it may be paused. It
+ * can yield how far along it is, from 0 to 1.
+ */
+export type Task<Result> = Generator<number | void, Result, void>;
+
+const SLICE_MS = 10;
+
+/**
+ * Runs a task on the JavaScript thread, handing the thread back about every
+ * 10 ms so that taps and scrolling are answered. Rejects once `signal` aborts.
+ */
+export async function runInSlices<Result>(
+  task: Task<Result>,
+  options: { signal?: AbortSignal; onProgress?: (done: number) => void } = {},
+): Promise<Result> {
+  while (!options.signal?.aborted) {
+    const sliceStart = performance.now();
+    let progress: number | undefined;
+    do {
+      const step = task.next();
+      if (step.done) {
+        return step.value;
+      }
+      progress = step.value ?? progress;
+    } while (performance.now() - sliceStart < SLICE_MS);
+    if (progress !== undefined) {
+      options.onProgress?.(progress);
+    }
+    await new Promise<void>(resume => setTimeout(resume, 0));
+  }
+  throw new Error('Cancelled');
+}
+
+/** Visits every item, offering a pause after each `stride` of them. */
+export function* eachInSteps<Item>(
+  items: readonly Item[],
+  visit: (item: Item, index: number) => void,
+  stride = 200,
+): Task<void> {
+  for (let start = 0; start < items.length; start += stride) {
+    items
+      .slice(start, start + stride)
+      .forEach((item, offset) => visit(item, start + offset));
+    yield;
+  }
+}

@@ -1,0 +1,31 @@
+/** Drops case, accents, punctuation and spacing, in any script. */
+export function fold(text: string): string {
+  const plain = text.toLowerCase().replace(/&/g, 'and');
+  // Most titles are ASCII, and Unicode classes are slow on Hermes.
+  return /[^ -~]/.test(plain)
+    ? plain
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(/[\u0300-\u036f\ufe00-\ufe0f]|[^\p{L}\p{N}\p{M}]/gu, '')
+    : plain.replace(/[^a-z0-9]/g, '');
+}
+
+/**
+ * Makes text from a peer, a file or a keyboard safe to show on one line: no
+ * control or direction-override characters, and single spaces.
+ */
+export function cleanText(text: string): string {
+  return text
+    .replace(/[\t\n\r]/g, ' ')
+    .replace(/[\p{Cc}\p{Cs}\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export const codePoints = (text: string) => Array.from(text);
+
+export const formatCount = (count: number) => count.toLocaleString('en-US');
+
+/** "1 rating", "5,000 ratings". */
+export const counted = (count: number, one: string, many = `${one}s`) =>
+  `${formatCount(count)} ${count === 1 ? one : many}`;

@@ -1,0 +1,20 @@
+export interface PickedFile {
+  name: string;
+  /** In bytes, so that a file can be refused without being read. */
+  size: number;
+  read(): Promise<Uint8Array>;
+}
+
+export interface OutgoingFile {
+  name: string;
+  mimeType: string;
+  /** Written one after another, so that no huge string crosses to native code. */
+  pieces: readonly string[];
+}
+
+export interface Files {
+  /** Null if the owner closed the picker. */
+  pick(): Promise<PickedFile | null>;
+  /** Hands a file to the owner, to save or send where they like. */
+  share(file: OutgoingFile): Promise<void>;
+}

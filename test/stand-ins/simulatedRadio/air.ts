@@ -1,0 +1,48 @@
+import { seededRandom } from '../../../src/lib/random';
+
+/** Each is a probability, from 0 to 1. */
+export interface Faults {
+  loss?: number;
+  duplication?: number;
+  reordering?: number;
+  /** A dial fails as Android's status 133 does. */
+  dialFailure?: number;
+}
+
+export interface RadioOptions {
+  /** From 23 to 517. */
+  mtu?: number;
+  /** In each direction of each connection. */
+  bytesPerSecond?: number;
+  seed?: string | number;
+  faults?: Faults;
+}
+
+export interface AirFrame {
+  from: string;
+  to: string;
+  bytes: Uint8Array;
+}
+
+/** Returns what arrives instead, or `cut` to break the connection there. */
+type Tamper = (bytes: Uint8Array) => Uint8Array | 'cut';
+
+export type Air = ReturnType<typeof createAir>;
+
+/** What all phones share: the conditions, the dice and a record of every frame. */
+export function createAir({
+  mtu = 185,
+  bytesPerSecond = 5000,
+  seed = 0,
+  faults = {},
+}: RadioOptions) {
+  const random = seededRandom(`air ${seed}`);
+  return {
+    mtu,
+    bytesPerSecond,
+    random,
+    frames: [] as AirFrame[],
+    tampering: new Map<number, Tamper>(),
+    suffers: (fault: keyof Faults) => random() < (faults[fault] ?? 0),
+  };
+}

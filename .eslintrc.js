@@ -66,7 +66,7 @@ module.exports = {
               ...Object.entries(mayImport).map(([name, allowed]) => ({
                 target: `src/${name}`,
                 from: 'src',
-                except: [name, ...allowed],
+                except: [...new Set([name, ...allowed])],
               })),
             ],
           },

@@ -29,3 +29,12 @@ export const formatCount = (count: number) => count.toLocaleString('en-US');
 /** "1 rating", "5,000 ratings". */
 export const counted = (count: number, one: string, many = `${one}s`) =>
   `${formatCount(count)} ${count === 1 ? one : many}`;
+
+/** "4.5 stars", "1 star". */
+export const spokenStars = (stars: number) =>
+  counted(Number(stars.toFixed(1)), 'star');
+
+/** Joins the facts that are known: "1999 · Lana Wachowski". */
+export const dotted = (
+  ...facts: (string | number | null | undefined | false)[]
+) => facts.filter(Boolean).join(' · ');

@@ -1,0 +1,144 @@
+import { chunk } from 'es-toolkit/array';
+import { noop } from 'es-toolkit/function';
+import type { Data } from '../lib/data';
+import { hashOf } from '../lib/random';
+import { runInSlices, type Task } from '../lib/task';
+import type { KeyValueStore } from '../ports/KeyValueStore';
+import { collections } from './collections';
+import {
+  indexTextOf,
+  MAX_KEYS_A_CALL,
+  pageKey,
+  parsePageKey,
+  type Layout,
+} from './layout';
+import { readLayout } from './readLayout';
+import { repage, type Rewrite } from './repage';
+
+type Name = keyof Data;
+type Entry = [key: string, value: string];
+
+/**
+ * Reads and writes collections on a key-value store. A write happens whole or
+ * not at all. The caller makes one at a time, and only to what it has read.
+ */
+export function openDatabase(store: KeyValueStore) {
+  const layouts = new Map<string, Layout>();
+
+  async function read<Wanted extends Name>(names: Wanted[]) {
+    const indexTexts = await store.getMany(names);
+    const found = await Promise.all(
+      names.map(async name => {
+        const layout = await readLayout(store, name, indexTexts[name] ?? null);
+        layouts.set(name, layout);
+        const value = collections[name].join(
+          new Map([...layout.parts].map(([part, { rows }]) => [part, rows])),
+        );
+        return { name, value, whole: !!value && layout.damage.size === 0 };
+      }),
+    );
+    return {
+      data: Object.fromEntries(
+        found.flatMap(({ name, value }) => (value ? [[name, value]] : [])),
+      ) as Partial<Pick<Data, Wanted>>,
+      whole: found.every(({ whole }) => whole),
+    };
+  }
+
+  function* plan(change: Partial<Data>): Task<{
+    next: Map<Name, Layout & { indexText: string }>;
+    rewrites: (Rewrite & { name: Name; partName: string })[];
+  }> {
+    const next = new Map<Name, Layout & { indexText: string }>();
+    const rewrites = [];
+    for (const name of Object.keys(change) as Name[]) {
+      const parts: Layout['parts'] = new Map();
+      for (const [partName, rows] of collections[name].split(change[name])) {
+        const stored = layouts.get(name)?.parts.get(partName);
+        const laid = yield* repage(
+          collections[name],
+          stored ?? { rows: new Map(), pages: [] },
+          rows,
+        );
+        parts.set(partName, laid.part);
+        rewrites.push(
+          ...laid.rewrites.map(one => ({ ...one, name, partName })),
+        );
+      }
+      next.set(name, {
+        parts,
+        indexText: indexTextOf(parts),
+        damage: new Map(),
+      });
+    }
+    return { next, rewrites };
+  }
+
+  async function write(change: Partial<Data>) {
+    const { next, rewrites } = await runInSlices(plan(change));
+    const pages = () =>
+      rewrites.map(({ name, partName, number, page, text }): Entry => [
+        pageKey(name, partName, number, page.slot),
+        text,
+      ]);
+    const indexes = [...next]
+      .map(([name, { indexText }]): Entry => [name, indexText])
+      .filter(([name, text]) => text !== layouts.get(name)?.indexText);
+
+    await setAll([...next.keys()].flatMap(copiesOfDamage));
+    if (rewrites.length + indexes.length <= MAX_KEYS_A_CALL) {
+      await setAll([...pages(), ...indexes]);
+    } else {
+      // Too much for one call: fill the spare slots, then flip the indexes.
+      rewrites.forEach(
+        ({ page }) => (page.slot = page.slot === 'a' ? 'b' : 'a'),
+      );
+      next.forEach(layout => (layout.indexText = indexTextOf(layout.parts)));
+      await setAll(pages());
+      await setAll([...next].map(([name, { indexText }]) => [name, indexText]));
+    }
+    next.forEach((layout, name) => layouts.set(name, layout));
+    if (indexes.length > 0 || rewrites.length > MAX_KEYS_A_CALL) {
+      await sweep();
+    }
+  }
+
+  async function setAll(entries: Entry[]) {
+    for (const batch of chunk(entries, MAX_KEYS_A_CALL)) {
+      await store.setMany(Object.fromEntries(batch));
+    }
+  }
+
+  /** A damaged value is copied aside before anything can replace it. */
+  const copiesOfDamage = (name: Name) =>
+    [...(layouts.get(name)?.damage ?? [])].flatMap(([key, text]): Entry[] =>
+      text ? [[`damaged:${hashOf(text)}:${key}`, text]] : [],
+    );
+
+  function isUnlisted(key: string) {
+    const page = parsePageKey(key);
+    const layout = page && layouts.get(page.collection);
+    return (
+      layout?.damage.size === 0 &&
+      layout.parts.get(page!.part)?.pages[page!.number]?.slot !== page!.slot
+    );
+  }
+
+  /** Removes pages that no index lists. If that fails, the next sweep will. */
+  async function sweep() {
+    const removeUnlisted = async () => {
+      const unlisted = (await store.getAllKeys()).filter(isUnlisted);
+      for (const batch of chunk(unlisted, MAX_KEYS_A_CALL)) {
+        await store.removeMany(batch);
+      }
+    };
+    await removeUnlisted().catch(noop);
+  }
+
+  return {
+    isEmpty: async () => (await store.getAllKeys()).length === 0,
+    read,
+    write,
+    sweep,
+  };
+}

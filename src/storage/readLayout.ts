@@ -1,0 +1,85 @@
+import { chunk } from 'es-toolkit/array';
+import { z } from 'zod';
+import type { Data } from '../lib/data';
+import { parseJson } from '../lib/json';
+import { eachInSteps, runInSlices } from '../lib/task';
+import type { KeyValueStore } from '../ports/KeyValueStore';
+import { collections, type Row } from './collections';
+import {
+  FORMAT,
+  indexSchema,
+  pageKey,
+  parsePageKey,
+  type Layout,
+  type StoredPage,
+} from './layout';
+import { readPage } from './page';
+
+const PAGES_A_READ = 100;
+
+export class NewerFormatError extends Error {}
+
+const newerIndex = z.object({ format: z.number().gt(FORMAT) });
+
+/** Reads all that can be read of a collection, and notes the rest as damage. */
+export async function readLayout(
+  store: KeyValueStore,
+  name: keyof Data,
+  indexText: string | null,
+): Promise<Layout> {
+  const index = parseJson(indexText);
+  const damage: Layout['damage'] = new Map();
+  let slotsByPart = indexSchema.safeParse(index).data?.parts;
+  if (!slotsByPart) {
+    if (newerIndex.safeParse(index).success) {
+      throw new NewerFormatError();
+    }
+    damage.set(name, indexText);
+    slotsByPart = rebuildIndex(name, await store.getAllKeys());
+  }
+
+  const parts: Layout['parts'] = new Map();
+  const wanted = Object.entries(slotsByPart).flatMap(([partName, slots]) => {
+    const part = { rows: new Map<string, Row>(), pages: [] as StoredPage[] };
+    parts.set(partName, part);
+    return slots.split('').map((slot, number) => ({
+      key: pageKey(name, partName, number, slot),
+      part,
+      slot,
+    }));
+  });
+
+  const kind = collections[name];
+  for (const batch of chunk(wanted, PAGES_A_READ)) {
+    const texts = await store.getMany(batch.map(({ key }) => key));
+    const readOne = ({ key, part, slot }: (typeof batch)[number]) => {
+      const text = texts[key] ?? null;
+      const { rows, whole } = readPage(kind, text);
+      rows.forEach(row => part.rows.set(kind.keyOf(row), row));
+      part.pages.push({
+        slot,
+        rows,
+        chars: text?.length ?? 0,
+        damaged: !whole,
+      });
+      if (!whole) {
+        damage.set(key, text);
+      }
+    };
+    await runInSlices(eachInSteps(batch, readOne, 1));
+  }
+  return { parts, indexText, damage };
+}
+
+/** Stands in for a lost index with the pages that exist. */
+function rebuildIndex(name: string, keys: string[]) {
+  const slotsByPart: Record<string, string> = {};
+  for (const page of keys.map(parsePageKey)) {
+    if (page?.collection === name) {
+      const slots = (slotsByPart[page.part] ?? '').padEnd(page.number, 'a');
+      slotsByPart[page.part] =
+        slots.slice(0, page.number) + page.slot + slots.slice(page.number + 1);
+    }
+  }
+  return slotsByPart;
+}

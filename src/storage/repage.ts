@@ -1,0 +1,61 @@
+import { compact } from 'es-toolkit/array';
+import type { Rows } from '../lib/rows';
+import type { Task } from '../lib/task';
+import type { Row, RowKind } from './collections';
+import type { StoredPage, StoredPart } from './layout';
+import { fillPage, FULL_PAGE_CHARS } from './page';
+
+export interface Rewrite {
+  number: number;
+  page: StoredPage;
+  text: string;
+}
+
+/**
+ * Lays `rows` over a part's pages, rewriting as few as it can: a row stays on
+ * its page, and new rows go to the first page with room.
+ */
+export function* repage(
+  kind: RowKind,
+  stored: StoredPart,
+  rows: Rows<Row>,
+): Task<{ part: StoredPart; rewrites: Rewrite[] }> {
+  if (rows === stored.rows && !stored.pages.some(page => page.damaged)) {
+    return { part: stored, rewrites: [] };
+  }
+  const current = (row: Row) => rows.get(kind.keyOf(row));
+  const homeless: Row[] = [];
+  rows.forEach((row, key) => stored.rows.has(key) || homeless.push(row));
+  homeless.reverse();
+  yield;
+
+  const canStay = (page: StoredPage) =>
+    !page.damaged &&
+    (homeless.length === 0 || page.chars > FULL_PAGE_CHARS) &&
+    page.rows.every(row => current(row) === row);
+
+  const pages: StoredPage[] = [];
+  const rewrites: Rewrite[] = [];
+  while (pages.length < stored.pages.length || homeless.length > 0) {
+    const old = stored.pages[pages.length];
+    if (old && canStay(old)) {
+      pages.push(old);
+    } else {
+      const kept = compact((old?.rows ?? []).map(current));
+      homeless.push(...kept.reverse());
+      const { text, rows: placed } = fillPage(kind, homeless);
+      const page = { slot: old?.slot ?? 'a', rows: placed, chars: text.length };
+      rewrites.push({ number: pages.length, page, text });
+      pages.push(page);
+    }
+    yield;
+  }
+
+  while (pages[pages.length - 1]?.rows.length === 0) {
+    pages.pop();
+  }
+  return {
+    part: { rows, pages },
+    rewrites: rewrites.filter(({ number }) => number < pages.length),
+  };
+}

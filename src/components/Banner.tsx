@@ -1,0 +1,44 @@
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet } from 'react-native';
+import { palette, sizes, space } from '../theme';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconShape } from './Icon';
+import { Inline } from './Stack';
+
+/** A strip under the header, for a state that lasts. */
+export function Banner({
+  text,
+  icon = Info,
+  action,
+}: {
+  text: string;
+  icon?: IconShape;
+  action?: ButtonProps;
+}) {
+  return (
+    <Inline style={[styles.strip, action && styles.withAction]}>
+      <Icon shape={icon} tone="info" size={16} />
+      <AppText
+        role="status"
+        aria-live="polite"
+        variant="small"
+        fill
+        style={styles.text}
+      >
+        {text}
+      </AppText>
+      {action && <Button variant="plain" compact {...action} />}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    minHeight: sizes.touch,
+    paddingHorizontal: space.l,
+    backgroundColor: palette.infoWash,
+  },
+  withAction: { paddingRight: space.xs },
+  text: { paddingVertical: space.s },
+});

@@ -1,0 +1,118 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { corners, palette, space } from '../theme';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconShape } from './Icon';
+import { Inline } from './Stack';
+
+/**
+ * Shown for as long as it is rendered. Its children are drawn outside the
+ * navigator, so they cannot use navigation hooks.
+ */
+export function Dialog({
+  title,
+  text,
+  icon,
+  danger,
+  confirm,
+  dismissLabel = confirm ? 'Cancel' : 'Close',
+  onDismiss,
+  insistent,
+  children,
+}: {
+  title: string;
+  text?: string;
+  icon?: IconShape;
+  danger?: boolean;
+  confirm?: ButtonProps;
+  dismissLabel?: string;
+  onDismiss: () => void;
+  /** A stray tap outside does not dismiss it. For forms and real decisions. */
+  insistent?: boolean;
+  children?: ReactNode;
+}) {
+  // Paper fades in only when `visible` changes.
+  const [visible, setVisible] = useState(false);
+  useEffect(() => setVisible(true), []);
+
+  return (
+    <Portal>
+      <Modal
+        visible={visible}
+        onDismiss={onDismiss}
+        dismissable={!insistent}
+        dismissableBackButton
+        overlayAccessibilityLabel="Dismiss"
+        style={styles.around}
+        contentContainerStyle={styles.frame}
+      >
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.card, danger && styles.danger]}
+        >
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
+            <Inline gap="m">
+              {icon && (
+                <Icon
+                  shape={icon}
+                  tone={danger ? 'danger' : 'gold'}
+                  size={24}
+                />
+              )}
+              <AppText
+                role="heading"
+                variant="title"
+                tone={danger ? 'danger' : 'text'}
+                fill
+              >
+                {title}
+              </AppText>
+            </Inline>
+            {!!text && <AppText tone="soft">{text}</AppText>}
+            {children}
+          </ScrollView>
+          <Inline wrap style={styles.actions}>
+            <Button
+              label={dismissLabel}
+              onPress={onDismiss}
+              variant={confirm ? 'neutral' : 'filled'}
+              grow={!!confirm}
+            />
+            {confirm && (
+              <Button
+                variant={danger ? 'danger' : 'filled'}
+                grow
+                {...confirm}
+              />
+            )}
+          </Inline>
+        </View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  around: { padding: space.l, alignItems: 'center' },
+  frame: { width: '100%', maxWidth: 420, flexShrink: 1 },
+  card: {
+    flexShrink: 1,
+    gap: space.xl,
+    padding: 20,
+    borderRadius: corners.regular,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
+  danger: { borderColor: palette.danger },
+  body: { gap: space.l },
+  actions: { justifyContent: 'flex-end' },
+});

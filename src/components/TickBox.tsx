@@ -1,0 +1,38 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactNode } from 'react';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Inline } from './Stack';
+import { Tappable } from './Tappable';
+
+export function TickBox({
+  label,
+  ticked,
+  onChange,
+  picture,
+}: {
+  label: string;
+  ticked: boolean;
+  onChange: (ticked: boolean) => void;
+  picture?: ReactNode;
+}) {
+  return (
+    <Tappable
+      role="checkbox"
+      label={label}
+      aria-checked={ticked}
+      onPress={() => onChange(!ticked)}
+    >
+      <Inline gap="m">
+        <Icon
+          shape={ticked ? SquareCheck : Square}
+          tone={ticked ? 'gold' : 'quiet'}
+          size={22}
+        />
+        {picture}
+        <AppText fill>{label}</AppText>
+      </Inline>
+    </Tappable>
+  );
+}

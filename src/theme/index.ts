@@ -1,0 +1,3 @@
+export { corners, sizes, space } from './metrics';
+export { palette, type Tone } from './palette';
+export { fonts, textStyles } from './textStyles';

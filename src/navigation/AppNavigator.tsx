@@ -1,0 +1,53 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { ExchangeResultScreen } from '../screens/exchange/ExchangeResultScreen';
+import { SendPreviewScreen } from '../screens/exchange/SendPreviewScreen';
+import { ImportScreen } from '../screens/files/ImportScreen';
+import { MovieDetailScreen } from '../screens/movie/MovieDetailScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PeerDetailScreen } from '../screens/people/PeerDetailScreen';
+import { HiddenMoviesScreen } from '../screens/recommendations/HiddenMoviesScreen';
+import { MovieFormScreen } from '../screens/search/MovieFormScreen';
+import { MovieSearchScreen } from '../screens/search/MovieSearchScreen';
+import { AboutFoyerScreen } from '../screens/settings/AboutFoyerScreen';
+import { DiagnosticsScreen } from '../screens/settings/DiagnosticsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { WatchTogetherScreen } from '../screens/together/WatchTogetherScreen';
+import { useData } from '../stores/hooks';
+import { themeForNavigation } from '../theme/libraryThemes';
+import type { AppRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const { Navigator, Screen } = createNativeStackNavigator<AppRoutes>();
+
+export function AppNavigator() {
+  const onboarded = useData(data => data.profile.alias !== '');
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <NavigationContainer
+      theme={themeForNavigation}
+      documentTitle={{ enabled: false }}
+    >
+      <Navigator
+        initialRouteName={onboarded ? 'Tabs' : 'Onboarding'}
+        screenOptions={{ headerShown: false, animation }}
+      >
+        <Screen name="Onboarding" component={OnboardingScreen} />
+        <Screen name="Tabs" component={Tabs} />
+        <Screen name="MovieSearch" component={MovieSearchScreen} />
+        <Screen name="MovieDetail" component={MovieDetailScreen} />
+        <Screen name="MovieForm" component={MovieFormScreen} />
+        <Screen name="SendPreview" component={SendPreviewScreen} />
+        <Screen name="ExchangeResult" component={ExchangeResultScreen} />
+        <Screen name="PeerDetail" component={PeerDetailScreen} />
+        <Screen name="WatchTogether" component={WatchTogetherScreen} />
+        <Screen name="HiddenMovies" component={HiddenMoviesScreen} />
+        <Screen name="Settings" component={SettingsScreen} />
+        <Screen name="Import" component={ImportScreen} />
+        <Screen name="Diagnostics" component={DiagnosticsScreen} />
+        <Screen name="About" component={AboutFoyerScreen} />
+      </Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,42 @@
+import type {
+  NavigatorScreenParams,
+  RouteProp,
+} from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Library: undefined;
+  Watchlist: undefined;
+  Exchange: undefined;
+  /** With a session, the map opens on it. */
+  Map: { sessionId: string } | undefined;
+  Recommendations: undefined;
+};
+
+export type AppRoutes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  MovieSearch: undefined;
+  MovieDetail: { movieId: string };
+  /** Corrects a movie, or adds one that starts with this title. */
+  MovieForm: { movieId: string } | { title: string };
+  SendPreview: undefined;
+  ExchangeResult: { sessionId: string };
+  PeerDetail: { peerId: string };
+  WatchTogether: undefined;
+  HiddenMovies: undefined;
+  Settings: undefined;
+  /** One picker for other apps' exports, and for Foyer's own exports and backups. */
+  Import: undefined;
+  Diagnostics: undefined;
+  About: undefined;
+};
+
+export interface ScreenProps<Name extends keyof (AppRoutes & TabRoutes)> {
+  route: RouteProp<AppRoutes & TabRoutes, Name>;
+}
+
+/** `popTo('Tabs', { screen })` reaches a tab from anywhere. */
+export const useAppNavigation = () =>
+  useNavigation<NativeStackNavigationProp<AppRoutes>>();

@@ -1,0 +1,128 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { PixelAvatar } from '../../components/PixelAvatar';
+import { Inline, Stack } from '../../components/Stack';
+import { Tappable } from '../../components/Tappable';
+import { useAppNavigation } from '../../navigation/routes';
+import { useData } from '../../stores/hooks';
+import { palette, sizes, space } from '../../theme';
+
+interface Props {
+  title: string;
+  /** One icon button, at the header's right. */
+  action?: ReactNode;
+  /** The screen's main buttons, which stay in view. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A tab: the owner's avatar, which opens Settings, and a centred title. */
+export function TabScreen({ title, action, footer, children }: Props) {
+  const navigation = useAppNavigation();
+  const peerId = useData(data => data.profile.peerId);
+  return (
+    <Stack fill>
+      <Header>
+        <Tappable
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+          style={styles.corner}
+        >
+          <PixelAvatar peerId={peerId} />
+        </Tappable>
+        <AppText
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          centered
+          fill
+        >
+          {title}
+        </AppText>
+        <View style={styles.corner}>{action}</View>
+      </Header>
+      <Body footer={footer}>{children}</Body>
+    </Stack>
+  );
+}
+
+/** A screen opened from another: a back arrow and a title beside it. */
+export function PushedScreen({ title, action, footer, children }: Props) {
+  const navigation = useAppNavigation();
+  const { bottom } = useSafeAreaInsets();
+  // A second tap can land while the screen is sliding away.
+  const back = () => navigation.isFocused() && navigation.goBack();
+  return (
+    <Stack fill style={{ paddingBottom: bottom }}>
+      <Header>
+        <IconButton icon={ArrowLeft} label="Back" onPress={back} />
+        <AppText role="heading" variant="title" numberOfLines={1} fill>
+          {title}
+        </AppText>
+        {action}
+      </Header>
+      <Body footer={footer}>{children}</Body>
+    </Stack>
+  );
+}
+
+/** A screen's content, when it is sections rather than a list. */
+export function Page({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.page}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+function Header({ children }: { children: ReactNode }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: top }]}>
+      <Inline style={styles.bar}>{children}</Inline>
+    </View>
+  );
+}
+
+function Body({ footer, children }: Pick<Props, 'footer' | 'children'>) {
+  return (
+    <>
+      <Stack fill>{children}</Stack>
+      {!!footer && (
+        <Stack gap="s" style={styles.footer}>
+          {footer}
+        </Stack>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    borderBottomWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
+  bar: { minHeight: sizes.bar, paddingHorizontal: space.s },
+  corner: { minWidth: sizes.touch, alignItems: 'center' },
+  page: {
+    flexGrow: 1,
+    gap: space.xl,
+    padding: space.l,
+    paddingBottom: space.xl,
+  },
+  footer: {
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+  },
+});

@@ -1,0 +1,113 @@
+import Film from 'lucide-react-native/icons/film';
+import Search from 'lucide-react-native/icons/search';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Chips } from '../../components/Chips';
+import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
+import { Inline, Stack } from '../../components/Stack';
+import { StarHistogram } from '../../components/StarHistogram';
+import { counted } from '../../lib/text';
+import { useAppNavigation } from '../../navigation/routes';
+import { libraryOrders, summarize } from '../../ratings/shelf';
+import { useData } from '../../stores/hooks';
+import { space } from '../../theme';
+import { TabScreen } from '../common/Screen';
+import { FindMovieButton } from './FindMovieButton';
+import { RatingRow } from './RatingRow';
+import { NoMatches, ShelfHeader } from './ShelfParts';
+import { useShelf } from './useShelf';
+
+const FILTERS = { all: 'All', shared: 'Shared', private: 'Private' };
+
+export function LibraryScreen() {
+  const navigation = useAppNavigation();
+  const empty = useData(data => data.ratings.size === 0);
+  return (
+    <TabScreen title="Library">
+      {empty ? (
+        <EmptyState
+          icon={Film}
+          title="Rate your first movie"
+          text="Five ratings are enough for your first recommendations."
+        >
+          <Button
+            label="Search"
+            icon={Search}
+            onPress={() => navigation.navigate('MovieSearch')}
+          />
+          <Button
+            label="Import or restore"
+            variant="plain"
+            onPress={() => navigation.navigate('Import')}
+          />
+        </EmptyState>
+      ) : (
+        <Ratings />
+      )}
+    </TabScreen>
+  );
+}
+
+function Ratings() {
+  const ratings = useData(data => data.ratings);
+  const [filter, setFilter] = useState<keyof typeof FILTERS>('all');
+  const { entries, controls } = useShelf(
+    ratings,
+    libraryOrders,
+    'Filter your ratings',
+  );
+  const { counts, mean } = useMemo(() => summarize(ratings), [ratings]);
+  const shown = useMemo(
+    () =>
+      filter === 'all'
+        ? entries
+        : entries.filter(({ row }) => row.shared === (filter === 'shared')),
+    [entries, filter],
+  );
+  return (
+    <>
+      <List
+        data={shown}
+        keyExtractor={({ movie }) => movie.id}
+        renderItem={({ item }) => (
+          <RatingRow movie={item.movie} rating={item.row} />
+        )}
+        ListEmptyComponent={NoMatches}
+        ListHeaderComponent={
+          <ShelfHeader>
+            <Inline wrap style={styles.summary}>
+              <Stack>
+                <AppText variant="strong">
+                  {counted(ratings.size, 'rating')}
+                </AppText>
+                <AppText variant="small" tone="soft">
+                  {mean.toFixed(1)} on average
+                </AppText>
+              </Stack>
+              <StarHistogram counts={counts} />
+            </Inline>
+            {controls}
+            <Chips
+              label="Show"
+              options={FILTERS}
+              chosen={filter}
+              onChoose={setFilter}
+            />
+          </ShelfHeader>
+        }
+      />
+      <FindMovieButton />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    justifyContent: 'space-between',
+    paddingRight: space.s,
+    paddingBottom: space.s,
+  },
+});

@@ -1,0 +1,52 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Radio from 'lucide-react-native/icons/radio';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { MovieRow } from '../../components/ListRow';
+import { Stars } from '../../components/Stars';
+import { Tappable } from '../../components/Tappable';
+import type { Movie, MyRating } from '../../lib/model';
+import { spokenStars } from '../../lib/text';
+import { useAppNavigation } from '../../navigation/routes';
+import { useFoyer } from '../../stores/hooks';
+
+export const RatingRow = memo(function RatingRowOf({
+  movie,
+  rating: { stars, shared },
+}: {
+  movie: Movie;
+  rating: MyRating;
+}) {
+  const navigation = useAppNavigation();
+  const { library } = useFoyer();
+  const tone = shared ? 'gold' : 'quiet';
+  return (
+    <MovieRow
+      movie={movie}
+      spoken={spokenStars(stars)}
+      onPress={() => navigation.navigate('MovieDetail', { movieId: movie.id })}
+      trailing={
+        <Tappable
+          role="switch"
+          label={`Share ${movie.title}`}
+          aria-checked={shared}
+          onPress={() => library.setShared([movie.id], !shared)}
+          style={styles.toggle}
+        >
+          <Icon shape={shared ? Radio : Lock} tone={tone} size={18} />
+          <AppText variant="tiny" tone={tone} maxFontSizeMultiplier={1.3}>
+            {shared ? 'Shared' : 'Private'}
+          </AppText>
+        </Tappable>
+      }
+    >
+      <Stars stars={stars} />
+    </MovieRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  toggle: { minWidth: 56, minHeight: 56, alignItems: 'center', gap: 2 },
+});

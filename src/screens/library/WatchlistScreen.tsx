@@ -1,0 +1,105 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { List } from '../../components/List';
+import { MovieRow } from '../../components/ListRow';
+import { SwipeToRemove } from '../../components/SwipeToRemove';
+import { formatDay } from '../../lib/dates';
+import type { Moment, Movie } from '../../lib/model';
+import { useAppNavigation } from '../../navigation/routes';
+import { watchlistOrders } from '../../ratings/shelf';
+import { useData, useFoyer } from '../../stores/hooks';
+import { TabScreen } from '../common/Screen';
+import { FindMovieButton } from './FindMovieButton';
+import { NoMatches, ShelfHeader } from './ShelfParts';
+import { useShelf } from './useShelf';
+
+export function WatchlistScreen() {
+  const navigation = useAppNavigation();
+  const empty = useData(data => data.watchlist.size === 0);
+  return (
+    <TabScreen title="Watchlist">
+      {empty ? (
+        <EmptyState
+          icon={Bookmark}
+          title="Nothing saved yet"
+          text="Save movies to watch later. Your watchlist is never sent to anyone."
+        >
+          <Button
+            label="Search"
+            icon={Search}
+            onPress={() => navigation.navigate('MovieSearch')}
+          />
+        </EmptyState>
+      ) : (
+        <SavedMovies />
+      )}
+    </TabScreen>
+  );
+}
+
+function SavedMovies() {
+  const watchlist = useData(data => data.watchlist);
+  const { entries, controls } = useShelf(
+    watchlist,
+    watchlistOrders,
+    'Filter your watchlist',
+  );
+  return (
+    <>
+      <List
+        data={entries}
+        keyExtractor={({ movie }) => movie.id}
+        renderItem={({ item }) => (
+          <SavedRow movie={item.movie} addedAt={item.row.addedAt} />
+        )}
+        ListHeaderComponent={<ShelfHeader>{controls}</ShelfHeader>}
+        ListEmptyComponent={NoMatches}
+      />
+      <FindMovieButton />
+    </>
+  );
+}
+
+const SavedRow = memo(function SavedRowOf({
+  movie,
+  addedAt,
+}: {
+  movie: Movie;
+  addedAt: Moment;
+}) {
+  const navigation = useAppNavigation();
+  const { library } = useFoyer();
+  const added = `Added ${formatDay(addedAt)}`;
+  const remove = () => library.removeFromWatchlist(movie);
+  const open = () => navigation.navigate('MovieDetail', { movieId: movie.id });
+  return (
+    // Keyed, or a reused row would still be swiped open.
+    <SwipeToRemove key={movie.id} onRemove={remove}>
+      {isSwiping => (
+        <MovieRow
+          movie={movie}
+          spoken={added}
+          onPress={() => isSwiping() || open()}
+          trailing={
+            <IconButton
+              icon={X}
+              tone="quiet"
+              label={`Remove ${movie.title}`}
+              onPress={remove}
+            />
+          }
+        >
+          <AppText variant="small" tone="quiet">
+            {added}
+          </AppText>
+        </MovieRow>
+      )}
+    </SwipeToRemove>
+  );
+});

@@ -1,0 +1,21 @@
+import { useEffect, useMemo } from 'react';
+import { lostMovie } from '../../movies/movie';
+import { useFoyer, useMovieIndex } from '../../stores/hooks';
+
+/** The best facts there are, followed if the movie turns out to have another id. */
+export function useMovie(movieId: string) {
+  const { movies } = useFoyer();
+  const index = useMovieIndex();
+  const opened = useMemo(
+    () => movies.index().get(movieId) ?? lostMovie(movieId),
+    [movies, movieId],
+  );
+  const movie = index.get(index.settledId(opened)) ?? opened;
+
+  useEffect(() => {
+    if (movie.fetchedAt === null) {
+      movies.enrich(movie.id);
+    }
+  }, [movies, movie.id, movie.fetchedAt]);
+  return movie;
+}

@@ -1,0 +1,5 @@
+import { PushedScreen } from '../common/Screen';
+
+export function AboutFoyerScreen() {
+  return <PushedScreen title="About">{null}</PushedScreen>;
+}

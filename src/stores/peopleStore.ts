@@ -1,0 +1,5 @@
+import type { Core } from './core';
+
+export function createPeopleStore(_core: Core) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Core } from './core';
+
+export function createRecommendationStore(_core: Core) {
+  return {};
+}

@@ -1,0 +1,32 @@
+import type { Files } from '../src/ports/Files';
+
+export const browserFiles: Files = {
+  pick: () =>
+    new Promise(resolve => {
+      const input = Object.assign(document.createElement('input'), {
+        type: 'file',
+      });
+      input.onchange = input.oncancel = () => {
+        const file = input.files?.[0];
+        resolve(
+          file
+            ? {
+                name: file.name,
+                size: file.size,
+                read: async () => new Uint8Array(await file.arrayBuffer()),
+              }
+            : null,
+        );
+      };
+      input.click();
+    }),
+
+  async share({ name, mimeType, pieces }) {
+    const href = URL.createObjectURL(new Blob([...pieces], { type: mimeType }));
+    Object.assign(document.createElement('a'), {
+      href,
+      download: name,
+    }).click();
+    setTimeout(() => URL.revokeObjectURL(href), 60_000);
+  },
+};

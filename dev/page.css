@@ -1,0 +1,30 @@
+@font-face {
+  font-family: JetBrainsMono-Regular;
+  src: url('../assets/fonts/JetBrainsMono-Regular.ttf');
+}
+@font-face {
+  font-family: JetBrainsMono-Medium;
+  src: url('../assets/fonts/JetBrainsMono-Medium.ttf');
+}
+@font-face {
+  font-family: JetBrainsMono-Bold;
+  src: url('../assets/fonts/JetBrainsMono-Bold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  background: #0a0a0a;
+  color-scheme: dark;
+}
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* Phones draw their scroll bars over the content. */
+#root * {
+  scrollbar-width: none;
+}

@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './test/support/chromium';
+
+const port = Number(process.env.E2E_PORT ?? 4719);
+const baseURL = `http://127.0.0.1:${port}`;
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    launchOptions: chromiumOptions(),
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+  webServer: {
+    command: `vite build --logLevel error && vite preview --port ${port} --strictPort`,
+    url: baseURL,
+    timeout: 180_000,
+  },
+});

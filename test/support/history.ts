@@ -1,0 +1,96 @@
+/** Builders that put a past on a phone without acting it out. Pass them to `changeAll`. */
+import { v4 as uuid, v5 as uuidOfName } from 'uuid';
+import type { Data } from '../../src/lib/data';
+import type { ExchangeSession, Movie } from '../../src/lib/model';
+import { copyOf, withRow } from '../../src/lib/rows';
+import { sketchMovie } from '../../src/movies/movie';
+
+export interface Opinion {
+  movie: Movie;
+  stars: number;
+  shared?: boolean;
+  at?: number;
+}
+
+export const peerIdFor = (alias: string) => uuidOfName(alias, uuidOfName.URL);
+
+export function withRatings(data: Data, opinions: Opinion[]): Data {
+  const ratings = copyOf(data.ratings);
+  const movies = copyOf(data.movies);
+  opinions.forEach(({ movie, stars, shared = true, at = Date.now() }) => {
+    movies.set(movie.id, movie);
+    ratings.set(movie.id, {
+      movieId: movie.id,
+      stars,
+      ratedAt: at,
+      updatedAt: at,
+      shared,
+    });
+  });
+  return { ...data, ratings, movies };
+}
+
+export interface Meeting extends Partial<ExchangeSession> {
+  alias: string;
+  opinions?: Opinion[];
+}
+
+export function withMeetings(data: Data, meetings: Meeting[]): Data {
+  const peerRatings = copyOf(data.peerRatings);
+  const peerMovies = copyOf(data.peerMovies);
+  const sessions = copyOf(data.sessions);
+  let { peers } = data;
+  meetings.forEach(({ alias, opinions = [], ...given }) => {
+    const { id = uuid(), startedAt = Date.now() } = given;
+    const peerId = peerIdFor(alias);
+    const held = copyOf(peerRatings.get(peerId) ?? new Map());
+    const before = held.size;
+    opinions.forEach(
+      ({
+        movie: { id: movieId, title, year, genres },
+        stars,
+        at = startedAt,
+      }) => {
+        held.set(movieId, {
+          movieId,
+          stars,
+          peerUpdatedAt: at,
+          receivedSessionId: id,
+        });
+        if (!peerMovies.has(movieId)) {
+          peerMovies.set(
+            movieId,
+            sketchMovie({ id: movieId, title, year, genres }),
+          );
+        }
+      },
+    );
+    peerRatings.set(peerId, held);
+    const { firstSeen = startedAt, lastSeen = startedAt } =
+      peers.get(peerId) ?? {};
+    peers = withRow(peers, peerId, {
+      peerId,
+      alias,
+      firstSeen: Math.min(firstSeen, startedAt),
+      lastSeen: Math.max(lastSeen, startedAt),
+    });
+    sessions.set(id, {
+      id,
+      peerId,
+      startedAt,
+      endedAt: startedAt + 20_000,
+      state: 'done',
+      sentCount: data.ratings.size,
+      receivedCount: opinions.length,
+      newCount: held.size - before,
+      updatedCount: 0,
+      lat: null,
+      lon: null,
+      placeLabel: null,
+      deliveryConfirmed: true,
+      error: null,
+      ...given,
+    });
+  });
+  return { ...data, peers, peerRatings, peerMovies, sessions };
+}

@@ -1,0 +1,80 @@
+import type { Linking } from 'react-native';
+import type RNPermissions from 'react-native-permissions';
+import type { Permission } from 'react-native-permissions';
+import type { Permissions } from '../../ports/device';
+
+type Library = Pick<
+  typeof RNPermissions,
+  'check' | 'openSettings' | 'request' | 'requestMultiple'
+>;
+
+const NOTHING_GRANTED = { nearby: false, location: false };
+
+/** Android 12, which parted Bluetooth's permissions from location's. */
+const NEARBY_DEVICES_API = 31;
+
+const NEARBY_DEVICES: Permission[] = [
+  'android.permission.BLUETOOTH_SCAN',
+  'android.permission.BLUETOOTH_CONNECT',
+  'android.permission.BLUETOOTH_ADVERTISE',
+];
+
+/** Android may ignore a request for the precise one alone. */
+const LOCATION: Permission[] = [
+  'android.permission.ACCESS_FINE_LOCATION',
+  'android.permission.ACCESS_COARSE_LOCATION',
+];
+
+const SETTINGS_INTENTS = {
+  bluetooth: 'android.settings.BLUETOOTH_SETTINGS',
+  location: 'android.settings.LOCATION_SOURCE_SETTINGS',
+};
+
+export function createAndroidPermissions(
+  library: Library,
+  linking: Pick<Linking, 'sendIntent'>,
+  apiLevel: number,
+): Permissions {
+  const needed = apiLevel >= NEARBY_DEVICES_API ? NEARBY_DEVICES : LOCATION;
+
+  async function ask(wantLocation: boolean) {
+    const wanted = wantLocation ? LOCATION : [];
+    const statuses = await library.requestMultiple([...needed, ...wanted]);
+    const isGranted = (name: Permission) => statuses[name] === 'granted';
+    return {
+      nearby: needed.every(isGranted),
+      location: wanted.some(isGranted),
+    };
+  }
+
+  return {
+    request: wantLocation => ask(wantLocation).catch(() => NOTHING_GRANTED),
+    openSettings: page =>
+      page === 'app'
+        ? library.openSettings()
+        : linking.sendIntent(SETTINGS_INTENTS[page]),
+  };
+}
+
+export function createIosPermissions(library: Library): Permissions {
+  async function ask(wantLocation: boolean) {
+    let bluetooth = await library.request('ios.permission.BLUETOOTH');
+    if (bluetooth === 'unavailable') {
+      // The radio may merely be off. That is for the link to report.
+      bluetooth = await library.check('ios.permission.BLUETOOTH');
+    }
+    if (bluetooth === 'blocked') {
+      return NOTHING_GRANTED;
+    }
+    const location =
+      wantLocation &&
+      (await library.request('ios.permission.LOCATION_WHEN_IN_USE'));
+    return { nearby: true, location: location === 'granted' };
+  }
+
+  return {
+    request: wantLocation => ask(wantLocation).catch(() => NOTHING_GRANTED),
+    // iOS lets an app open no page but its own.
+    openSettings: () => library.openSettings(),
+  };
+}

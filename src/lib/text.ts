@@ -1,3 +1,17 @@
+/** Letters whose stroke or ligature Unicode does not count as an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  æ: 'ae',
+  œ: 'oe',
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+  ς: 'σ',
+};
+
 /** Drops case, accents, punctuation and spacing, in any script. */
 export function fold(text: string): string {
   const plain = text.toLowerCase().replace(/&/g, 'and');
@@ -7,6 +21,7 @@ export function fold(text: string): string {
         .normalize('NFKD')
         .toLowerCase()
         .replace(/[\u0300-\u036f\ufe00-\ufe0f]|[^\p{L}\p{N}\p{M}]/gu, '')
+        .replace(/[^a-z0-9]/g, letter => PLAIN_LETTERS[letter] ?? letter)
     : plain.replace(/[^a-z0-9]/g, '');
 }
 

@@ -41,7 +41,7 @@ export function readPage(kind: RowKind, text: string | null) {
   }
   const fields: string[] = lines[0];
   // Parsing copies it, so one object serves every row and supplies the repeats.
-  const values: Row = {};
+  let values: Row = {};
   for (let line = 1; line < lines.length; line++) {
     const tuple: unknown = lines[line];
     if (Array.isArray(tuple) && tuple.length > 0) {
@@ -52,6 +52,9 @@ export function readPage(kind: RowKind, text: string | null) {
       if (row) {
         rows.push(row);
       }
+    } else {
+      // Repeats must not reach past a lost row: a private rating could turn shared.
+      values = {};
     }
   }
   return { rows, whole: rows.length === lines.length - 1 };

@@ -129,7 +129,10 @@ export function createDataStore(
     /** The same for any of the data. Other changes wait while `edit` runs. */
     changeAll: (edit: Edit) => opening.then(() => apply(edit)),
 
-    reopen: () => (opening = opening.then(open)),
+    reopen: () =>
+      (opening = opening.then(() =>
+        state.getState().trouble ? open() : undefined,
+      )),
 
     /** Accepts what could be read of a damaged store. The rest is set aside. */
     async carryOn() {

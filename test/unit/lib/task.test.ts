@@ -1,0 +1,32 @@
+import { runInSlices } from '../../../src/lib/task';
+
+function* busyUntil(finished) {
+  while (!finished()) {
+    yield 0.5;
+  }
+  return 'finished';
+}
+
+test('a task reports its progress and lets timers run', async () => {
+  let fired = false;
+  setTimeout(() => (fired = true));
+  const onProgress = jest.fn();
+  await expect(
+    runInSlices(
+      busyUntil(() => fired),
+      { onProgress },
+    ),
+  ).resolves.toBe('finished');
+  expect(onProgress).toHaveBeenCalledWith(0.5);
+});
+
+test('a task that would never end can be cancelled', async () => {
+  const cancel = new AbortController();
+  setTimeout(() => cancel.abort());
+  await expect(
+    runInSlices(
+      busyUntil(() => false),
+      cancel,
+    ),
+  ).rejects.toThrow('Cancelled');
+});

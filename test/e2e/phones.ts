@@ -4,26 +4,35 @@ import {
   type Locator,
   type Page,
 } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 export { expect };
 
 type Start = 'fresh' | 'onboarded' | 'sample';
 
-/** `open` starts a phone in a tab of its own. A test's phones are in range of each other. */
 export const test = base.extend<{
+  /** Starts a phone in a tab of its own. A test's phones are in range of each other. */
   open: (name: string, start?: Start) => Promise<Page>;
+  /** A test fails if any is left here. */
+  consoleErrors: string[];
 }>({
-  open: async ({ context }, provide) => {
-    const errors: string[] = [];
-    context.on('weberror', failure =>
-      errors.push(String(failure.error().stack)),
-    );
-    context.on(
-      'console',
-      message => message.type() === 'error' && errors.push(message.text()),
-    );
-
-    await provide(async (name, start = 'onboarded') => {
+  consoleErrors: [
+    async ({ context }, provide) => {
+      const errors: string[] = [];
+      context.on('weberror', failure =>
+        errors.push(String(failure.error().stack)),
+      );
+      context.on(
+        'console',
+        message => message.type() === 'error' && errors.push(message.text()),
+      );
+      await provide(errors);
+      expect(errors, 'console errors').toEqual([]);
+    },
+    { auto: true },
+  ],
+  open: ({ context }, provide) =>
+    provide(async (name, start = 'onboarded') => {
       const page = await context.newPage();
       await page.goto(`/?phone=${encodeURIComponent(name)}`);
       await page.getByLabel('Your alias').waitFor();
@@ -37,9 +46,7 @@ export const test = base.extend<{
         await page.getByRole('tablist').waitFor();
       }
       return page;
-    });
-    expect(errors, 'console errors').toEqual([]);
-  },
+    }),
 });
 
 export const button = (within: Page | Locator, name: string | RegExp) =>
@@ -69,7 +76,7 @@ export async function pickStars(slider: Locator, stars: number) {
 export const giveRatings = (
   page: Page,
   starsById: Record<string, number>,
-  shared = true,
+  shared?: boolean,
 ) =>
   page.evaluate(
     async ([ratings, share]) => {
@@ -80,3 +87,12 @@ export const giveRatings = (
     },
     [starsById, shared] as const,
   );
+
+/** Presses a control, and gives the text of the file that it hands over. */
+export async function downloadFrom(control: Locator) {
+  const [download] = await Promise.all([
+    control.page().waitForEvent('download'),
+    control.click(),
+  ]);
+  return readFile(await download.path(), 'utf8');
+}

@@ -1,5 +1,85 @@
+import { sumBy } from 'es-toolkit/math';
+import { createStore } from 'zustand/vanilla';
+import { MAX_BACKUP_CHARS } from '../backup/format';
+import { writeLetterboxdCsv } from '../backup/letterboxdCsv';
+import { deriveKey, newKdf } from '../backup/passphrase';
+import { seal } from '../backup/seal';
+import { writeExport } from '../backup/writeExport';
+import { messageOf, Refusal } from '../imports/refusal';
+import type { Data } from '../lib/data';
+import { dayOf } from '../lib/dates';
+import { runInSlices } from '../lib/task';
 import type { Core } from './core';
+import { createJobs, type Progress, type Watch } from './importJobs';
 
-export function createBackupStore(_core: Core) {
-  return {};
+const MIME_TYPES = { json: 'application/json', csv: 'text/csv' };
+const TOO_LARGE =
+  'That is more than one file can hold. Forget some peers or clear collected data, then try again.';
+const NOT_MADE =
+  'The file could not be made. Free some space on your phone and try again.';
+
+/** Making files of the phone's data. It only reads, so it works on a damaged store. */
+export function createBackupStore(core: Core) {
+  const { ports, data, notices, log } = core;
+  const state = createStore(() => ({ progress: null as Progress | null }));
+  const jobs = createJobs(core.lifetime, progress =>
+    state.setState({ progress }),
+  );
+
+  const handOver = (
+    kind: string,
+    extension: keyof typeof MIME_TYPES,
+    write: (all: Data, watch: Watch) => Promise<string[]>,
+  ) =>
+    jobs.run(
+      async watch => {
+        watch('Gathering your data…');
+        await data.opened();
+        const pieces = await write(data.get(), watch);
+        const length = sumBy(pieces, piece => piece.length);
+        if (length > MAX_BACKUP_CHARS) {
+          throw new Refusal(TOO_LARGE);
+        }
+        watch('Handing the file over…').onProgress(1);
+        await ports.files.share({
+          name: `foyer-${kind}-${dayOf(ports.clock.now())}.${extension}`,
+          mimeType: MIME_TYPES[extension],
+          pieces,
+        });
+        log.note(`File made: ${kind}, ${length} characters`);
+      },
+      error => {
+        notices.fail(messageOf(error, NOT_MADE));
+        log.note(`File not made: ${kind}`);
+      },
+    );
+
+  return {
+    state,
+    cancel: jobs.cancel,
+
+    exportJson: () =>
+      handOver('export', 'json', (all, watch) =>
+        runInSlices(
+          writeExport(all, ports.clock.now()),
+          watch('Writing your data…'),
+        ),
+      ),
+
+    exportForLetterboxd: () =>
+      handOver('ratings', 'csv', (all, watch) =>
+        runInSlices(writeLetterboxdCsv(all), watch('Writing your ratings…')),
+      ),
+
+    exportEncrypted: (passphrase: string) =>
+      handOver('backup', 'json', async (all, watch) => {
+        const kdf = newKdf();
+        const key = await deriveKey(passphrase, kdf, watch('Making the key…'));
+        const pieces = await runInSlices(
+          writeExport(all, ports.clock.now(), all.identity),
+          watch('Writing your data…'),
+        );
+        return runInSlices(seal(pieces, kdf, key), watch('Encrypting…'));
+      }),
+  };
 }

@@ -105,3 +105,28 @@ test('a caller that never says hello blocks nobody, and is hung up on', async ()
   expect(line.endReason()).toBe('hungUp');
   expect(bo.story).toEqual(['connected']);
 });
+
+test('when crossed dials both get as far as asking, exactly one stands', async () => {
+  const roles = new Set();
+  for (let seed = 0; seed < 8; seed++) {
+    // So slow that each hello is still on the air when the other is sent.
+    const { ada, bo } = await room({ seed, bytesPerSecond: 50 });
+    await settled(Promise.all([ada.call('Bo'), bo.call('Ada')]));
+    await pass(20_000);
+    expect([ada.story, bo.story]).toEqual([['connected'], ['connected']]);
+    expect([ada.handset.dials, bo.handset.dials]).toEqual([1, 1]);
+    roles.add(`${ada.connections[0].role} ${bo.connections[0].role}`);
+    await expectCleanStop(ada, bo);
+  }
+  expect(roles).toEqual(new Set(['caller callee', 'callee caller']));
+});
+
+test('of a flood of callers, only sixteen are greeted', async () => {
+  const { bo } = await room();
+  const write = jest.fn(async () => {});
+  const close = jest.fn();
+  for (let callers = 0; callers < 100; callers++) {
+    bo.handset.onCaller({ frameLimit: 20, listen() {}, write, close });
+  }
+  expect([write.mock.calls.length, close.mock.calls.length]).toEqual([16, 84]);
+});

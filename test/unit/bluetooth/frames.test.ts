@@ -63,3 +63,10 @@ test.each([
   expect(written).toEqual([toHex(frame('abort', 0))]);
   expect(jest.getTimerCount()).toBe(0);
 });
+
+test('a write that is refused fails its message and loses the line', async () => {
+  const line = openLine({ listen() {}, write: () => Promise.reject() });
+  expect(await line.send(Uint8Array.of(1))).toBe(false);
+  expect(await line.read()).toBeNull();
+  expect(jest.getTimerCount()).toBe(0);
+});

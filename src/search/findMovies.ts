@@ -1,0 +1,76 @@
+import { maxBy, uniqBy } from 'es-toolkit/array';
+import type { Movie } from '../lib/model';
+import type { Task } from '../lib/task';
+import { readingsOf, termsOf, type Term } from './query';
+import { relevanceTo } from './relevance';
+import type { SearchIndex } from './searchIndex';
+import { withNearSpellings } from './typos';
+
+export const MAX_RESULTS = 60;
+
+type Filter = (movie: Movie) => boolean;
+
+/** The best matches, best first. Typos are forgiven when nothing matches as typed. */
+export function* findMovies(
+  indexes: SearchIndex[],
+  query: string,
+  wanted: Filter = () => true,
+): Task<Movie[]> {
+  const terms = termsOf(query);
+  if (terms.length === 0) {
+    return [];
+  }
+  const asTyped = yield* bestMatches(indexes, terms, wanted);
+  if (asTyped.length > 0) {
+    return asTyped;
+  }
+  const respelt: Term[] = [];
+  for (const term of terms) {
+    respelt.push(yield* withNearSpellings(term, indexes));
+  }
+  return yield* bestMatches(indexes, respelt, wanted);
+}
+
+function* bestMatches(
+  indexes: SearchIndex[],
+  terms: Term[],
+  wanted: Filter,
+): Task<Movie[]> {
+  let hits: Hit[] = [];
+  let pointsNeeded = 1;
+  for (const reading of readingsOf(terms)) {
+    const relevance = relevanceTo(reading);
+    for (const index of indexes) {
+      yield* index.scan(mostTelling(reading.terms), entry => {
+        const points = relevance(entry);
+        if (points >= pointsNeeded && wanted(entry.movie)) {
+          hits.push({ movie: entry.movie, points });
+          if (hits.length === 4 * MAX_RESULTS) {
+            hits = leaders(hits);
+            pointsNeeded = hits[MAX_RESULTS - 1]?.points ?? pointsNeeded;
+          }
+        }
+      });
+    }
+  }
+  return leaders(hits).map(hit => hit.movie);
+}
+
+/** Every match holds every term, and the longest is likely to be the rarest. */
+const mostTelling = (terms: Term[]) =>
+  maxBy(terms, term => Math.min(...term.map(spelling => spelling.length)))!;
+
+interface Hit {
+  movie: Movie;
+  points: number;
+}
+
+/** Equals go oldest first, which keeps a series in order. */
+const leaders = (hits: Hit[]) =>
+  uniqBy(
+    hits.sort(
+      (a, b) =>
+        b.points - a.points || (a.movie.year ?? 0) - (b.movie.year ?? 0),
+    ),
+    hit => hit.movie.id,
+  ).slice(0, MAX_RESULTS);

@@ -1,0 +1,72 @@
+/** The rules for a movie that the owner adds or corrects. */
+import { z } from 'zod';
+import type { Movie } from '../lib/model';
+import { hashOf } from '../lib/random';
+import { cleanText, fold } from '../lib/text';
+import { MOVIE_LIMITS } from './movie';
+import { deriveId, idApartFromNamesakes } from './movieId';
+import type { MovieIndex } from './movieIndex';
+
+const { titleChars, firstYear, lastYear, genres } = MOVIE_LIMITS;
+const DIRECTOR_CHARS = 200;
+
+const line = (limit: number) =>
+  z
+    .string()
+    .overwrite(cleanText)
+    .max(limit, `Use ${limit} characters or fewer.`);
+
+export const draftSchema = z.object({
+  title: line(titleChars).min(1, 'Enter the title.'),
+  year: z
+    .string()
+    .trim()
+    .regex(/^\d{4}$/, 'Enter a year of four digits.')
+    .transform(Number)
+    .refine(
+      year => year >= firstYear && year <= lastYear,
+      `Enter a year from ${firstYear} to ${lastYear}.`,
+    ),
+  director: line(DIRECTOR_CHARS),
+  genres: z.array(z.string()).max(genres, `Choose ${genres} genres or fewer.`),
+});
+
+/** The form, as typed. */
+export type MovieDraft = z.input<typeof draftSchema>;
+export type DraftFacts = z.output<typeof draftSchema>;
+
+export const draftOf = (movie: Partial<Movie>): MovieDraft => ({
+  title: movie.title ?? '',
+  year: String(movie.year ?? ''),
+  director: movie.director ?? '',
+  genres: movie.genres ?? [],
+});
+
+/** The one known movie that the facts must mean. Another director leaves a doubt. */
+export function certainMatch(facts: DraftFacts, namesakes: Movie[]) {
+  const [only] = namesakes;
+  if (!only || namesakes.length > 1) {
+    return undefined;
+  }
+  const [known, typed] = [fold(only.director), fold(facts.director)];
+  return known.includes(typed) || typed.includes(known) ? only : undefined;
+}
+
+/**
+ * The derived id, so that phones agree. It is marked where that would join the
+ * movie to a namesake, or to a corrected movie that still holds the id.
+ */
+export function idForNewMovie(
+  { title, year, director }: DraftFacts,
+  index: MovieIndex,
+) {
+  const derived = deriveId(title, year);
+  const marked = (salt: string) =>
+    idApartFromNamesakes(derived, hashOf(salt).toString(36));
+  let id =
+    index.named(title, year).length > 0 ? marked(fold(director)) : derived;
+  while (index.get(id)) {
+    id = marked(id);
+  }
+  return id;
+}

@@ -1,0 +1,82 @@
+import {
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { isEqual } from 'es-toolkit/predicate';
+import { useEffect, useRef, useState } from 'react';
+import { z } from 'zod';
+import {
+  draftOf,
+  draftSchema,
+  type DraftFacts,
+  type MovieDraft,
+} from '../../movies/movieDraft';
+import { useAppNavigation, type AppRoutes } from '../../navigation/routes';
+import { useFoyer } from '../../stores/hooks';
+import type { EditOutcome } from '../../stores/searchEdits';
+
+/** The form's fields, its saving, and the questions that it may have to ask. */
+export function useMovieForm(start: AppRoutes['MovieForm']) {
+  const navigation = useAppNavigation();
+  const { search, movies } = useFoyer();
+  const [original] = useState(() =>
+    'movieId' in start ? movies.index().get(start.movieId) : undefined,
+  );
+  const untouched = draftOf(original ?? ('title' in start ? start : {}));
+  const [draft, setDraft] = useState(untouched);
+  const [tried, setTried] = useState(false);
+  const [outcome, setOutcome] = useState<EditOutcome | null>(null);
+  const [wayOut, setWayOut] = useState<NavigationAction | null>(null);
+  const saving = useRef(false);
+  const checked = draftSchema.safeParse(draft);
+
+  const movieId = outcome?.kind === 'open' ? outcome.movieId : null;
+  usePreventRemove(!movieId && !isEqual(draft, untouched), ({ data }) =>
+    setWayOut(data.action),
+  );
+  useEffect(() => {
+    if (movieId && original) {
+      navigation.popTo('MovieDetail', { movieId });
+    } else if (movieId) {
+      navigation.replace('MovieDetail', { movieId });
+    }
+  }, [movieId, original, navigation]);
+
+  async function submit(action: (facts: DraftFacts) => Promise<EditOutcome>) {
+    setTried(true);
+    if (checked.success && !saving.current) {
+      saving.current = true;
+      const result = await action(checked.data);
+      saving.current = result.kind === 'open';
+      setOutcome(result);
+    }
+  }
+
+  return {
+    correcting: original !== undefined,
+    draft,
+    edit: (change: Partial<MovieDraft>) =>
+      setDraft(before => ({ ...before, ...change })),
+    errors:
+      tried && checked.error ? z.flattenError(checked.error).fieldErrors : {},
+    save: () =>
+      submit(facts =>
+        original
+          ? search.correctMovie(original, facts)
+          : search.addMovie(facts),
+      ),
+    namesakeQuestion: outcome?.kind === 'ask' && {
+      namesakes: outcome.namesakes,
+      onChoose: (id: string) => setOutcome({ kind: 'open', movieId: id }),
+      onAddAnother: () => submit(search.addAnother),
+      onDismiss: () => setOutcome(null),
+    },
+    discardQuestion: wayOut && {
+      keep: () => setWayOut(null),
+      discard() {
+        setWayOut(null);
+        navigation.dispatch(wayOut);
+      },
+    },
+  };
+}

@@ -1,7 +1,8 @@
 /** Builders that put a past on a phone without acting it out. Pass them to `changeAll`. */
 import { v4 as uuid, v5 as uuidOfName } from 'uuid';
+import { peerIdOf } from '../../src/identity/identity';
 import type { Data } from '../../src/lib/data';
-import type { ExchangeSession, Movie } from '../../src/lib/model';
+import type { ExchangeSession, Identity, Movie } from '../../src/lib/model';
 import { copyOf, withRow } from '../../src/lib/rows';
 import { sketchMovie } from '../../src/movies/movie';
 
@@ -12,7 +13,17 @@ export interface Opinion {
   at?: number;
 }
 
-export const peerIdFor = (alias: string) => uuidOfName(alias, uuidOfName.URL);
+/** The sample people can be met for real, so their IDs have keys behind them. */
+export const sampleIdentities = new Map<string, Identity>([
+  ['Kestrel', { secretKey: '11'.repeat(32) }],
+  ['Wren', { secretKey: '22'.repeat(32) }],
+  ['Juniper', { secretKey: '33'.repeat(32) }],
+]);
+
+export function peerIdFor(alias: string) {
+  const identity = sampleIdentities.get(alias);
+  return identity ? peerIdOf(identity) : uuidOfName(alias, uuidOfName.URL);
+}
 
 export function withRatings(data: Data, opinions: Opinion[]): Data {
   const ratings = copyOf(data.ratings);

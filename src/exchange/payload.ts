@@ -1,0 +1,112 @@
+/** The ratings as they travel, and what makes a phone refuse them. */
+import { utf8toString } from '@exodus/bytes/utf8.js';
+import { once } from 'es-toolkit/function';
+import { z } from 'zod';
+import { Breakdown } from '../channel/breakdown';
+import { inflate } from '../channel/compression';
+import { MAX_ALIAS_LENGTH } from '../identity/alias';
+import { parseJson } from '../lib/json';
+import { starsSchema, type Movie } from '../lib/model';
+import { eachInSteps, type Task } from '../lib/task';
+import { cleanText } from '../lib/text';
+import { MOVIE_LIMITS } from '../movies/movie';
+
+export const PAYLOAD_VERSION = 1;
+export const MAX_RATINGS = 5000;
+
+export const isMovieYear = (year: number) =>
+  Number.isInteger(year) &&
+  year >= MOVIE_LIMITS.firstYear &&
+  year <= MOVIE_LIMITS.lastYear;
+
+const aliasSchema = z.string().max(MAX_ALIAS_LENGTH);
+
+const rowSchema = z.object({
+  movieId: z.string().max(MOVIE_LIMITS.idChars),
+  title: z.string().max(MOVIE_LIMITS.titleChars),
+  year: z.number().refine(isMovieYear).nullable(),
+  genres: z
+    .array(z.string().max(MOVIE_LIMITS.genreChars))
+    .max(MOVIE_LIMITS.genres),
+  stars: starsSchema,
+  updatedAt: z.iso.datetime(),
+});
+const compiledRowSchema = once(() => z.compile(rowSchema));
+
+const versionSchema = z.object({ v: z.number() });
+
+/** Its rows are checked afterwards, a few at a time. */
+const envelopeSchema = versionSchema.extend({
+  peerId: z.string(),
+  alias: aliasSchema,
+  sentAt: z.iso.datetime(),
+  ratings: z.custom<unknown[]>(
+    rows => Array.isArray(rows) && rows.length <= MAX_RATINGS,
+  ),
+});
+
+export type PayloadRow = z.infer<typeof rowSchema>;
+export type Payload = Omit<z.infer<typeof envelopeSchema>, 'ratings'> & {
+  ratings: PayloadRow[];
+};
+
+export interface ReceivedRating {
+  movie: Pick<Movie, 'id' | 'title' | 'year' | 'genres'>;
+  stars: number;
+  updatedAt: number;
+}
+
+/** Throws at the first thing wrong, so a payload is taken whole or not at all. */
+export function* unpack(
+  packed: Uint8Array,
+  provedPeerId: string,
+): Task<ReceivedRating[]> {
+  const text = utf8toString(yield* inflate(packed));
+  yield;
+  const json = parseJson(text);
+  if (check(versionSchema, json).v !== PAYLOAD_VERSION) {
+    throw new Breakdown('unknownVersion');
+  }
+  const { peerId, ratings } = check(envelopeSchema, json);
+  if (peerId !== provedPeerId) {
+    refuse();
+  }
+  yield;
+
+  const received: ReceivedRating[] = [];
+  const ids = new Set<string>();
+  yield* eachInSteps(ratings, value => {
+    const rating = readRow(value);
+    received.push(rating);
+    ids.add(rating.movie.id);
+  });
+  return ids.size === received.length ? received : refuse();
+}
+
+export const readAlias = (bytes: Uint8Array) =>
+  cleanText(check(aliasSchema, utf8toString(bytes))) || refuse();
+
+function readRow(value: unknown): ReceivedRating {
+  const row = check(compiledRowSchema(), value);
+  return {
+    movie: {
+      id: tidy(row.movieId) || refuse(),
+      title: tidy(row.title) || refuse(),
+      year: row.year,
+      genres: row.genres.map(tidy).filter(Boolean),
+    },
+    stars: row.stars,
+    updatedAt: Date.parse(row.updatedAt),
+  };
+}
+
+/** `cleanText`, skipped for the plain ASCII that nearly every row is made of. */
+export const tidy = (text: string) =>
+  /^[!-~]+(?: [!-~]+)*$/.test(text) ? text : cleanText(text);
+
+const check = <Value>(schema: z.ZodType<Value>, value: unknown) =>
+  schema.safeParse(value).data ?? refuse();
+
+function refuse(): never {
+  throw new Breakdown('garbled');
+}

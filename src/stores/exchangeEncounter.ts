@@ -1,0 +1,113 @@
+import { noop } from 'es-toolkit/function';
+import { reasonOf } from '../channel/breakdown';
+import { openWire } from '../channel/wire';
+import { converse, type Speaker } from '../exchange/conversation';
+import type { Encounter } from '../exchange/encounters';
+import type { Outcome } from '../exchange/outcomes';
+import { createPacker } from '../exchange/packer';
+import type { Connection, NearbyPhone } from '../ports/PeerLink';
+import type { Core } from './core';
+import { openRecord } from './exchangeRecord';
+
+interface Watcher {
+  onChange(encounter: Encounter): void;
+  /** The owner accepted, so this is the moment to find out where they are. */
+  onAccepted(record: { id: string; locate(): Promise<void> }): void;
+}
+
+/** Runs one exchange for this phone's owner, from the dial to the stored session. */
+export function beginEncounter(
+  core: Core,
+  phone: NearbyPhone,
+  watcher: Watcher,
+) {
+  const { ports, data, log } = core;
+  const { identity, profile } = data.get();
+  const sender = { peerId: profile.peerId, alias: profile.alias };
+  const currentParcel = createPacker(data.get, sender, ports.clock);
+  const record = openRecord(core);
+  const wire = openWire(ports.link);
+  let encounter: Encounter = {
+    ...phone,
+    sessionId: record.id,
+    stage: 'connecting',
+    peer: null,
+    progress: { in: 0, out: 0 },
+    outcome: null,
+  };
+  let accept: () => void = noop;
+  let connect: (role: Connection['role']) => void = noop;
+  let sentCount = 0;
+  let deliveryConfirmed = false;
+
+  const show = (change: Partial<Encounter>) =>
+    watcher.onChange((encounter = { ...encounter, ...change }));
+
+  const me: Speaker = {
+    ...sender,
+    identity,
+    async ask(peer) {
+      const accepted = new Promise<void>(resolve => (accept = resolve));
+      record.learn({ peerId: peer.peerId });
+      show({ stage: 'asking', peer });
+      // Packing takes about as long as comparing the codes.
+      currentParcel();
+      await accepted;
+      show({ stage: 'waiting' });
+      watcher.onAccepted(record);
+    },
+    async release() {
+      show({ stage: 'transferring' });
+      const { bytes, count } = await currentParcel();
+      sentCount = count;
+      return bytes;
+    },
+    onProgress({ direction, bytes, total }) {
+      // In whole percents, so that a thousand frames redraw a hundred times.
+      const done = Math.floor((100 * bytes) / total) / 100;
+      if (done > encounter.progress[direction]) {
+        show({ progress: { ...encounter.progress, [direction]: done } });
+      }
+    },
+    onSent() {
+      record.learn({ sentCount });
+    },
+    keep(peer, ratings) {
+      show({ stage: 'saving', progress: { in: 1, out: 1 } });
+      return record.keep(peer, ratings);
+    },
+    onReceipt() {
+      deliveryConfirmed = true;
+    },
+  };
+
+  async function conclude(outcome: Outcome) {
+    accept = noop;
+    await (outcome === 'done'
+      ? record.learn({ deliveryConfirmed })
+      : record.giveUp(outcome));
+    const session = data.get().sessions.get(record.id);
+    log.note(
+      `Exchange ${outcome}` +
+        (session
+          ? ` after ${ports.clock.now() - session.startedAt} ms: ${session.sentCount} sent, ${session.receivedCount} received`
+          : ''),
+    );
+    show({ outcome });
+  }
+
+  Promise.race([
+    new Promise<Connection['role']>(resolve => (connect = resolve)),
+    wire.broken,
+  ])
+    .then(role => converse(wire, role, me), reasonOf)
+    .then(conclude);
+  show({});
+
+  return {
+    connect,
+    accept: () => accept(),
+    close: wire.close,
+    hasHungUp: () => wire.ending() !== undefined,
+  };
+}

@@ -1,0 +1,52 @@
+import { merge } from '../exchange/merge';
+import type { Setback } from '../exchange/outcomes';
+import type { Sender } from '../exchange/outgoing';
+import type { ReceivedRating } from '../exchange/payload';
+import {
+  amendSession,
+  endedBy,
+  newSession,
+  withSession,
+} from '../exchange/session';
+import type { ExchangeSession } from '../lib/model';
+import { runInSlices } from '../lib/task';
+import { placeLabel } from '../places/placeLabel';
+import type { Core } from './core';
+
+/** One session's way into storage. Nothing is written until it has ended. */
+export function openRecord({ ports, data, movies }: Core) {
+  const { clock, locator } = ports;
+  let session = newSession(clock.now());
+
+  /** Facts that come after the session was stored are added to it. */
+  function learn(facts: Partial<ExchangeSession>) {
+    session = { ...session, ...facts };
+    return data.changeAll(all => amendSession(all, session.id, facts));
+  }
+
+  return {
+    id: session.id,
+    learn,
+
+    async locate() {
+      const spot = await locator.locate();
+      if (spot) {
+        const { lat, lon } = spot;
+        const label = await placeLabel(spot).catch(() => null);
+        await learn({ lat, lon, placeLabel: label });
+      }
+    },
+
+    keep: (peer: Sender, ratings: ReceivedRating[]) =>
+      data.changeAll(all => {
+        const { catalogue } = movies.state.getState();
+        const delivery = { peer, ratings, session, now: clock.now() };
+        return runInSlices(merge(all, catalogue, delivery));
+      }),
+
+    giveUp: (setback: Setback) =>
+      data.changeAll(all =>
+        withSession(all, endedBy(setback, session, clock.now())),
+      ),
+  };
+}

@@ -1,0 +1,25 @@
+export const pass = ms => new Promise(resolve => setTimeout(resolve, ms));
+
+const HOUR = 3_600_000;
+
+/** Runs a story on a clock that jumps to each timer. A story that hangs fails. */
+export async function inFakeTime(story) {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+  const deadline = Date.now() + HOUR;
+  let isOver = false;
+  const ending = story().finally(() => (isOver = true));
+  ending.catch(() => {});
+  try {
+    await new Promise(setImmediate);
+    while (!isOver) {
+      if (jest.getTimerCount() === 0 || Date.now() > deadline) {
+        throw new Error('The story hangs.');
+      }
+      jest.advanceTimersToNextTimer();
+      await new Promise(setImmediate);
+    }
+    await ending;
+  } finally {
+    jest.useRealTimers();
+  }
+}

@@ -7,6 +7,7 @@ import * as history from '../test/support/history';
 import { browserFiles } from './browserFiles';
 import { createBrowserRadio } from './radio';
 import { sampleOpinions, withSampleLife } from './sampleData';
+import { bringSamplePeople } from './samplePeople';
 
 const usual = () => ({ ...usualConditions(), radioOn: true });
 export type DevConditions = ReturnType<typeof usual>;
@@ -41,6 +42,7 @@ export function createDevPhone(name: string) {
     leaveApp,
     catalogue,
     history: { ...history, sampleOpinions },
+    bringSamplePeople,
 
     set(changed: Partial<DevConditions>) {
       Object.assign(conditions, changed);

@@ -1,5 +1,130 @@
-import { PushedScreen } from '../common/Screen';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Users from 'lucide-react-native/icons/users';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card, RowCard, Section } from '../../components/Card';
+import { FactRow, PressRow } from '../../components/CardRows';
+import { EmptyState } from '../../components/EmptyState';
+import { PixelAvatar } from '../../components/PixelAvatar';
+import { Inline, Stack } from '../../components/Stack';
+import { formatDayAndTime } from '../../lib/dates';
+import type { ExchangeSession, Peer } from '../../lib/model';
+import { counted, formatCount } from '../../lib/text';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { describePlace } from '../../places/placeLabel';
+import { useData } from '../../stores/hooks';
+import { Page, PushedScreen } from '../common/Screen';
+import { TasteHeadline } from '../people/TasteHeadline';
+import { useExchange } from './useExchange';
 
-export function ExchangeResultScreen() {
-  return <PushedScreen title="Exchange result">{null}</PushedScreen>;
+const UNCONFIRMED =
+  'Delivery is unconfirmed: their phone did not say that it saved your ratings. Exchanging again is harmless.';
+
+export function ExchangeResultScreen({ route }: ScreenProps<'ExchangeResult'>) {
+  const { sessionId } = route.params;
+  const navigation = useAppNavigation();
+  const session = useData(data => data.sessions.get(sessionId));
+  const peer = useData(data => data.peers.get(session?.peerId ?? ''));
+
+  return (
+    <PushedScreen
+      title="Exchange result"
+      footer={
+        <Inline wrap>
+          <Button
+            label="View on map"
+            icon={MapPin}
+            variant="outlined"
+            grow
+            disabled={!session}
+            onPress={() =>
+              navigation.popTo('Tabs', { screen: 'Map', params: { sessionId } })
+            }
+          />
+          <Button
+            label="Done"
+            grow
+            onPress={() => navigation.popTo('Tabs', { screen: 'Exchange' })}
+          />
+        </Inline>
+      }
+    >
+      {session && peer ? (
+        <Result session={session} peer={peer} />
+      ) : (
+        <EmptyState
+          icon={Users}
+          title="You forgot this peer"
+          text="Their ratings are gone from this phone."
+        />
+      )}
+    </PushedScreen>
+  );
 }
+
+function Result({
+  session,
+  peer: { peerId, alias },
+}: {
+  session: ExchangeSession;
+  peer: Peer;
+}) {
+  const navigation = useAppNavigation();
+  const isLocating = useExchange(state => state.locating === session.id);
+  return (
+    <Page>
+      <Stack gap="m" style={styles.centered}>
+        <PixelAvatar peerId={peerId} size={64} />
+        <AppText role="heading" variant="display" centered>
+          {alias}
+        </AppText>
+      </Stack>
+      <Card>
+        <Inline>
+          <Figure count={session.receivedCount} of="received" />
+          <Figure count={session.newCount} of="new" />
+          <Figure count={session.updatedCount} of="updated" />
+        </Inline>
+      </Card>
+      <TasteHeadline peerId={peerId} />
+      <Section note={session.deliveryConfirmed ? undefined : UNCONFIRMED}>
+        <RowCard>
+          <FactRow
+            label="You sent"
+            value={counted(session.sentCount, 'rating')}
+          />
+          <FactRow
+            label="Place"
+            value={isLocating ? 'Locating…' : describePlace(session)}
+          />
+          <FactRow label="Time" value={formatDayAndTime(session.startedAt)} />
+          <PressRow
+            label="See their ratings"
+            onPress={() => navigation.navigate('PeerDetail', { peerId })}
+          />
+        </RowCard>
+      </Section>
+    </Page>
+  );
+}
+
+function Figure({ count, of }: { count: number; of: string }) {
+  return (
+    <Stack
+      fill
+      accessible
+      role="img"
+      aria-label={`${formatCount(count)} ${of}`}
+    >
+      <AppText variant="display" tone={count > 0 ? 'gold' : 'quiet'} centered>
+        {formatCount(count)}
+      </AppText>
+      <AppText variant="small" tone="soft" centered>
+        {of}
+      </AppText>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ centered: { alignItems: 'center' } });

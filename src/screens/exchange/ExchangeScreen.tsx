@@ -1,5 +1,51 @@
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import { Button } from '../../components/Button';
+import { useFoyer } from '../../stores/hooks';
 import { TabScreen } from '../common/Screen';
+import { EncounterSheet } from './EncounterSheet';
+import { Invitation } from './Invitation';
+import { Neighbours } from './Neighbours';
+import { NoRadio, PermissionRefused } from './Obstacles';
+import { useAftermath } from './useAftermath';
+import { useExchange } from './useExchange';
+
+const BODIES = {
+  idle: Invitation,
+  starting: Invitation,
+  on: Neighbours,
+  refused: PermissionRefused,
+  unsupported: NoRadio,
+};
 
 export function ExchangeScreen() {
-  return <TabScreen title="Exchange">{null}</TabScreen>;
+  const { exchange } = useFoyer();
+  const mode = useExchange(state => state.mode);
+  const Body = BODIES[mode];
+  useAftermath();
+
+  return (
+    <TabScreen
+      title="Exchange"
+      footer={
+        mode === 'on' ? (
+          <Button
+            label="Stop exchange"
+            variant="neutral"
+            onPress={exchange.stop}
+          />
+        ) : (
+          <Button
+            label="Start exchange"
+            icon={Bluetooth}
+            variant={Body === Invitation ? 'filled' : 'outlined'}
+            disabled={mode === 'starting'}
+            onPress={exchange.start}
+          />
+        )
+      }
+    >
+      <Body />
+      <EncounterSheet />
+    </TabScreen>
+  );
 }

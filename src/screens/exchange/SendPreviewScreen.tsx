@@ -1,5 +1,91 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { RowCard, Section } from '../../components/Card';
+import { FactRow } from '../../components/CardRows';
+import { IconButton } from '../../components/IconButton';
+import { List } from '../../components/List';
+import { MovieRow } from '../../components/ListRow';
+import { Inline, Stack } from '../../components/Stack';
+import { Stars } from '../../components/Stars';
+import { outgoingRatings, outgoingRow } from '../../exchange/outgoing';
+import { MAX_RATINGS } from '../../exchange/payload';
+import { formatDay } from '../../lib/dates';
+import type { MyRating } from '../../lib/model';
+import { dotted, formatCount } from '../../lib/text';
+import { lostMovie } from '../../movies/movie';
+import { useData, useFoyer } from '../../stores/hooks';
+import { palette } from '../../theme';
 import { PushedScreen } from '../common/Screen';
+import { useSendSummary } from './SendSummary';
 
 export function SendPreviewScreen() {
-  return <PushedScreen title="What you send">{null}</PushedScreen>;
+  const ratings = useData(data => outgoingRatings(data.ratings));
+  return (
+    <PushedScreen title="What you send">
+      <List
+        data={ratings}
+        keyExtractor={rating => rating.movieId}
+        renderItem={({ item }) => <OutgoingRating rating={item} />}
+        ListHeaderComponent={<Envelope count={ratings.length} />}
+      />
+    </PushedScreen>
+  );
 }
+
+function Envelope({ count }: { count: number }) {
+  const { alias, peerId } = useData(data => data.profile);
+  return (
+    <Stack gap="xl" padded style={styles.envelope}>
+      <Section
+        title="About you"
+        note="Private ratings, your watchlist, your location and other people's ratings are never sent."
+      >
+        <RowCard>
+          <FactRow label="Alias" value={alias} />
+          <FactRow label="Random ID" value={peerId} />
+        </RowCard>
+      </Section>
+      <Section title={useSendSummary().label} note={noteOn(count)} />
+    </Stack>
+  );
+}
+
+function noteOn(count: number) {
+  if (count === 0) {
+    return 'Share a rating in your library and it will be listed here.';
+  }
+  return count < MAX_RATINGS
+    ? 'Each goes with the time you last changed it. Tap a lock to keep one private.'
+    : `An exchange carries your ${formatCount(MAX_RATINGS)} latest, each with the time you last changed it.`;
+}
+
+function OutgoingRating({ rating }: { rating: MyRating }) {
+  const { library } = useFoyer();
+  const movies = useData(data => data.movies);
+  const { movieId, title, year, genres, stars } = outgoingRow(rating, movies);
+  return (
+    <MovieRow
+      movie={{ ...(movies.get(movieId) ?? lostMovie(movieId)), title }}
+      detail={dotted(year, genres.join(', '))}
+      trailing={
+        <IconButton
+          icon={Lock}
+          label={`Make ${title} private`}
+          onPress={() => library.setShared([movieId], false)}
+        />
+      }
+    >
+      <Inline wrap>
+        <Stars stars={stars} />
+        <AppText variant="small" tone="quiet">
+          {formatDay(rating.updatedAt)}
+        </AppText>
+      </Inline>
+    </MovieRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  envelope: { borderBottomWidth: 1, borderColor: palette.line },
+});

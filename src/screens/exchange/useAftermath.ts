@@ -1,0 +1,47 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { isUnderWay } from '../../exchange/encounters';
+import { SETBACKS } from '../../exchange/outcomes';
+import { useAppNavigation } from '../../navigation/routes';
+import { useFoyer } from '../../stores/hooks';
+import { useExchange } from './useExchange';
+
+const FORGOTTEN_MS = 5 * 60_000;
+
+/** The exchange stays on behind other screens, so its ending must reach the owner there. */
+export function useAftermath() {
+  const { exchange, notices } = useFoyer();
+  const navigation = useAppNavigation();
+
+  useEffect(
+    () =>
+      exchange.state.subscribe(({ encounter }, before) => {
+        const outcome = encounter !== before.encounter && encounter?.outcome;
+        if (encounter && outcome === 'done') {
+          navigation.navigate('ExchangeResult', {
+            sessionId: encounter.sessionId,
+          });
+        } else if (
+          outcome &&
+          outcome !== 'done' &&
+          outcome !== 'cancelled' &&
+          !navigation.isFocused()
+        ) {
+          const { message, advice } = SETBACKS[outcome];
+          notices.show({ text: `${message}. ${advice}` });
+        }
+      }),
+    [exchange, navigation, notices],
+  );
+
+  const isListening = useExchange(
+    ({ mode, encounter }) => mode === 'on' && !isUnderWay(encounter),
+  );
+  const isUnattended = !useIsFocused() && isListening;
+  useEffect(() => {
+    if (isUnattended) {
+      const timer = setTimeout(exchange.stop, FORGOTTEN_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [exchange, isUnattended]);
+}

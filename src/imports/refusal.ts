@@ -1,5 +1,11 @@
+import { cleanText } from '../lib/text';
+
 /** Why a file cannot be read or made, in words for the owner. */
 export class Refusal extends Error {}
 
 export const messageOf = (error: unknown, otherwise: string) =>
   error instanceof Refusal ? error.message : otherwise;
+
+/** A file's own words as a message cites them, however long they are. */
+export const quoted = (cell: string) =>
+  `“${cleanText(cell.slice(0, 40))}${cell.length > 40 ? '…' : ''}”`;

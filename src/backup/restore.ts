@@ -1,0 +1,76 @@
+import { pick } from 'es-toolkit/object';
+import { aliasProblem } from '../identity/alias';
+import { peerIdOf } from '../identity/identity';
+import { nextUpdatedAtForAll } from '../imports/apply';
+import { mapInSteps } from '../imports/progress';
+import type { Data } from '../lib/data';
+import type { Movie, MyRating } from '../lib/model';
+import { listOf, rowsBy, type Rows } from '../lib/rows';
+import type { Task } from '../lib/task';
+import { cleanText } from '../lib/text';
+import { LISTS, type Snapshot } from './format';
+
+/** Whether a restore would replace anything that the owner could miss. */
+export const holdsAnything = (data: Data) =>
+  LISTS.some(name => data[name].size > 0);
+
+function* mapRows<Row>(
+  rows: Rows<Row>,
+  key: keyof Row,
+  map: (row: Row) => Row,
+): Task<Rows<Row>> {
+  return rowsBy(yield* mapInSteps(listOf(rows), map), key);
+}
+
+/** The phone's data once a file has replaced it. */
+export function* restored(
+  data: Data,
+  snapshot: Snapshot,
+  catalogue: Rows<Movie>,
+  now: number,
+): Task<Data> {
+  const { profile, identity = data.identity } = snapshot;
+  const later = nextUpdatedAtForAll(snapshot, nextUpdatedAtForAll(data, now));
+  let lastUpdatedAt = Math.max(
+    profile.lastUpdatedAt,
+    data.profile.lastUpdatedAt,
+  );
+
+  // Peers may hold this phone's version of a rating, and must see the file's as later.
+  function overMine(rating: MyRating): MyRating {
+    const mine = data.ratings.get(rating.movieId);
+    if (!mine) {
+      return rating;
+    }
+    const updatedAt =
+      mine.stars === rating.stars
+        ? Math.max(mine.updatedAt, rating.updatedAt)
+        : later;
+    lastUpdatedAt = Math.max(lastUpdatedAt, updatedAt);
+    return { ...rating, updatedAt, shared: rating.shared && mine.shared };
+  }
+
+  // No address is taken from a file.
+  const withOwnPoster = (movie: Movie): Movie =>
+    movie.posterUrl === null
+      ? movie
+      : { ...movie, posterUrl: catalogue.get(movie.id)?.posterUrl ?? null };
+
+  const ratings = yield* mapRows(snapshot.ratings, 'movieId', overMine);
+  return {
+    ...pick(snapshot, LISTS),
+    ratings,
+    movies: yield* mapRows(snapshot.movies, 'id', withOwnPoster),
+    peerMovies: yield* mapRows(snapshot.peerMovies, 'id', withOwnPoster),
+    identity,
+    profile: {
+      ...profile,
+      peerId: snapshot.identity ? peerIdOf(identity) : data.profile.peerId,
+      alias: aliasProblem(profile.alias)
+        ? data.profile.alias
+        : cleanText(profile.alias),
+      lastUpdatedAt,
+    },
+    log: profile.diagnosticsOptIn ? data.log : new Map(),
+  };
+}

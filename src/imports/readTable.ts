@@ -1,0 +1,59 @@
+import type { Task } from '../lib/task';
+import { parseTable } from './csv';
+import type { RawRow, RawRows } from './fileRow';
+import { withoutGuard } from './formulaGuard';
+import { layoutOf } from './layout';
+import { mapInSteps, stretch } from './progress';
+import type { Answers } from './question';
+
+const NOTHING = /^(-+|–|—|#?n\/?a|null|none|nan|\\n)$/i;
+const SPILLS_OVER =
+  'It has more cells than there are headings. Put quotes round any value with a comma in it.';
+
+/** Any CSV: Letterboxd's, IMDb's, MovieLens's or the owner's own. */
+export function* readTable(
+  pieces: string[],
+  name: string,
+  answers: Answers,
+): Task<RawRows> {
+  const table = yield* stretch(0, 0.7, parseTable(pieces));
+  const { source, scale, columns, list } = layoutOf(table, name, answers);
+  // A diary's links name its entries, not their movies.
+  const uriColumn = columns.ratedOn === undefined ? columns.uri : undefined;
+
+  function readRow(cells: string[]): RawRow {
+    const text = (at?: number) =>
+      at === undefined ? '' : (cells[at]?.trim() ?? '');
+    const value = (at?: number) => {
+      const cell = text(at);
+      return cell.length <= 4 && NOTHING.test(cell) ? '' : cell;
+    };
+    const link = text(columns.link);
+    const ratedOn = value(columns.ratedOn);
+    const loggedOn = value(columns.loggedOn);
+    return {
+      title: withoutGuard(text(columns.title)),
+      originalTitle: text(columns.originalTitle),
+      year: columns.year === undefined ? undefined : text(columns.year),
+      imdbId: text(columns.imdbId) || (link.includes('tt') ? link : ''),
+      uri: text(uriColumn),
+      type: value(columns.type),
+      genres: value(columns.genres),
+      director: value(columns.director),
+      rating: value(columns.rating),
+      // The day a movie was put on a watchlist is not the day it was rated.
+      ratedOn: ratedOn || (list === 'watchlist' ? '' : loggedOn),
+      addedOn: loggedOn,
+      list: list ?? (ratedOn ? 'seen' : null),
+      flaw: cells.slice(table.header.length).some(cell => cell.trim())
+        ? SPILLS_OVER
+        : undefined,
+    };
+  }
+
+  return {
+    source,
+    scale,
+    rows: yield* stretch(0.7, 1, mapInSteps(table.rows, readRow)),
+  };
+}

@@ -1,0 +1,65 @@
+import { deriveKey } from '../backup/passphrase';
+import { readDecrypted } from '../backup/readExport';
+import { restored } from '../backup/restore';
+import { keyFits, unseal, type Sealed } from '../backup/seal';
+import { parseJsonPieces } from '../imports/json';
+import { stretch } from '../imports/progress';
+import { runInSlices } from '../lib/task';
+import type { Core } from './core';
+import type { ImportFlow } from './importFlow';
+
+function* decrypt(sealed: Sealed, key: Uint8Array) {
+  const pieces = yield* stretch(0, 0.6, unseal(sealed, key));
+  const json = yield* stretch(0.6, 0.8, parseJsonPieces(pieces));
+  return yield* stretch(0.8, 1, readDecrypted(json));
+}
+
+/** Unlocking and restoring Foyer's own files. */
+export function createRestore(
+  { ports: { clock }, movies, log }: Core,
+  { state, from, save }: ImportFlow,
+) {
+  return {
+    unlock: (passphrase: string) =>
+      from('locked', async ({ sealed }, watch) => {
+        const key = await deriveKey(
+          passphrase,
+          sealed.kdf,
+          watch('Checking the passphrase…'),
+        );
+        if (!keyFits(sealed, key)) {
+          return { name: 'locked', sealed, wrongPassphrase: true };
+        }
+        const snapshot = await runInSlices(
+          decrypt(sealed, key),
+          watch('Decrypting…'),
+        );
+        return { name: 'restorable', snapshot };
+      }),
+
+    restore: () =>
+      from('restorable', async (step, watch) => {
+        const { snapshot } = step;
+        await movies.loadCatalogue();
+        const { onProgress } = watch('Restoring…');
+        const saved = await save(async all => {
+          const { catalogue } = movies.state.getState();
+          const replaced = await runInSlices(
+            restored(all, snapshot, catalogue, clock.now()),
+          );
+          onProgress(0.2);
+          const joined = await movies.reconciled(replaced);
+          onProgress(0.5);
+          return joined;
+        });
+        if (!saved) {
+          return step;
+        }
+        state.setState({ receipt: null });
+        log.note(
+          `Restored ${snapshot.ratings.size} ratings, ${snapshot.peers.size} peers`,
+        );
+        return { name: 'restored', withIdentity: !!snapshot.identity };
+      }),
+  };
+}

@@ -1,0 +1,115 @@
+import { createStore } from 'zustand/vanilla';
+import type { Snapshot } from '../backup/format';
+import type { Sealed } from '../backup/seal';
+import type { ImportFile } from '../imports/fileRow';
+import type { LoadedFile } from '../imports/openFile';
+import type { Choice, Plan } from '../imports/plan';
+import type { Prepared } from '../imports/prepare';
+import type { Answers, Question } from '../imports/question';
+import { messageOf } from '../imports/refusal';
+import type { Receipt } from '../imports/undo';
+import type { Data } from '../lib/data';
+import type { Rows } from '../lib/rows';
+import type { Core } from './core';
+import { createJobs, type Progress, type Watch } from './importJobs';
+
+export type Step =
+  | { name: 'start'; problem?: string }
+  | {
+      name: 'question';
+      question: Question;
+      loaded: LoadedFile;
+      answers: Answers;
+    }
+  | {
+      name: 'preview';
+      file: ImportFile;
+      /** The data that the file was matched against. */
+      against: Data;
+      prepared: Prepared;
+      choices: Rows<Choice>;
+      plan: Plan;
+      share: boolean;
+    }
+  | { name: 'imported'; plan: Plan; share: boolean }
+  | { name: 'locked'; sealed: Sealed; wrongPassphrase?: boolean }
+  | { name: 'restorable'; snapshot: Snapshot }
+  | { name: 'restored'; withIdentity: boolean };
+
+export type StepNamed<Name extends Step['name']> = Extract<
+  Step,
+  { name: Name }
+>;
+
+interface ImportState {
+  step: Step;
+  progress: Progress | null;
+  /** A write has begun, and can no longer be cancelled. */
+  saving: boolean;
+  /** The last import, which can be undone until the app is closed. */
+  receipt: Receipt | null;
+}
+
+const UNREADABLE =
+  'This file could not be read. Save a copy on this phone and choose that.';
+
+/** The steps that a picked file goes through, whatever it turns out to be. */
+export function createImportFlow({ lifetime, data, log }: Core) {
+  const state = createStore<ImportState>(() => ({
+    step: { name: 'start' },
+    progress: null,
+    saving: false,
+    receipt: null,
+  }));
+  const jobs = createJobs(lifetime, progress => state.setState({ progress }));
+
+  /** Works out the next step, provided that the flow is at step `name` and stays there. */
+  async function from<Name extends Step['name']>(
+    name: Name,
+    next: (step: StepNamed<Name>, watch: Watch) => Promise<Step>,
+  ) {
+    const { step } = state.getState();
+    if (step.name !== name) {
+      return;
+    }
+    await jobs.run(
+      async watch => {
+        const following = await next(step as StepNamed<Name>, watch);
+        if (state.getState().step === step) {
+          state.setState({ step: following });
+        }
+      },
+      error => {
+        state.setState({
+          step: { name: 'start', problem: messageOf(error, UNREADABLE) },
+        });
+        log.note(`File refused at step: ${name}`);
+      },
+    );
+  }
+
+  /** A new step object, so that whatever was under way finds that the flow has moved. */
+  function interrupt(step: Step) {
+    if (!state.getState().saving) {
+      jobs.cancel();
+      state.setState({ step: { ...step } });
+    }
+  }
+
+  return {
+    state,
+    from,
+    cancel: () => interrupt(state.getState().step),
+    reset: () => interrupt({ name: 'start' }),
+
+    /** One write. False if it failed, which the owner has then been told. */
+    save(edit: (all: Data) => Promise<Partial<Data>>) {
+      state.setState({ saving: true });
+      return data
+        .changeAll(edit)
+        .finally(() => state.setState({ saving: false }));
+    },
+  };
+}
+
+export type ImportFlow = ReturnType<typeof createImportFlow>;

@@ -7,12 +7,17 @@ import { useStore } from 'zustand';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { Notices } from './src/screens/common/Notices';
 import { WatchedDialog } from './src/screens/library/WatchedDialog';
+import { CrashGuard } from './src/screens/recovery/CrashGuard';
+import { RecoveryScreen } from './src/screens/recovery/RecoveryScreen';
 import type { Foyer } from './src/stores/foyer';
 import { FoyerContext, useCollectedReady, useFoyer } from './src/stores/hooks';
 import { palette } from './src/theme';
 import { themeForPaper } from './src/theme/libraryThemes';
 
 export function App({ foyer }: { foyer: Foyer }) {
+  // Not the message, which could quote the owner's data.
+  const noteCrash = (error: Error) =>
+    foyer.log.note(`Screen crashed: ${error.name}`);
   return (
     <FoyerContext value={foyer}>
       <GestureHandlerRootView style={styles.page}>
@@ -20,7 +25,9 @@ export function App({ foyer }: { foyer: Foyer }) {
           <StatusBar barStyle="light-content" />
           <KeyboardAvoidingView behavior="padding" style={styles.page}>
             <PaperProvider theme={themeForPaper}>
-              <Opened />
+              <CrashGuard onCrash={noteCrash}>
+                <Opened />
+              </CrashGuard>
               <Notices />
             </PaperProvider>
           </KeyboardAvoidingView>
@@ -33,6 +40,7 @@ export function App({ foyer }: { foyer: Foyer }) {
 function Opened() {
   const { data, movies } = useFoyer();
   const ready = useStore(data.state, state => state.data !== null);
+  const trouble = useStore(data.state, state => state.trouble);
   const settled = useCollectedReady();
 
   // Last of all, so that the catalogue never delays the first screen.
@@ -43,6 +51,9 @@ function Opened() {
     return () => cancelAnimationFrame(frame);
   }, [settled, movies]);
 
+  if (trouble) {
+    return <RecoveryScreen cause={trouble} onRetry={data.reopen} />;
+  }
   return (
     ready && (
       <>

@@ -1,9 +1,11 @@
+import { range } from 'es-toolkit/math';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { seededRandom } from '../lib/random';
 
 const GRID = 5;
+const LIT_IN_EACH_HALF = 9;
 const LIGHTNESS = [42, 58, 78];
 
 /** A face that anyone can work out from a peer ID, so it is the same on every phone. */
@@ -17,13 +19,13 @@ export const PixelAvatar = memo(function PixelAvatarOf({
   const random = seededRandom(peerId);
   const hue = Math.floor(random() * 360);
   const outlines = LIGHTNESS.map(() => '');
-  for (let y = 0; y < GRID; y++) {
-    for (let x = 0; x < GRID / 2; x++) {
-      const shade = Math.floor(random() * LIGHTNESS.length);
-      if (random() < 0.65) {
-        outlines[shade] += `M${x} ${y}h1v1h-1zM${GRID - 1 - x} ${y}h1v1h-1z`;
-      }
-    }
+  const unlit = range(GRID * Math.ceil(GRID / 2));
+  for (let lit = 0; lit < LIT_IN_EACH_HALF; lit++) {
+    const [cell = 0] = unlit.splice(Math.floor(random() * unlit.length), 1);
+    const x = Math.floor(cell / GRID);
+    const y = cell % GRID;
+    outlines[lit % LIGHTNESS.length] +=
+      `M${x} ${y}h1v1h-1zM${GRID - 1 - x} ${y}h1v1h-1z`;
   }
   const ground = {
     width: size,

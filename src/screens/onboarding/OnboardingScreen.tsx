@@ -34,7 +34,7 @@ export function OnboardingScreen() {
     <SafeAreaView style={styles.screen}>
       <Page>
         <Stack gap="s" style={styles.marquee}>
-          <FoyerMark size={56} />
+          <FoyerMark />
           <AppText role="heading" variant="display">
             Foyer
           </AppText>

@@ -1,0 +1,90 @@
+import { button, choose, expect, giveRatings, test, text } from './phones';
+
+test('onboarding needs an alias of 1 to 24 characters, and is shown once', async ({
+  open,
+}) => {
+  const phone = await open('Ana', 'fresh');
+  await button(phone, 'Get started').click();
+  await expect(phone.getByRole('alert')).toHaveText('Enter an alias.');
+  await phone.getByLabel('Your alias').fill('🎬'.repeat(25));
+  await expect(phone.getByRole('alert')).toHaveText(
+    'Use at most 24 characters.',
+  );
+  await phone.getByLabel('Your alias').fill('🎬'.repeat(24));
+  await button(phone, 'Get started').dblclick();
+  await expect(text(phone, 'Rate your first movie')).toBeVisible();
+
+  await phone.reload();
+  await expect(text(phone, 'Rate your first movie')).toBeVisible();
+});
+
+test('the library filters, sorts and toggles sharing', async ({ open }) => {
+  const phone = await open('Ana');
+  await giveRatings(phone, { tt0078748: 5, tt0073195: 3, tt0068646: 4 });
+  const rows = button(phone, /stars$/);
+  await expect(rows).toHaveText([/Godfather/, /Jaws/, /Alien/]);
+
+  await button(phone, /^Sort/).click();
+  await choose(phone, 'Most stars');
+  await expect(rows).toHaveText([/Alien/, /Godfather/, /Jaws/]);
+
+  await phone.getByRole('switch', { name: 'Share Jaws' }).click();
+  await expect(
+    text(phone, 'Peers you already met keep their copy'),
+  ).toBeVisible();
+  await choose(phone, 'Private');
+  await expect(rows).toHaveText([/Jaws/]);
+  await choose(phone, 'Shared');
+  await phone.getByRole('searchbox').pressSequentially('coppola');
+  await expect(rows).toHaveText([/Godfather/]);
+  await phone.getByRole('searchbox').fill('jaws');
+  await expect(text(phone, 'No matches')).toBeVisible();
+});
+
+test('stars follow the keyboard and a drag, and a deleted rating can be brought back', async ({
+  open,
+}) => {
+  const phone = await open('Ana');
+  await giveRatings(phone, { tt0078748: 3 });
+  await button(phone, /^Alien/).click();
+  const stars = phone.getByRole('slider', { name: 'Your rating' });
+  await stars.press('ArrowRight');
+  await expect(text(phone, /^3\.5 stars/)).toBeVisible();
+
+  const { x, y, width } = await stars.boundingBox();
+  await phone.mouse.move(x + width * 0.9, y + 20);
+  await phone.mouse.down();
+  await phone.mouse.move(x + width * 0.25, y + 20, { steps: 8 });
+  await phone.mouse.up();
+  await expect(text(phone, /^1\.5 stars/)).toBeVisible();
+
+  await button(phone, 'Delete my rating').click();
+  await expect(stars).toHaveAttribute('aria-valuetext', 'Not rated');
+  await button(phone, 'Undo').click();
+  await expect(stars).toHaveAttribute('aria-valuetext', '1.5 stars');
+});
+
+test("a movie shows its facts, and each peer's stars under their count and average", async ({
+  open,
+}) => {
+  const phone = await open('Ana');
+  await giveRatings(phone, { tt0078748: 3 });
+  await phone.evaluate(async () => {
+    const { foyer, history, catalogue } = window.phone;
+    const movie = await catalogue.get('tt0078748');
+    await foyer.data.changeAll(data =>
+      history.withMeetings(data, [
+        { alias: '<b>Ben</b>', opinions: [{ movie, stars: 2 }] },
+        { alias: 'Cleo', opinions: [{ movie, stars: 5 }] },
+      ]),
+    );
+  });
+  await button(phone, /^Alien/).click();
+
+  await expect(text(phone, 'Directed by Ridley Scott')).toBeVisible();
+  await expect(text(phone, /^With .*Sigourney Weaver/)).toBeVisible();
+  await expect(text(phone, '2 peer ratings · average 3.5')).toBeVisible();
+  await expect(button(phone, '<b>Ben</b>, 2 stars')).toContainText(
+    '<b>Ben</b>',
+  );
+});

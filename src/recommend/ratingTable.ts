@@ -1,0 +1,129 @@
+/**
+ * Ratings as typed arrays, with each movie numbered by its column. People and
+ * columns are put in an order of their own, because sums and training depend
+ * on order, and that of a Map changes with every restart.
+ */
+import type { Data } from '../lib/data';
+import { hashOf } from '../lib/random';
+import { remembered } from '../lib/remembered';
+import { copyOf, type Rows } from '../lib/rows';
+import { eachInSteps, type Task } from '../lib/task';
+import { rememberedTask } from './rememberedTask';
+
+/** One person's ratings, in rising order of column. */
+export interface Rater {
+  columns: Int32Array;
+  stars: Float64Array;
+  mean: number;
+}
+
+export interface PeerRater extends Rater {
+  peerId: string;
+}
+
+export interface RatingTable {
+  /** Every movie that anyone has rated, by column. */
+  movieIds: readonly string[];
+  columnOf: Rows<number>;
+  owner: Rater;
+  peers: readonly PeerRater[];
+  /** By column, for the movies that peers have rated, which come first. */
+  raterCounts: Int32Array;
+  starTotals: Float64Array;
+}
+
+type Ratings = Rows<{ stars: number }>;
+type Numbering = Pick<RatingTable, 'movieIds' | 'columnOf'>;
+
+export const tabulate = (data: Pick<Data, 'ratings' | 'peerRatings'>) =>
+  tableOf(data.peerRatings)(data.ratings);
+
+const tableOf = remembered((peerRatings: Rows<Ratings>) =>
+  rememberedTask(function* (own: Ratings): Task<RatingTable> {
+    const crowd = yield* crowdOf(peerRatings);
+    const numbering = yield* numberMovies([own], crowd);
+    return { ...crowd, ...numbering, owner: yield* raterOf(own, numbering) };
+  }),
+);
+
+/** The peers' part is the large one, and outlasts many of the owner's ratings. */
+const crowdOf = rememberedTask(function* (peerRatings: Rows<Ratings>) {
+  const held = Array.from(peerRatings)
+    .filter(([, ratings]) => ratings.size > 0)
+    .sort(([a], [b]) => (a < b ? -1 : 1));
+  const numbering = yield* numberMovies(held.map(([, ratings]) => ratings));
+  const raterCounts = new Int32Array(numbering.movieIds.length);
+  const starTotals = new Float64Array(numbering.movieIds.length);
+  const peers: PeerRater[] = [];
+  for (const [peerId, ratings] of held) {
+    const rater = yield* raterOf(ratings, numbering);
+    peers.push({ peerId, ...rater });
+    rater.columns.forEach((column, at) => {
+      raterCounts[column]!++;
+      starTotals[column]! += rater.stars[at]!;
+    });
+  }
+  return { ...numbering, peers, raterCounts, starTotals };
+});
+
+const BUCKETS = 1024;
+
+/** Gives a column to each movie that has none yet. */
+function* numberMovies(
+  people: readonly Ratings[],
+  before: Numbering = { movieIds: [], columnOf: new Map() },
+): Task<Numbering> {
+  const movieIds = before.movieIds.slice();
+  const columnOf = copyOf(before.columnOf);
+  // One sort of every id could not be paused. Many small ones can.
+  const buckets = Array.from({ length: BUCKETS }, (): string[] => []);
+  for (const ratings of people) {
+    const unmet: string[] = [];
+    ratings.forEach((_, id) => columnOf.has(id) || unmet.push(id));
+    yield;
+    yield* eachInSteps(unmet, id => {
+      columnOf.set(id, -1);
+      buckets[hashOf(id) % BUCKETS]!.push(id);
+    });
+  }
+  yield* eachInSteps(
+    buckets,
+    ids => ids.sort().forEach(id => columnOf.set(id, movieIds.push(id) - 1)),
+    32,
+  );
+  return { movieIds, columnOf };
+}
+
+function* raterOf(ratings: Ratings, { columnOf }: Numbering): Task<Rater> {
+  // Half stars ride in the low four bits, so that a plain sort orders both.
+  const columns = new Int32Array(ratings.size);
+  let count = 0;
+  let total = 0;
+  ratings.forEach((rating, id) => {
+    columns[count++] = (columnOf.get(id)! << 4) | (rating.stars * 2);
+    total += rating.stars;
+  });
+  yield;
+  const stars = new Float64Array(count);
+  columns.sort().forEach((packed, at) => {
+    columns[at] = packed >> 4;
+    stars[at] = (packed & 15) / 2;
+  });
+  yield;
+  return { columns, stars, mean: total / count };
+}
+
+/** The stars that someone gave a movie, found by bisection. */
+export function starsOf({ columns, stars }: Rater, column: number) {
+  let low = 0;
+  let high = columns.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (columns[middle]! < column) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return columns[low] === column ? stars[low] : undefined;
+}

@@ -1,0 +1,92 @@
+/**
+ * Which movies go with the owner's? The owner's library o is rebuilt as a blend
+ * a of the peers' libraries X (stars, or 0), by ridge regression:
+ *
+ *   (XXᵀ + λI)a = Xo
+ *
+ * and the blend Xᵀa is read off for the other movies. Conjugate gradients solve
+ * it in a few passes over the ratings, without forming any matrix.
+ */
+import { sumBy } from 'es-toolkit/math';
+import { eachInSteps, type Task } from '../lib/task';
+import type { Corpus } from './corpus';
+import type { Rater } from './ratingTable';
+
+const PASSES = 8;
+const SOLVED = 1e-20;
+const PEERS_PER_STEP = 8;
+
+export function* ridgeBlend(
+  { table: { owner, peers }, movies }: Corpus,
+  penalty: number,
+): Task<Float64Array> {
+  const width = movies.length;
+  const diagonal: number[] = [];
+  yield* eachInSteps(
+    peers,
+    ({ stars }) =>
+      diagonal.push(stars.reduce((sum, x) => sum + x * x, penalty)),
+    PEERS_PER_STEP,
+  );
+
+  let weights = peers.map(() => 0);
+  let direction = weights;
+  let residual = yield* overlaps(peers, yield* blend([owner], [1], width));
+  let lastError = Infinity;
+  for (let pass = 0; pass < PASSES; pass++) {
+    const scaled = residual.map((value, at) => value / diagonal[at]!);
+    const error = dot(residual, scaled);
+    if (error < SOLVED) {
+      break;
+    }
+    direction = plus(scaled, error / lastError, direction);
+    const mixed = yield* blend(peers, direction, width);
+    const image = plus(yield* overlaps(peers, mixed), penalty, direction);
+    const step = error / dot(direction, image);
+    weights = plus(weights, step, direction);
+    residual = plus(residual, -step, image);
+    lastError = error;
+  }
+  return yield* blend(peers, weights, width);
+}
+
+const dot = (a: number[], b: number[]) => sumBy(a, (x, at) => x * b[at]!);
+
+const plus = (a: number[], times: number, b: number[]) =>
+  a.map((x, at) => x + times * b[at]!);
+
+/** Xᵀa */
+function* blend(raters: readonly Rater[], weights: number[], width: number) {
+  const sums = new Float64Array(width);
+  yield* eachInSteps(
+    raters,
+    (rater, at) => addRatings(sums, rater, weights[at]!),
+    PEERS_PER_STEP,
+  );
+  return sums;
+}
+
+function addRatings(sums: Float64Array, { columns, stars }: Rater, by: number) {
+  for (let at = 0, end = columns.length; at < end; at++) {
+    sums[columns[at]!]! += by * stars[at]!;
+  }
+}
+
+/** Xy */
+function* overlaps(raters: readonly Rater[], values: Float64Array) {
+  const sums: number[] = [];
+  yield* eachInSteps(
+    raters,
+    rater => sums.push(overlap(rater, values)),
+    PEERS_PER_STEP,
+  );
+  return sums;
+}
+
+function overlap({ columns, stars }: Rater, values: Float64Array) {
+  let sum = 0;
+  for (let at = 0, end = columns.length; at < end; at++) {
+    sum += stars[at]! * values[columns[at]!]!;
+  }
+  return sum;
+}

@@ -1,0 +1,35 @@
+/** The saved lists: the latest for each algorithm and choice of candidates. */
+import { maxBy } from 'es-toolkit/array';
+import type { Data } from '../lib/data';
+import type { RecommendationRun } from '../lib/model';
+import { listOf, rowsWhere, withRow } from '../lib/rows';
+import type { Request } from './recommend';
+
+const answers = (
+  run: RecommendationRun,
+  { algorithm = run.algorithm, candidates = run.candidates }: Partial<Request>,
+) => run.algorithm === algorithm && run.candidates === candidates;
+
+export const latestRun = (
+  runs: Data['runs'],
+  request: Partial<Request> = {},
+): RecommendationRun | undefined =>
+  maxBy(
+    listOf(runs).filter(run => answers(run, request)),
+    run => run.computedAt,
+  );
+
+/** A list names people and their stars, so it must not outlive their ratings. */
+export const keepRun = (
+  { runs, peerRatings }: Data,
+  run: RecommendationRun,
+): Partial<Data> =>
+  run.peerIds.every(peerId => peerRatings.get(peerId)?.size)
+    ? {
+        runs: withRow(
+          rowsWhere(runs, other => !answers(other, run)),
+          run.id,
+          run,
+        ),
+      }
+    : {};

@@ -1,0 +1,135 @@
+/**
+ * Stochastic gradient descent for matrix factorization. For each rating, with
+ * error e = stars − (μ + b(u) + b(i) + p(u)·q(i)):
+ *
+ *   b ← b + γ(e − λb)    p ← p + γ(e·q − λp)    q ← q + γ(e·p − λq)
+ */
+import { sumBy } from 'es-toolkit/math';
+import { seededRandom } from '../lib/random';
+import type { Task } from '../lib/task';
+import type { Rater, RatingTable } from './ratingTable';
+
+export const FACTORS = 10;
+export const LEARNING_RATE = 0.01;
+export const REGULARIZATION = 0.05;
+export const EPOCHS = 30;
+const STARTING_RANGE = 0.1;
+
+/** A person's or a movie's row holds its factors, then its bias. */
+export const ROW = FACTORS + 1;
+export const BIAS = FACTORS;
+
+export interface Factors {
+  mean: number;
+  people: ReadonlyMap<Rater, Float64Array>;
+  /** The rows of all rated movies, end to end. */
+  movies: Float64Array;
+}
+
+export function* train(table: RatingTable): Task<Factors> {
+  const raters = [...table.peers, table.owner].filter(
+    rater => rater.stars.length > 0,
+  );
+  const mean =
+    sumBy(raters, rater => rater.mean * rater.stars.length) /
+    sumBy(raters, rater => rater.stars.length);
+
+  const random = seededRandom('factors');
+  const movies = yield* startingRows(table.movieIds.length, random);
+  const people = new Map<Rater, Float64Array>();
+  for (const rater of raters) {
+    people.set(rater, yield* startingRows(1, random));
+  }
+
+  for (let epoch = 0; epoch < EPOCHS; epoch++) {
+    for (let at = 0; at < raters.length; at++) {
+      descend(raters[at]!, people.get(raters[at]!)!, movies, mean);
+      yield epoch / EPOCHS;
+    }
+  }
+  return { mean, people, movies };
+}
+
+function* startingRows(
+  count: number,
+  random: () => number,
+): Task<Float64Array> {
+  const rows = new Float64Array(count * ROW);
+  for (let row = 0; row < count; row++) {
+    for (let factor = 0; factor < FACTORS; factor++) {
+      rows[row * ROW + factor] = (2 * random() - 1) * STARTING_RANGE;
+    }
+    if (row % 200 === 0) {
+      yield;
+    }
+  }
+  return rows;
+}
+
+/**
+ * One pass over one person's ratings. The ten factors are written out, and the
+ * person's are kept in locals: on Hermes that is twice as fast as a loop.
+ */
+function descend(
+  { columns, stars }: Rater,
+  person: Float64Array,
+  movies: Float64Array,
+  mean: number,
+) {
+  const keep = 1 - LEARNING_RATE * REGULARIZATION;
+  let p0 = person[0]!;
+  let p1 = person[1]!;
+  let p2 = person[2]!;
+  let p3 = person[3]!;
+  let p4 = person[4]!;
+  let p5 = person[5]!;
+  let p6 = person[6]!;
+  let p7 = person[7]!;
+  let p8 = person[8]!;
+  let p9 = person[9]!;
+  let bias = person[BIAS]!;
+
+  for (let at = 0, end = columns.length; at < end; at++) {
+    const row = columns[at]! * ROW;
+    const q0 = movies[row]!;
+    const q1 = movies[row + 1]!;
+    const q2 = movies[row + 2]!;
+    const q3 = movies[row + 3]!;
+    const q4 = movies[row + 4]!;
+    const q5 = movies[row + 5]!;
+    const q6 = movies[row + 6]!;
+    const q7 = movies[row + 7]!;
+    const q8 = movies[row + 8]!;
+    const q9 = movies[row + 9]!;
+    const movieBias = movies[row + BIAS]!;
+    // prettier-ignore
+    const predicted = mean + bias + movieBias +
+      p0 * q0 + p1 * q1 + p2 * q2 + p3 * q3 + p4 * q4 +
+      p5 * q5 + p6 * q6 + p7 * q7 + p8 * q8 + p9 * q9;
+    const step = LEARNING_RATE * (stars[at]! - predicted);
+
+    movies[row] = keep * q0 + step * p0;
+    movies[row + 1] = keep * q1 + step * p1;
+    movies[row + 2] = keep * q2 + step * p2;
+    movies[row + 3] = keep * q3 + step * p3;
+    movies[row + 4] = keep * q4 + step * p4;
+    movies[row + 5] = keep * q5 + step * p5;
+    movies[row + 6] = keep * q6 + step * p6;
+    movies[row + 7] = keep * q7 + step * p7;
+    movies[row + 8] = keep * q8 + step * p8;
+    movies[row + 9] = keep * q9 + step * p9;
+    movies[row + BIAS] = keep * movieBias + step;
+    p0 = keep * p0 + step * q0;
+    p1 = keep * p1 + step * q1;
+    p2 = keep * p2 + step * q2;
+    p3 = keep * p3 + step * q3;
+    p4 = keep * p4 + step * q4;
+    p5 = keep * p5 + step * q5;
+    p6 = keep * p6 + step * q6;
+    p7 = keep * p7 + step * q7;
+    p8 = keep * p8 + step * q8;
+    p9 = keep * p9 + step * q9;
+    bias = keep * bias + step;
+  }
+  person.set([p0, p1, p2, p3, p4, p5, p6, p7, p8, p9, bias]);
+}

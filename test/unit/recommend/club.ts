@@ -1,0 +1,97 @@
+import { newOwner } from '../../../src/identity/newOwner';
+import { nothingCollected } from '../../../src/lib/data';
+import { seededRandom } from '../../../src/lib/random';
+import { rowsBy } from '../../../src/lib/rows';
+import { GENRES, sketchMovie } from '../../../src/movies/movie';
+import { gather } from '../../../src/recommend/corpus';
+import { recommend } from '../../../src/recommend/recommend';
+import { withMeetings, withRatings } from '../../support/history';
+
+export const REQUESTS = ['ucf', 'content', 'mf'].flatMap(algorithm =>
+  ['safeBets', 'longShots'].map(candidates => ({ algorithm, candidates })),
+);
+
+let lastNumber = 1_000_000;
+
+export const film = (title, facts = {}) =>
+  sketchMovie({
+    id: `tt${++lastNumber}`,
+    title,
+    year: 2000,
+    genres: ['Drama'],
+    ...facts,
+  });
+
+/** "Horror 1", "Horror 2" and so on. */
+export const filmsOf = (genre, count, facts = {}) =>
+  Array.from({ length: count }, (_, at) =>
+    film(`${genre} ${at + 1}`, { genres: [genre], ...facts }),
+  );
+
+/** Pairs movies with stars. One number stands for all of them. */
+export const gave = (movies, stars) =>
+  movies.map((movie, at) => ({ movie, stars: stars[at] ?? stars, at: 1 }));
+
+/** Adds the owner's opinions, and those of `peers` by alias. */
+export const withClub = (data, { own, peers = {} }) =>
+  withMeetings(
+    withRatings(data, own),
+    Object.entries(peers).map(([alias, opinions]) => ({ alias, opinions })),
+  );
+
+const freshInstall = { ...newOwner(0), ...nothingCollected };
+
+export const sourcesOf = club => ({
+  ...withClub(freshInstall, club),
+  catalogue: rowsBy(club.catalogue ?? [], 'id'),
+});
+
+/** An owner and some peers, who have each rated a third of 150 movies at random. */
+export function randomClub(peerCount = 6) {
+  const random = seededRandom('club');
+  const roll = sides => Math.floor(random() * sides);
+  const catalogue = Array.from({ length: 150 }, (_, at) =>
+    film(`Movie ${at}`, {
+      year: 1970 + roll(50),
+      genres: [GENRES[roll(4)], GENRES[4 + roll(4)]],
+      director: `Director ${roll(30)}`,
+      actors: [`Actor ${roll(60)}`],
+      fame: 1 + roll(4),
+    }),
+  );
+  const opinions = () =>
+    catalogue
+      .filter(() => roll(3) === 0)
+      .flatMap(movie => gave([movie], 2 + roll(7) / 2));
+  const peers = Array.from({ length: peerCount }, (_, at) => [
+    `Peer ${at}`,
+    opinions(),
+  ]);
+  return { catalogue, own: opinions(), peers: Object.fromEntries(peers) };
+}
+
+export function finish(task) {
+  let step = task.next();
+  while (!step.done) {
+    step = task.next();
+  }
+  return step.value;
+}
+
+/** The list's items, each with its title. */
+export function listFor(sources, algorithm, candidates = 'safeBets') {
+  const { index } = finish(gather(sources));
+  return finish(recommend(sources, { algorithm, candidates })).items.map(
+    item => ({ ...item, title: index.get(item.movieId).title }),
+  );
+}
+
+export const titles = list => list.map(({ title }) => title);
+
+/** What one algorithm makes of one movie, for the owner. */
+export function verdict(predictor, club, movie) {
+  const corpus = finish(gather(sourcesOf(club)));
+  const { score, because } = finish(predictor(corpus, corpus.table.owner));
+  const column = corpus.movies.findIndex(({ id }) => id === movie.id);
+  return { score: score(column), because: () => because(column) };
+}

@@ -1,5 +1,65 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useMemo } from 'react';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
+import { MovieRow } from '../../components/ListRow';
+import type { HiddenMovie } from '../../lib/model';
+import { listOf } from '../../lib/rows';
+import { lostMovie } from '../../movies/movie';
+import { useAppNavigation } from '../../navigation/routes';
+import { useData, useFoyer, useMovieIndex } from '../../stores/hooks';
 import { PushedScreen } from '../common/Screen';
+import { HIDING_REASONS } from './wording';
 
 export function HiddenMoviesScreen() {
-  return <PushedScreen title="Hidden movies">{null}</PushedScreen>;
+  const hidden = useData(data => data.hidden);
+  const newestFirst = useMemo(
+    () => listOf(hidden).sort((a, b) => b.hiddenAt - a.hiddenAt),
+    [hidden],
+  );
+  return (
+    <PushedScreen title="Hidden movies">
+      {hidden.size === 0 ? (
+        <EmptyState
+          icon={EyeOff}
+          title="Nothing hidden"
+          text="Hide a pick that you have seen or don't want, and it stays out of your lists. You can bring it back here."
+        />
+      ) : (
+        <List
+          data={newestFirst}
+          keyExtractor={({ movieId }) => movieId}
+          renderItem={({ item }) => <HiddenRow {...item} />}
+        />
+      )}
+    </PushedScreen>
+  );
+}
+
+function HiddenRow({ movieId, reason }: HiddenMovie) {
+  const navigation = useAppNavigation();
+  const { library } = useFoyer();
+  const movie = useMovieIndex().get(movieId) ?? lostMovie(movieId);
+  return (
+    <MovieRow
+      movie={movie}
+      spoken={HIDING_REASONS[reason]}
+      onPress={() => navigation.navigate('MovieDetail', { movieId })}
+      trailing={
+        <Button
+          label="Unhide"
+          spoken={`Unhide ${movie.title}`}
+          variant="plain"
+          compact
+          onPress={() => library.unhide(movieId)}
+        />
+      }
+    >
+      <AppText variant="small" tone="quiet">
+        {HIDING_REASONS[reason]}
+      </AppText>
+    </MovieRow>
+  );
 }

@@ -1,0 +1,41 @@
+import Svg, { Rect } from 'react-native-svg';
+import { AppText } from '../../components/AppText';
+import { Inline } from '../../components/Stack';
+import { counted } from '../../lib/text';
+import { palette } from '../../theme';
+
+/** How many raters light each bar. */
+const BARS = [1, 2, 4, 8];
+
+const FAME = [
+  'No peer ratings',
+  'Little known',
+  'Fairly known',
+  'Well known',
+  'Very well known',
+];
+
+/** How much evidence stands behind a pick: its raters, or else its fame. */
+export function Backing({ raters, fame }: { raters: number; fame: number }) {
+  return (
+    <Inline fill>
+      {raters > 0 && (
+        <Svg aria-hidden width={18} height={12}>
+          {BARS.map((least, at) => (
+            <Rect
+              key={least}
+              x={at * 5}
+              y={9 - at * 3}
+              width={3}
+              height={3 + at * 3}
+              fill={raters >= least ? palette.soft : palette.line}
+            />
+          ))}
+        </Svg>
+      )}
+      <AppText variant="tiny" tone="quiet" fill>
+        {raters > 0 ? counted(raters, 'peer rating') : FAME[fame]}
+      </AppText>
+    </Inline>
+  );
+}

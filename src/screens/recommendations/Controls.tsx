@@ -1,0 +1,70 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Users from 'lucide-react-native/icons/users';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Chips } from '../../components/Chips';
+import { Inline, Stack } from '../../components/Stack';
+import { useAppNavigation } from '../../navigation/routes';
+import { useFoyer } from '../../stores/hooks';
+import { useRecommendations } from '../../stores/recommendationHooks';
+import { palette, space } from '../../theme';
+import { Segments } from './Segments';
+import { ALGORITHM_NAMES, CANDIDATE_NAMES } from './wording';
+
+export function Controls() {
+  const navigation = useAppNavigation();
+  const { choose, compute } = useFoyer().recommendations;
+  const { algorithm, candidates, computing } = useRecommendations();
+  return (
+    <Stack style={styles.controls}>
+      <Segments
+        label="Algorithm"
+        options={ALGORITHM_NAMES}
+        chosen={algorithm}
+        onChoose={chosen => choose({ algorithm: chosen })}
+      />
+      <Inline wrap gap="xs" style={styles.compute}>
+        <Chips
+          label="Candidates"
+          options={CANDIDATE_NAMES}
+          chosen={candidates}
+          onChoose={chosen => choose({ candidates: chosen })}
+        />
+        <Button
+          label="Compute"
+          compact
+          disabled={computing}
+          onPress={compute}
+        />
+      </Inline>
+      <Inline wrap gap="xs" style={styles.links}>
+        <Button
+          label="Watch together"
+          icon={Users}
+          variant="plain"
+          compact
+          onPress={() => navigation.navigate('WatchTogether')}
+        />
+        <Button
+          label="Hidden"
+          spoken="Hidden movies"
+          icon={EyeOff}
+          variant="plain"
+          compact
+          onPress={() => navigation.navigate('HiddenMovies')}
+        />
+      </Inline>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    paddingTop: space.m,
+    paddingHorizontal: space.l,
+    borderBottomWidth: 1,
+    borderColor: palette.line,
+  },
+  compute: { justifyContent: 'space-between', marginTop: space.s },
+  links: { justifyContent: 'space-between', marginHorizontal: -space.m },
+});

@@ -1,0 +1,109 @@
+import Equal from 'lucide-react-native/icons/equal';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { Button, type ButtonProps } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import type { Algorithm } from '../../lib/model';
+import { counted } from '../../lib/text';
+import { useAppNavigation, type TabRoutes } from '../../navigation/routes';
+import { MIN_RATINGS, type Shortfall } from '../../recommend/needs';
+import type { Request } from '../../recommend/recommend';
+import { latestRun } from '../../recommend/runs';
+import { useData, useFoyer } from '../../stores/hooks';
+import { ALGORITHM_SUMMARIES } from './wording';
+
+export function NotEnough({
+  algorithm,
+  shortfall: { ratings, peer },
+}: {
+  algorithm: Algorithm;
+  shortfall: Shortfall;
+}) {
+  const navigation = useAppNavigation();
+  const { choose } = useFoyer().recommendations;
+  const steps = [
+    ratings > 0 && `Rate ${counted(ratings, 'more movie')}.`,
+    peer && 'Swap ratings with someone nearby.',
+    peer && 'Content works without anyone else.',
+  ];
+  return (
+    <EmptyState
+      icon={Sparkles}
+      title={`Need at least ${MIN_RATINGS} of your ratings${algorithm === 'content' ? '' : ' and 1 peer'}`}
+      text={steps.filter(Boolean).join(' ')}
+    >
+      {ratings > 0 ? (
+        <Button
+          label="Find a movie to rate"
+          variant="outlined"
+          onPress={() => navigation.navigate('MovieSearch')}
+        />
+      ) : (
+        <>
+          <TabButton label="Go to Exchange" tab="Exchange" />
+          <Button
+            label="Use Content"
+            variant="plain"
+            onPress={() => choose({ algorithm: 'content' })}
+          />
+        </>
+      )}
+    </EmptyState>
+  );
+}
+
+export function AllAlike() {
+  return (
+    <EmptyState
+      icon={Equal}
+      title="All your ratings are the same"
+      text="Content learns from what you like more and less than usual. Give a few movies different stars."
+    >
+      <TabButton label="Go to Library" tab="Library" />
+    </EmptyState>
+  );
+}
+
+export function NotComputed({ algorithm }: Request) {
+  const { choose } = useFoyer().recommendations;
+  const last = useData(data => latestRun(data.runs));
+  return (
+    <EmptyState
+      icon={Sparkles}
+      title="Tap Compute for your top 20"
+      text={ALGORITHM_SUMMARIES[algorithm]}
+    >
+      {last && (
+        <Button
+          label="Show your last list"
+          variant="plain"
+          onPress={() => choose(last)}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+export function NothingToSuggest() {
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="Nothing to suggest"
+      text="Rate more movies or meet more people, then compute again. Another algorithm may find something now."
+    />
+  );
+}
+
+function TabButton({
+  tab,
+  label,
+}: Pick<ButtonProps, 'label'> & { tab: keyof TabRoutes }) {
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      label={label}
+      variant="outlined"
+      onPress={() => navigation.navigate('Tabs', { screen: tab })}
+    />
+  );
+}

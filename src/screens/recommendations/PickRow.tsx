@@ -1,0 +1,64 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Star from 'lucide-react-native/icons/star';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { Inline } from '../../components/Stack';
+import type { Algorithm, Movie } from '../../lib/model';
+import type { Suggestion } from '../../recommend/recommend';
+import { matchPercent, shownStars } from '../../recommend/scores';
+import { space } from '../../theme';
+import { Backing } from './Backing';
+import { ScoredRow, type Score } from './ScoredRow';
+import { WatchlistButton } from './WatchlistButton';
+
+const present = (algorithm: Algorithm, score: number): Score =>
+  algorithm === 'content'
+    ? { value: `${matchPercent(score)}%`, caption: 'match' }
+    : { value: shownStars(score).toFixed(1), caption: 'for you', stars: true };
+
+export const PickRow = memo(function PickRowOf({
+  item: { score, reason, raters },
+  movie,
+  algorithm,
+  place,
+  onRate,
+  onHide,
+}: {
+  item: Suggestion;
+  movie: Movie;
+  algorithm: Algorithm;
+  place: number;
+  onRate: (movie: Movie) => void;
+  onHide: (movie: Movie) => void;
+}) {
+  return (
+    <ScoredRow
+      movie={movie}
+      rank={score === null ? null : { place, ...present(algorithm, score) }}
+    >
+      <AppText variant="small" tone="soft">
+        {reason}
+      </AppText>
+      <Inline gap="xs" style={styles.actions}>
+        <Backing raters={raters} fame={movie.fame} />
+        <WatchlistButton movie={movie} />
+        <IconButton
+          icon={Star}
+          tone="soft"
+          label={`Rate ${movie.title}`}
+          onPress={() => onRate(movie)}
+        />
+        <IconButton
+          icon={EyeOff}
+          tone="soft"
+          label={`Hide ${movie.title}`}
+          onPress={() => onHide(movie)}
+        />
+      </Inline>
+    </ScoredRow>
+  );
+});
+
+const styles = StyleSheet.create({ actions: { marginRight: -space.m } });

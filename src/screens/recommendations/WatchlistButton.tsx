@@ -1,0 +1,24 @@
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import { IconButton } from '../../components/IconButton';
+import type { Movie } from '../../lib/model';
+import { useData, useFoyer } from '../../stores/hooks';
+
+export function WatchlistButton({ movie }: { movie: Movie }) {
+  const { library } = useFoyer();
+  return useData(data => data.watchlist.has(movie.id)) ? (
+    <IconButton
+      icon={BookmarkCheck}
+      tone="gold"
+      label={`Remove ${movie.title} from watchlist`}
+      onPress={() => library.removeFromWatchlist(movie)}
+    />
+  ) : (
+    <IconButton
+      icon={BookmarkPlus}
+      tone="soft"
+      label={`Add ${movie.title} to watchlist`}
+      onPress={() => library.addToWatchlist(movie)}
+    />
+  );
+}

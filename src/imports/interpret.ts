@@ -22,9 +22,11 @@ const NOT_MOVIES = {
 function* surveyColumns(rows: RawRow[]) {
   const scoreOf = memoize(readScore);
   const values: number[] = [];
+  let stated: number | undefined;
   const days = new Set<string>();
   yield* mapInSteps(rows, ({ rating, ratedOn, addedOn, flaw }) => {
     const score = flaw ? null : scoreOf(rating);
+    stated ??= score?.outOf;
     if (score?.value && !score.outOf) {
       values.push(score.value);
     }
@@ -32,13 +34,21 @@ function* surveyColumns(rows: RawRow[]) {
       cell => /^\d{4}/.test(cell) || days.add(dayPart(cell)),
     );
   });
-  return { values, days: Array.from(days) };
+  return { values, stated, days: Array.from(days) };
 }
 
 /** Turns any format's cells into movies, stars and dates. */
 export function* interpret(raw: RawRows, answers: Answers): Task<ImportFile> {
-  const { values, days } = yield* stretch(0, 0.1, surveyColumns(raw.rows));
-  const scale = raw.scale ?? (Number(answers.scale) || scaleOfValues(values));
+  const { values, stated, days } = yield* stretch(
+    0,
+    0.1,
+    surveyColumns(raw.rows),
+  );
+  const scale =
+    raw.scale ??
+    (Number(answers.scale) ||
+      (values.length === 0 && stated) ||
+      scaleOfValues(values));
   const dayFirst = isDayFirst(days, answers.dates);
 
   // These cells repeat, so each spelling is read once.
@@ -78,9 +88,7 @@ export function* interpret(raw: RawRows, answers: Answers): Task<ImportFile> {
     };
   }
 
-  return {
-    source: raw.source,
-    scale: values.length > 0 ? scale : null,
-    rows: yield* stretch(0.1, 1, mapInSteps(raw.rows, readRow, 25)),
-  };
+  const rows = yield* stretch(0.1, 1, mapInSteps(raw.rows, readRow, 25));
+  const rated = rows.some(({ stars }) => stars !== null);
+  return { source: raw.source, scale: rated ? scale : null, rows };
 }

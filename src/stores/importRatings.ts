@@ -28,7 +28,7 @@ export function createRatingsImport(
 
   async function preview(file: ImportFile, watch: Watch): Promise<Step> {
     const matching = watch('Matching movies…');
-    await Promise.all([data.opened(), movies.loadCatalogue()]);
+    await movies.loadCatalogue();
     const choices = new Map<string, Choice>();
     const weighed = await runInSlices(
       weigh(file, data.get(), choices),

@@ -54,6 +54,7 @@ export function createImportStore(core: Core) {
           return step;
         }
         watch(READING);
+        await core.data.opened();
         return open(await loadFile(picked), {}, watch);
       }),
 

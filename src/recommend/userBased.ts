@@ -13,7 +13,7 @@ import { gaveIt, opinionsOf } from './opinions';
 import type { Predictor } from './predictor';
 import type { PeerRater, Rater } from './ratingTable';
 
-const NEIGHBOURS = 20;
+export const NEIGHBOURS = 20;
 export const MIN_IN_COMMON = 3;
 /** A lift counts for half when the similarities behind it add up to this. */
 const DOUBT = 2;

@@ -1,3 +1,4 @@
+import { finish } from '../../../bench/recommend/finish';
 import { newOwner } from '../../../src/identity/newOwner';
 import { nothingCollected } from '../../../src/lib/data';
 import { seededRandom } from '../../../src/lib/random';
@@ -6,6 +7,8 @@ import { GENRES, sketchMovie } from '../../../src/movies/movie';
 import { gather } from '../../../src/recommend/corpus';
 import { recommend } from '../../../src/recommend/recommend';
 import { withMeetings, withRatings } from '../../support/history';
+
+export { finish };
 
 export const REQUESTS = ['ucf', 'content', 'mf'].flatMap(algorithm =>
   ['safeBets', 'longShots'].map(candidates => ({ algorithm, candidates })),
@@ -68,14 +71,6 @@ export function randomClub(peerCount = 6) {
     opinions(),
   ]);
   return { catalogue, own: opinions(), peers: Object.fromEntries(peers) };
-}
-
-export function finish(task) {
-  let step = task.next();
-  while (!step.done) {
-    step = task.next();
-  }
-  return step.value;
 }
 
 /** The list's items, each with its title. */

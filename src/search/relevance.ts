@@ -17,6 +17,7 @@ const POINTS = {
   scattered: 140,
 
   perFameTier: 6,
+  originalTitle: -14,
   articleSkipped: -2,
   articleDropped: -45,
   sameYear: 30,
@@ -47,15 +48,21 @@ export function relevanceTo(reading: Reading): (entry: Entry) => number {
   const begun = new RegExp(
     phrase(letters < MIN_RUN_TOGETHER ? escapeRegExp : anySpacing),
   );
-  const each = terms.map(term => new RegExp(` ${pattern(term, anySpacing)}`));
-  const scatteredIn = (words: string) =>
-    each.length > 1 && each.every(term => term.test(words));
+  const scattered = (ending: string) => {
+    const each = terms.map(
+      term => new RegExp(` ${pattern(term, anySpacing)}${ending}`),
+    );
+    return (words: string) =>
+      each.length > 1 && each.every(term => term.test(words));
+  };
+  const startsScatteredIn = scattered('');
+  const wordsScatteredIn = scattered(' ');
 
   function asTitle(title: string) {
     const words = whole.exec(title);
     const match = words ?? begun.exec(title);
     if (!match) {
-      return scatteredIn(title) ? POINTS.scatteredInTitle : 0;
+      return startsScatteredIn(title) ? POINTS.scatteredInTitle : 0;
     }
     if (match.index > 0 && !isArticle(title.slice(1, match.index))) {
       return words ? POINTS.laterWords : POINTS.startOfLaterWord;
@@ -76,7 +83,7 @@ export function relevanceTo(reading: Reading): (entry: Entry) => number {
     if (begun.test(entry.cast)) {
       return whole.test(entry.cast) ? POINTS.actor : POINTS.startOfName;
     }
-    return scatteredIn(allWords(entry)) ? POINTS.scattered : 0;
+    return wordsScatteredIn(allWords(entry)) ? POINTS.scattered : 0;
   }
 
   const mayBeName = letters >= MIN_NAME_LETTERS && !reading.articleDropped;
@@ -84,7 +91,7 @@ export function relevanceTo(reading: Reading): (entry: Entry) => number {
     const points =
       Math.max(
         asTitle(entry.title),
-        entry.original ? asTitle(entry.original) : 0,
+        entry.original ? asTitle(entry.original) + POINTS.originalTitle : 0,
       ) || (mayBeName ? asPeople(entry) : 0);
     return points && points + extraPoints(reading, entry);
   };

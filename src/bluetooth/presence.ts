@@ -44,7 +44,7 @@ export function beginPresence(equipment: Equipment, radioFree: Promise<void>) {
     roster,
     me,
     radioFree,
-    onDiallingChange: () => learn({}),
+    onEngagedChange: () => learn({}),
   });
   const beacon = createBeacon(peripheral, switchboard.admit, isFindable =>
     learn({ isFindable }),
@@ -64,7 +64,8 @@ export function beginPresence(equipment: Equipment, radioFree: Promise<void>) {
     }
     const { power, advert, isRadioFree, onNearby } = Object.assign(known, news);
     const isOn = power === 'on';
-    scanner.setWanted(isOn && !!onNearby && !switchboard.isDialling());
+    // A scan takes radio time from a call: dials fail and transfers slow down.
+    scanner.setWanted(isOn && !!onNearby && !switchboard.isEngaged());
     if (isOn && isRadioFree && advert) {
       beacon.show(advert);
     }

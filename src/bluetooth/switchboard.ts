@@ -18,12 +18,12 @@ interface Wiring {
   events: LinkEvents;
   /** Resolves when whoever had the radio before has let go of it. */
   radioFree: Promise<unknown>;
-  onDiallingChange: () => void;
+  onEngagedChange: () => void;
 }
 
 /** Holds one call at a time, and decides who gets it. */
 export function createSwitchboard(wiring: Wiring) {
-  const { roster, me, events, onDiallingChange } = wiring;
+  const { roster, me, events, onEngagedChange } = wiring;
   const lines = new Set<Line>();
   let current: Call | undefined;
   let isClosed = false;
@@ -45,7 +45,7 @@ export function createSwitchboard(wiring: Wiring) {
       call.life.abort();
       call.attempt?.line.hangUp();
       call.line?.hangUp();
-      onDiallingChange();
+      onEngagedChange();
     }
   }
 
@@ -54,7 +54,7 @@ export function createSwitchboard(wiring: Wiring) {
     call.line = line;
     call.attempt?.line.hangUp();
     call.outcome.resolve('connected');
-    onDiallingChange();
+    onEngagedChange();
     line.watchProgress(progress => events.emit('progress', progress));
     events.emit('connected', { role, handle: call.handle });
 
@@ -119,14 +119,15 @@ export function createSwitchboard(wiring: Wiring) {
   }
 
   return {
-    isDialling: () => current !== undefined && isRinging(current),
+    /** Dialling or connected. */
+    isEngaged: () => current !== undefined,
 
     async connect(handle: string): Promise<DialOutcome> {
       if (current) {
         return current.handle === handle ? current.outcome.promise : 'busy';
       }
       const call = (current = createCall(handle));
-      onDiallingChange();
+      onEngagedChange();
       dials = dials.then(() => place(call));
       return call.outcome.promise;
     },

@@ -31,7 +31,7 @@ test.each([
   ada.handset.dialsToFail = failures;
   expect(await settled(ada.call('Bo'))).toBe(outcome);
   expect(ada.handset.dials).toBe(3);
-  expect(ada.handset.scans).toBe(1);
+  expect(ada.handset.scans).toBe(outcome === 'connected' ? 0 : 1);
   expect([ada.drops, bo.drops]).toEqual([[], []]);
 });
 

@@ -6,6 +6,7 @@ import {
   pass,
   room,
   settled,
+  until,
   withFakeClock,
 } from './room';
 
@@ -132,6 +133,7 @@ test('a phone that cannot advertise says so, can still call, and keeps trying', 
   expect(await settled(cy.call('Ada'))).toBe('connected');
   expect(ada.labels()).toEqual(['Bo']);
 
+  cy.link.disconnect();
   cy.handset.canAdvertise = true;
   await pass(6000);
   expect(cy.states.at(-1)).toBe('on');
@@ -150,6 +152,39 @@ test("restless tapping stays within Android's ration of scans", async () => {
   await pass(31_000);
   expect(ada.handset.scansRefused).toBe(0);
   expect(ada.labels()).toEqual(['Bo']);
+});
+
+test('neither end scans during a call, and both keep their lists', async () => {
+  const { radio, ada, bo } = await room();
+  const cy = addPhone(radio, 'Cy');
+  cy.start();
+  await pass(500);
+  await settled(ada.call('Bo'));
+  cy.link.stop();
+  addPhone(radio, 'Di').start();
+  await pass(60_000);
+  expect([ada.handset.scans, bo.handset.scans]).toEqual([0, 0]);
+  expect(ada.labels()).toEqual(['Bo', 'Cy']);
+  expect(bo.labels()).toEqual(['Ada', 'Cy']);
+
+  bo.link.disconnect();
+  await pass(11_000);
+  expect(ada.labels()).toEqual(['Bo', 'Di']);
+  expect(bo.labels()).toEqual(['Ada', 'Di']);
+});
+
+test('calls straight after one another connect, within the ration of scans', async () => {
+  const { radio, ada, bo } = await room();
+  for (let calls = 1; calls <= 8; calls++) {
+    const outcome = calls % 3 ? ada.call('Bo') : bo.call('Ada');
+    expect(await settled(outcome)).toBe('connected');
+    ada.link.disconnect();
+    await until(() => bo.drops.length === calls);
+  }
+  addPhone(radio, 'Cy').start();
+  await pass(32_000);
+  expect([ada.handset.scansRefused, bo.handset.scansRefused]).toEqual([0, 0]);
+  expect(ada.labels()).toEqual(['Bo', 'Cy']);
 });
 
 test('a flood of addresses cannot grow the list without end', () => {

@@ -3,23 +3,28 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import type { KeyValueStore } from '../ports/KeyValueStore';
 
-/** The database is under this folder. Android's manifest does the same job. */
-async function keepOutOfICloud() {
-  if (Platform.OS === 'ios') {
-    await mkdir(`${LibraryDirectoryPath}/Application Support`, {
-      NSURLIsExcludedFromBackupKey: true,
-    });
-  }
-}
+/** Marks the folder above the database, and resolves with whether it could. */
+const keepOutOfICloud = () =>
+  mkdir(`${LibraryDirectoryPath}/Application Support`, {
+    NSURLIsExcludedFromBackupKey: true,
+  }).then(
+    () => true,
+    () => false,
+  );
 
 export function openStorage(): KeyValueStore {
   const store = createAsyncStorage('foyer');
-  const exclusion = keepOutOfICloud();
+  // Android's manifest does the same job.
+  let isOutOfBackups = Platform.OS !== 'ios';
   return {
     getAllKeys: () => store.getAllKeys(),
     getMany: keys => store.getMany(keys),
-    // Nothing is written where a backup could pick it up.
-    setMany: entries => exclusion.then(() => store.setMany(entries)),
+    async setMany(entries) {
+      // A failure is tried again at the next write. Refusing this one would
+      // leave the owner unable to save, or even to delete.
+      isOutOfBackups ||= await keepOutOfICloud();
+      return store.setMany(entries);
+    },
     removeMany: keys => store.removeMany(keys),
   };
 }

@@ -21,22 +21,30 @@ test('onboarding needs an alias of 1 to 24 characters, and is shown once', async
 test('the library filters, sorts and toggles sharing', async ({ open }) => {
   const phone = await open('Ana');
   await giveRatings(phone, { tt0078748: 5, tt0073195: 3, tt0068646: 4 });
-  const rows = button(phone, /stars$/);
-  await expect(rows).toHaveText([/Godfather/, /Jaws/, /Alien/]);
+  // Reused rows keep their place in the document, so go by their place on screen.
+  const titles = () =>
+    button(phone, /stars$/).evaluateAll(rows =>
+      rows
+        .sort(
+          (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
+        )
+        .map(row => row.ariaLabel.split(',')[0]),
+    );
+  await expect.poll(titles).toEqual(['The Godfather', 'Jaws', 'Alien']);
 
   await button(phone, /^Sort/).click();
   await choose(phone, 'Most stars');
-  await expect(rows).toHaveText([/Alien/, /Godfather/, /Jaws/]);
+  await expect.poll(titles).toEqual(['Alien', 'The Godfather', 'Jaws']);
 
   await phone.getByRole('switch', { name: 'Share Jaws' }).click();
   await expect(
     text(phone, 'Peers you already met keep their copy'),
   ).toBeVisible();
   await choose(phone, 'Private');
-  await expect(rows).toHaveText([/Jaws/]);
+  await expect.poll(titles).toEqual(['Jaws']);
   await choose(phone, 'Shared');
   await phone.getByRole('searchbox').pressSequentially('coppola');
-  await expect(rows).toHaveText([/Godfather/]);
+  await expect.poll(titles).toEqual(['The Godfather']);
   await phone.getByRole('searchbox').fill('jaws');
   await expect(text(phone, 'No matches')).toBeVisible();
 });

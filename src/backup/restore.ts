@@ -4,7 +4,7 @@ import { peerIdOf } from '../identity/identity';
 import { nextUpdatedAtForAll } from '../imports/apply';
 import { mapInSteps } from '../imports/progress';
 import type { Data } from '../lib/data';
-import type { Movie, MyRating } from '../lib/model';
+import type { Movie, MyRating, Peer } from '../lib/model';
 import { listOf, rowsBy, type Rows } from '../lib/rows';
 import type { Task } from '../lib/task';
 import { cleanText } from '../lib/text';
@@ -50,18 +50,21 @@ export function* restored(
     return { ...rating, updatedAt, shared: rating.shared && mine.shared };
   }
 
-  // No address is taken from a file.
-  const withOwnPoster = (movie: Movie): Movie =>
-    movie.posterUrl === null
-      ? movie
-      : { ...movie, posterUrl: catalogue.get(movie.id)?.posterUrl ?? null };
+  // An export can be edited, so its text is cleaned and no address is taken from it.
+  const safeMovie = (movie: Movie): Movie => ({
+    ...movie,
+    title: cleanText(movie.title) || movie.id,
+    posterUrl: movie.posterUrl && (catalogue.get(movie.id)?.posterUrl ?? null),
+  });
+  const safePeer = (peer: Peer) => ({ ...peer, alias: cleanText(peer.alias) });
 
   const ratings = yield* mapRows(snapshot.ratings, 'movieId', overMine);
   return {
     ...pick(snapshot, LISTS),
     ratings,
-    movies: yield* mapRows(snapshot.movies, 'id', withOwnPoster),
-    peerMovies: yield* mapRows(snapshot.peerMovies, 'id', withOwnPoster),
+    movies: yield* mapRows(snapshot.movies, 'id', safeMovie),
+    peerMovies: yield* mapRows(snapshot.peerMovies, 'id', safeMovie),
+    peers: yield* mapRows(snapshot.peers, 'peerId', safePeer),
     identity,
     profile: {
       ...profile,

@@ -14,6 +14,8 @@ export interface Table {
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
+/** Blank, or the fence round a table that was pasted from a chat. */
+const FILLER = /^\s*(```\w*)?$/;
 const CHARS_A_CHUNK = 16 * 1024;
 const MAX_ROW_CHARS = 1_000_000;
 const ROWS_ABOVE_HEADER = 30;
@@ -78,7 +80,7 @@ export function* parseTable(pieces: string[]): Task<Table> {
   const text = (yield* stretch(0, 0.3, withOneLineEnding(pieces))).join('');
   const { delimiter, at, header } = yield* findHeader(text);
   const holdsData = (row: string[]) =>
-    row.some(cell => cell.trim() !== '') &&
+    row.some(cell => !FILLER.test(cell)) &&
     row.some((cell, column) => cell !== header[column]);
 
   const rows: string[][] = [];

@@ -1,26 +1,24 @@
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
-import { parse } from 'date-fns/parse';
 import type { Moment } from '../lib/model';
 import { Question } from './question';
 import { quoted } from './refusal';
 
-const ISO_DAY = /^((?:19|20)\d\d)-(\d\d)-(\d\d)$/;
-/** Trakt writes a day without a time as its first or last second in UTC. */
-const UTC_INSTANT = /^20\d\d-\d\d-\d\dT(?!00:00(:00|Z)|23:59:59)[\d:.]+Z$/;
+/** Midnight, in any zone, is how a day without a time gets written. */
+const INSTANT =
+  /^20\d\d-\d\d-\d\dT(?!00:00(:00|[Z+-]))[\d:.]+(Z|[+-]\d\d:\d\d)$/;
 const NUMERIC = /^(\d\d?)([ ./-])\s?(\d\d?)[ ./-]+\d+\.?$/;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,\s]+/i;
 const TIME =
   /(T|,?\s(at\s)?)\d\d?:\d\d[\d:.]*(\s?[ap]\.?m\.?)?\s?(Z|UTC|GMT)?([+-]\d\d(:?\d\d)?)?/i;
 
 const SPREADSHEET_EPOCH = new Date(1899, 11, 30);
-/** A two-digit year is the one nearest to this. */
-const CENTURY = new Date(2000, 0, 1);
+const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
 /** The cell without weekday or time of day, unless it is a true instant. */
 export const dayPart = (cell: string) =>
-  cell.length <= 10 || UTC_INSTANT.test(cell)
+  cell.length <= 10 || INSTANT.test(cell)
     ? cell
     : cell.slice(0, 60).replace(WEEKDAY, '').replace(TIME, ' ').trim();
 
@@ -61,52 +59,55 @@ export function readDay(
   if (text === '' || text === '1970-01-01') {
     return null;
   }
-  const [, year, month, day] = ISO_DAY.exec(text) ?? [];
-  if (year) {
-    return isExists(Number(year), Number(month) - 1, Number(day))
-      ? text
-      : undefined;
-  }
-  if (UTC_INSTANT.test(text)) {
-    return Date.parse(text) || undefined;
+  if (INSTANT.test(text)) {
+    return readInstant(text);
   }
   // Seconds or milliseconds since 1970.
   if (/^(\d{9,10}|\d{12,13})$/.test(text)) {
     return Number(text) * (text.length <= 10 ? 1000 : 1);
   }
-  const date = parseSpelling(text, dayFirst);
-  return date.getFullYear() >= 1900 && date.getFullYear() < 2100
-    ? formatISO(date, { representation: 'date' })
-    : undefined;
-}
-
-function parseSpelling(text: string, dayFirst: boolean): Date {
+  // The number that a spreadsheet keeps behind a date.
   if (/^\d{5}([.,]\d+)?$/.test(text)) {
-    return addDays(SPREADSHEET_EPOCH, parseInt(text, 10));
+    const date = addDays(SPREADSHEET_EPOCH, parseInt(text, 10));
+    return calendarDay(date.getFullYear(), date.getMonth() + 1, date.getDate());
   }
-  if (/^\d{8}$/.test(text)) {
-    return parse(text, 'yyyyMMdd', CENTURY);
-  }
-  const parts = (
-    text.replace(/(\d)(st|nd|rd|th)\b/i, '$1').match(/\d+|[a-z]{3,}/gi) ?? []
-  ).map(part => (isName(part) ? part.slice(0, 3) : part));
-  return parse(parts.join(' '), patternOf(parts, dayFirst), CENTURY);
+  return readSpelling(text, dayFirst);
 }
 
-const isName = (part: string) => Number.isNaN(Number(part));
+/** Trakt writes a day without a time as its first or last second in UTC. */
+function readInstant(text: string): Moment | undefined {
+  const date = new Date(text);
+  const [day, time = ''] = date.toJSON()?.split('T') ?? [];
+  return /^(00:00:00|23:59:59)/.test(time) ? day : date.getTime() || undefined;
+}
 
-function patternOf(
-  [first = '', second = '', third = '']: string[],
-  dayFirst: boolean,
-) {
-  const month = isName(first) || isName(second) ? 'MMM' : 'M';
-  const year = third.length > 2 ? 'yyyy' : 'yy';
-  if (first.length === 4) {
-    return `yyyy ${month} d`;
+/** By its parts, since date-fns's `parse` throws on Hermes. */
+function readSpelling(text: string, dayFirst: boolean) {
+  const parts = text
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3')
+    .match(/\d+|[a-z]{3,}/gi);
+  if (parts?.length !== 3) {
+    return undefined;
+  }
+  const [first = '', second = '', third = ''] = parts;
+  if (/^\d{4}/.test(first)) {
+    return calendarDay(Number(first), monthOf(second), Number(third));
   }
   const startsWithDay =
     isName(second) ||
     Number(first) > 12 ||
     (dayFirst && !isName(first) && Number(second) <= 12);
-  return startsWithDay ? `d ${month} ${year}` : `${month} d ${year}`;
+  const [day, month] = startsWithDay ? [first, second] : [second, first];
+  const century = third.length !== 2 ? 0 : third < '50' ? 2000 : 1900;
+  return calendarDay(century + Number(third), monthOf(month), Number(day));
 }
+
+const isName = (part: string) => Number.isNaN(Number(part));
+
+const monthOf = (part: string) =>
+  Number(part) || MONTHS.indexOf(part.slice(0, 3).toLowerCase()) + 1;
+
+const calendarDay = (year: number, month: number, day: number) =>
+  year >= 1900 && year < 2100 && isExists(year, month - 1, day)
+    ? formatISO(new Date(year, month - 1, day), { representation: 'date' })
+    : undefined;

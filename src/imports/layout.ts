@@ -29,7 +29,11 @@ export function layoutOf(table: Table, name: string, answers: Answers): Layout {
 
   if (isFromImdb(table)) {
     // Until 2017 ratings were numbered like a list, and only their stars tell.
-    const allRated = table.rows.every(row => row[columns.rating ?? -1]?.trim());
+    const allRated = table.rows.every(
+      row =>
+        row[columns.rating ?? -1]?.trim() ||
+        !/\d/.test(row[columns.imdbId!] ?? ''),
+    );
     const isList =
       has('position') &&
       (has('ratedOn') || !allRated || listNamed(name) === 'watchlist');
@@ -51,10 +55,14 @@ const isFromImdb = ({ header }: Table) =>
   header.some(cell => /^\W*const\W*$/i.test(cell));
 
 function listNamed(name: string): Layout['list'] {
-  if (/(watch|wish).?list|to.?(watch|see)|un(watched|seen)/i.test(name)) {
+  if (
+    /(watch|wish).?list|(^|[^a-z])(to.?(watch|see)|un(watched|seen))/i.test(
+      name,
+    )
+  ) {
     return 'watchlist';
   }
-  return /watched|seen/i.test(name) ? 'seen' : null;
+  return /watched|(^|[^a-z])seen/i.test(name) ? 'seen' : null;
 }
 
 function askWhichList({ list }: Answers) {

@@ -69,10 +69,10 @@ function matchByTitle(
   hasTwin: boolean,
 ): Match {
   const { title, year } = row.movie;
-  const names = namesOf(row.movie);
+  const names = namesOf(row.movie).map(titleKey);
   const named = (inYear: number | null) =>
     names.length === 1
-      ? index.named(title, inYear)
+      ? index.named(names[0]!, inYear)
       : uniqBy(
           names.flatMap(name => index.named(name, inYear)),
           ({ id }) => id,
@@ -187,7 +187,8 @@ export function* matchRows(
       : match;
   }
 
-  const matches = yield* mapInSteps(rows, matchRow, 25);
+  // Few rows a step, since the first of each year has that year's titles folded.
+  const matches = yield* mapInSteps(rows, matchRow, 5);
   const shared = yield* contested(
     matches,
     ({ movie }) => movie.id,

@@ -29,22 +29,25 @@ export function* readTable(
       return cell.length <= 4 && NOTHING.test(cell) ? '' : cell;
     };
     const link = text(columns.link);
+    const rating = value(columns.rating);
+    // In a sheet of one's own, a rating is how a movie is ticked off the list.
+    const listed = rating && source === 'Spreadsheet' ? null : list;
     const ratedOn = value(columns.ratedOn);
     const loggedOn = value(columns.loggedOn);
     return {
       title: withoutGuard(text(columns.title)),
       originalTitle: text(columns.originalTitle),
       year: columns.year === undefined ? undefined : text(columns.year),
-      imdbId: text(columns.imdbId) || (link.includes('tt') ? link : ''),
+      imdbId: text(columns.imdbId) || (/tt\d{7}/.test(link) ? link : ''),
       uri: text(uriColumn),
       type: value(columns.type),
       genres: value(columns.genres),
       director: value(columns.director),
-      rating: value(columns.rating),
+      rating,
       // The day a movie was put on a watchlist is not the day it was rated.
-      ratedOn: ratedOn || (list === 'watchlist' ? '' : loggedOn),
+      ratedOn: ratedOn || (listed === 'watchlist' ? '' : loggedOn),
       addedOn: loggedOn,
-      list: list ?? (ratedOn ? 'seen' : null),
+      list: listed ?? (ratedOn ? 'seen' : null),
       flaw: cells.slice(table.header.length).some(cell => cell.trim())
         ? SPILLS_OVER
         : undefined,

@@ -7,6 +7,7 @@ export interface Score {
   outOf?: number;
 }
 
+const FULL_WIDTH = /[\uff01-\uff5e]/g;
 const DRAWN = /^([★⭐*]*)(½?)(☆*)$/;
 const WRITTEN =
   /^\+?(\d*\.\d+|\d+)(½?)(?:(%)|(?:\/|outof|of)(4|5|10|20|100))?(?:stars?|[★⭐*])?$/;
@@ -14,6 +15,7 @@ const WRITTEN =
 /** Null if the cell holds no rating. */
 export function readScore(cell: string): Score | null {
   const text = cell
+    .replace(FULL_WIDTH, char => char.normalize('NFKC'))
     .toLowerCase()
     .replace(/[\s\ufe0f]/g, '')
     .replace(',', '.');
@@ -45,20 +47,28 @@ export const scaleInHeading = (heading: string) =>
  * could as well be slips, so then the owner is asked.
  */
 export function scaleOfValues(values: number[]): number {
-  const upToTen = values.filter(value => value > 5 && value <= 10);
-  const overTwenty = values.filter(value => value > 20);
-  const overTen = values.filter(value => value > 10);
-  const most = (some: number[]) =>
-    some.length > 0 && some.length * 2 >= values.length;
-  if (most(overTwenty)) {
+  const within = (above: number, upTo: number) =>
+    values.filter(value => value > above && value <= upTo);
+  const areCommon = ({ length }: number[]) =>
+    length >= Math.min(2, values.length) && length * 4 >= values.length;
+  const [tens, twenties, hundreds] = [
+    within(5, 10),
+    within(10, 20),
+    within(20, 100),
+  ];
+  const unexplained = tens[0] ?? twenties[0];
+  if (hundreds.length > 0 && areCommon(hundreds)) {
     return 100;
   }
-  if (!most(overTen) && (upToTen.length === 0 || most(upToTen))) {
-    return upToTen.length === 0 ? 5 : 10;
+  if (unexplained === undefined) {
+    return 5;
+  }
+  if (areCommon(tens) && !areCommon(twenties)) {
+    return 10;
   }
   throw new Question(
     'scale',
-    `This file has ratings such as ${most(overTen) ? overTen[0] : upToTen[0]}, and does not say what they are out of. Which scale is it?`,
+    `This file has ratings such as ${unexplained}, and does not say what they are out of. Which scale is it?`,
     { 5: 'Out of 5', 10: 'Out of 10', 20: 'Out of 20', 100: 'Out of 100' },
   );
 }

@@ -4,7 +4,7 @@ import type { Data } from '../lib/data';
 import type { Movie } from '../lib/model';
 import { hashOf } from '../lib/random';
 import { eachInSteps, type Task } from '../lib/task';
-import { idApartFromNamesakes, isImdbId } from '../movies/movieId';
+import { idApartFromNamesakes, isImdbId, titleKey } from '../movies/movieId';
 import type { MovieIndex } from '../movies/movieIndex';
 import type { FileRow } from './fileRow';
 import { mapInSteps } from './progress';

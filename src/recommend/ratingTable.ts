@@ -58,10 +58,8 @@ const crowdOf = rememberedTask(function* (peerRatings: Rows<Ratings>) {
   for (const [peerId, ratings] of held) {
     const rater = yield* raterOf(ratings, numbering);
     peers.push({ peerId, ...rater });
-    rater.columns.forEach((column, at) => {
-      raterCounts[column]!++;
-      starTotals[column]! += rater.stars[at]!;
-    });
+    addRatings(starTotals, rater, 1);
+    rater.columns.forEach(column => raterCounts[column]!++);
   }
   return { ...numbering, peers, raterCounts, starTotals };
 });
@@ -96,21 +94,36 @@ function* numberMovies(
 
 function* raterOf(ratings: Ratings, { columnOf }: Numbering): Task<Rater> {
   // Half stars ride in the low four bits, so that a plain sort orders both.
-  const columns = new Int32Array(ratings.size);
+  const packed = new Int32Array(ratings.size);
   let count = 0;
-  let total = 0;
   ratings.forEach((rating, id) => {
-    columns[count++] = (columnOf.get(id)! << 4) | (rating.stars * 2);
-    total += rating.stars;
+    packed[count++] = (columnOf.get(id)! << 4) | (rating.stars * 2);
   });
   yield;
-  const stars = new Float64Array(count);
-  columns.sort().forEach((packed, at) => {
-    columns[at] = packed >> 4;
-    stars[at] = (packed & 15) / 2;
-  });
+  const rater = unpack(packed.sort());
   yield;
-  return { columns, stars, mean: total / count };
+  return rater;
+}
+
+function unpack(columns: Int32Array): Rater {
+  const stars = new Float64Array(columns.length);
+  let total = 0;
+  for (let at = 0, end = columns.length; at < end; at++) {
+    total += stars[at] = (columns[at]! & 15) / 2;
+    columns[at]! >>= 4;
+  }
+  return { columns, stars, mean: total / stars.length };
+}
+
+/** Adds someone's stars, times `weight`, to sums that are kept by column. */
+export function addRatings(
+  sums: Float64Array,
+  { columns, stars }: Rater,
+  weight: number,
+) {
+  for (let at = 0, end = columns.length; at < end; at++) {
+    sums[columns[at]!]! += weight * stars[at]!;
+  }
 }
 
 /** The stars that someone gave a movie, found by bisection. */

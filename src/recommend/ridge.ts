@@ -10,10 +10,11 @@
 import { sumBy } from 'es-toolkit/math';
 import { eachInSteps, type Task } from '../lib/task';
 import type { Corpus } from './corpus';
-import type { Rater } from './ratingTable';
+import { addRatings, type Rater } from './ratingTable';
 
-const PASSES = 8;
-const SOLVED = 1e-20;
+const MAX_PASSES = 8;
+/** Close enough for a ranking, as a share of the first error. */
+const TOLERANCE = 1e-4;
 const PEERS_PER_STEP = 8;
 
 export function* ridgeBlend(
@@ -32,11 +33,13 @@ export function* ridgeBlend(
   let weights = peers.map(() => 0);
   let direction = weights;
   let residual = yield* overlaps(peers, yield* blend([owner], [1], width));
+  let firstError: number | undefined;
   let lastError = Infinity;
-  for (let pass = 0; pass < PASSES; pass++) {
+  for (let pass = 0; pass < MAX_PASSES; pass++) {
     const scaled = residual.map((value, at) => value / diagonal[at]!);
     const error = dot(residual, scaled);
-    if (error < SOLVED) {
+    firstError ??= error;
+    if (error <= TOLERANCE * firstError) {
       break;
     }
     direction = plus(scaled, error / lastError, direction);
@@ -64,12 +67,6 @@ function* blend(raters: readonly Rater[], weights: number[], width: number) {
     PEERS_PER_STEP,
   );
   return sums;
-}
-
-function addRatings(sums: Float64Array, { columns, stars }: Rater, by: number) {
-  for (let at = 0, end = columns.length; at < end; at++) {
-    sums[columns[at]!]! += by * stars[at]!;
-  }
 }
 
 /** Xy */

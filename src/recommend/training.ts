@@ -102,11 +102,12 @@ function descend(
     const q8 = movies[row + 8]!;
     const q9 = movies[row + 9]!;
     const movieBias = movies[row + BIAS]!;
-    // prettier-ignore
-    const predicted = mean + bias + movieBias +
-      p0 * q0 + p1 * q1 + p2 * q2 + p3 * q3 + p4 * q4 +
-      p5 * q5 + p6 * q6 + p7 * q7 + p8 * q8 + p9 * q9;
-    const step = LEARNING_RATE * (stars[at]! - predicted);
+    // A processor can work on several short sums at once, but not on one long one.
+    const first = p0 * q0 + p1 * q1 + p2 * q2;
+    const second = p3 * q3 + p4 * q4 + p5 * q5;
+    const third = p6 * q6 + p7 * q7 + (p8 * q8 + p9 * q9);
+    const unbiased = stars[at]! - mean - movieBias - bias;
+    const step = LEARNING_RATE * (unbiased - first - (second + third));
 
     movies[row] = keep * q0 + step * p0;
     movies[row + 1] = keep * q1 + step * p1;

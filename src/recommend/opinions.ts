@@ -1,7 +1,11 @@
 /** Who gave a movie what, for the notes that explain a pick. */
+import { partition } from 'es-toolkit/array';
 import { spokenStars } from '../lib/text';
 import type { Corpus } from './corpus';
 import { starsOf, type PeerRater } from './ratingTable';
+
+/** Fewer stars than this speak against a movie. */
+export const PASS_STARS = 3;
 
 export const opinionsOf = <Peer extends PeerRater>(
   { aliasOf }: Corpus,
@@ -16,17 +20,20 @@ export const opinionsOf = <Peer extends PeerRater>(
       stars: starsOf(peer, column)!,
     }));
 
-/** "Kestrel gave it 5 stars and Noor 4.5". */
-export const gaveIt = (opinions: { alias: string; stars: number }[]) =>
-  opinions
-    .map(({ alias, stars }, at) =>
-      at === 0 ? `${alias} gave it ${spokenStars(stars)}` : `${alias} ${stars}`,
-    )
-    .join(' and ');
+/** Of one or two: "Kestrel gave it 5 stars and Noor 4.5", "Ada and Bo gave it 4 stars". */
+export function gaveIt(opinions: { alias: string; stars: number }[]) {
+  const { stars } = opinions[0]!;
+  const [agreed, others] = partition(opinions, one => one.stars === stars);
+  return [
+    `${agreed.map(one => one.alias).join(' and ')} gave it ${spokenStars(stars)}`,
+    ...others.map(one => `${one.alias} ${one.stars}`),
+  ].join(' and ');
+}
 
 /** The note for a pick that rests on the evidence alone. */
 export function becauseOfEvidence(corpus: Corpus, column: number) {
   const fondest = opinionsOf(corpus, corpus.table.peers, column)
+    .filter(({ stars }) => stars >= PASS_STARS)
     .sort((a, b) => b.stars - a.stars)
     .slice(0, 2);
   return fondest.length > 0

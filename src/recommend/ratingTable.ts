@@ -11,15 +11,15 @@ import { eachInSteps, type Task } from '../lib/task';
 import { rememberedTask } from './rememberedTask';
 
 /** One person's ratings, in rising order of column. */
-export interface Rater {
+export interface Rater<Id = string | null> {
+  /** Null for the owner. */
+  peerId: Id;
   columns: Int32Array;
   stars: Float64Array;
   mean: number;
 }
 
-export interface PeerRater extends Rater {
-  peerId: string;
-}
+export type PeerRater = Rater<string>;
 
 export interface RatingTable {
   /** Every movie that anyone has rated, by column. */
@@ -42,7 +42,8 @@ const tableOf = remembered((peerRatings: Rows<Ratings>) =>
   rememberedTask(function* (own: Ratings): Task<RatingTable> {
     const crowd = yield* crowdOf(peerRatings);
     const numbering = yield* numberMovies([own], crowd);
-    return { ...crowd, ...numbering, owner: yield* raterOf(own, numbering) };
+    const owner = yield* raterOf(null, own, numbering);
+    return { ...crowd, ...numbering, owner };
   }),
 );
 
@@ -56,8 +57,8 @@ const crowdOf = rememberedTask(function* (peerRatings: Rows<Ratings>) {
   const starTotals = new Float64Array(numbering.movieIds.length);
   const peers: PeerRater[] = [];
   for (const [peerId, ratings] of held) {
-    const rater = yield* raterOf(ratings, numbering);
-    peers.push({ peerId, ...rater });
+    const rater = yield* raterOf(peerId, ratings, numbering);
+    peers.push(rater);
     addRatings(starTotals, rater, 1);
     rater.columns.forEach(column => raterCounts[column]!++);
   }
@@ -92,7 +93,11 @@ function* numberMovies(
   return { movieIds, columnOf };
 }
 
-function* raterOf(ratings: Ratings, { columnOf }: Numbering): Task<Rater> {
+function* raterOf<Id>(
+  peerId: Id,
+  ratings: Ratings,
+  { columnOf }: Numbering,
+): Task<Rater<Id>> {
   // Half stars ride in the low four bits, so that a plain sort orders both.
   const packed = new Int32Array(ratings.size);
   let count = 0;
@@ -100,12 +105,12 @@ function* raterOf(ratings: Ratings, { columnOf }: Numbering): Task<Rater> {
     packed[count++] = (columnOf.get(id)! << 4) | (rating.stars * 2);
   });
   yield;
-  const rater = unpack(packed.sort());
+  const { columns, stars, mean } = unpack(packed.sort());
   yield;
-  return rater;
+  return { peerId, columns, stars, mean };
 }
 
-function unpack(columns: Int32Array): Rater {
+function unpack(columns: Int32Array) {
   const stars = new Float64Array(columns.length);
   let total = 0;
   for (let at = 0, end = columns.length; at < end; at++) {

@@ -7,9 +7,8 @@ import { gather, type Corpus, type Sources } from './corpus';
 import { weighEvidence } from './evidence';
 import { factorization } from './factorization';
 import { digestInputs } from './inputs';
-import { becauseOfEvidence } from './opinions';
-import type { Predictor } from './predictor';
-import { rememberedTask } from './rememberedTask';
+import { becauseOfEvidence, PASS_STARS } from './opinions';
+import type { Prediction, Predictor } from './predictor';
 import { LIST_LENGTH, shortlist } from './shortlist';
 import { userBased } from './userBased';
 
@@ -27,9 +26,6 @@ const ALGORITHMS: Record<Algorithm, { predict: Predictor; say: number }> = {
   mf: { predict: factorization, say: 0.7 },
 };
 
-/** A movie that peers average under this is no safe bet. */
-const PASS_STARS = 3;
-
 /** The list to show. Ask only if `shortfallOf` finds nothing lacking. */
 export function* recommend(
   sources: Sources,
@@ -37,51 +33,52 @@ export function* recommend(
 ): Task<Suggestions> {
   const { predict, say } = ALGORITHMS[algorithm];
   const corpus = yield* gather(sources);
-  const { score, lift, because } = yield* predict(corpus, corpus.table.owner);
+  const prediction = yield* predict(corpus, corpus.table.owner);
+  const { score, lift } = prediction;
   const isOpen = yield* openMovies(
     corpus,
     id => sources.ratings.has(id) || sources.hidden.has(id),
   );
-  const evidenceIn = rememberedTask((all: Corpus) =>
-    weighEvidence(all, isOpen),
-  );
+  const evidence = yield* weighEvidence(corpus, isOpen);
 
-  function* safeBets() {
-    const evidence = yield* evidenceIn(corpus);
-    const support: ByColumn = column =>
-      !isOpen(column) || corpus.average(column) < PASS_STARS
-        ? NaN
-        : evidence[column]! + say * lift(column);
-    return yield* shortlist(corpus, support, score);
-  }
+  const support: ByColumn = column =>
+    !isOpen(column) || corpus.average(column) < PASS_STARS
+      ? NaN
+      : evidence[column]! + say * lift(column);
 
-  function* longShots() {
-    return yield* top(LIST_LENGTH, score);
-  }
+  const likedButUnscored: ByColumn = column =>
+    Number.isNaN(score(column)) && corpus.average(column) >= PASS_STARS
+      ? evidence[column]!
+      : NaN;
 
-  function* likedButUnscored(count: number) {
-    const evidence = yield* evidenceIn(corpus);
-    return yield* top(count, column =>
-      Number.isNaN(score(column)) && corpus.average(column) >= PASS_STARS
-        ? evidence[column]!
-        : NaN,
-    );
-  }
-
-  function* top(count: number, valueOf: ByColumn) {
+  function* top(count: number, valueOf: ByColumn): Task<number[]> {
     const best = yield* bestColumns(corpus, count, column =>
       isOpen(column) ? valueOf(column) : NaN,
     );
     return best.map(({ column }) => column);
   }
 
-  const picks = yield* candidates === 'safeBets' ? safeBets() : longShots();
-  if (algorithm === 'ucf' && picks.length < LIST_LENGTH) {
-    picks.push(...(yield* likedButUnscored(LIST_LENGTH - picks.length)));
-  }
+  const picks =
+    candidates === 'safeBets'
+      ? yield* shortlist(corpus, support, score)
+      : yield* top(LIST_LENGTH, score);
+  const room = algorithm === 'ucf' ? LIST_LENGTH - picks.length : 0;
+  const rest = room > 0 ? yield* top(room, likedButUnscored) : [];
 
+  return {
+    items: yield* explain(corpus, prediction, [...picks, ...rest]),
+    inputs: yield* digestInputs(sources),
+    peerIds: corpus.table.peers.map(peer => peer.peerId),
+  };
+}
+
+function* explain(
+  corpus: Corpus,
+  { score, because }: Prediction,
+  columns: number[],
+): Task<Suggestion[]> {
   const items: Suggestion[] = [];
-  for (const column of picks) {
+  for (const column of columns) {
     const scored = !Number.isNaN(score(column));
     items.push({
       movieId: corpus.movies[column]!.id,
@@ -91,9 +88,5 @@ export function* recommend(
     });
     yield;
   }
-  return {
-    items,
-    inputs: yield* digestInputs(sources),
-    peerIds: corpus.table.peers.map(peer => peer.peerId),
-  };
+  return items;
 }

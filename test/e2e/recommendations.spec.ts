@@ -17,7 +17,7 @@ const titlesOn = phone =>
   );
 
 async function expectRanked(phone) {
-  const marks = phone.getByRole('img').and(phone.getByTestId('score'));
+  const marks = phone.getByTestId('score');
   await expect(marks).toHaveCount(20);
   const scores = (await marks.allInnerTexts()).map(parseFloat);
   expect(scores[19]).toBeGreaterThan(0);
@@ -107,4 +107,25 @@ test('a pick can be saved, rated, hidden and brought back', async ({
   await expect(text(phone, 'Nothing hidden')).toBeVisible();
   await button(phone, 'Back').click();
   await expect(rateButtons(phone)).toHaveCount(19);
+});
+
+test('a group gets movies with a verdict for each person', async ({ open }) => {
+  const phone = await open('Ana', 'sample');
+  await goTo(phone, 'Recommendations');
+  await button(phone, 'Watch together').click();
+  await phone.getByRole('checkbox', { name: 'Kestrel' }).click();
+  await phone.getByRole('checkbox', { name: 'Wren' }).click();
+  await button(phone, 'Find movies for the 3 of you').click();
+
+  const verdicts = name => phone.getByRole('img', { name });
+  await expectRanked(phone);
+  await expect(verdicts(/^(You|Kestrel|Wren): \d+% match$/)).toHaveCount(60);
+
+  await choose(phone, 'Group average');
+  await phone.getByRole('checkbox', { name: 'Allow rewatches' }).click();
+  await button(phone, 'Genre: Any genre').click();
+  await choose(phone, 'Comedy');
+  await expect(button(phone, 'Genre: Comedy')).toBeVisible();
+  await expect(verdicts(/: rated \d/).first()).toBeVisible();
+  await expectRanked(phone);
 });

@@ -1,24 +1,22 @@
 import Svg, { Rect } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Inline } from '../../components/Stack';
+import type { Movie } from '../../lib/model';
 import { counted } from '../../lib/text';
 import { palette } from '../../theme';
 
 /** How many raters light each bar. */
 const BARS = [1, 2, 4, 8];
 
-const FAME = [
-  'No peer ratings',
-  'Little known',
-  'Fairly known',
-  'Well known',
-  'Very well known',
-];
+const FAME = ['No peers', 'Niche', 'Fairly known', 'Well known', 'Famous'];
+
+export const backingText = (raters: number, { fame }: Movie) =>
+  raters > 0 ? counted(raters, 'peer') : FAME[fame];
 
 /** How much evidence stands behind a pick: its raters, or else its fame. */
-export function Backing({ raters, fame }: { raters: number; fame: number }) {
+export function Backing({ raters, movie }: { raters: number; movie: Movie }) {
   return (
-    <Inline fill>
+    <Inline gap="xs">
       {raters > 0 && (
         <Svg aria-hidden width={18} height={12}>
           {BARS.map((least, at) => (
@@ -33,8 +31,8 @@ export function Backing({ raters, fame }: { raters: number; fame: number }) {
           ))}
         </Svg>
       )}
-      <AppText variant="tiny" tone="quiet" fill>
-        {raters > 0 ? counted(raters, 'peer rating') : FAME[fame]}
+      <AppText variant="tiny" tone="quiet">
+        {backingText(raters, movie)}
       </AppText>
     </Inline>
   );

@@ -2,7 +2,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { Chips } from '../../components/Chips';
 import { Inline, Stack } from '../../components/Stack';
 import { useAppNavigation } from '../../navigation/routes';
 import { useFoyer } from '../../stores/hooks';
@@ -23,13 +22,15 @@ export function Controls() {
         chosen={algorithm}
         onChoose={chosen => choose({ algorithm: chosen })}
       />
-      <Inline wrap gap="xs" style={styles.compute}>
-        <Chips
-          label="Candidates"
-          options={CANDIDATE_NAMES}
-          chosen={candidates}
-          onChoose={chosen => choose({ candidates: chosen })}
-        />
+      <Inline style={styles.compute}>
+        <Stack fill>
+          <Segments
+            label="Candidates"
+            options={CANDIDATE_NAMES}
+            chosen={candidates}
+            onChoose={chosen => choose({ candidates: chosen })}
+          />
+        </Stack>
         <Button
           label="Compute"
           compact
@@ -65,6 +66,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: palette.line,
   },
-  compute: { justifyContent: 'space-between', marginTop: space.s },
+  compute: { marginTop: space.s },
   links: { justifyContent: 'space-between', marginHorizontal: -space.m },
 });

@@ -52,7 +52,7 @@ export function HideDialog({ movie, onClose }: Props) {
     <Dialog
       title={`Hide ${movie.title}?`}
       text="It stays out of your lists until you bring it back. Peers are never told."
-      dismissLabel="Cancel"
+      dismissLabel="Keep it"
       onDismiss={onClose}
     >
       <RowCard>

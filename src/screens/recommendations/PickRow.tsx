@@ -1,17 +1,12 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import { Inline } from '../../components/Stack';
 import type { Algorithm, Movie } from '../../lib/model';
 import type { Suggestion } from '../../recommend/recommend';
 import { matchPercent, shownStars } from '../../recommend/scores';
-import { space } from '../../theme';
-import { Backing } from './Backing';
 import { ScoredRow, type Score } from './ScoredRow';
-import { WatchlistButton } from './WatchlistButton';
 
 const present = (algorithm: Algorithm, score: number): Score =>
   algorithm === 'content'
@@ -37,28 +32,27 @@ export const PickRow = memo(function PickRowOf({
     <ScoredRow
       movie={movie}
       rank={score === null ? null : { place, ...present(algorithm, score) }}
+      raters={raters}
+      shortcuts={
+        <>
+          <IconButton
+            icon={Star}
+            tone="quiet"
+            label={`Rate ${movie.title}`}
+            onPress={() => onRate(movie)}
+          />
+          <IconButton
+            icon={EyeOff}
+            tone="quiet"
+            label={`Hide ${movie.title}`}
+            onPress={() => onHide(movie)}
+          />
+        </>
+      }
     >
       <AppText variant="small" tone="soft">
         {reason}
       </AppText>
-      <Inline gap="xs" style={styles.actions}>
-        <Backing raters={raters} fame={movie.fame} />
-        <WatchlistButton movie={movie} />
-        <IconButton
-          icon={Star}
-          tone="soft"
-          label={`Rate ${movie.title}`}
-          onPress={() => onRate(movie)}
-        />
-        <IconButton
-          icon={EyeOff}
-          tone="soft"
-          label={`Hide ${movie.title}`}
-          onPress={() => onHide(movie)}
-        />
-      </Inline>
     </ScoredRow>
   );
 });
-
-const styles = StyleSheet.create({ actions: { marginRight: -space.m } });

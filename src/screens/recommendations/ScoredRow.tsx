@@ -3,15 +3,19 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { ListRow } from '../../components/ListRow';
 import { Poster } from '../../components/poster/Poster';
-import { Inline } from '../../components/Stack';
+import { Inline, Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
+import { Tappable } from '../../components/Tappable';
 import type { Movie } from '../../lib/model';
 import { dotted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData } from '../../stores/hooks';
-import { corners, palette, space } from '../../theme';
+import { palette, space } from '../../theme';
+import { Backing, backingText } from './Backing';
+import { WatchlistButton } from './WatchlistButton';
+
+const BADGE = 'On watchlist';
 
 export interface Score {
   value: string;
@@ -20,89 +24,96 @@ export interface Score {
   stars?: boolean;
 }
 
-/** A movie in a ranked list, with its watchlist badge. Children go underneath. */
+/** A movie in a ranked list, with its watchlist badge and shortcut. */
 export function ScoredRow({
   movie,
   rank,
+  raters,
+  shortcuts,
   children,
 }: {
   movie: Movie;
   rank: (Score & { place: number }) | null;
+  /** Given, it shows how much evidence there is. */
+  raters?: number;
+  shortcuts?: ReactNode;
+  /** Shown underneath. */
   children: ReactNode;
 }) {
   const navigation = useAppNavigation();
   const saved = useData(data => data.watchlist.has(movie.id));
-  const badge = saved ? 'On watchlist' : undefined;
+  const detail = dotted(movie.year, movie.director);
+  const spoken = [
+    movie.title,
+    detail,
+    rank && `${rank.value}${rank.stars ? ' stars' : ''} ${rank.caption}`,
+    raters !== undefined && backingText(raters, movie),
+    saved && BADGE,
+  ];
   return (
-    <ListRow
-      picture={
-        <View>
+    <View testID="row" style={styles.row}>
+      <Stack fill gap="s" style={styles.main}>
+        <Tappable
+          label={spoken.filter(Boolean).join(', ')}
+          onPress={() =>
+            navigation.navigate('MovieDetail', { movieId: movie.id })
+          }
+          style={styles.movie}
+        >
           <Poster movie={movie} width={44} />
-          {rank && (
-            <AppText aria-hidden variant="tiny" centered style={styles.place}>
-              {rank.place}
+          <Stack fill style={styles.words}>
+            <AppText variant="strong" numberOfLines={2}>
+              {rank && <AppText tone="quiet">{rank.place}. </AppText>}
+              {movie.title}
             </AppText>
-          )}
-        </View>
-      }
-      title={movie.title}
-      detail={dotted(movie.year, movie.director)}
-      spoken={badge}
-      onPress={() => navigation.navigate('MovieDetail', { movieId: movie.id })}
-      trailing={rank && <ScoreMark {...rank} />}
-      footer={<View style={styles.footer}>{children}</View>}
-    >
-      {badge && (
-        <Inline>
-          <Tag text={badge} icon={Bookmark} tone="gold" />
-        </Inline>
-      )}
-    </ListRow>
+            <AppText variant="small" tone="soft" numberOfLines={1}>
+              {detail}
+            </AppText>
+            <Inline wrap gap="m" style={styles.marks}>
+              {rank && <ScoreMark {...rank} />}
+              {raters !== undefined && (
+                <Backing raters={raters} movie={movie} />
+              )}
+              {saved && <Tag text={BADGE} icon={Bookmark} tone="gold" />}
+            </Inline>
+          </Stack>
+        </Tappable>
+        {children}
+      </Stack>
+      <View>
+        <WatchlistButton movie={movie} />
+        {shortcuts}
+      </View>
+    </View>
   );
 }
 
 function ScoreMark({ value, caption, stars }: Score) {
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${value}${stars ? ' stars' : ''} ${caption}`}
-      testID="score"
-      style={styles.score}
-    >
-      <Inline gap="xs">
-        {stars && (
-          <Star
-            aria-hidden
-            size={14}
-            color={palette.gold}
-            fill={palette.gold}
-          />
-        )}
-        <AppText variant="heading" tone="gold">
-          {value}
-        </AppText>
-      </Inline>
-      <AppText variant="tiny" tone="quiet">
+    <Inline gap="xs" testID="score">
+      {stars && (
+        <Star aria-hidden size={13} color={palette.gold} fill={palette.gold} />
+      )}
+      <AppText variant="strong" tone="gold">
+        {value}
+      </AppText>
+      <AppText variant="tiny" tone="gold">
         {caption}
       </AppText>
-    </View>
+    </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  place: {
-    position: 'absolute',
-    top: -space.xs,
-    left: -space.s,
-    minWidth: 20,
-    paddingHorizontal: 2,
-    overflow: 'hidden',
-    borderRadius: corners.small,
-    borderWidth: 1,
+  row: {
+    flexDirection: 'row',
+    paddingLeft: space.l,
+    paddingRight: space.xs,
+    borderBottomWidth: 1,
     borderColor: palette.line,
-    backgroundColor: palette.card,
   },
-  score: { alignItems: 'flex-end', paddingRight: space.s },
-  footer: { paddingHorizontal: space.l },
+  main: { paddingVertical: 10 },
+  movie: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  words: { gap: 2 },
+  marks: { rowGap: 2 },
 });

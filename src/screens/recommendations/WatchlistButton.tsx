@@ -16,7 +16,7 @@ export function WatchlistButton({ movie }: { movie: Movie }) {
   ) : (
     <IconButton
       icon={BookmarkPlus}
-      tone="soft"
+      tone="quiet"
       label={`Add ${movie.title} to watchlist`}
       onPress={() => library.addToWatchlist(movie)}
     />

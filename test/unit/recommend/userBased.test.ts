@@ -47,3 +47,10 @@ test('the note does not pass a low rating off as praise', () => {
     'Of those who rate like you, Ada gave it 3 stars, no more than they usually give.',
   );
 });
+
+test('the note names two people who agree together', () => {
+  const both = peer(4, 3, 2, 5);
+  expect(predict({ Ada: both, Bo: both }).because()).toMatch(
+    /^Because (Ada and Bo|Bo and Ada) gave it 5 stars,/,
+  );
+});

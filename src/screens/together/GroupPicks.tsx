@@ -1,33 +1,51 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
 import { Loading } from '../../components/Loading';
 import { matchPercent } from '../../recommend/scores';
 import { useFoyer } from '../../stores/hooks';
 import { ScoredRow } from '../recommendations/ScoredRow';
 import { ReactionBars } from './ReactionBars';
-import { useGroupPicks } from './useGroupPicks';
+import { useGroupPicks, type Outcome } from './useGroupPicks';
 import { Wishes } from './Wishes';
 
 const CAPTIONS = { leastHappy: 'or better', average: 'on average' };
 
 export function GroupPicks({ onChangeGuests }: { onChangeGuests: () => void }) {
+  const caption = useStore(
+    useFoyer().together.state,
+    ({ aim }) => CAPTIONS[aim],
+  );
+  const picks = useGroupPicks();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <Wishes onChangeGuests={onChangeGuests} />
-      <Results onCancel={onChangeGuests} />
-    </ScrollView>
+    <List
+      data={Array.isArray(picks) ? picks : []}
+      keyExtractor={({ movie }) => movie.id}
+      renderItem={({ item: { movie, score, reactions }, index }) => (
+        <ScoredRow
+          movie={movie}
+          rank={{ place: index + 1, value: `${matchPercent(score)}%`, caption }}
+        >
+          <ReactionBars reactions={reactions} />
+        </ScoredRow>
+      )}
+      ListHeaderComponent={<Wishes onChangeGuests={onChangeGuests} />}
+      ListEmptyComponent={<NoPicks picks={picks} onCancel={onChangeGuests} />}
+    />
   );
 }
 
-function Results({ onCancel }: { onCancel: () => void }) {
-  const { state, plan } = useFoyer().together;
-  const caption = useStore(state, ({ aim }) => CAPTIONS[aim]);
-  const picks = useGroupPicks();
-
+function NoPicks({
+  picks,
+  onCancel,
+}: {
+  picks: Outcome;
+  onCancel: () => void;
+}) {
+  const { plan } = useFoyer().together;
   if (picks === 'computing') {
     return (
       <Loading text="Weighing everyone's taste…">
@@ -42,26 +60,11 @@ function Results({ onCancel }: { onCancel: () => void }) {
       </EmptyState>
     );
   }
-  if (picks.length === 0) {
-    return (
-      <EmptyState
-        icon={SearchX}
-        title="Nothing fits"
-        text="Try another genre, or allow movies that some of you have rated. More ratings help too."
-      />
-    );
-  }
-  return picks.map(({ movie, score, reactions }, at) => (
-    <ScoredRow
-      key={movie.id}
-      movie={movie}
-      rank={{ place: at + 1, value: `${matchPercent(score)}%`, caption }}
-    >
-      <ReactionBars reactions={reactions} />
-    </ScoredRow>
-  ));
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="Nothing fits"
+      text="Try another genre, or allow rewatches. More ratings from each of you help too."
+    />
+  );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: 88 },
-});

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import type { Evening, GroupPick } from '../../recommend/together';
 import { useData, useFoyer } from '../../stores/hooks';
 
-type Outcome = GroupPick[] | 'computing' | 'failed';
+export type Outcome = GroupPick[] | 'computing' | 'failed';
 
 /** New wishes clear the list. New ratings refresh it in place. */
 export function useGroupPicks(): Outcome {

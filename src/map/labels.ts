@@ -1,0 +1,170 @@
+import { codePoints } from '../lib/text';
+import type { CountryRecord } from './atlas';
+import {
+  isInView,
+  offsetOf,
+  worldSize,
+  type Camera,
+  type Size,
+} from './camera';
+import type { Point } from './mercator';
+import { placesIn, type PinCluster } from './pins';
+import type { Town } from './sheet';
+
+/** Measured from its middle. */
+type Box = Point & Size;
+
+export interface Label extends Box {
+  kind: keyof typeof LETTER_WIDTH;
+  text: string;
+  /** The town that it names, unless a pin stands there. */
+  dot?: Point;
+}
+
+/** The font is monospaced, so a label's width is known without measuring it. */
+const LETTER_WIDTH = {
+  alias: 6.6,
+  country: 8.1,
+  city: 7.2,
+  town: 6.6,
+  district: 6.6,
+};
+const LINE = 16;
+const PIN = 40;
+const BESIDE_PIN = 30;
+const CITY_THOUSANDS = 500;
+const MOST_CANDIDATES = 160;
+const LONGEST_ALIAS = 14;
+const COUNTRY_ZOOMS = { from: 2, to: 6 };
+/** The empty space between two names, which sets how busy the map looks. */
+const AIR = 18;
+
+const touch = (a: Box, b: Box, air = 0) =>
+  Math.abs(a.y - b.y) < (a.height + b.height) / 2 + air &&
+  Math.abs(a.x - b.x) < (a.width + b.width) / 2 + air;
+
+const label = (
+  kind: Label['kind'],
+  text: string,
+  { x, y }: Point,
+  drop: number,
+  dot?: Point,
+): Label => ({
+  kind,
+  text,
+  x,
+  y: y + drop,
+  width: text.length * LETTER_WIDTH[kind],
+  height: LINE,
+  dot,
+});
+
+/**
+ * Names as much of a sheet as fits. In order of importance, each name takes the
+ * first of its positions that is clear of every pin and every earlier name.
+ */
+export function placeLabels(
+  named: {
+    clusters: readonly PinCluster[];
+    towns: readonly Town[];
+    countries: readonly CountryRecord[];
+  },
+  camera: Camera,
+  size: Size,
+): Label[] {
+  const pins = named.clusters.map(group => {
+    const { x, y } = offsetOf(group, camera);
+    return { x, y, width: PIN, height: PIN, group };
+  });
+  const placed: Label[] = [];
+  function place(positions: Label[], air = AIR) {
+    const clear = positions.find(
+      box =>
+        !pins.some(pin => touch(box, pin)) &&
+        !placed.some(other => touch(box, other, air)),
+    );
+    if (clear) {
+      placed.push(clear);
+    }
+  }
+
+  const uncovered = named.towns
+    .slice(0, MOST_CANDIDATES)
+    .filter(
+      ({ x, y }) =>
+        !pins.some(pin => touch(pin, { x, y, width: 0, height: 0 })),
+    );
+  const townNames = new Set(uncovered.map(({ name }) => name));
+
+  pins.forEach(pin => {
+    const {
+      peer,
+      session: { placeLabel },
+    } = pin.group.members[0]!;
+    // A pin speaks for its town where it hides the town, or the town is too small to show.
+    if (
+      placeLabel &&
+      !townNames.has(placeLabel) &&
+      placesIn(pin.group).length === 1
+    ) {
+      townNames.add(placeLabel);
+      place([label('city', placeLabel, pin, BESIDE_PIN)], 0);
+    }
+    if (pin.group.members.length === 1) {
+      place([label('alias', shortened(peer.alias), pin, -BESIDE_PIN)], 0);
+    }
+  });
+  countryLabels(named.countries, camera, size).forEach(positions =>
+    place(positions, 4),
+  );
+  uncovered.forEach(town => place(townLabels(town)));
+  return placed;
+}
+
+function townLabels(town: Town): Label[] {
+  const kind = town.thousandsOfPeople >= CITY_THOUSANDS ? 'city' : 'town';
+  return town.isDistrict
+    ? [label('district', town.name, town, 0)]
+    : [-12, 12].map(drop => label(kind, town.name, town, drop, town));
+}
+
+/** A country is named once it is about as wide as its name. */
+function countryLabels(
+  countries: readonly CountryRecord[],
+  camera: Camera,
+  size: Size,
+): Label[][] {
+  if (camera.zoom < COUNTRY_ZOOMS.from || camera.zoom >= COUNTRY_ZOOMS.to) {
+    return [];
+  }
+  const world = worldSize(camera.zoom);
+  return countries
+    .map(country => ({
+      name: country[0],
+      x: country[1],
+      y: country[2],
+      width: country[3],
+    }))
+    .filter(
+      country =>
+        country.width * world >= country.name.length * LETTER_WIDTH.country &&
+        isInView(country, camera, size),
+    )
+    .map(country =>
+      [0, LINE, -LINE].map(drop =>
+        label(
+          'country',
+          country.name.toUpperCase(),
+          offsetOf(country, camera),
+          drop,
+        ),
+      ),
+    );
+}
+
+function shortened(alias: string) {
+  const letters = codePoints(alias);
+  return letters.length > LONGEST_ALIAS
+    ? `${letters.slice(0, LONGEST_ALIAS - 1).join('')}…`
+    : alias;
+}

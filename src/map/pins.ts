@@ -1,0 +1,72 @@
+import { uniq } from 'es-toolkit/array';
+import { formatDay } from '../lib/dates';
+import { remembered } from '../lib/remembered';
+import { counted } from '../lib/text';
+import { newestFirst, type Meeting } from '../people/meetings';
+import { describePlace, spotOf } from '../places/placeLabel';
+import { CITY_ZOOM, CLOSEST_ZOOM, zoomFor, type Camera } from './camera';
+import { CELL, gapBetween, spotsOf, type Cluster } from './clusters';
+import { project, type Point } from './mercator';
+
+export type Pin = Meeting & Point;
+export type PinCluster = Cluster<Pin>;
+
+/** A pin for each meeting that has a location, and the rest. */
+export function pinUp(meetings: readonly Meeting[]) {
+  const pins: Pin[] = [];
+  const unplaced: Meeting[] = [];
+  meetings.forEach(({ session, peer }) => {
+    const spot = spotOf(session);
+    if (spot) {
+      const { x, y } = project(spot);
+      pins.push({ session, peer, x, y });
+    } else {
+      unplaced.push({ session, peer });
+    }
+  });
+  return { pins, unplaced };
+}
+
+export const holds = (meetings: readonly Meeting[], sessionId?: string) =>
+  meetings.some(({ session }) => session.id === sessionId);
+
+const spots = remembered(spotsOf<Pin>);
+const spotWith = (pins: readonly Pin[], sessionId: string) =>
+  spots(pins).find(({ members }) => holds(members, sessionId));
+
+/** Every pin on the same spot as that session's, newest first. */
+export const pinsBeside = (pins: readonly Pin[], sessionId: string) =>
+  (spotWith(pins, sessionId)?.members ?? [])
+    .slice()
+    .sort((a, b) => newestFirst(a.session, b.session));
+
+/** A view of that session's spot, close enough that it is clustered with no other. */
+export function closeUp(
+  pins: readonly Pin[],
+  sessionId: string,
+  leastZoom = CITY_ZOOM,
+): Camera | undefined {
+  const spot = spotWith(pins, sessionId);
+  if (!spot) {
+    return undefined;
+  }
+  const room = Math.min(
+    ...spots(pins).map(other => (other === spot ? 1 : gapBetween(spot, other))),
+  );
+  const zoom = Math.max(zoomFor(room, 1.5 * CELL), leastZoom, CITY_ZOOM);
+  return { x: spot.x, y: spot.y, zoom: Math.min(zoom, CLOSEST_ZOOM) };
+}
+
+export const placesIn = remembered(({ members }: PinCluster) =>
+  uniq(members.map(({ session }) => describePlace(session))),
+);
+
+/** "Kestrel, Berlin, 2 May 2024", "3 meetings, Berlin" or "9 meetings, 4 places". */
+export const describeCluster = remembered((group: PinCluster) => {
+  const places = placesIn(group);
+  const where = places.length > 1 ? counted(places.length, 'place') : places[0];
+  const { peer, session } = group.members[0]!;
+  return group.members.length > 1
+    ? `${counted(group.members.length, 'meeting')}, ${where}`
+    : `${peer.alias}, ${where}, ${formatDay(session.startedAt)}`;
+});

@@ -1,5 +1,60 @@
-import { PushedScreen } from '../common/Screen';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useMemo, useState } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import type { Peer } from '../../lib/model';
+import type { ScreenProps } from '../../navigation/routes';
+import { sessionsWith } from '../../people/meetings';
+import { useData } from '../../stores/hooks';
+import { Page, PushedScreen } from '../common/Screen';
+import { Segments } from '../map/Segments';
+import { ForgetPeer } from './ForgetPeer';
+import { PeerRatings } from './PeerRatings';
+import { PeerSessions } from './PeerSessions';
+import { PeerSummary } from './PeerSummary';
+import { TasteComparison } from './TasteComparison';
 
-export function PeerDetailScreen() {
-  return <PushedScreen title="Peer">{null}</PushedScreen>;
+const VIEWS = {
+  overview: 'Overview',
+  ratings: 'Ratings',
+  sessions: 'Sessions',
+};
+
+export function PeerDetailScreen({ route }: ScreenProps<'PeerDetail'>) {
+  const peer = useData(data => data.peers.get(route.params.peerId));
+  return (
+    <PushedScreen title={peer?.alias ?? 'Peer'}>
+      {peer ? (
+        <Views key={peer.peerId} peer={peer} />
+      ) : (
+        <EmptyState
+          icon={UserX}
+          title="Nothing is kept about this peer"
+          text="Swap ratings again and they will be back."
+        />
+      )}
+    </PushedScreen>
+  );
+}
+
+function Views({ peer }: { peer: Peer }) {
+  const [view, setView] = useState<keyof typeof VIEWS>('overview');
+  const all = useData(data => data.sessions);
+  const sessions = useMemo(
+    () => sessionsWith(all, peer.peerId),
+    [all, peer.peerId],
+  );
+  return (
+    <>
+      <Segments options={VIEWS} chosen={view} onChoose={setView} />
+      {view === 'overview' && (
+        <Page>
+          <PeerSummary peer={peer} sessions={sessions} />
+          <TasteComparison peerId={peer.peerId} />
+          <ForgetPeer peer={peer} />
+        </Page>
+      )}
+      {view === 'ratings' && <PeerRatings peerId={peer.peerId} />}
+      {view === 'sessions' && <PeerSessions sessions={sessions} />}
+    </>
+  );
 }

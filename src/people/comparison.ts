@@ -1,0 +1,74 @@
+import { countBy } from 'es-toolkit/array';
+import type { Data } from '../lib/data';
+import { STAR_STEPS } from '../lib/model';
+import { pairUp, type Pair, type StarsByMovie } from './tasteMatch';
+
+/** A movie that a peer rated, with the owner's stars if there are any. */
+export type Opinions = Omit<Pair, 'mine'> & { mine?: number };
+
+/** How many movies got one combination of stars. */
+export interface Tally {
+  mine: number;
+  theirs: number;
+  movies: number;
+}
+
+const LOVED = 4;
+const A_QUARREL = 1.5;
+const SHORTLIST = 5;
+
+const gap = ({ mine, theirs }: Pair) => Math.abs(mine - theirs);
+
+/** What two people have to talk about. Among equals, better-known movies come first. */
+export function compareTastes(
+  { ratings, hidden }: Pick<Data, 'ratings' | 'hidden'>,
+  theirs: StarsByMovie,
+  fameOf: (movieId: string) => number,
+) {
+  const top = <Row extends Opinions>(
+    rows: Row[],
+    measure: (row: Row) => number,
+  ) =>
+    rows
+      .map(row => ({ row, measure: measure(row), fame: fameOf(row.movieId) }))
+      .sort(
+        (a, b) =>
+          b.measure - a.measure ||
+          b.fame - a.fame ||
+          (a.row.movieId < b.row.movieId ? -1 : 1),
+      )
+      .slice(0, SHORTLIST)
+      .map(({ row }) => row);
+
+  const pairs = pairUp(ratings, theirs);
+  const unseen: Opinions[] = [];
+  theirs.forEach(({ stars }, movieId) => {
+    if (stars >= LOVED && !ratings.has(movieId) && !hidden.has(movieId)) {
+      unseen.push({ movieId, theirs: stars });
+    }
+  });
+
+  return {
+    tallies: tally(pairs),
+    favourites: top(
+      pairs.filter(pair => Math.min(pair.mine, pair.theirs) >= LOVED),
+      pair => pair.mine + pair.theirs,
+    ),
+    disagreements: top(
+      pairs.filter(pair => gap(pair) >= A_QUARREL),
+      gap,
+    ),
+    unseen: top(unseen, row => row.theirs),
+  };
+}
+
+function tally(pairs: readonly Pair[]): Tally[] {
+  const counts = countBy(pairs, ({ mine, theirs }) => `${mine} ${theirs}`);
+  return STAR_STEPS.flatMap(mine =>
+    STAR_STEPS.map(theirs => ({
+      mine,
+      theirs,
+      movies: counts[`${mine} ${theirs}`] ?? 0,
+    })),
+  ).filter(({ movies }) => movies > 0);
+}

@@ -1,0 +1,30 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import type { Meeting } from './meetings';
+
+export interface Day {
+  /** Its first instant, in the phone's time zone. */
+  start: number;
+  meetings: Meeting[];
+  /** How many were received. */
+  ratings: number;
+}
+
+/** Takes meetings newest first, and keeps that order. */
+export function byDay(meetings: readonly Meeting[]): Day[] {
+  const days: Day[] = [];
+  let day: Day | undefined;
+  meetings.forEach(meeting => {
+    const { startedAt, receivedCount } = meeting.session;
+    if (!day || startedAt < day.start) {
+      day = {
+        start: startOfDay(startedAt).getTime(),
+        meetings: [],
+        ratings: 0,
+      };
+      days.push(day);
+    }
+    day.meetings.push(meeting);
+    day.ratings += receivedCount;
+  });
+  return days;
+}

@@ -1,0 +1,70 @@
+import UserX from 'lucide-react-native/icons/user-x';
+import { useState } from 'react';
+import { RowCard, Section } from '../../components/Card';
+import { PressRow } from '../../components/CardRows';
+import { Dialog } from '../../components/Dialog';
+import { TickBox } from '../../components/TickBox';
+import type { Peer } from '../../lib/model';
+import { counted } from '../../lib/text';
+import { useAppNavigation } from '../../navigation/routes';
+import { ratingsOf } from '../../people/ratingsOf';
+import { useData, useFoyer } from '../../stores/hooks';
+
+export function ForgetPeer({ peer }: { peer: Peer }) {
+  const [asking, setAsking] = useState(false);
+  return (
+    <Section note="This changes only your phone. They keep the ratings you sent them.">
+      <RowCard danger>
+        <PressRow
+          label="Forget this peer"
+          tone="danger"
+          icon={UserX}
+          onPress={() => setAsking(true)}
+        />
+      </RowCard>
+      {asking && <Question peer={peer} onClose={() => setAsking(false)} />}
+    </Section>
+  );
+}
+
+function Question({ peer, onClose }: { peer: Peer; onClose: () => void }) {
+  const navigation = useAppNavigation();
+  const { people } = useFoyer();
+  const ratings = useData(data => ratingsOf(data, peer.peerId).size);
+  const [meetingsToo, setMeetingsToo] = useState(false);
+
+  async function forget() {
+    onClose();
+    if (
+      (await people.forget(peer, { meetingsToo })) &&
+      navigation.isFocused()
+    ) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Dialog
+      danger
+      icon={UserX}
+      title={`Forget ${peer.alias}?`}
+      text={
+        ratings > 0
+          ? `This deletes their ${counted(ratings, 'rating')} and any saved recommendations built on them. It can't be undone.`
+          : 'You hold none of their ratings, so only your meetings are left.'
+      }
+      confirm={{
+        label: 'Forget',
+        onPress: forget,
+        disabled: ratings === 0 && !meetingsToo,
+      }}
+      onDismiss={onClose}
+    >
+      <TickBox
+        label="Also remove your meetings from Map and Timeline"
+        ticked={meetingsToo}
+        onChange={setMeetingsToo}
+      />
+    </Dialog>
+  );
+}

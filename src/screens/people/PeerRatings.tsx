@@ -1,0 +1,81 @@
+import { mapValues } from 'es-toolkit/object';
+import StarOff from 'lucide-react-native/icons/star-off';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Chips } from '../../components/Chips';
+import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
+import { Stack } from '../../components/Stack';
+import { QueryField } from '../../components/TextField';
+import type { PeerRating } from '../../lib/model';
+import { counted } from '../../lib/text';
+import { ratingsOf } from '../../people/ratingsOf';
+import { arrange, libraryOrders, type Order } from '../../ratings/shelf';
+import { useData } from '../../stores/hooks';
+import { palette, space } from '../../theme';
+import { NoMatches } from '../library/ShelfParts';
+import { OpinionRow } from './OpinionRow';
+
+const ORDERS = {
+  best: { label: 'Best', rank: rating => -rating.stars },
+  worst: { label: 'Worst', rank: rating => rating.stars },
+  recent: { label: 'Latest', rank: rating => -rating.peerUpdatedAt },
+  title: libraryOrders.title,
+} satisfies Record<string, Order<PeerRating>>;
+
+export function PeerRatings({ peerId }: { peerId: string }) {
+  const theirs = useData(data => ratingsOf(data, peerId));
+  const mine = useData(data => data.ratings);
+  const movies = useData(data => data.peerMovies);
+  const [typed, setTyped] = useState('');
+  const [order, setOrder] = useState<keyof typeof ORDERS>('best');
+  const query = useDeferredValue(typed);
+  const entries = useMemo(
+    () => arrange<PeerRating>(theirs, movies, query, ORDERS[order]),
+    [theirs, movies, query, order],
+  );
+
+  return theirs.size === 0 ? (
+    <EmptyState
+      icon={StarOff}
+      title="No ratings from this peer"
+      text="Swap with them to collect whatever they share."
+    />
+  ) : (
+    <List
+      data={entries}
+      keyExtractor={({ row }) => row.movieId}
+      renderItem={({ item: { row } }) => (
+        <OpinionRow
+          movieId={row.movieId}
+          theirs={row.stars}
+          mine={mine.get(row.movieId)?.stars}
+        />
+      )}
+      ListEmptyComponent={NoMatches}
+      ListHeaderComponent={
+        <Stack gap="xs" padded style={styles.controls}>
+          <QueryField
+            label={`Filter their ${counted(theirs.size, 'rating')}`}
+            value={typed}
+            onChangeText={setTyped}
+          />
+          <Chips
+            label="Sort by"
+            options={mapValues(ORDERS, ({ label }) => label)}
+            chosen={order}
+            onChoose={setOrder}
+          />
+        </Stack>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    paddingBottom: space.s,
+    borderBottomWidth: 1,
+    borderColor: palette.line,
+  },
+});

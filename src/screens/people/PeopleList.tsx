@@ -1,0 +1,88 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Chips } from '../../components/Chips';
+import { List } from '../../components/List';
+import { PixelAvatar } from '../../components/PixelAvatar';
+import { Inline, Stack } from '../../components/Stack';
+import { Tappable } from '../../components/Tappable';
+import { formatDay } from '../../lib/dates';
+import { counted, dotted } from '../../lib/text';
+import { useAppNavigation } from '../../navigation/routes';
+import { everyoneMet, type PeopleOrder } from '../../people/everyone';
+import { useData } from '../../stores/hooks';
+import { palette, space } from '../../theme';
+import { MatchRing, spokenMatch } from './MatchRing';
+
+const ORDERS = { match: 'Taste match', lastSeen: 'Last seen' };
+
+export function PeopleList() {
+  const peers = useData(data => data.peers);
+  const peerRatings = useData(data => data.peerRatings);
+  const ratings = useData(data => data.ratings);
+  const [order, setOrder] = useState<PeopleOrder>('match');
+  const people = useMemo(
+    () => everyoneMet({ peers, peerRatings, ratings }, order),
+    [peers, peerRatings, ratings, order],
+  );
+  return (
+    <List
+      data={people}
+      keyExtractor={({ peer }) => peer.peerId}
+      renderItem={({ item }) => <Person {...item} />}
+      ListHeaderComponent={
+        <Inline wrap style={[styles.row, styles.header]}>
+          <Chips
+            label="Sort by"
+            options={ORDERS}
+            chosen={order}
+            onChoose={setOrder}
+          />
+          <AppText variant="small" tone="soft">
+            {counted(people.length, 'person', 'people')}
+          </AppText>
+        </Inline>
+      }
+    />
+  );
+}
+
+function Person({
+  peer,
+  ratings,
+  match,
+}: ReturnType<typeof everyoneMet>[number]) {
+  const navigation = useAppNavigation();
+  const held = counted(ratings, 'rating');
+  const day = formatDay(peer.lastSeen);
+  return (
+    <Tappable
+      label={`${peer.alias}, ${spokenMatch(match)}, ${held}, last seen ${day}`}
+      onPress={() => navigation.navigate('PeerDetail', { peerId: peer.peerId })}
+      style={[styles.row, styles.person]}
+    >
+      <PixelAvatar peerId={peer.peerId} size={40} />
+      <Stack fill>
+        <AppText variant="strong" numberOfLines={2}>
+          {peer.alias}
+        </AppText>
+        <AppText variant="small" tone="soft">
+          {dotted(held, day)}
+        </AppText>
+      </Stack>
+      <MatchRing match={match} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.l,
+    borderBottomWidth: 1,
+    borderColor: palette.line,
+  },
+  header: { justifyContent: 'space-between', paddingVertical: space.s },
+  person: { gap: space.m, paddingVertical: space.m },
+});

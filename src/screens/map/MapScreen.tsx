@@ -1,5 +1,83 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import Users from 'lucide-react-native/icons/users';
+import { useMemo, useState } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Loading } from '../../components/Loading';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { meetingsOf } from '../../people/meetings';
+import { useCollectedReady, useData } from '../../stores/hooks';
 import { TabScreen } from '../common/Screen';
+import { PeopleList } from '../people/PeopleList';
+import { MeetingMap } from './MeetingMap';
+import { Segments } from './Segments';
+import { Timeline } from './Timeline';
 
-export function MapScreen() {
-  return <TabScreen title="Map">{null}</TabScreen>;
+const VIEWS = { map: 'Map', timeline: 'Timeline', people: 'People' };
+type ViewName = keyof typeof VIEWS;
+
+const NOTHING_YET = {
+  map: {
+    icon: MapPinned,
+    title: 'No pins yet',
+    text: 'Each time you swap ratings with someone, a pin marks where you met.',
+  },
+  timeline: {
+    icon: CalendarDays,
+    title: 'No meetings yet',
+    text: 'Each time you swap ratings with someone, it is listed here by day.',
+  },
+  people: {
+    icon: Users,
+    title: 'Nobody met yet',
+    text: 'Swap ratings with someone to see how well your tastes match.',
+  },
+};
+
+export function MapScreen({ route: { params } }: ScreenProps<'Map'>) {
+  const navigation = useAppNavigation();
+  const ready = useCollectedReady();
+  const sessions = useData(data => data.sessions);
+  const peers = useData(data => data.peers);
+  const meetings = useMemo(
+    () => meetingsOf({ sessions, peers }),
+    [sessions, peers],
+  );
+
+  // Each "View on map" brings new params, which outrank any earlier choice.
+  const [choice, setChoice] = useState<{
+    view: ViewName;
+    after?: typeof params;
+  }>({ view: 'map' });
+  const landing = params === choice.after ? undefined : params;
+  const view = landing ? 'map' : choice.view;
+
+  return (
+    <TabScreen title="Map">
+      <Segments
+        options={VIEWS}
+        chosen={view}
+        onChoose={chosen => setChoice({ view: chosen, after: params })}
+      />
+      {!ready ? (
+        <Loading text="Reading your meetings…" />
+      ) : meetings.length === 0 ? (
+        <EmptyState {...NOTHING_YET[view]}>
+          <Button
+            label="Go to Exchange"
+            icon={ArrowLeftRight}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Exchange' })}
+          />
+        </EmptyState>
+      ) : (
+        {
+          map: <MeetingMap meetings={meetings} landing={landing} />,
+          timeline: <Timeline meetings={meetings} />,
+          people: <PeopleList />,
+        }[view]
+      )}
+    </TabScreen>
+  );
 }

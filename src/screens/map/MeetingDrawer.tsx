@@ -1,0 +1,112 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon, type IconShape } from '../../components/Icon';
+import { List } from '../../components/List';
+import { ListRow } from '../../components/ListRow';
+import { PixelAvatar } from '../../components/PixelAvatar';
+import { Tappable } from '../../components/Tappable';
+import { formatDayAndTime } from '../../lib/dates';
+import { counted, dotted } from '../../lib/text';
+import { useAppNavigation } from '../../navigation/routes';
+import type { Meeting } from '../../people/meetings';
+import { palette, space } from '../../theme';
+
+const ROW_HEIGHT = 65;
+const SHARE_OF_WINDOW = 0.28;
+
+/** A bar under the map that opens into a list of meetings. */
+export function MeetingDrawer({
+  icon,
+  title,
+  meetings,
+  landedId,
+  open,
+  onToggle,
+}: {
+  icon: IconShape;
+  title: string;
+  meetings: readonly Meeting[];
+  /** The session that the list opens on. */
+  landedId?: string;
+  open: boolean;
+  onToggle: () => void;
+}) {
+  const navigation = useAppNavigation();
+  const window = useWindowDimensions();
+  const count = counted(meetings.length, 'meeting');
+  const landed = meetings.findIndex(({ session }) => session.id === landedId);
+  const height = Math.min(
+    meetings.length * ROW_HEIGHT * window.fontScale,
+    window.height * SHARE_OF_WINDOW,
+  );
+  return (
+    <View>
+      <Tappable
+        label={`${title}, ${count}`}
+        aria-expanded={open}
+        onPress={onToggle}
+        style={styles.bar}
+      >
+        <Icon shape={icon} tone="gold" size={16} />
+        <AppText variant="strong" numberOfLines={1} fill>
+          {title}
+        </AppText>
+        <AppText variant="small" tone="soft">
+          {count}
+        </AppText>
+        <Icon shape={open ? ChevronDown : ChevronUp} tone="quiet" />
+      </Tappable>
+      {open && (
+        <View style={{ height }}>
+          <List
+            key={landed}
+            data={meetings}
+            initialScrollIndex={Math.max(landed, 0)}
+            contentContainerStyle={undefined}
+            keyExtractor={({ session }) => session.id}
+            renderItem={({ item: { session, peer }, index }) => (
+              <>
+                <ListRow
+                  picture={<PixelAvatar peerId={peer.peerId} />}
+                  title={peer.alias}
+                  detail={dotted(
+                    formatDayAndTime(session.startedAt),
+                    counted(session.receivedCount, 'rating'),
+                  )}
+                  spoken={
+                    index === landed ? 'the one you asked for' : undefined
+                  }
+                  onPress={() =>
+                    navigation.navigate('PeerDetail', { peerId: peer.peerId })
+                  }
+                />
+                {index === landed && <View style={styles.landed} />}
+              </>
+            )}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.l,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.row,
+  },
+  landed: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 3,
+    backgroundColor: palette.gold,
+  },
+});

@@ -1,0 +1,102 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type Dispatch,
+  type Ref,
+  type SetStateAction,
+} from 'react';
+import {
+  CLOSEST_ZOOM,
+  fitted,
+  isInView,
+  zoomed,
+  type Camera,
+  type Size,
+} from '../../map/camera';
+import { cluster, clusterLevel, spotsOf } from '../../map/clusters';
+import { closeUp, type Pin, type PinCluster } from '../../map/pins';
+import { sheetSize } from '../../map/sheet';
+import { useAppNavigation } from '../../navigation/routes';
+import type { Steerable } from '../../ports/StreetMap';
+
+/** What the street map and the offline map are both given. */
+export interface MapProps {
+  ref: Ref<Steerable<Camera>>;
+  size: Size;
+  /** Where the map last rested, or is heading. */
+  camera: Camera;
+  /** Those in or near the view. */
+  clusters: readonly PinCluster[];
+  /** The session whose pin stands out. */
+  markedId?: string;
+  onMove: Dispatch<SetStateAction<Camera>>;
+  onPress: (group: PinCluster) => void;
+}
+
+/** The camera, the clusters and what a tap does, whichever map draws them. */
+export function useMapView({
+  pins,
+  size,
+  marked,
+  onMark,
+}: {
+  pins: readonly Pin[];
+  size: Size;
+  marked?: { sessionId: string };
+  onMark: (sessionId: string) => void;
+}) {
+  const navigation = useAppNavigation();
+  const ref = useRef<Steerable<Camera>>(null);
+  const [camera, setCamera] = useState(
+    () => (marked && closeUp(pins, marked.sessionId)) ?? fitted(pins, size),
+  );
+
+  const level = clusterLevel(camera.zoom);
+  const everywhere = useMemo(() => cluster(pins, level), [pins, level]);
+  const clusters = useMemo(
+    () => everywhere.filter(group => isInView(group, camera, sheetSize(size))),
+    [everywhere, camera, size],
+  );
+
+  function glideTo(target: Camera) {
+    setCamera(target);
+    ref.current?.glideTo(target);
+  }
+
+  const showMarked = useEffectEvent(() => {
+    const target = marked && closeUp(pins, marked.sessionId, camera.zoom);
+    if (target) {
+      glideTo(target);
+    }
+  });
+  useEffect(() => showMarked(), [marked]);
+
+  function onPress({ members }: PinCluster) {
+    const { peer, session } = members[0]!;
+    if (members.length === 1) {
+      navigation.navigate('PeerDetail', { peerId: peer.peerId });
+    } else if (spotsOf(members).length === 1) {
+      onMark(session.id);
+    } else {
+      glideTo(fitted(members, size, CLOSEST_ZOOM));
+    }
+  }
+
+  const map: MapProps = {
+    ref,
+    size,
+    camera,
+    clusters,
+    markedId: marked?.sessionId,
+    onMove: setCamera,
+    onPress,
+  };
+  return {
+    map,
+    zoomBy: (levels: number) => glideTo(zoomed(camera, levels, size)),
+    showAll: () => glideTo(fitted(pins, size)),
+  };
+}

@@ -1,16 +1,19 @@
-import { maxBy, uniqBy } from 'es-toolkit/array';
+import { maxBy, uniq, uniqBy } from 'es-toolkit/array';
 import type { Movie } from '../lib/model';
 import type { Task } from '../lib/task';
 import { readingsOf, termsOf, type Term } from './query';
-import { relevanceTo } from './relevance';
+import { isTitleMatch, relevanceTo } from './relevance';
 import type { SearchIndex } from './searchIndex';
 import { withNearSpellings } from './typos';
 
 export const MAX_RESULTS = 60;
 
+/** One or two movies with an actor called Birman should not hide Birdman. */
+const ENOUGH_NAMES = 3;
+
 type Filter = (movie: Movie) => boolean;
 
-/** The best matches, best first. Typos are forgiven when nothing matches as typed. */
+/** The best matches, best first. Typos are forgiven when no title matches as typed. */
 export function* findMovies(
   indexes: SearchIndex[],
   query: string,
@@ -21,21 +24,24 @@ export function* findMovies(
     return [];
   }
   const asTyped = yield* bestMatches(indexes, terms, wanted);
-  if (asTyped.length > 0) {
-    return asTyped;
+  if (
+    asTyped.length >= ENOUGH_NAMES ||
+    asTyped.some(hit => isTitleMatch(hit.points))
+  ) {
+    return moviesOf(asTyped);
   }
   const respelt: Term[] = [];
   for (const term of terms) {
     respelt.push(yield* withNearSpellings(term, indexes));
   }
-  return yield* bestMatches(indexes, respelt, wanted);
+  return moviesOf(asTyped.concat(yield* bestMatches(indexes, respelt, wanted)));
 }
 
 function* bestMatches(
   indexes: SearchIndex[],
   terms: Term[],
   wanted: Filter,
-): Task<Movie[]> {
+): Task<Hit[]> {
   let hits: Hit[] = [];
   let pointsNeeded = 1;
   for (const reading of readingsOf(terms)) {
@@ -53,7 +59,7 @@ function* bestMatches(
       });
     }
   }
-  return leaders(hits).map(hit => hit.movie);
+  return leaders(hits);
 }
 
 /** Every match holds every term, and the longest is likely to be the rarest. */
@@ -64,6 +70,9 @@ interface Hit {
   movie: Movie;
   points: number;
 }
+
+const moviesOf = (hits: Hit[]) =>
+  uniq(hits.map(hit => hit.movie)).slice(0, MAX_RESULTS);
 
 /** Equals go oldest first, which keeps a series in order. */
 const leaders = (hits: Hit[]) =>

@@ -1,3 +1,4 @@
+import { last } from 'es-toolkit/array';
 import { isArticle, numberForms, plainWords } from './words';
 
 export const MAX_QUERY_CHARS = 100;
@@ -30,7 +31,7 @@ const isYear = ([typed]: Term) => /^(18|19|20)\d\d$/.test(typed);
 
 /** "the dune 2021" may be a whole title, or hold a year, or a needless article. */
 export function readingsOf(terms: Term[]): Reading[] {
-  const year = terms.length > 1 && [terms.at(-1)!, terms[0]!].find(isYear);
+  const year = terms.length > 1 && [last(terms)!, terms[0]!].find(isYear);
   const readings: Reading[] = year
     ? [
         { terms },

@@ -26,6 +26,9 @@ const POINTS = {
   otherYear: -90,
 };
 
+export const isTitleMatch = (points: number) =>
+  points >= POINTS.scatteredInTitle;
+
 /** Fewer letters than this are in too many names to mean one. */
 const MIN_NAME_LETTERS = 3;
 /** "spiderm" is the start of Spider-Man, but "them" is not that of The Matrix. */
@@ -48,21 +51,24 @@ export function relevanceTo(reading: Reading): (entry: Entry) => number {
   const begun = new RegExp(
     phrase(letters < MIN_RUN_TOGETHER ? escapeRegExp : anySpacing),
   );
-  const scattered = (ending: string) => {
+  const scattered = (minStartLetters: number) => {
     const each = terms.map(
-      term => new RegExp(` ${pattern(term, anySpacing)}${ending}`),
+      term =>
+        new RegExp(
+          ` ${pattern(term, anySpacing)}${term[0].length < minStartLetters ? ' ' : ''}`,
+        ),
     );
     return (words: string) =>
       each.length > 1 && each.every(term => term.test(words));
   };
-  const startsScatteredIn = scattered('');
-  const wordsScatteredIn = scattered(' ');
+  const scatteredInTitle = scattered(1);
+  const scatteredAnywhere = scattered(MIN_NAME_LETTERS);
 
   function asTitle(title: string) {
     const words = whole.exec(title);
     const match = words ?? begun.exec(title);
     if (!match) {
-      return startsScatteredIn(title) ? POINTS.scatteredInTitle : 0;
+      return scatteredInTitle(title) ? POINTS.scatteredInTitle : 0;
     }
     if (match.index > 0 && !isArticle(title.slice(1, match.index))) {
       return words ? POINTS.laterWords : POINTS.startOfLaterWord;
@@ -83,7 +89,7 @@ export function relevanceTo(reading: Reading): (entry: Entry) => number {
     if (begun.test(entry.cast)) {
       return whole.test(entry.cast) ? POINTS.actor : POINTS.startOfName;
     }
-    return wordsScatteredIn(allWords(entry)) ? POINTS.scattered : 0;
+    return scatteredAnywhere(allWords(entry)) ? POINTS.scattered : 0;
   }
 
   const mayBeName = letters >= MIN_NAME_LETTERS && !reading.articleDropped;

@@ -1,4 +1,5 @@
 import type { Movie } from '../lib/model';
+import { remembered } from '../lib/remembered';
 import type { Task } from '../lib/task';
 import { plainWords, withoutSpaces } from './words';
 
@@ -34,6 +35,10 @@ function entryOf(movie: Movie): Entry {
 
 export const allWords = (entry: Entry) =>
   entry.title + entry.original + entry.director + entry.cast;
+
+const wordsOf = remembered(({ entries }: Block) =>
+  entries.map(entry => allWords(entry) + withoutSpaces(entry.title)).join(''),
+);
 
 /**
  * Plain text to scan, not a tree of terms: Hermes scans strings natively, and
@@ -76,18 +81,12 @@ export function createSearchIndex() {
         const found = new Set<string>();
         const wanted = new RegExp(` ${initial}\\S+`, 'g');
         for (let at = 0; at < blocks.length; at++) {
-          blocks[at]!.entries.forEach(entry => {
-            const text = allWords(entry);
-            if (text.includes(` ${initial}`)) {
-              text.match(wanted)?.forEach(word => found.add(word.slice(1)));
-            }
-            if (entry.title[1] === initial) {
-              found.add(withoutSpaces(entry.title));
-            }
-          });
+          wordsOf(blocks[at]!)
+            .match(wanted)
+            ?.forEach(word => found.add(word));
           yield;
         }
-        words = Array.from(found);
+        words = Array.from(found, word => word.trim());
         vocabularies.set(initial, words);
       }
       return words;

@@ -1,3 +1,4 @@
+import { last } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { codePoints } from '../../lib/text';
 import { SHEET } from './shapes';
@@ -28,7 +29,7 @@ const BREAKS_ANYWHERE = /[\u3040-\u9fff]/;
 function wrap(words: string[], ems: number): string[] {
   const lines: string[] = [];
   const append = (piece: string, gap: string) => {
-    const longer = lines.length > 0 && lines.at(-1) + gap + piece;
+    const longer = lines.length > 0 && last(lines) + gap + piece;
     if (longer && widthOf(longer) <= ems) {
       lines[lines.length - 1] = longer;
     } else {
@@ -54,7 +55,7 @@ export function setTitle(title: string) {
           word => widthOf(word) <= ems || BREAKS_ANYWHERE.test(word),
         ) && wrap(words, ems).length <= setting.maxLines
       );
-    }) ?? SETTINGS.at(-1)!;
+    }) ?? last(SETTINGS)!;
   const lines = wrap(words, MEASURE / size);
   if (lines.splice(maxLines).length > 0) {
     lines.push(`${codePoints(lines.pop()!).slice(0, -1).join('')}…`);

@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
@@ -24,10 +25,13 @@ export function MovieSearchScreen() {
   );
   const query = typed.trim();
 
-  useEffect(() => {
-    search.refresh();
-    return search.leave;
-  }, [search]);
+  // Also on coming back, when a movie may have been added or corrected.
+  useFocusEffect(
+    useCallback(() => {
+      search.refresh();
+    }, [search]),
+  );
+  useEffect(() => search.leave, [search]);
 
   return (
     <PushedScreen

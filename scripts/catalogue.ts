@@ -1,0 +1,35 @@
+import { resolve } from 'node:path';
+import { createBundledSource } from '../src/catalogue/bundledSource';
+import type { Movie } from '../src/lib/model';
+import { addFilms } from './catalogue/add';
+import { CATALOGUE_FOLDER } from './catalogue/shelfFiles';
+
+const USAGE = `Usage: npm run -s catalogue -- COMMAND
+
+  print          every film, as JSON
+  search QUERY   the app's results, as JSON
+  add FILE       merge a CSV into assets/catalogue (see docs/catalogue.md)`;
+
+const asJson = (movies: readonly Movie[]) => JSON.stringify(movies, null, 2);
+
+async function run([command, ...rest]: string[]): Promise<string> {
+  if (command === 'print' && rest.length === 0) {
+    return asJson(await createBundledSource().all());
+  }
+  if (command === 'search' && rest.length > 0) {
+    return asJson(await createBundledSource().search(rest.join(' ')));
+  }
+  if (command === 'add' && rest.length === 1) {
+    // npm runs scripts from the project's root, wherever it was called.
+    return addFilms(
+      resolve(process.env.INIT_CWD ?? '', rest[0]!),
+      CATALOGUE_FOLDER,
+    );
+  }
+  throw new Error(USAGE);
+}
+
+run(process.argv.slice(2)).then(console.log, (error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -1,0 +1,34 @@
+import { readFileSync, statSync } from 'node:fs';
+import { decode } from '../../src/imports/decode';
+import { checkBytes, MB } from '../../src/imports/limits';
+import { runInSlices } from '../../src/lib/task';
+import { counted } from '../../src/lib/text';
+import { mergeRows } from './merge';
+import { readSheet } from './sheet';
+import { readShelves, writeShelves } from './shelfFiles';
+
+const MAX_FILE_BYTES = 100 * MB;
+
+/** Merges a CSV into the shelves in `folder`, whole or not at all, and says what it did. */
+export async function addFilms(path: string, folder: string): Promise<string> {
+  checkBytes(statSync(path).size, MAX_FILE_BYTES);
+  const pieces = await runInSlices(decode(readFileSync(path)));
+  const { rows, ignored } = readSheet(pieces.join(''));
+  const { problems, films, added, updated } = mergeRows(
+    readShelves(folder),
+    rows,
+  );
+  if (problems.length > 0) {
+    throw new Error(
+      [
+        ...problems,
+        `${counted(problems.length, 'problem')}. Nothing was written.`,
+      ].join('\n'),
+    );
+  }
+  writeShelves(folder, films);
+  const done = `Added ${counted(added, 'film')} and updated ${counted(updated, 'film')}.`;
+  return ignored.length > 0
+    ? `${done} Ignored columns: ${ignored.join(', ')}.`
+    : done;
+}

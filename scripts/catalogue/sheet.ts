@@ -1,0 +1,105 @@
+import { maxBy } from 'es-toolkit/array';
+import { mapValues } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
+import Papa from 'papaparse';
+import { columnsOf, headerScore } from '../../src/imports/columns';
+import { cleanText, fold } from '../../src/lib/text';
+
+const ROWS_ABOVE_HEADER = 30;
+
+/** The columns of a ratings import, and those that only a catalogue has. */
+function columnsIn(header: string[]) {
+  const { imdbId, link, title, originalTitle, year, genres, director } =
+    columnsOf(header);
+  const headed = (pattern: RegExp) =>
+    header.findIndex(cell => pattern.test(fold(cell)));
+  return {
+    id: imdbId,
+    link,
+    title,
+    originalTitle,
+    year,
+    genres,
+    director,
+    language: headed(/^(original)?language$/),
+    actors: headed(/^(actors?|cast)$/),
+    plot: headed(/^(plot|overview|synopsis)$/),
+    fame: headed(/^fame$/),
+    posterUrl: headed(/^poster(path|url)?$/),
+  };
+}
+
+export type Cells = Record<keyof ReturnType<typeof columnsIn>, string>;
+
+export interface SheetRow {
+  /** Where it starts in the file. */
+  line: number;
+  cells: Cells;
+  /** Why its cells cannot be trusted. */
+  fault?: string;
+}
+
+function recordsOf(text: string, delimiter: string, preview = 0) {
+  const records: { line: number; cells: string[]; misquoted: boolean }[] = [];
+  let [line, start] = [1, 0];
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    preview,
+    step({ data, errors, meta }) {
+      records.push({
+        line,
+        cells: data.map(cleanText),
+        misquoted: errors.length > 0,
+      });
+      line += text.slice(start, meta.cursor).split('\n').length - 1;
+      start = meta.cursor;
+    },
+  });
+  return records;
+}
+
+/** The rows under the headings, and the headings that mean nothing here. */
+export function readSheet(saved: string) {
+  const text = saved.replace(/\r\n?/g, '\n');
+  const header = maxBy(
+    [',', ';', '\t', '|'].flatMap(delimiter =>
+      recordsOf(text, delimiter, ROWS_ABOVE_HEADER).map(record => ({
+        ...record,
+        delimiter,
+      })),
+    ),
+    ({ cells }) => headerScore(cells),
+  );
+  const columns = columnsIn(header?.cells ?? []);
+  if (!header || columns.title === undefined || columns.year === undefined) {
+    throw new Error(
+      'The file needs a row of headings with at least title and year.',
+    );
+  }
+
+  const rows = recordsOf(text, header.delimiter)
+    .filter(
+      ({ line, cells }) =>
+        line > header.line &&
+        cells.some(Boolean) &&
+        !isEqual(cells, header.cells),
+    )
+    .map(({ line, cells, misquoted }): SheetRow => {
+      const row = {
+        line,
+        cells: mapValues(columns, at => cells[at ?? -1] ?? ''),
+      };
+      if (misquoted) {
+        return { ...row, fault: 'a quotation mark is not closed' };
+      }
+      return cells.slice(header.cells.length).some(Boolean)
+        ? { ...row, fault: 'there are more cells than headings' }
+        : row;
+    });
+  const used = Object.values(columns);
+  return {
+    rows,
+    ignored: header.cells.filter((cell, at) => cell && !used.includes(at)),
+  };
+}

@@ -8,8 +8,8 @@ import { runInSlices } from '../lib/task';
 import type { Connection, LinkProgress } from '../ports/PeerLink';
 import { hear, say } from './messages';
 import type { Outcome } from './outcomes';
-import type { Sender } from './outgoing';
-import { readAlias, unpack, type ReceivedRating } from './payload';
+import type { Parcel } from './pack';
+import { readAlias, unpack, type ReceivedRating, type Sender } from './payload';
 import { startWatchdog } from './watchdog';
 
 /** Long enough for a slow phone to store a full payload. */
@@ -25,13 +25,13 @@ export interface Speaker extends Sender {
   /** Resolves if the owner accepts. To decline, close the wire. */
   ask(peer: Introduction): Promise<void>;
   /** Called only once both owners have accepted. */
-  release(): Promise<Uint8Array>;
+  release(): Promise<Parcel>;
   onProgress(progress: LinkProgress): void;
-  onSent(): void;
+  onSent(count: number): void;
   /** False if the ratings could not be stored. */
   keep(peer: Sender, ratings: ReceivedRating[]): Promise<boolean>;
   /** The other phone has stored ours. */
-  onReceipt(): void;
+  onReceipt(): Promise<unknown>;
 }
 
 /** One exchange, from the handshake to hanging up. It never rejects. */
@@ -41,6 +41,7 @@ export async function converse(
   me: Speaker,
 ): Promise<Outcome> {
   const watchdog = startWatchdog(() => wire.close('timedOut'));
+  // There is no message for "no": a phone declines by hanging up.
   let meaningOfHangUp: Outcome = 'hungUp';
 
   async function introduce(channel: SecureChannel): Promise<Introduction> {
@@ -65,21 +66,25 @@ export async function converse(
     meaningOfHangUp = 'hungUp';
   }
 
+  async function give(channel: SecureChannel) {
+    const { bytes, count } = await me.release();
+    await say(channel, 'payload', bytes);
+    me.onSent(count);
+  }
+
+  async function take(channel: SecureChannel) {
+    return runInSlices(unpack(await hear(channel, 'payload'), channel.peerId));
+  }
+
   async function transfer(channel: SecureChannel) {
     watchdog.feed();
     const unsubscribe = wire.onProgress(progress => {
       watchdog.feed();
       me.onProgress(progress);
     });
-    const [ratings] = await Promise.all([
-      hear(channel, 'payload').then(packed =>
-        runInSlices(unpack(packed, channel.peerId)),
-      ),
-      me
-        .release()
-        .then(packed => say(channel, 'payload', packed))
-        .then(me.onSent),
-    ]).finally(unsubscribe);
+    const [ratings] = await Promise.all([take(channel), give(channel)]).finally(
+      unsubscribe,
+    );
     // A drop no longer matters, but the owner's word does.
     return wire.ending() === 'cancelled' ? wire.broken : ratings;
   }
@@ -103,6 +108,7 @@ export async function converse(
     if (reasonOf(error) !== 'hungUp') {
       return reasonOf(error);
     }
+    // Both phones count the same minute, and the first to finish hangs up.
     return watchdog.isAboutToBark() ? 'timedOut' : meaningOfHangUp;
   } finally {
     watchdog.stop();

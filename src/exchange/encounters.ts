@@ -1,8 +1,10 @@
-import type { ExchangeSession } from '../lib/model';
-import type { Rows } from '../lib/rows';
+import type { ExchangeSession, Peer } from '../lib/model';
+import { listOf, type Rows } from '../lib/rows';
+import { fold } from '../lib/text';
 import type { NearbyPhone } from '../ports/PeerLink';
 import type { Introduction } from './conversation';
 import { SETBACKS, type Outcome } from './outcomes';
+import type { Sender } from './payload';
 
 /** An exchange with one phone, as the screen follows it. */
 export interface Encounter extends NearbyPhone {
@@ -68,4 +70,19 @@ export function statusOf(encounter?: Encounter): ExchangeSession['state'] {
   return stage === 'transferring' || stage === 'saving'
     ? 'transferring'
     : 'connecting';
+}
+
+/** Anyone can take any alias, so the owner is told when a name and an ID disagree. */
+export function aliasCaution({ peerId, alias }: Sender, peers: Rows<Peer>) {
+  const known = peers.get(peerId);
+  if (known) {
+    return known.alias === alias ? null : `You knew them as ${known.alias}.`;
+  }
+  const plain = (name: string) => fold(name) || name;
+  const namesake = listOf(peers).find(
+    other => plain(other.alias) === plain(alias),
+  );
+  return namesake
+    ? `This is not the phone you know as ${namesake.alias}.`
+    : null;
 }

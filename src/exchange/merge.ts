@@ -6,8 +6,7 @@ import { sketchMovie } from '../movies/movie';
 import { indexMovies } from '../movies/movieIndex';
 import { reconcile } from '../movies/reconcile';
 import { ratingsOf } from '../people/ratingsOf';
-import type { Sender } from './outgoing';
-import type { ReceivedRating } from './payload';
+import type { ReceivedRating, Sender } from './payload';
 
 /** How far ahead of ours an honest clock may be. */
 const CLOCK_SKEW_MS = 10 * 60_000;

@@ -1,30 +1,10 @@
-/** What leaves the phone. Nothing else in the app writes a payload. */
-import { utf8fromString } from '@exodus/bytes/utf8.js';
-import { deflate, MAX_BYTES_INFLATED } from '../channel/compression';
-import type { OwnData } from '../lib/data';
+/** What leaves the phone. The payload and its preview are both made from these. */
 import type { Movie, MyRating } from '../lib/model';
 import { remembered } from '../lib/remembered';
 import { listOf, type Rows } from '../lib/rows';
-import { eachInSteps, type Task } from '../lib/task';
 import { codePoints } from '../lib/text';
 import { lostMovie, MOVIE_LIMITS } from '../movies/movie';
-import { fitsOnAir } from './messages';
-import {
-  isMovieYear,
-  MAX_RATINGS,
-  PAYLOAD_VERSION,
-  tidy,
-  type Payload,
-  type PayloadRow,
-} from './payload';
-
-export type Library = Pick<OwnData, 'ratings' | 'movies'>;
-export type Sender = Pick<Payload, 'peerId' | 'alias'>;
-
-export interface Parcel {
-  bytes: Uint8Array;
-  count: number;
-}
+import { isMovieYear, MAX_RATINGS, tidy, type PayloadRow } from './payload';
 
 /** The shared ratings, most recently updated first, up to the limit. */
 export const outgoingRatings = remembered((ratings: Rows<MyRating>) =>
@@ -56,40 +36,6 @@ export function outgoingRow(
     stars,
     updatedAt: new Date(updatedAt).toISOString(),
   };
-}
-
-export function* pack(
-  { ratings, movies }: Library,
-  { peerId, alias }: Sender,
-  now: number,
-): Task<Parcel> {
-  const rows: PayloadRow[] = [];
-  yield* eachInSteps(outgoingRatings(ratings), rating =>
-    rows.push(outgoingRow(rating, movies)),
-  );
-  return yield* packToFit({
-    v: PAYLOAD_VERSION,
-    peerId,
-    alias,
-    sentAt: new Date(now).toISOString(),
-    ratings: rows,
-  });
-}
-
-/** Thousands of very long titles can pass a size limit. The oldest then stay behind. */
-function* packToFit(payload: Payload): Task<Parcel> {
-  const count = payload.ratings.length;
-  const text = JSON.stringify(payload);
-  yield;
-  const json = utf8fromString(text);
-  yield;
-  const bytes = json.length <= MAX_BYTES_INFLATED && (yield* deflate(json));
-  return bytes && fitsOnAir(bytes)
-    ? { bytes, count }
-    : yield* packToFit({
-        ...payload,
-        ratings: payload.ratings.slice(0, Math.floor(count * 0.75)),
-      });
 }
 
 function clip(text: string, limit: number) {

@@ -49,6 +49,7 @@ export type PayloadRow = z.infer<typeof rowSchema>;
 export type Payload = Omit<z.infer<typeof envelopeSchema>, 'ratings'> & {
   ratings: PayloadRow[];
 };
+export type Sender = Pick<Payload, 'peerId' | 'alias'>;
 
 export interface ReceivedRating {
   movie: Pick<Movie, 'id' | 'title' | 'year' | 'genres'>;

@@ -1,24 +1,30 @@
 const PATIENCE_MS = 60_000;
 const CEILING_MS = 15 * 60_000;
-/** How much sooner the other phone's minute can end than ours. */
+/** How much sooner the other phone's time can run out than ours. */
 const LEAD_MS = 3000;
 
 /** Barks after a minute in which nothing happened, or a quarter of an hour in all. */
 export function startWatchdog(bark: () => void) {
-  const ceiling = setTimeout(bark, CEILING_MS);
-  let patience = setTimeout(bark, PATIENCE_MS);
-  let fedAt = performance.now();
-
+  const ceiling = countDown(CEILING_MS, bark);
+  let patience = countDown(PATIENCE_MS, bark);
   return {
     feed(ms = PATIENCE_MS) {
-      clearTimeout(patience);
-      patience = setTimeout(bark, ms);
-      fedAt = performance.now();
+      patience.cancel();
+      patience = countDown(ms, bark);
     },
-    isAboutToBark: () => performance.now() - fedAt > PATIENCE_MS - LEAD_MS,
+    isAboutToBark: () => patience.isNearlyUp() || ceiling.isNearlyUp(),
     stop() {
-      clearTimeout(patience);
-      clearTimeout(ceiling);
+      patience.cancel();
+      ceiling.cancel();
     },
   };
+}
+
+function countDown(ms: number, onZero: () => void) {
+  let isNearlyUp = false;
+  let timer = setTimeout(() => {
+    isNearlyUp = true;
+    timer = setTimeout(onZero, LEAD_MS);
+  }, ms - LEAD_MS);
+  return { isNearlyUp: () => isNearlyUp, cancel: () => clearTimeout(timer) };
 }

@@ -4,7 +4,7 @@ import { openWire } from '../channel/wire';
 import { converse, type Speaker } from '../exchange/conversation';
 import type { Encounter } from '../exchange/encounters';
 import type { Outcome } from '../exchange/outcomes';
-import { createPacker } from '../exchange/packer';
+import { createPacker } from '../exchange/pack';
 import type { Connection, NearbyPhone } from '../ports/PeerLink';
 import type { Core } from './core';
 import { openRecord } from './exchangeRecord';
@@ -21,7 +21,7 @@ export function beginEncounter(
   phone: NearbyPhone,
   watcher: Watcher,
 ) {
-  const { ports, data, log } = core;
+  const { ports, data } = core;
   const { identity, profile } = data.get();
   const sender = { peerId: profile.peerId, alias: profile.alias };
   const currentParcel = createPacker(data.get, sender, ports.clock);
@@ -37,8 +37,6 @@ export function beginEncounter(
   };
   let accept: () => void = noop;
   let connect: (role: Connection['role']) => void = noop;
-  let sentCount = 0;
-  let deliveryConfirmed = false;
 
   const show = (change: Partial<Encounter>) =>
     watcher.onChange((encounter = { ...encounter, ...change }));
@@ -56,11 +54,9 @@ export function beginEncounter(
       show({ stage: 'waiting' });
       watcher.onAccepted(record);
     },
-    async release() {
+    release() {
       show({ stage: 'transferring' });
-      const { bytes, count } = await currentParcel();
-      sentCount = count;
-      return bytes;
+      return currentParcel();
     },
     onProgress({ direction, bytes, total }) {
       // In whole percents, so that a thousand frames redraw a hundred times.
@@ -69,30 +65,17 @@ export function beginEncounter(
         show({ progress: { ...encounter.progress, [direction]: done } });
       }
     },
-    onSent() {
-      record.learn({ sentCount });
-    },
+    onSent: sentCount => record.learn({ sentCount }),
     keep(peer, ratings) {
       show({ stage: 'saving', progress: { in: 1, out: 1 } });
       return record.keep(peer, ratings);
     },
-    onReceipt() {
-      deliveryConfirmed = true;
-    },
+    onReceipt: () => record.learn({ deliveryConfirmed: true }),
   };
 
   async function conclude(outcome: Outcome) {
     accept = noop;
-    await (outcome === 'done'
-      ? record.learn({ deliveryConfirmed })
-      : record.giveUp(outcome));
-    const session = data.get().sessions.get(record.id);
-    log.note(
-      `Exchange ${outcome}` +
-        (session
-          ? ` after ${ports.clock.now() - session.startedAt} ms: ${session.sentCount} sent, ${session.receivedCount} received`
-          : ''),
-    );
+    await record.close(outcome);
     show({ outcome });
   }
 

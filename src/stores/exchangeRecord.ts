@@ -1,7 +1,6 @@
 import { merge } from '../exchange/merge';
-import type { Setback } from '../exchange/outcomes';
-import type { Sender } from '../exchange/outgoing';
-import type { ReceivedRating } from '../exchange/payload';
+import type { Outcome } from '../exchange/outcomes';
+import type { ReceivedRating, Sender } from '../exchange/payload';
 import {
   amendSession,
   endedBy,
@@ -14,7 +13,7 @@ import { placeLabel } from '../places/placeLabel';
 import type { Core } from './core';
 
 /** One session's way into storage. Nothing is written until it has ended. */
-export function openRecord({ ports, data, movies }: Core) {
+export function openRecord({ ports, data, movies, log }: Core) {
   const { clock, locator } = ports;
   let session = newSession(clock.now());
 
@@ -44,9 +43,18 @@ export function openRecord({ ports, data, movies }: Core) {
         return runInSlices(merge(all, catalogue, delivery));
       }),
 
-    giveUp: (setback: Setback) =>
-      data.changeAll(all =>
-        withSession(all, endedBy(setback, session, clock.now())),
-      ),
+    async close(outcome: Outcome) {
+      const now = clock.now();
+      if (outcome !== 'done') {
+        await data.changeAll(all =>
+          withSession(all, endedBy(outcome, session, now)),
+        );
+      }
+      const { startedAt, sentCount, receivedCount } =
+        data.get().sessions.get(session.id) ?? session;
+      log.note(
+        `Exchange ${outcome} after ${now - startedAt} ms: ${sentCount} sent, ${receivedCount} received`,
+      );
+    },
   };
 }

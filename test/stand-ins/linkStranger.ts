@@ -22,12 +22,14 @@ export function strangerOn(link: PeerLink, identity = newIdentity()) {
       peerId,
       alias,
       ask: async () => {},
-      release: async () =>
-        typeof sends === 'string' ? deflateSync(strToU8(sends)) : sends,
+      release: async () => ({
+        bytes: typeof sends === 'string' ? deflateSync(strToU8(sends)) : sends,
+        count: 0,
+      }),
       keep: async () => true,
       onProgress: noop,
       onSent: noop,
-      onReceipt: noop,
+      onReceipt: async () => {},
     });
   });
   link.startAdvertising(stranger.alias);

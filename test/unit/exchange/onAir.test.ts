@@ -1,6 +1,7 @@
-import { listNeighbours } from '../../../src/exchange/encounters';
-import { swap, when } from '../../support/swap';
+import { aliasCaution, listNeighbours } from '../../../src/exchange/encounters';
+import { nextSession, swap, when } from '../../support/swap';
 import { call, openSheets, pair, reaches, stateOf } from './meeting';
+import { inFakeTime, pass } from './time';
 
 const holds = phone => ({
   radio: phone.radio.isInUse(),
@@ -87,6 +88,47 @@ test('a caller who cannot be found is listed while the exchange lasts', async ()
   expect(listed()).toEqual([]);
 });
 
+test.each([
+  [
+    'nobody answers',
+    () => {},
+    { state: 'failed', error: 'Could not reach them' },
+  ],
+  ['is called off', phone => phone.exchange.cancel(), { state: 'cancelled' }],
+  [
+    'loses Bluetooth',
+    phone => phone.radio.setState('off'),
+    { error: 'Bluetooth was switched off' },
+  ],
+])('a dial that %s is stored with no peer ID', (_, interrupt, ending) =>
+  inFakeTime(async () => {
+    const { ana } = await pair();
+    await ana.exchange.start();
+    const session = nextSession(ana);
+    ana.exchange.connect('departed');
+    interrupt(ana);
+
+    expect(await session).toMatchObject({ ...ending, peerId: null });
+  }),
+);
+
+test('a call that comes while the last exchange is being stored does not disturb it', () =>
+  inFakeTime(async () => {
+    const { room, ana, bo } = await pair();
+    const cy = await room.startPhone({ alias: 'Cy' });
+    const { setMany } = bo.storage;
+    bo.storage.setMany = entries => pass(1000).then(() => setMany(entries));
+    const { sessions } = await openSheets(ana, bo);
+    [ana, bo].forEach(phone => phone.exchange.accept());
+    await reaches(bo, 'saving');
+    ana.exchange.stop();
+    const [ofCy] = await Promise.all([nextSession(cy), call(cy, 'Bo')]);
+
+    expect(ofCy).toMatchObject({ state: 'failed', peerId: null });
+    expect((await sessions)[1]).toMatchObject({ state: 'done', newCount: 1 });
+    expect(bo.data.get().sessions.size).toBe(1);
+  }));
+
 test('double taps make one session', async () => {
   const { ana, bo } = await pair();
   await Promise.all([bo.exchange.start(), bo.exchange.start()]);
@@ -112,3 +154,20 @@ test('the diagnostics log gets the outcome and counts, and no names', async () =
     expect.stringMatching(/^Exchange done after \d+ ms: 1 sent, 1 received$/),
   ]);
 });
+
+test.each([
+  ['known', 'Wren', null],
+  ['known', 'Robin', 'You knew them as Wren.'],
+  ['unknown', 'wren.', 'This is not the phone you know as Wren.'],
+  ['unknown', '🎬', null],
+])(
+  'a %s ID under the alias %s brings the caution: %s',
+  (peerId, alias, caution) => {
+    const peers = new Map([
+      ['known', { alias: 'Wren' }],
+      ['other', { alias: '🍿' }],
+    ]);
+
+    expect(aliasCaution({ peerId, alias }, peers)).toBe(caution);
+  },
+);

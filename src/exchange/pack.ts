@@ -1,0 +1,81 @@
+import { utf8fromString } from '@exodus/bytes/utf8.js';
+import { concatBytes } from '@noble/hashes/utils.js';
+import { chunk } from 'es-toolkit/array';
+import { deflate, MAX_BYTES_INFLATED } from '../channel/compression';
+import type { OwnData } from '../lib/data';
+import type { MyRating } from '../lib/model';
+import { runInSlices, type Task } from '../lib/task';
+import type { Clock } from '../ports/device';
+import { fitsOnAir } from './messages';
+import { outgoingRatings, outgoingRow } from './outgoing';
+import { PAYLOAD_VERSION, type Payload, type Sender } from './payload';
+
+const ROWS_A_STEP = 200;
+
+type Library = Pick<OwnData, 'ratings' | 'movies'>;
+
+/** A deflated payload, and how many ratings are in it. */
+export interface Parcel {
+  bytes: Uint8Array;
+  count: number;
+}
+
+/**
+ * Returns how to get the library as a parcel. A call made early saves time
+ * later, yet no call resolves with anything but what is shared at that moment.
+ */
+export function createPacker(
+  library: () => Library,
+  sender: Sender,
+  clock: Clock,
+) {
+  let packing: { of: Library; parcel: Promise<Parcel> } | undefined;
+  const isCurrent = ({ ratings, movies }: Library) =>
+    ratings === library().ratings && movies === library().movies;
+
+  return async function currentParcel(): Promise<Parcel> {
+    if (!packing || !isCurrent(packing.of)) {
+      const of = library();
+      packing = { of, parcel: runInSlices(pack(of, sender, clock.now())) };
+    }
+    const { of, parcel } = packing;
+    await parcel;
+    return isCurrent(of) ? parcel : currentParcel();
+  };
+}
+
+export function* pack(
+  { ratings, movies }: Library,
+  { peerId, alias }: Sender,
+  now: number,
+): Task<Parcel> {
+  const sentAt = new Date(now).toISOString();
+  const empty = { v: PAYLOAD_VERSION, peerId, alias, sentAt, ratings: [] };
+  let sent = outgoingRatings(ratings);
+  for (;;) {
+    const json = yield* writeJson(empty, sent, movies);
+    const bytes = json.length <= MAX_BYTES_INFLATED && (yield* deflate(json));
+    if (bytes && fitsOnAir(bytes)) {
+      return { bytes, count: sent.length };
+    }
+    // Only thousands of very long titles get here. The oldest stay behind.
+    sent = sent.slice(0, Math.floor(sent.length * 0.75));
+  }
+}
+
+/** Fills the list that ends an empty payload, a few rows at a time. */
+function* writeJson(
+  empty: Payload,
+  ratings: MyRating[],
+  movies: Library['movies'],
+): Task<Uint8Array> {
+  const envelope = utf8fromString(JSON.stringify(empty));
+  const pieces: Uint8Array[] = [];
+  for (const batch of chunk(ratings, ROWS_A_STEP)) {
+    yield;
+    const list = JSON.stringify(batch.map(one => outgoingRow(one, movies)));
+    const comma = pieces.length > 0 ? ',' : '';
+    pieces.push(utf8fromString(comma + list.slice(1, -1)));
+  }
+  return concatBytes(envelope.slice(0, -2), ...pieces, envelope.slice(-2));
+}

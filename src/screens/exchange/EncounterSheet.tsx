@@ -1,19 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Dialog } from '../../components/Dialog';
-import { PixelAvatar } from '../../components/PixelAvatar';
-import { Inline, Stack } from '../../components/Stack';
-import { Tag } from '../../components/Tag';
+import { Stack } from '../../components/Stack';
 import type { Introduction } from '../../exchange/conversation';
 import { statusOf } from '../../exchange/encounters';
-import { formatDay } from '../../lib/dates';
-import { dotted } from '../../lib/text';
-import { useData, useFoyer } from '../../stores/hooks';
+import { useFoyer } from '../../stores/hooks';
 import { corners, palette, space } from '../../theme';
+import { PeerBadge } from './PeerBadge';
 import { useSendSummary } from './SendSummary';
 import { TransferProgress } from './TransferProgress';
 import { useExchange } from './useExchange';
+
+/** A caller can open the sheet under a finger that was aiming at something else. */
+const STRAY_TAP_MS = 500;
 
 /** Asks the owner on whichever screen they are. Away from the list, it shows the transfer too. */
 export function EncounterSheet() {
@@ -23,88 +24,80 @@ export function EncounterSheet() {
   if (!encounter?.peer || encounter.outcome) {
     return null;
   }
-  const { peer, stage, progress } = encounter;
-  const isTransferring = statusOf(encounter) === 'transferring';
-
-  return isTransferring ? (
+  const { sessionId, peer, stage, progress } = encounter;
+  if (statusOf(encounter) === 'connecting') {
+    return (
+      <Question key={sessionId} peer={peer} isAccepted={stage === 'waiting'} />
+    );
+  }
+  return (
     !isListInView && (
       <Dialog
-        title="Swapping ratings"
-        confirm={{
-          label: 'Swapping…',
-          disabled: true,
-          onPress: exchange.accept,
-        }}
+        title={`Swapping with ${peer.alias}`}
+        dismissLabel="Cancel"
         onDismiss={exchange.cancel}
         insistent
       >
-        <Who peer={peer} />
         <TransferProgress progress={progress} />
       </Dialog>
     )
-  ) : (
+  );
+}
+
+function Question({
+  peer,
+  isAccepted,
+}: {
+  peer: Introduction;
+  isAccepted: boolean;
+}) {
+  const { exchange } = useFoyer();
+  const { label } = useSendSummary();
+  const [isArmed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), STRAY_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
     <Dialog
       title="Swap ratings?"
-      dismissLabel="Decline"
+      dismissLabel={isAccepted ? 'Cancel' : 'Decline'}
       confirm={{
-        label: stage === 'asking' ? 'Accept' : 'Waiting…',
-        disabled: stage !== 'asking',
+        label: isAccepted ? 'Waiting…' : 'Accept',
+        disabled: isAccepted || !isArmed,
         onPress: exchange.accept,
       }}
       onDismiss={exchange.cancel}
       insistent
     >
-      <Who peer={peer} />
-      <Code code={peer.code} isAccepted={stage === 'waiting'} />
+      <PeerBadge peer={peer} />
+      <Code code={peer.code} />
+      <AppText variant="small" tone="soft" aria-live="polite">
+        {isAccepted
+          ? `You have accepted. ${label} as soon as they accept on their phone.`
+          : `Accept only if their phone shows the same code. ${label}.`}
+      </AppText>
     </Dialog>
   );
 }
 
-function Who({ peer: { peerId, alias } }: { peer: Introduction }) {
-  const known = useData(data => data.peers.get(peerId));
+function Code({ code }: { code: string }) {
   return (
-    <Inline gap="m">
-      <PixelAvatar peerId={peerId} size={56} />
-      <Stack fill gap="xs" style={styles.name}>
-        <AppText variant="heading">{alias}</AppText>
-        {known ? (
-          <Tag
-            text={dotted('Met before', formatDay(known.lastSeen))}
-            tone="good"
-          />
-        ) : (
-          <Tag text="New" tone="info" />
-        )}
-      </Stack>
-    </Inline>
-  );
-}
-
-function Code({ code, isAccepted }: { code: string; isAccepted: boolean }) {
-  const { label } = useSendSummary();
-  return (
-    <>
-      <Stack
-        accessible
-        role="img"
-        aria-label={`Code ${code.split('').join(' ')}`}
-        style={styles.code}
-      >
-        <AppText variant="display" tone="gold" centered style={styles.digits}>
-          {code.slice(0, 3)} {code.slice(3)}
-        </AppText>
-      </Stack>
-      <AppText variant="small" tone="soft" aria-live="polite">
-        {isAccepted
-          ? `You accepted. ${label} as soon as they accept too.`
-          : `Accept only if their phone shows the same code. ${label}.`}
+    <Stack
+      accessible
+      role="img"
+      aria-label={`Code ${code.split('').join(' ')}`}
+      style={styles.code}
+    >
+      <AppText variant="display" tone="gold" centered style={styles.digits}>
+        {code.slice(0, 3)} {code.slice(3)}
       </AppText>
-    </>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  name: { alignItems: 'flex-start' },
   code: {
     paddingVertical: space.l,
     borderRadius: corners.regular,

@@ -8,6 +8,7 @@ import { FactRow, PressRow } from '../../components/CardRows';
 import { EmptyState } from '../../components/EmptyState';
 import { PixelAvatar } from '../../components/PixelAvatar';
 import { Inline, Stack } from '../../components/Stack';
+import { StatusDot } from '../../components/StatusDot';
 import { formatDayAndTime } from '../../lib/dates';
 import type { ExchangeSession, Peer } from '../../lib/model';
 import { counted, formatCount } from '../../lib/text';
@@ -71,20 +72,29 @@ function Result({
   peer: Peer;
 }) {
   const navigation = useAppNavigation();
+  const { receivedCount, newCount, updatedCount } = session;
   const isLocating = useExchange(state => state.locating === session.id);
   return (
     <Page>
-      <Stack gap="m" style={styles.centered}>
-        <PixelAvatar peerId={peerId} size={64} />
+      <Stack gap="xs" style={styles.centered}>
+        <PixelAvatar peerId={peerId} size={56} />
         <AppText role="heading" variant="display" centered>
           {alias}
         </AppText>
+        <StatusDot
+          word={`${counted(receivedCount, 'rating')} received`}
+          tone="good"
+        />
       </Stack>
       <Card>
         <Inline>
-          <Figure count={session.receivedCount} of="received" />
-          <Figure count={session.newCount} of="new" />
-          <Figure count={session.updatedCount} of="updated" />
+          <Figure count={newCount} of="new" />
+          <Figure count={updatedCount} of="updated" />
+          <Figure
+            count={receivedCount - newCount - updatedCount}
+            of="unchanged"
+            quiet
+          />
         </Inline>
       </Card>
       <TasteHeadline peerId={peerId} />
@@ -109,7 +119,15 @@ function Result({
   );
 }
 
-function Figure({ count, of }: { count: number; of: string }) {
+function Figure({
+  count,
+  of,
+  quiet = count === 0,
+}: {
+  count: number;
+  of: string;
+  quiet?: boolean;
+}) {
   return (
     <Stack
       fill
@@ -117,7 +135,7 @@ function Figure({ count, of }: { count: number; of: string }) {
       role="img"
       aria-label={`${formatCount(count)} ${of}`}
     >
-      <AppText variant="display" tone={count > 0 ? 'gold' : 'quiet'} centered>
+      <AppText variant="display" tone={quiet ? 'quiet' : 'gold'} centered>
         {formatCount(count)}
       </AppText>
       <AppText variant="small" tone="soft" centered>

@@ -1,4 +1,4 @@
-import Lock from 'lucide-react-native/icons/lock';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RowCard, Section } from '../../components/Card';
@@ -56,7 +56,7 @@ function noteOn(count: number) {
     return 'Share a rating in your library and it will be listed here.';
   }
   return count < MAX_RATINGS
-    ? 'Each goes with the time you last changed it. Tap a lock to keep one private.'
+    ? 'Each goes with the time you last changed it. Take one off the list to make it private.'
     : `An exchange carries your ${formatCount(MAX_RATINGS)} latest, each with the time you last changed it.`;
 }
 
@@ -70,7 +70,8 @@ function OutgoingRating({ rating }: { rating: MyRating }) {
       detail={dotted(year, genres.join(', '))}
       trailing={
         <IconButton
-          icon={Lock}
+          icon={CircleMinus}
+          tone="soft"
           label={`Make ${title} private`}
           onPress={() => library.setShared([movieId], false)}
         />

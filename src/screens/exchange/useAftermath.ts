@@ -16,17 +16,13 @@ export function useAftermath() {
   useEffect(
     () =>
       exchange.state.subscribe(({ encounter }, before) => {
-        const outcome = encounter !== before.encounter && encounter?.outcome;
-        if (encounter && outcome === 'done') {
-          navigation.navigate('ExchangeResult', {
-            sessionId: encounter.sessionId,
-          });
-        } else if (
-          outcome &&
-          outcome !== 'done' &&
-          outcome !== 'cancelled' &&
-          !navigation.isFocused()
-        ) {
+        if (!encounter?.outcome || encounter === before.encounter) {
+          return;
+        }
+        const { outcome, sessionId } = encounter;
+        if (outcome === 'done') {
+          navigation.navigate('ExchangeResult', { sessionId });
+        } else if (outcome !== 'cancelled' && !navigation.isFocused()) {
           const { message, advice } = SETBACKS[outcome];
           notices.show({ text: `${message}. ${advice}` });
         }

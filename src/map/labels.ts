@@ -43,6 +43,9 @@ const touch = (a: Box, b: Box, air = 0) =>
   Math.abs(a.y - b.y) < (a.height + b.height) / 2 + air &&
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 + air;
 
+const isWithin = (reach: number, a: Point, b: Point) =>
+  Math.abs(a.x - b.x) < reach && Math.abs(a.y - b.y) < reach;
+
 const label = (
   kind: Label['kind'],
   text: string,
@@ -63,7 +66,7 @@ const label = (
  * Names as much of a sheet as fits. In order of importance, each name takes the
  * first of its positions that is clear of every pin and every earlier name.
  */
-export function placeLabels(
+export function layOutLabels(
   named: {
     clusters: readonly PinCluster[];
     towns: readonly Town[];
@@ -88,27 +91,21 @@ export function placeLabels(
     }
   }
 
-  const uncovered = named.towns
+  const towns = named.towns
     .slice(0, MOST_CANDIDATES)
-    .filter(
-      ({ x, y }) =>
-        !pins.some(pin => touch(pin, { x, y, width: 0, height: 0 })),
-    );
-  const townNames = new Set(uncovered.map(({ name }) => name));
+    .filter(town => !pins.some(pin => isWithin(PIN / 2, pin, town)));
+  const carried = new Set<string>();
+  /** A pin carries its town's name, unless the town stands well clear of it. */
+  const carries = (pin: Point, name: string) =>
+    !carried.has(name) &&
+    !towns.some(town => town.name === name && !isWithin(2 * PIN, pin, town));
 
   pins.forEach(pin => {
-    const {
-      peer,
-      session: { placeLabel },
-    } = pin.group.members[0]!;
-    // A pin speaks for its town where it hides the town, or the town is too small to show.
-    if (
-      placeLabel &&
-      !townNames.has(placeLabel) &&
-      placesIn(pin.group).length === 1
-    ) {
-      townNames.add(placeLabel);
-      place([label('city', placeLabel, pin, BESIDE_PIN)], 0);
+    const { peer, session } = pin.group.members[0]!;
+    const name = placesIn(pin.group).length === 1 && session.placeLabel;
+    if (name && carries(pin, name)) {
+      carried.add(name);
+      place([label('city', name, pin, BESIDE_PIN)], 0);
     }
     if (pin.group.members.length === 1) {
       place([label('alias', shortened(peer.alias), pin, -BESIDE_PIN)], 0);
@@ -117,7 +114,9 @@ export function placeLabels(
   countryLabels(named.countries, camera, size).forEach(positions =>
     place(positions, 4),
   );
-  uncovered.forEach(town => place(townLabels(town)));
+  towns
+    .filter(({ name }) => !carried.has(name))
+    .forEach(town => place(townLabels(town)));
   return placed;
 }
 

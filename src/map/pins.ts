@@ -1,10 +1,18 @@
 import { uniq } from 'es-toolkit/array';
+import { clamp } from 'es-toolkit/math';
 import { formatDay } from '../lib/dates';
 import { remembered } from '../lib/remembered';
 import { counted } from '../lib/text';
 import { newestFirst, type Meeting } from '../people/meetings';
 import { describePlace, spotOf } from '../places/placeLabel';
-import { CITY_ZOOM, CLOSEST_ZOOM, zoomFor, type Camera } from './camera';
+import {
+  CITY_ZOOM,
+  CLOSEST_ZOOM,
+  fitted,
+  zoomFor,
+  type Camera,
+  type Size,
+} from './camera';
 import { CELL, gapBetween, spotsOf, type Cluster } from './clusters';
 import { project, type Point } from './mercator';
 
@@ -34,6 +42,10 @@ const spots = remembered(spotsOf<Pin>);
 const spotWith = (pins: readonly Pin[], sessionId: string) =>
   spots(pins).find(({ members }) => holds(members, sessionId));
 
+/** Every pin in view. One spot is shown with its city, and several may come closer. */
+export const overview = (pins: readonly Pin[], view: Size) =>
+  fitted(pins, view, spots(pins).length > 1 ? CITY_ZOOM + 1 : CITY_ZOOM);
+
 /** Every pin on the same spot as that session's, newest first. */
 export const pinsBeside = (pins: readonly Pin[], sessionId: string) =>
   (spotWith(pins, sessionId)?.members ?? [])
@@ -53,8 +65,8 @@ export function closeUp(
   const room = Math.min(
     ...spots(pins).map(other => (other === spot ? 1 : gapBetween(spot, other))),
   );
-  const zoom = Math.max(zoomFor(room, 1.5 * CELL), leastZoom, CITY_ZOOM);
-  return { x: spot.x, y: spot.y, zoom: Math.min(zoom, CLOSEST_ZOOM) };
+  const apart = clamp(zoomFor(room, 1.5 * CELL), CITY_ZOOM, CLOSEST_ZOOM);
+  return { x: spot.x, y: spot.y, zoom: Math.max(apart, leastZoom) };
 }
 
 export const placesIn = remembered(({ members }: PinCluster) =>

@@ -2,7 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Loading } from '../../components/Loading';
@@ -46,20 +46,23 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>) {
     [sessions, peers],
   );
 
-  // Each "View on map" brings new params, which outrank any earlier choice.
-  const [choice, setChoice] = useState<{
+  const [{ view, landing }, show] = useState<{
     view: ViewName;
-    after?: typeof params;
-  }>({ view: 'map' });
-  const landing = params === choice.after ? undefined : params;
-  const view = landing ? 'map' : choice.view;
+    landing?: typeof params;
+  }>({ view: 'map', landing: params });
+  // Each "View on map" brings new params, even for the same session.
+  useEffect(
+    () =>
+      show(shown => ({ view: params ? 'map' : shown.view, landing: params })),
+    [params],
+  );
 
   return (
     <TabScreen title="Map">
       <Segments
         options={VIEWS}
         chosen={view}
-        onChoose={chosen => setChoice({ view: chosen, after: params })}
+        onChoose={chosen => show({ view: chosen })}
       />
       {!ready ? (
         <Loading text="Reading your meetings…" />

@@ -75,9 +75,7 @@ export function MeetingDrawer({
                     formatDayAndTime(session.startedAt),
                     counted(session.receivedCount, 'rating'),
                   )}
-                  spoken={
-                    index === landed ? 'the one you asked for' : undefined
-                  }
+                  spoken={index === landed ? 'highlighted' : undefined}
                   onPress={() =>
                     navigation.navigate('PeerDetail', { peerId: peer.peerId })
                   }

@@ -1,11 +1,13 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Stack } from '../../components/Stack';
 import type { Size } from '../../map/camera';
 import { holds, pinsBeside, pinUp } from '../../map/pins';
 import type { Meeting } from '../../people/meetings';
 import { describePlace, NO_LOCATION } from '../../places/placeLabel';
+import { palette } from '../../theme';
 import { MeetingDrawer } from './MeetingDrawer';
 import { PinBoard } from './PinBoard';
 import { useMapChoice } from './useMapChoice';
@@ -36,7 +38,7 @@ export function MeetingMap({
 
   return (
     <>
-      {banner}
+      {!!banner && <View style={styles.banner}>{banner}</View>}
       <Stack
         testID="map-frame"
         fill
@@ -72,3 +74,8 @@ export function MeetingMap({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The banner and the sea are one colour.
+  banner: { borderBottomWidth: 2, borderColor: palette.page },
+});

@@ -42,7 +42,8 @@ const styles = StyleSheet.create({
   buttons: {
     position: 'absolute',
     right: space.m,
-    bottom: space.m,
+    // Clear of a street map's legal notice.
+    bottom: space.xl,
     flexDirection: 'row',
     borderRadius: corners.regular,
     borderWidth: 1,

@@ -17,7 +17,7 @@ import {
   type Size,
 } from '../../map/camera';
 import { cluster, clusterLevel, spotsOf } from '../../map/clusters';
-import { closeUp, type Pin, type PinCluster } from '../../map/pins';
+import { closeUp, overview, type Pin, type PinCluster } from '../../map/pins';
 import { sheetSize } from '../../map/sheet';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Steerable } from '../../ports/StreetMap';
@@ -51,7 +51,7 @@ export function useMapView({
   const navigation = useAppNavigation();
   const ref = useRef<Steerable<Camera>>(null);
   const [camera, setCamera] = useState(
-    () => (marked && closeUp(pins, marked.sessionId)) ?? fitted(pins, size),
+    () => (marked && closeUp(pins, marked.sessionId)) ?? overview(pins, size),
   );
 
   const level = clusterLevel(camera.zoom);
@@ -97,6 +97,6 @@ export function useMapView({
   return {
     map,
     zoomBy: (levels: number) => glideTo(zoomed(camera, levels, size)),
-    showAll: () => glideTo(fitted(pins, size)),
+    showAll: () => glideTo(overview(pins, size)),
   };
 }

@@ -26,24 +26,26 @@ export function PeopleList() {
     [peers, peerRatings, ratings, order],
   );
   return (
-    <List
-      data={people}
-      keyExtractor={({ peer }) => peer.peerId}
-      renderItem={({ item }) => <Person {...item} />}
-      ListHeaderComponent={
-        <Inline wrap style={[styles.row, styles.header]}>
-          <Chips
-            label="Sort by"
-            options={ORDERS}
-            chosen={order}
-            onChoose={setOrder}
-          />
-          <AppText variant="small" tone="soft">
-            {counted(people.length, 'person', 'people')}
-          </AppText>
-        </Inline>
-      }
-    />
+    <>
+      <Inline wrap style={[styles.row, styles.header]}>
+        <Chips
+          label="Sort by"
+          options={ORDERS}
+          chosen={order}
+          onChoose={setOrder}
+        />
+        <AppText variant="small" tone="soft">
+          {counted(people.length, 'person', 'people')}
+        </AppText>
+      </Inline>
+      <List
+        // A new order starts from the top.
+        key={order}
+        data={people}
+        keyExtractor={({ peer }) => peer.peerId}
+        renderItem={({ item }) => <Person {...item} />}
+      />
+    </>
   );
 }
 

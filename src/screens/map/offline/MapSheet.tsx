@@ -6,7 +6,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import type { Atlas } from '../../../map/atlas';
 import { offsetOf, type Camera, type Size } from '../../../map/camera';
-import { placeLabels } from '../../../map/labels';
+import { layOutLabels } from '../../../map/labels';
 import type { PinCluster } from '../../../map/pins';
 import { drawSheet, sheetSize } from '../../../map/sheet';
 import { fonts, palette } from '../../../theme';
@@ -31,7 +31,7 @@ export const MapSheet = memo(function MapSheetFor({
 }) {
   const size = sheetSize(view);
   const sheet = drawSheet(atlas, camera, size);
-  const labels = placeLabels(
+  const labels = layOutLabels(
     { clusters, towns: sheet.towns, countries: atlas.countries },
     camera,
     size,
@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   country: { color: palette.quiet, letterSpacing: 1.5 },
   city: { color: palette.text, fontFamily: fonts.medium, fontSize: 12 },
   town: { color: palette.soft },
-  district: { color: palette.quiet },
+  district: { color: palette.soft },
 });

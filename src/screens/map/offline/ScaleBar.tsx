@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
   corner: {
     position: 'absolute',
     left: space.m,
-    bottom: space.m,
+    bottom: space.xl,
     padding: 6,
     paddingTop: 2,
     borderRadius: corners.small,

@@ -72,8 +72,8 @@ export function Terrain({
 
       <Defs>
         <RadialGradient id="town-glow">
-          <Stop offset={0} stopColor={palette.gold} stopOpacity={0.16} />
-          <Stop offset={0.45} stopColor={palette.gold} stopOpacity={0.06} />
+          <Stop offset={0} stopColor={palette.gold} stopOpacity={0.13} />
+          <Stop offset={0.45} stopColor={palette.gold} stopOpacity={0.04} />
           <Stop offset={1} stopColor={palette.gold} stopOpacity={0} />
         </RadialGradient>
       </Defs>

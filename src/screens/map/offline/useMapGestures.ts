@@ -5,6 +5,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import {
+  cancelAnimation,
   Easing,
   useSharedValue,
   withTiming,
@@ -27,7 +28,7 @@ declare module 'react-native' {
 }
 
 export const GLIDE = { duration: 250, easing: Easing.out(Easing.cubic) };
-/** A cubic ease starts at three times its mean speed, so this leaves the finger at the finger's. */
+/** A cubic ease starts at three times its mean speed, so coasting starts at the finger's speed. */
 const COAST = { duration: 540, easing: Easing.out(Easing.cubic) };
 const COAST_SECONDS = COAST.duration / 3000;
 const SLOWEST_FLICK = 200;
@@ -41,6 +42,7 @@ export function useMapGestures(live: SharedValue<Camera>, size: Size) {
   const gesture = useSimultaneousGestures(
     usePanGesture({
       averageTouches: true,
+      onBegin: () => cancelAnimation(live),
       onUpdate: ({ changeX, changeY }) => {
         live.set(panned(live.get(), changeX, changeY));
       },

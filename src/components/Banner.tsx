@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet } from 'react-native';
 import { palette, sizes, space } from '../theme';
-import { AppText } from './AppText';
+import { Announced } from './Announced';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconShape } from './Icon';
 import { Inline } from './Stack';
@@ -19,15 +19,9 @@ export function Banner({
   return (
     <Inline style={[styles.strip, action && styles.withAction]}>
       <Icon shape={icon} tone="info" size={16} />
-      <AppText
-        role="status"
-        aria-live="polite"
-        variant="small"
-        fill
-        style={styles.text}
-      >
+      <Announced fill style={styles.text}>
         {text}
-      </AppText>
+      </Announced>
       {action && <Button variant="plain" compact {...action} />}
     </Inline>
   );

@@ -101,9 +101,12 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  around: { padding: space.l, alignItems: 'center' },
-  frame: { width: '100%', maxWidth: 420, flexShrink: 1 },
+  around: { padding: space.l },
+  frame: { flexShrink: 1 },
   card: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 420,
     flexShrink: 1,
     gap: space.xl,
     padding: 20,

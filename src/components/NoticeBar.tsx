@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { palette, sizes, space } from '../theme';
-import { AppText } from './AppText';
+import { Announced } from './Announced';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Inline } from './Stack';
@@ -30,14 +30,9 @@ export function NoticeBar({
       contentStyle={styles.content}
     >
       <Inline gap="xs">
-        <AppText
-          role={isError ? 'alert' : 'status'}
-          variant="small"
-          numberOfLines={5}
-          fill
-        >
+        <Announced role={isError ? 'alert' : 'status'} numberOfLines={5} fill>
           {text}
-        </AppText>
+        </Announced>
         {onUndo ? (
           <Button label="Undo" variant="plain" compact onPress={onUndo} />
         ) : (

@@ -69,7 +69,8 @@ export function StarPicker({
       <View
         accessible
         tabIndex={0}
-        role="slider"
+        // iOS gives role="slider" no meaning.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={10}

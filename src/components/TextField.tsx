@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { corners, fonts, palette, sizes, space } from '../theme';
+import { Announced } from './Announced';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -27,9 +28,7 @@ export function TextField({
       </AppText>
       <OutlinedInput {...field} invalid={!!error} />
       {error ? (
-        <AppText role="alert" variant="small" tone="danger">
-          {error}
-        </AppText>
+        <Announced tone="danger">{error}</Announced>
       ) : hint ? (
         <AppText variant="small" tone="quiet">
           {hint}

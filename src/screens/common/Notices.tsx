@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { NoticeBar } from '../../components/NoticeBar';
@@ -9,12 +7,6 @@ export function Notices() {
   const { notices } = useFoyer();
   const { notice, serial } = useStore(notices.state);
   const undo = notice?.undo;
-
-  useEffect(() => {
-    if (notice) {
-      AccessibilityInfo.announceForAccessibility(notice.text);
-    }
-  }, [notice]);
 
   return (
     notice && (

@@ -7,15 +7,10 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';
 import { Page, PushedScreen } from '../common/Screen';
 import { FileSections } from '../files/FileSections';
+import { ALGORITHM_NAMES } from '../recommendations/wording';
 import { AliasSection } from './AliasSection';
 import { ConfirmedRow } from './ConfirmedRow';
 import { SharingSection } from './SharingSection';
-
-const ALGORITHM_NAMES = {
-  ucf: 'User-based CF',
-  content: 'Content',
-  mf: 'Matrix factorization',
-};
 
 export function SettingsScreen() {
   const navigation = useAppNavigation();

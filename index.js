@@ -1,0 +1,34 @@
+// First, because keys and IDs need the global that it installs.
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import MapView, { Marker } from 'react-native-maps';
+import { App } from './App';
+import { name } from './app.json';
+import { createBundledSource } from './src/catalogue/bundledSource';
+import { createBluetoothLink } from './src/native/bluetoothLink';
+import { clearSharedFiles, files } from './src/native/files';
+import { foreground } from './src/native/foreground';
+import { locator } from './src/native/locator';
+import { permissions } from './src/native/permissions';
+import { screenWake } from './src/native/screenWake';
+import { openStorage } from './src/native/storage';
+import { createStreetMap } from './src/native/streetMap';
+import { canShowStreetMap } from './src/native/streetMapSupport';
+import { createFoyer } from './src/stores/foyer';
+
+const foyer = createFoyer({
+  storage: openStorage(),
+  movieSource: createBundledSource(),
+  link: createBluetoothLink(),
+  streetMap: createStreetMap({ MapView, Marker }, canShowStreetMap),
+  clock: Date,
+  permissions,
+  locator,
+  screenWake,
+  foreground,
+  files,
+});
+clearSharedFiles();
+
+const Root = () => <App foyer={foyer} />;
+AppRegistry.registerComponent(name, () => Root);

@@ -23,7 +23,7 @@ test('the library filters, sorts and toggles sharing', async ({ open }) => {
   await giveRatings(phone, { tt0078748: 5, tt0073195: 3, tt0068646: 4 });
   // Reused rows keep their place in the document, so go by their place on screen.
   const titles = () =>
-    button(phone, /stars$/).evaluateAll(rows =>
+    button(phone, /\d stars$/).evaluateAll(rows =>
       rows
         .sort(
           (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,

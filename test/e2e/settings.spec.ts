@@ -71,9 +71,8 @@ test('the diagnostics log is opt-in, holds nothing private, and is erased when s
   await exchangeBetween(phone, other);
   await phone.reload();
   await button(phone, 'Settings').click();
-  const exported = await downloadFrom(
-    button(phone, /^Export local data as JSON/),
-  );
+  await button(phone, 'Export local data as JSON').click();
+  const exported = await downloadFrom(button(phone, 'Export'));
   await button(phone, 'View the log').click();
   const log = await downloadFrom(button(phone, 'Share the log'));
 

@@ -110,27 +110,38 @@ function descend(
     const step = LEARNING_RATE * (unbiased - first - (second + third));
 
     movies[row] = keep * q0 + step * p0;
-    movies[row + 1] = keep * q1 + step * p1;
-    movies[row + 2] = keep * q2 + step * p2;
-    movies[row + 3] = keep * q3 + step * p3;
-    movies[row + 4] = keep * q4 + step * p4;
-    movies[row + 5] = keep * q5 + step * p5;
-    movies[row + 6] = keep * q6 + step * p6;
-    movies[row + 7] = keep * q7 + step * p7;
-    movies[row + 8] = keep * q8 + step * p8;
-    movies[row + 9] = keep * q9 + step * p9;
-    movies[row + BIAS] = keep * movieBias + step;
     p0 = keep * p0 + step * q0;
+    movies[row + 1] = keep * q1 + step * p1;
     p1 = keep * p1 + step * q1;
+    movies[row + 2] = keep * q2 + step * p2;
     p2 = keep * p2 + step * q2;
+    movies[row + 3] = keep * q3 + step * p3;
     p3 = keep * p3 + step * q3;
+    movies[row + 4] = keep * q4 + step * p4;
     p4 = keep * p4 + step * q4;
+    movies[row + 5] = keep * q5 + step * p5;
     p5 = keep * p5 + step * q5;
+    movies[row + 6] = keep * q6 + step * p6;
     p6 = keep * p6 + step * q6;
+    movies[row + 7] = keep * q7 + step * p7;
     p7 = keep * p7 + step * q7;
+    movies[row + 8] = keep * q8 + step * p8;
     p8 = keep * p8 + step * q8;
+    movies[row + 9] = keep * q9 + step * p9;
     p9 = keep * p9 + step * q9;
+    movies[row + BIAS] = keep * movieBias + step;
     bias = keep * bias + step;
   }
-  person.set([p0, p1, p2, p3, p4, p5, p6, p7, p8, p9, bias]);
+
+  person[0] = p0;
+  person[1] = p1;
+  person[2] = p2;
+  person[3] = p3;
+  person[4] = p4;
+  person[5] = p5;
+  person[6] = p6;
+  person[7] = p7;
+  person[8] = p8;
+  person[9] = p9;
+  person[BIAS] = bias;
 }

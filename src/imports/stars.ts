@@ -10,7 +10,7 @@ export interface Score {
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
 const DRAWN = /^([★⭐*]*)(½?)(☆*)$/;
 const WRITTEN =
-  /^\+?(\d*\.\d+|\d+)(½?)(?:(%)|(?:\/|outof|of)(4|5|10|20|100))?(?:stars?|[★⭐*])?$/;
+  /^\+?((?:\d*\.\d+|\d+)(?:e[+-]?\d\d?)?)(½?)(?:(%)|(?:\/|outof|of)(4|5|10|20|100))?(?:stars?|[★⭐*])?$/;
 
 /** Null if the cell holds no rating. */
 export function readScore(cell: string): Score | null {

@@ -18,6 +18,7 @@ export function Invitation() {
           Swap ratings nearby
         </AppText>
       </Stack>
+      <SendSummary />
       <Stack gap="l">
         <Point
           icon={Users}
@@ -35,7 +36,6 @@ export function Invitation() {
           text="So do your watchlist and location."
         />
       </Stack>
-      <SendSummary />
     </Page>
   );
 }

@@ -24,8 +24,9 @@ export function* findMovies(
     return [];
   }
   const asTyped = yield* bestMatches(indexes, terms, wanted);
+  const enough = terms.length === 1 ? ENOUGH_NAMES : 1;
   if (
-    asTyped.length >= ENOUGH_NAMES ||
+    asTyped.length >= enough ||
     asTyped.some(hit => isTitleMatch(hit.points))
   ) {
     return moviesOf(asTyped);

@@ -48,6 +48,7 @@ test('acceptance 8: the pin of an exchange opens Peer Detail', async ({
   await giveRatings(ben, { tt0133093: 4.5 });
   await exchangeBetween(ana, ben);
 
+  await ana.bringToFront();
   await button(ana, 'Done').click();
   await goTo(ana, 'Map');
   await pin(ana, /^Ben, Berlin/).click();
@@ -56,6 +57,7 @@ test('acceptance 8: the pin of an exchange opens Peer Detail', async ({
   await choose(ana, 'Ratings');
   await expect(button(ana, /^The Matrix.*4\.5 stars$/)).toBeVisible();
 
+  await ben.bringToFront();
   await button(ben, 'View on map').click();
   await expect(pin(ben, /^Ana, Berlin/)).toBeInViewport();
 });

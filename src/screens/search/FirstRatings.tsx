@@ -4,24 +4,23 @@ import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Stack } from '../../components/Stack';
 import { useAppNavigation } from '../../navigation/routes';
+import { MIN_RATINGS } from '../../recommend/needs';
 import { useData } from '../../stores/hooks';
 import { sizes } from '../../theme';
-
-export const FIRST_RATINGS = 5;
 
 /** Counts towards the ratings that recommendations need, and then leads to them. */
 export function FirstRatings() {
   const navigation = useAppNavigation();
   const count = useData(data => data.ratings.size);
-  return count < FIRST_RATINGS ? (
+  return count < MIN_RATINGS ? (
     <Stack gap="s" style={styles.count}>
       <AppText role="status" aria-live="polite" variant="small" tone="soft">
         <AppText variant="small" tone="gold">
-          {count} of {FIRST_RATINGS}
+          {count} of {MIN_RATINGS}
         </AppText>{' '}
         rated for recommendations
       </AppText>
-      <ProgressBar label="Your first ratings" done={count / FIRST_RATINGS} />
+      <ProgressBar label="Your first ratings" done={count / MIN_RATINGS} />
     </Stack>
   ) : (
     <Button

@@ -8,11 +8,12 @@ import { Banner } from '../../components/Banner';
 import { Loading } from '../../components/Loading';
 import { Stack } from '../../components/Stack';
 import { QueryField } from '../../components/TextField';
+import { MIN_RATINGS } from '../../recommend/needs';
 import { MAX_QUERY_CHARS } from '../../search/query';
 import { useData, useFoyer } from '../../stores/hooks';
 import { palette, space } from '../../theme';
 import { PushedScreen } from '../common/Screen';
-import { FIRST_RATINGS, FirstRatings } from './FirstRatings';
+import { FirstRatings } from './FirstRatings';
 import { Results } from './Results';
 import { Starters } from './Starters';
 
@@ -20,9 +21,7 @@ export function MovieSearchScreen() {
   const { search } = useFoyer();
   const { typed, found, starters, source } = useStore(search.state);
   // Settled on arrival, so that nothing moves when the fifth rating is given.
-  const [newcomer] = useState(
-    useData(data => data.ratings.size < FIRST_RATINGS),
-  );
+  const [newcomer] = useState(useData(data => data.ratings.size < MIN_RATINGS));
   const query = typed.trim();
 
   // Also on coming back, when a movie may have been added or corrected.

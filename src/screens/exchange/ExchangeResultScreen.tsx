@@ -2,8 +2,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card, RowCard, Section } from '../../components/Card';
+import { Card, RowCard } from '../../components/Card';
 import { FactRow, PressRow } from '../../components/CardRows';
 import { EmptyState } from '../../components/EmptyState';
 import { PixelAvatar } from '../../components/PixelAvatar';
@@ -51,6 +52,7 @@ export function ExchangeResultScreen({ route }: ScreenProps<'ExchangeResult'>) {
         </Inline>
       }
     >
+      {session?.deliveryConfirmed === false && <Banner text={UNCONFIRMED} />}
       {session && peer ? (
         <Result session={session} peer={peer} />
       ) : (
@@ -98,23 +100,21 @@ function Result({
         </Inline>
       </Card>
       <TasteHeadline peerId={peerId} />
-      <Section note={session.deliveryConfirmed ? undefined : UNCONFIRMED}>
-        <RowCard>
-          <FactRow
-            label="You sent"
-            value={counted(session.sentCount, 'rating')}
-          />
-          <FactRow
-            label="Place"
-            value={isLocating ? 'Locating…' : describePlace(session)}
-          />
-          <FactRow label="Time" value={formatDayAndTime(session.startedAt)} />
-          <PressRow
-            label="See their ratings"
-            onPress={() => navigation.navigate('PeerDetail', { peerId })}
-          />
-        </RowCard>
-      </Section>
+      <RowCard>
+        <FactRow
+          label="You sent"
+          value={counted(session.sentCount, 'rating')}
+        />
+        <FactRow
+          label="Place"
+          value={isLocating ? 'Locating…' : describePlace(session)}
+        />
+        <FactRow label="Time" value={formatDayAndTime(session.startedAt)} />
+        <PressRow
+          label="See their ratings"
+          onPress={() => navigation.navigate('PeerDetail', { peerId })}
+        />
+      </RowCard>
     </Page>
   );
 }

@@ -87,6 +87,10 @@ module.exports = {
             message: 'Import date-fns/NAME: Metro keeps whatever is imported.',
           },
           {
+            name: 'date-fns/parse',
+            message: 'It throws on the Hermes VM that the tests run on.',
+          },
+          {
             name: '@noble/ciphers/utils.js',
             importNames: ['bytesToUtf8'],
             message: 'It needs TextDecoder, which Hermes does not have.',

@@ -16,15 +16,15 @@ type Renames = ReadonlyMap<string, string>;
 export function* reconcile(data: Data, catalogue: Rows<Movie>): Task<Data> {
   const index = indexMovies(catalogue, data);
   const renames = new Map<string, string>();
-  yield* eachInSteps(
-    listOf(data.movies).concat(listOf(data.peerMovies)),
-    movie => {
-      const id = index.settledId(movie);
-      if (id !== movie.id) {
-        renames.set(movie.id, id);
-      }
-    },
-  );
+  const weigh = (movie: Movie) => {
+    const id = index.settledId(movie);
+    if (id !== movie.id) {
+      renames.set(movie.id, id);
+    }
+  };
+  // A short stride, because one look-up can fold a whole year's titles.
+  yield* eachInSteps(listOf(data.movies), weigh, 5);
+  yield* eachInSteps(listOf(data.peerMovies), weigh, 5);
   const joined = renames.size > 0 ? yield* rename(data, renames, index) : data;
   return { ...joined, movies: enrich(joined.movies, catalogue) };
 }

@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { counted } from '../../lib/text';
 import type { Trouble } from '../../stores/dataStore';
 import { useFoyer } from '../../stores/hooks';
+import { ExportProgressDialog } from '../files/ExportProgressDialog';
 
 const WORDING: Record<Trouble | 'crashed', { title: string; text: string }> = {
   unreadable: {
@@ -63,6 +64,7 @@ export function RecoveryScreen({
           </>
         )}
       </EmptyState>
+      <ExportProgressDialog />
     </SafeAreaView>
   );
 }

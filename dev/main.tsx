@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
+import { loadTowns } from '../src/places/towns';
 import { createDevPhone } from './devPhone';
 import { Stage } from './Stage';
 
@@ -10,6 +11,8 @@ if (name) {
   document.title = `Foyer · ${name}`;
   window.phone = createDevPhone(name);
   root.render(<App foyer={window.phone.foyer} />);
+  // A phone has the town list in its bundle. A browser must fetch it while it can.
+  window.phone.foyer.data.opened().then(loadTowns);
 } else {
   root.render(<Stage />);
 }

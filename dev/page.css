@@ -28,3 +28,12 @@ body,
 #root * {
   scrollbar-width: none;
 }
+
+/*
+ * As on a phone, a covered screen keeps its layout and cannot take the focus.
+ * Under `display: none` a list's rows have no height, so it draws all of them.
+ */
+#root [aria-hidden='true']:has([role='heading']) {
+  display: flex !important;
+  visibility: hidden;
+}

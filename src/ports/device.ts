@@ -28,4 +28,5 @@ export interface ScreenWake {
 export interface Foreground {
   /** Fires when the app leaves the screen. Returns how to unsubscribe. */
   onLeave(listener: () => void): () => void;
+  onReturn(listener: () => void): () => void;
 }

@@ -131,6 +131,15 @@ export function createExchangeStore(core: Core) {
     }
   }
 
+  /** Leaving the app stops the exchange, so coming back from here restarts it. */
+  function visitSettings(page: 'bluetooth' | 'location') {
+    const stopWaiting = foreground.onReturn(() => {
+      stopWaiting();
+      start();
+    });
+    return permissions.openSettings(page).catch(stopWaiting);
+  }
+
   lifetime.addEventListener('abort', () => stop());
 
   return {
@@ -138,6 +147,7 @@ export function createExchangeStore(core: Core) {
     start,
     stop: () => stop(),
     connect,
+    visitSettings,
     accept: () => current?.accept(),
     /** Declines, or calls off the exchange under way. The radio stays on. */
     cancel: () => current?.close('cancelled'),

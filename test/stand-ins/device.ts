@@ -25,7 +25,7 @@ export function standInDevice(
   source: MovieSource,
   conditions = usualConditions(),
 ) {
-  const events = createNanoEvents<{ leave(): void }>();
+  const events = createNanoEvents<{ leave(): void; return(): void }>();
   const seen = { awake: false, fixesAsked: 0, settingsOpened: [] as string[] };
 
   async function reach() {
@@ -39,7 +39,10 @@ export function standInDevice(
   const ports = {
     clock: { now: () => Date.now() + conditions.clockShift },
     screenWake: { keepAwake: on => (seen.awake = on) },
-    foreground: { onLeave: listener => events.on('leave', listener) },
+    foreground: {
+      onLeave: listener => events.on('leave', listener),
+      onReturn: listener => events.on('return', listener),
+    },
     permissions: {
       request: async wantLocation => ({
         nearby: conditions.nearbyAllowed,
@@ -63,5 +66,11 @@ export function standInDevice(
     },
   } satisfies Partial<Ports>;
 
-  return { ports, conditions, seen, leaveApp: () => events.emit('leave') };
+  return {
+    ports,
+    conditions,
+    seen,
+    leaveApp: () => events.emit('leave'),
+    returnToApp: () => events.emit('return'),
+  };
 }

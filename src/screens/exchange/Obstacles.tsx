@@ -2,7 +2,6 @@ import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import { AppState } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -54,28 +53,22 @@ const RADIO_TROUBLE = {
 } as const;
 
 export function RadioBanner() {
-  const { ports, exchange } = useFoyer();
+  const { exchange } = useFoyer();
   const radio = useExchange(state => state.radio);
   if (radio === 'on') {
     return null;
   }
   const { page, ...banner } = RADIO_TROUBLE[radio];
 
-  /** Leaving for the system's settings stops the exchange, so coming back restarts it. */
-  function visit(settings: NonNullable<typeof page>) {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        subscription.remove();
-        exchange.start();
-      }
-    });
-    ports.permissions.openSettings(settings).catch(() => subscription.remove());
-  }
-
   return (
     <Banner
       {...banner}
-      action={page && { label: 'Turn on', onPress: () => visit(page) }}
+      action={
+        page && {
+          label: 'Turn on',
+          onPress: () => exchange.visitSettings(page),
+        }
+      }
     />
   );
 }

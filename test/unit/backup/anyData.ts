@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fc from '../../support/fastCheck';
 import { STAR_STEPS } from '../../../src/lib/model';
 import { rowsBy } from '../../../src/lib/rows';
 import { cleanText } from '../../../src/lib/text';

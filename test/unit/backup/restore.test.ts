@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fc from '../../support/fastCheck';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { films, manyFilms } from '../../stand-ins/movies';

@@ -1,5 +1,5 @@
 import { toHex } from '@exodus/bytes/hex.js';
-import fc from 'fast-check';
+import fc from '../../support/fastCheck';
 import {
   addPhone,
   expectCleanStop,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fc from '../../support/fastCheck';
 import { strToU8 } from 'fflate';
 import { reasonOf } from '../../../src/channel/breakdown';
 import { secure } from '../../../src/channel/secureChannel';

@@ -1,5 +1,5 @@
 /** Whole phones, on the real link and a simulated radio. */
-import fc from 'fast-check';
+import fc from '../../support/fastCheck';
 import { manyFilms } from '../../stand-ins/movies';
 import { createSimulatedRadio } from '../../stand-ins/simulatedRadio';
 import { withRatings } from '../../support/history';

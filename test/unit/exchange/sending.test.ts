@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fc from '../../support/fastCheck';
 import { inflateSync, strFromU8 } from 'fflate';
 import * as records from '../../../src/channel/records';
 import { fitsOnAir } from '../../../src/exchange/messages';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fc from '../../support/fastCheck';
 import { deflateSync, strToU8 } from 'fflate';
 import { startPhone } from '../../support/phone';
 import { createRoom, swap } from '../../support/swap';

@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit/array';
-import fc from 'fast-check';
+import fc from '../../support/fastCheck';
 import { strToU8, zipSync } from 'fflate';
 import { parseJsonPieces } from '../../../src/imports/json';
 import { loadFile } from '../../../src/imports/openFile';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fc from '../../support/fastCheck';
 import Papa from 'papaparse';
 import { csv, fixture, read } from './reading';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fc from '../../support/fastCheck';
 import { createBundledSource } from '../../../src/catalogue/bundledSource';
 import { rowsBy } from '../../../src/lib/rows';
 import { runInSlices } from '../../../src/lib/task';

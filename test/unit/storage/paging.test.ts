@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fc from '../../support/fastCheck';
 import { STAR_STEPS } from '../../../src/lib/model';
 import { rowsWhere } from '../../../src/lib/rows';
 import { films, manyFilms } from '../../stand-ins/movies';

@@ -6,13 +6,13 @@ import { useEffect, useMemo, useState } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Loading } from '../../components/Loading';
+import { Segments } from '../../components/Segments';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { meetingsOf } from '../../people/meetings';
 import { useCollectedReady, useData } from '../../stores/hooks';
 import { TabScreen } from '../common/Screen';
 import { PeopleList } from '../people/PeopleList';
 import { MeetingMap } from './MeetingMap';
-import { Segments } from './Segments';
 import { Timeline } from './Timeline';
 
 const VIEWS = { map: 'Map', timeline: 'Timeline', people: 'People' };
@@ -60,6 +60,8 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>) {
   return (
     <TabScreen title="Map">
       <Segments
+        label="View"
+        underHeader
         options={VIEWS}
         chosen={view}
         onChoose={chosen => show({ view: chosen })}

@@ -1,12 +1,12 @@
 import UserX from 'lucide-react-native/icons/user-x';
 import { useMemo, useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
+import { Segments } from '../../components/Segments';
 import type { Peer } from '../../lib/model';
 import type { ScreenProps } from '../../navigation/routes';
 import { sessionsWith } from '../../people/meetings';
 import { useData } from '../../stores/hooks';
 import { Page, PushedScreen } from '../common/Screen';
-import { Segments } from '../map/Segments';
 import { ForgetPeer } from './ForgetPeer';
 import { PeerRatings } from './PeerRatings';
 import { PeerSessions } from './PeerSessions';
@@ -45,7 +45,13 @@ function Views({ peer }: { peer: Peer }) {
   );
   return (
     <>
-      <Segments options={VIEWS} chosen={view} onChoose={setView} />
+      <Segments
+        label="View"
+        underHeader
+        options={VIEWS}
+        chosen={view}
+        onChoose={setView}
+      />
       {view === 'overview' && (
         <Page>
           <PeerSummary peer={peer} sessions={sessions} />

@@ -2,12 +2,12 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { Segments } from '../../components/Segments';
 import { Inline, Stack } from '../../components/Stack';
 import { useAppNavigation } from '../../navigation/routes';
 import { useFoyer } from '../../stores/hooks';
 import { useRecommendations } from '../../stores/recommendationHooks';
 import { palette, space } from '../../theme';
-import { Segments } from './Segments';
 import { ALGORITHM_NAMES, CANDIDATE_NAMES } from './wording';
 
 export function Controls() {

@@ -6,12 +6,12 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { Dialog } from '../../components/Dialog';
+import { Segments } from '../../components/Segments';
 import { Inline, Stack } from '../../components/Stack';
 import { TickBox } from '../../components/TickBox';
 import { GENRES } from '../../movies/movie';
 import { useData, useFoyer } from '../../stores/hooks';
 import { palette, space } from '../../theme';
-import { Segments } from '../recommendations/Segments';
 
 const AIMS = { leastHappy: 'Least happy person', average: 'Group average' };
 const ANY_GENRE = 'Any genre';

@@ -2,14 +2,20 @@ import { useEffect, type ComponentProps } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { AppText } from './AppText';
 
-/** Text that a screen reader says when it appears or changes. iOS has no live regions. */
+/** Has a screen reader say the words when they appear or change. iOS has no live regions. */
+export function useAnnouncement(words: string | undefined) {
+  useEffect(() => {
+    if (words) {
+      AccessibilityInfo.announceForAccessibility(words);
+    }
+  }, [words]);
+}
+
+/** A status or an error, both shown and said. */
 export function Announced(
   text: ComponentProps<typeof AppText> & { children: string },
 ) {
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(text.children),
-    [text.children],
-  );
+  useAnnouncement(text.children);
   return (
     <AppText
       role={text.tone === 'danger' ? 'alert' : 'status'}

@@ -31,7 +31,7 @@ export function StatusDot({
   const fading = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   return (
-    <Inline aria-live="polite" style={styles.shrinks}>
+    <Inline style={styles.shrinks}>
       <Animated.View
         style={[styles.dot, { backgroundColor: palette[tone] }, fading]}
       />

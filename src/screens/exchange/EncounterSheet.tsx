@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { Announced } from '../../components/Announced';
 import { AppText } from '../../components/AppText';
 import { Dialog } from '../../components/Dialog';
 import { Stack } from '../../components/Stack';
@@ -73,11 +74,11 @@ function Question({
     >
       <PeerBadge peer={peer} />
       <Code code={peer.code} />
-      <AppText variant="small" tone="soft" aria-live="polite">
+      <Announced tone="soft">
         {isAccepted
           ? `You have accepted. ${label} as soon as they accept on their phone.`
           : `Accept only if their phone shows the same code. ${label}.`}
-      </AppText>
+      </Announced>
     </Dialog>
   );
 }

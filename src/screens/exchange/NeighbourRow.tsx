@@ -1,6 +1,7 @@
 import { capitalize } from 'es-toolkit/string';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../components/Announced';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -41,6 +42,13 @@ export function NeighbourRow({
   const name = peer?.alias ?? label ?? 'Nearby phone';
   const status = statusOf(encounter);
   const isLive = isUnderWay(encounter);
+  const setback = encounter && setbackOf(encounter);
+  // One sentence, as a second announcement would cut off the first.
+  useAnnouncement(
+    encounter
+      ? `${name}: ${setback ? `${setback.message}. ${setback.advice}` : status}`
+      : undefined,
+  );
 
   const action = isLive ? (
     <Button
@@ -86,14 +94,17 @@ export function NeighbourRow({
   );
 }
 
+const setbackOf = ({ outcome }: Encounter) =>
+  outcome && outcome !== 'done' ? SETBACKS[outcome] : null;
+
 function Details({ encounter }: { encounter: Encounter }) {
-  const { outcome } = encounter;
-  if (outcome && outcome !== 'done') {
+  const setback = setbackOf(encounter);
+  if (setback) {
     return (
       <Stack role="alert" style={styles.details}>
-        <AppText variant="strong">{SETBACKS[outcome].message}</AppText>
+        <AppText variant="strong">{setback.message}</AppText>
         <AppText variant="small" tone="soft">
-          {SETBACKS[outcome].advice}
+          {setback.advice}
         </AppText>
       </Stack>
     );

@@ -6,6 +6,7 @@ import Film from 'lucide-react-native/icons/film';
 import Sheet from 'lucide-react-native/icons/sheet';
 import Star from 'lucide-react-native/icons/star';
 import { useStore } from 'zustand';
+import { useAnnouncement } from '../../components/Announced';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -23,6 +24,7 @@ import { StepScreen } from './StepScreen';
 export function StartStep({ problem }: StepNamed<'start'>) {
   const { imports } = useFoyer();
   const undoable = useStore(imports.state, state => state.receipt !== null);
+  useAnnouncement(problem);
   return (
     <StepScreen
       buttons={
@@ -36,7 +38,7 @@ export function StartStep({ problem }: StepNamed<'start'>) {
         />
       )}
       {problem ? (
-        <Stack fill role="alert" aria-live="assertive">
+        <Stack fill role="alert">
           <EmptyState icon={FileX} title="Nothing was changed" text={problem} />
         </Stack>
       ) : (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../components/AppText';
+import { Announced } from '../../components/Announced';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Inline, Stack } from '../../components/Stack';
@@ -35,9 +35,7 @@ function UnlessWorking({ children }: { children: ReactNode }) {
   return progress ? (
     <Inline gap="l" style={styles.working}>
       <Stack gap="s" fill>
-        <AppText role="status" aria-live="polite" variant="small" tone="soft">
-          {progress.label}
-        </AppText>
+        <Announced tone="soft">{progress.label}</Announced>
         <ProgressBar {...progress} />
       </Stack>
       {!saving && (

@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit/array';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { Announced } from '../../components/Announced';
 import { Section } from '../../components/Card';
 import { Loading } from '../../components/Loading';
 import { Stack } from '../../components/Stack';
@@ -83,9 +83,7 @@ function Status({ run }: { run: RecommendationRun }) {
   const outOfDate = useOutOfDate(run);
   const peers = run.peerIds.length;
   return (
-    <AppText
-      role="status"
-      aria-live="polite"
+    <Announced
       variant="tiny"
       tone={outOfDate ? 'info' : 'quiet'}
       style={[styles.status, outOfDate && styles.outOfDate]}
@@ -96,7 +94,7 @@ function Status({ run }: { run: RecommendationRun }) {
             `Computed ${formatDayAndTime(run.computedAt)}`,
             peers > 0 && counted(peers, 'peer'),
           )}
-    </AppText>
+    </Announced>
   );
 }
 

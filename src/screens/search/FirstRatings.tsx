@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { Announced } from '../../components/Announced';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Stack } from '../../components/Stack';
@@ -14,12 +14,7 @@ export function FirstRatings() {
   const count = useData(data => data.ratings.size);
   return count < MIN_RATINGS ? (
     <Stack gap="s" style={styles.count}>
-      <AppText role="status" aria-live="polite" variant="small" tone="soft">
-        <AppText variant="small" tone="gold">
-          {count} of {MIN_RATINGS}
-        </AppText>{' '}
-        rated for recommendations
-      </AppText>
+      <Announced tone="soft">{`${count} of ${MIN_RATINGS} rated for recommendations`}</Announced>
       <ProgressBar label="Your first ratings" done={count / MIN_RATINGS} />
     </Stack>
   ) : (

@@ -1,5 +1,6 @@
 import { union, xor } from 'es-toolkit/array';
 import { useState } from 'react';
+import { Announced } from '../../components/Announced';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
@@ -66,10 +67,8 @@ export function MovieFormScreen({ route }: ScreenProps<'MovieForm'>) {
             <AppText variant="small" tone="soft">
               Genres (optional)
             </AppText>
-            {errors.genres && (
-              <AppText role="alert" variant="small" tone="danger">
-                {errors.genres[0]}
-              </AppText>
+            {errors.genres?.[0] && (
+              <Announced tone="danger">{errors.genres[0]}</Announced>
             )}
             <Chips
               label="Genres"

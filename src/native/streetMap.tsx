@@ -5,7 +5,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type NativeMap from 'react-native-maps';
 import type { Marker as NativeMarker, Region } from 'react-native-maps';
 import type {
@@ -69,12 +69,13 @@ export function createStreetMap(
         tracksViewChanges={drawing}
         onPress={onPress}
       >
-        {face}
+        {/* A marker takes its child's size without margins, and would clip the face. */}
+        <View collapsable={false}>{face}</View>
       </Marker>
     );
   }
 
-  function View({ ref, start, markers, onRest, onNoTiles }: StreetMapProps) {
+  function Streets({ ref, start, markers, onRest, onNoTiles }: StreetMapProps) {
     const map = useRef<NativeMap>(null);
     const [initialRegion] = useState(() => regionOf(start));
     const [ready, setReady] = useState(false);
@@ -120,6 +121,6 @@ export function createStreetMap(
   return {
     provider: google ? 'Google' : 'Apple',
     canRun: () => canRun().catch(() => false),
-    View,
+    View: Streets,
   };
 }

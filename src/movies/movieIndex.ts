@@ -32,17 +32,20 @@ export function indexMovies(
     return uniqBy(found.filter(isBestRecord), movie => movie.id);
   }
 
-  function settledId(movie: MovieName) {
+  function settledId(movie: MovieName): string {
     if (!mayBeAlias(movie.id)) {
       return movie.id;
     }
     // Our own record wins: its title may have been corrected.
     const { title, year } = get(movie.id) ?? movie;
-    const ids = named(title, year).map(({ id }) => id);
+    const ids = named(title, year).map(namesake => namesake.id);
     const imdbIds = ids.filter(isImdbId);
-    return imdbIds.length > 1
-      ? movie.id
-      : (imdbIds[0] ?? ids.find(mayBeAlias) ?? movie.id);
+    const id =
+      imdbIds.length > 1
+        ? movie.id
+        : (imdbIds[0] ?? ids.find(mayBeAlias) ?? movie.id);
+    // One that was found by its original title may be an alias in turn.
+    return id === movie.id ? id : settledId(get(id)!);
   }
 
   return {

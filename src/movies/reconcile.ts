@@ -60,10 +60,16 @@ function* rename(data: Data, renames: Renames, index: MovieIndex): Task<Data> {
     peerRatings.set(peerId, moved(ratings, newerOfPeer));
     yield;
   }
+  const ratings = moved(data.ratings, mergeMine);
+  const lastUpdatedAt = listOf(ratings).reduce(
+    (last, { updatedAt }) => Math.max(last, updatedAt),
+    data.profile.lastUpdatedAt,
+  );
   return {
     ...data,
     peerRatings,
-    ratings: moved(data.ratings, mergeMine),
+    ratings,
+    profile: { ...data.profile, lastUpdatedAt },
     watchlist: moved(data.watchlist),
     hidden: moved(data.hidden),
     movies: move(data.movies, renames, settledMovie),

@@ -88,6 +88,24 @@ test('a derived id and the one IMDb id of that title and year become one movie e
   expect(bens.get(amelie.id).stars).toBe(4);
 });
 
+test('ratings under an original title and a title both reach the IMDb id', async () => {
+  const original = typed('De Noorderlingen', 1992);
+  const listed = {
+    ...typed('The Northerners', 1992),
+    originalTitle: original.title,
+  };
+  const identified = { ...typed(listed.title, 1992), id: 'tt0105014' };
+  const phone = await startPhone({ source: fixedSource([listed]) });
+  await phone.library.rate(original, 5, false);
+  await phone.library.rate(listed, 5, true);
+  await phone.library.addToWatchlist(identified);
+  await phone.data.changeAll(phone.movies.reconciled);
+
+  expect([...phone.data.get().ratings.values()]).toMatchObject([
+    { movieId: identified.id, shared: false },
+  ]);
+});
+
 test('a title that two IMDb movies share that year is joined to neither', async () => {
   const phone = await startPhone({
     source: fixedSource([amelie, { ...amelie, id: 'tt7654321' }]),

@@ -8,7 +8,7 @@ import { reconcile } from '../movies/reconcile';
 import { ratingsOf } from '../people/ratingsOf';
 import type { ReceivedRating, Sender } from './payload';
 
-/** How far ahead of ours an honest clock may be. */
+/** How far from ours an honest clock may be. */
 const CLOCK_SKEW_MS = 10 * 60_000;
 
 export interface Delivery {
@@ -90,22 +90,24 @@ function* upsert(
   const before = ratingsOf(data, peer.peerId);
   const held = draftOf(before);
   const updated = new Set<string>();
+  // Such a time would outrank every later change, so only the stars can tell.
+  const isFarAhead = (time: number) => time > now + CLOCK_SKEW_MS;
 
   yield* eachInSteps(ratings, ({ movie, stars, updatedAt }) => {
     const movieId = index.settledId(movie);
     const old = held.rows().get(movieId);
-    // Stored as it came, a time far ahead would outrank every later change.
-    const isFarAhead = updatedAt > now + CLOCK_SKEW_MS;
     if (
       old &&
-      (isFarAhead ? stars === old.stars : updatedAt <= old.peerUpdatedAt)
+      (isFarAhead(updatedAt) || isFarAhead(old.peerUpdatedAt)
+        ? stars === old.stars
+        : updatedAt <= old.peerUpdatedAt)
     ) {
       return;
     }
     held.set(movieId, {
       movieId,
       stars,
-      peerUpdatedAt: isFarAhead ? now : updatedAt,
+      peerUpdatedAt: isFarAhead(updatedAt) ? now - CLOCK_SKEW_MS : updatedAt,
       receivedSessionId: session.id,
     });
     if ((before.get(movieId)?.stars ?? stars) !== stars) {

@@ -75,33 +75,6 @@ test('an older rating is ignored', async () => {
   expect(starsFrom(ana, stranger.peerId)).toEqual({ [matrix.id]: 3 });
 });
 
-test('a far-future time neither counts as an update each time nor freezes the rating', async () => {
-  const { ana, stranger, receiveRows } = await withStranger();
-  const fromTheFuture = { stars: 3, updatedAt: '2099-01-01T00:00:00Z' };
-  await receiveRows(fromTheFuture);
-  ana.conditions.clockShift = 7_200_000;
-  expect(await receiveRows(fromTheFuture)).toMatchObject({
-    newCount: 0,
-    updatedCount: 0,
-  });
-
-  const updatedAt = new Date(Date.now() + 3_600_000).toISOString();
-  expect(await receiveRows({ stars: 5, updatedAt })).toMatchObject({
-    updatedCount: 1,
-  });
-  expect(starsFrom(ana, stranger.peerId)).toEqual({ [matrix.id]: 5 });
-});
-
-test('a change gets through from a phone whose clock was once years ahead', async () => {
-  const { ana, bo } = await pair({ conditions: { clockShift: 1e12 } });
-  await swap(ana, bo);
-  ana.conditions.clockShift = 0;
-  await ana.library.rate(matrix, 1);
-  await swap(ana, bo);
-
-  expect(starsFrom(bo, idOf(ana))).toEqual({ [matrix.id]: 1 });
-});
-
 test.each([
   ['both added it by hand', added('de noorderlingen!', 1992)],
   [

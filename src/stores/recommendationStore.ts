@@ -60,12 +60,11 @@ export function createRecommendationStore({
   }
 
   async function computeAndSave(request: Request, signal: AbortSignal) {
-    await data.opened();
+    // Without the catalogue, the movies saved on the phone will do.
+    await Promise.all([data.opened(), movies.loadCatalogue()]);
     if (shortfallOf(data.get(), request.algorithm)) {
       return notices.show({ text: 'There is not enough to go on yet.' });
     }
-    // Without the catalogue, the movies saved on the phone will do.
-    await movies.loadCatalogue();
     const startedAt = clock.now();
     const list = await runInSlices(
       recommend({ ...data.get(), ...movies.state.getState() }, request),

@@ -106,6 +106,13 @@ test('a list is not saved if one of its peers was forgotten meanwhile', async ()
   expect(runsOn(phone)).toEqual([]);
 });
 
+test('nothing is computed if the peers were cleared while the catalogue was read', async () => {
+  const phone = await clubPhone();
+  phone.movies.loadCatalogue = phone.profile.clearCollected;
+  await compute(phone, 'mf');
+  expect(runsOn(phone)).toEqual([]);
+});
+
 test('a list goes out of date with ratings and hidden movies, not the watchlist', async () => {
   const phone = await clubPhone();
   const digest = () => finish(digestInputs(phone.data.get()));

@@ -25,22 +25,21 @@ export interface Parcel {
  * later, yet no call resolves with anything but what is shared at that moment.
  */
 export function createPacker(
-  library: () => Library,
+  library: () => Promise<Library>,
   sender: Sender,
   clock: Clock,
 ) {
-  let packing: { of: Library; parcel: Promise<Parcel> } | undefined;
-  const isCurrent = ({ ratings, movies }: Library) =>
-    ratings === library().ratings && movies === library().movies;
+  let packing: (Library & { parcel: Promise<Parcel> }) | undefined;
 
   return async function currentParcel(): Promise<Parcel> {
-    if (!packing || !isCurrent(packing.of)) {
-      const of = library();
-      packing = { of, parcel: runInSlices(pack(of, sender, clock.now())) };
+    const finished = packing;
+    await finished?.parcel;
+    const { ratings, movies } = await library();
+    if (packing?.ratings !== ratings || packing.movies !== movies) {
+      const task = pack({ ratings, movies }, sender, clock.now());
+      packing = { ratings, movies, parcel: runInSlices(task) };
     }
-    const { of, parcel } = packing;
-    await parcel;
-    return isCurrent(of) ? parcel : currentParcel();
+    return packing === finished ? packing.parcel : currentParcel();
   };
 }
 

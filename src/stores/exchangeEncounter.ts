@@ -24,7 +24,9 @@ export function beginEncounter(
   const { ports, data } = core;
   const { identity, profile } = data.get();
   const sender = { peerId: profile.peerId, alias: profile.alias };
-  const currentParcel = createPacker(data.get, sender, ports.clock);
+  // Behind the queued changes, since one of them may make a rating private.
+  const library = () => data.change(() => ({})).then(data.get);
+  const currentParcel = createPacker(library, sender, ports.clock);
   const record = openRecord(core);
   const wire = openWire(ports.link);
   let encounter: Encounter = {
@@ -49,7 +51,7 @@ export function beginEncounter(
       record.learn({ peerId: peer.peerId });
       show({ stage: 'asking', peer });
       // Packing takes about as long as comparing the codes.
-      currentParcel();
+      currentParcel().catch(noop);
       await accepted;
       show({ stage: 'waiting' });
       watcher.onAccepted(record);

@@ -36,12 +36,14 @@ export function openRecord({ ports, data, movies, log }: Core) {
       }
     },
 
-    keep: (peer: Sender, ratings: ReceivedRating[]) =>
-      data.changeAll(all => {
+    async keep(peer: Sender, ratings: ReceivedRating[]) {
+      await movies.loadCatalogue();
+      return data.changeAll(all => {
         const { catalogue } = movies.state.getState();
         const delivery = { peer, ratings, session, now: clock.now() };
         return runInSlices(merge(all, catalogue, delivery));
-      }),
+      });
+    },
 
     async close(outcome: Outcome) {
       const now = clock.now();

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function';
 import { createStore } from 'zustand/vanilla';
 import { isUnderWay, type Encounter } from '../exchange/encounters';
 import { withRow, type Rows } from '../lib/rows';
@@ -34,6 +35,7 @@ export function createExchangeStore(core: Core) {
   const isEngaged = () => isUnderWay(getState().encounter);
   let current: ReturnType<typeof beginEncounter> | undefined;
   let subscriptions: (() => void)[] = [];
+  let stopAwaitingReturn: () => void = noop;
   let mayLocate = false;
 
   async function start() {
@@ -44,22 +46,32 @@ export function createExchangeStore(core: Core) {
     const granted = await permissions.request(
       data.get().profile.captureLocation,
     );
+    mayLocate = granted.location;
+    // Only from here on: to Android, its own prompt is leaving the app.
+    const stopWatching = foreground.onLeave(() => stop());
     // "Met before" needs the peers, which are read after the first screen.
     await data.opened();
-    mayLocate = granted.location;
-    if (getState().mode === 'starting') {
+    stopWatching();
+    if (data.state.getState().trouble) {
+      stop();
+    } else if (getState().mode === 'starting') {
       return granted.nearby ? goOnAir() : stop('refused');
     }
   }
 
   function goOnAir() {
-    const { alias } = data.get().profile;
+    const { alias, peerId } = data.get().profile;
     subscriptions = [
       link.onRadio(followRadio),
       link.onConnected(pickUp),
       foreground.onLeave(() => stop()),
-      // An alias that the owner has dropped must not stay on the air.
-      data.state.subscribe(() => data.get().profile.alias !== alias && stop()),
+      // An alias or an identity that the owner has dropped must not stay on the air.
+      data.state.subscribe(() => {
+        const { profile } = data.get();
+        if (profile.alias !== alias || profile.peerId !== peerId) {
+          stop();
+        }
+      }),
     ];
     screenWake.keepAwake(true);
     setState(({ encounter }) => ({
@@ -133,19 +145,25 @@ export function createExchangeStore(core: Core) {
 
   /** Leaving the app stops the exchange, so coming back from here restarts it. */
   function visitSettings(page: 'bluetooth' | 'location') {
-    const stopWaiting = foreground.onReturn(() => {
-      stopWaiting();
+    stopAwaitingReturn();
+    stopAwaitingReturn = foreground.onReturn(() => {
+      stopAwaitingReturn();
       start();
     });
-    return permissions.openSettings(page).catch(stopWaiting);
+    return permissions.openSettings(page).catch(stopAwaitingReturn);
   }
 
-  lifetime.addEventListener('abort', () => stop());
+  function switchOff() {
+    stopAwaitingReturn();
+    stop();
+  }
+
+  lifetime.addEventListener('abort', switchOff);
 
   return {
     state,
     start,
-    stop: () => stop(),
+    stop: switchOff,
     connect,
     visitSettings,
     accept: () => current?.accept(),

@@ -1,4 +1,4 @@
-import { meanBy, sumBy } from 'es-toolkit/math';
+import { pearson } from '../lib/pearson';
 import { remembered } from '../lib/remembered';
 import type { Rows } from '../lib/rows';
 
@@ -49,18 +49,13 @@ function score(pairs: Pair[]): TasteMatch {
   if (inCommon < FEWEST_IN_COMMON) {
     return { kind: 'tooFew', inCommon };
   }
-  const myMean = meanBy(pairs, pair => pair.mine);
-  const theirMean = meanBy(pairs, pair => pair.theirs);
-  const spread = Math.sqrt(
-    sumBy(pairs, pair => (pair.mine - myMean) ** 2) *
-      sumBy(pairs, pair => (pair.theirs - theirMean) ** 2),
+  const r = pearson(
+    pairs.map(pair => pair.mine),
+    pairs.map(pair => pair.theirs),
   );
-  if (spread === 0) {
+  if (Number.isNaN(r)) {
     return { kind: 'flat', inCommon };
   }
-  const r =
-    sumBy(pairs, pair => (pair.mine - myMean) * (pair.theirs - theirMean)) /
-    spread;
   const percent = Math.round(50 + (50 * r * inCommon) / (inCommon + DOUBT));
   return { kind: 'scored', inCommon, percent };
 }

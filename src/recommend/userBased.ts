@@ -6,6 +6,7 @@
  * over those of u's 20 most similar peers v who rated i. sim is Pearson's
  * correlation over the movies that both rated.
  */
+import { pearson } from '../lib/pearson';
 import { eachInSteps, type Task } from '../lib/task';
 import { starsByColumn } from './columns';
 import type { Corpus } from './corpus';
@@ -42,12 +43,12 @@ export const userBased: Predictor = function* (corpus, person) {
 };
 
 function* nearestPeers(corpus: Corpus, person: Rater): Task<Neighbour[]> {
-  const own = starsByColumn(corpus, person);
+  const compare = comparerFor(corpus, person);
   const alike: Neighbour[] = [];
   yield* eachInSteps(
     corpus.table.peers.filter(peer => peer !== person),
     peer => {
-      const match = pearson(own, peer);
+      const match = compare(peer);
       if (match.inCommon >= MIN_IN_COMMON && match.similarity > 0) {
         alike.push({ ...peer, ...match });
       }
@@ -60,22 +61,22 @@ function* nearestPeers(corpus: Corpus, person: Rater): Task<Neighbour[]> {
 }
 
 /** The similarity is NaN if either gave all the common movies the same stars. */
-function pearson(own: Float64Array, { columns, stars }: Rater) {
-  let [n, sumX, sumY, sumXX, sumYY, sumXY] = [0, 0, 0, 0, 0, 0];
-  for (let at = 0, end = columns.length; at < end; at++) {
-    const x = own[columns[at]!]!;
-    if (x > 0) {
-      const y = stars[at]!;
-      n++;
-      sumX += x;
-      sumY += y;
-      sumXX += x * x;
-      sumYY += y * y;
-      sumXY += x * y;
+function comparerFor(corpus: Corpus, person: Rater) {
+  const own = starsByColumn(corpus, person);
+  const mine = new Float64Array(person.stars.length);
+  const theirs = new Float64Array(person.stars.length);
+  return ({ columns, stars }: Rater) => {
+    let n = 0;
+    for (let at = 0, end = columns.length; at < end; at++) {
+      const given = own[columns[at]!]!;
+      if (given > 0) {
+        mine[n] = given;
+        theirs[n++] = stars[at]!;
+      }
     }
-  }
-  const spread = Math.sqrt((n * sumXX - sumX ** 2) * (n * sumYY - sumY ** 2));
-  return { inCommon: n, similarity: (n * sumXY - sumX * sumY) / spread };
+    const similarity = pearson(mine.subarray(0, n), theirs.subarray(0, n));
+    return { inCommon: n, similarity };
+  };
 }
 
 /** Names the two who raised the score most, and whoever lowered it more than they did. */

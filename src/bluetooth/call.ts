@@ -1,5 +1,5 @@
 import type { DialOutcome } from '../ports/PeerLink';
-import { deferred } from './deferred';
+import { deferred } from '../lib/deferred';
 import type { Line } from './line';
 
 /** This phone's dealings with one other, from the first ring to the end. */

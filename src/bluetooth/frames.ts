@@ -1,4 +1,5 @@
 /** A frame is 4 bits of kind, 12 bits of number, a body and a CRC-16. */
+import { createView } from '@noble/hashes/utils.js';
 
 /** What the smallest MTU, 23, leaves after the attribute header. */
 export const SMALLEST_FRAME_LIMIT = 20;
@@ -24,9 +25,6 @@ export class GarbledError extends Error {}
 
 export const NO_BYTES = new Uint8Array(0);
 
-export const viewOf = (bytes: Uint8Array) =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-
 export const uint32Bytes = (value: number) =>
   Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
 
@@ -34,7 +32,7 @@ export function readUint32(body: Uint8Array): number {
   if (body.length < 4) {
     throw new GarbledError('A body is cut short');
   }
-  return viewOf(body).getUint32(0);
+  return createView(body).getUint32(0);
 }
 
 /** How far frame `to` is ahead of frame `from`, or behind it if negative. */
@@ -53,7 +51,7 @@ export function crc16(bytes: Uint8Array): number {
 
 export function encodeFrame({ kind, number, body }: Frame): Uint8Array {
   const bytes = new Uint8Array(body.length + FRAME_OVERHEAD);
-  const view = viewOf(bytes);
+  const view = createView(bytes);
   view.setUint16(0, (KINDS.indexOf(kind) << 12) | (number & 0xfff));
   bytes.set(body, 2);
   view.setUint16(bytes.length - 2, crc16(bytes.subarray(0, -2)));
@@ -67,7 +65,7 @@ export function decodeFrame(bytes: Uint8Array): Frame {
   if (crc16(bytes) !== 0) {
     throw new GarbledError('A frame fails its checksum');
   }
-  const header = viewOf(bytes).getUint16(0);
+  const header = createView(bytes).getUint16(0);
   const kind = KINDS[header >> 12];
   if (!kind) {
     throw new GarbledError('A frame is of an unknown kind');

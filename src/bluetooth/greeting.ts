@@ -3,8 +3,8 @@
  * and the callee's verdict. The callee starts, since only it can tell when the
  * caller's subscription is live.
  */
+import { createView } from '@noble/hashes/utils.js';
 import { TAG_LENGTH } from './advert';
-import { viewOf } from './frames';
 import type { Line } from './line';
 
 const GREETING_MS = 15_000;
@@ -23,8 +23,8 @@ export interface Badge {
 function sayHello(line: Line, { tag, nonce }: Badge) {
   const hello = new Uint8Array(HELLO_BYTES);
   hello.set([tag.charCodeAt(0), tag.charCodeAt(1)]);
-  viewOf(hello).setUint32(2, nonce);
-  viewOf(hello).setUint16(6, line.frameLimit);
+  createView(hello).setUint32(2, nonce);
+  createView(hello).setUint16(6, line.frameLimit);
   line.send(hello);
 }
 
@@ -33,10 +33,10 @@ async function hearHello(line: Line): Promise<Badge | undefined> {
   if (hello?.length !== HELLO_BYTES) {
     return undefined;
   }
-  line.widen(viewOf(hello).getUint16(6));
+  line.widen(createView(hello).getUint16(6));
   return {
     tag: String.fromCharCode(...hello.subarray(0, TAG_LENGTH)),
-    nonce: viewOf(hello).getUint32(2),
+    nonce: createView(hello).getUint32(2),
   };
 }
 

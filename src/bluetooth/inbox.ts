@@ -1,6 +1,5 @@
+import { MAX_BYTES_ON_AIR } from '../channel/wire';
 import { GarbledError, LENGTH_BYTES, readUint32, type Frame } from './frames';
-
-export const MESSAGE_LIMIT = 1024 * 1024;
 
 /** Joins frames that are already in order into messages, for one reader. */
 export function createInbox(
@@ -15,7 +14,7 @@ export function createInbox(
     if (partial) {
       throw new GarbledError('A message is shorter than it said');
     }
-    if (length > MESSAGE_LIMIT) {
+    if (length > MAX_BYTES_ON_AIR) {
       throw new GarbledError('A message is over the limit');
     }
     partial = { bytes: new Uint8Array(length), filled: 0 };

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit/math';
 import type { DropReason, LinkProgress } from '../ports/PeerLink';
-import { deferred } from './deferred';
+import { deferred } from '../lib/deferred';
 import {
   decodeFrame,
   encodeFrame,

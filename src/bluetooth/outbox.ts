@@ -1,3 +1,4 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { LENGTH_BYTES, uint32Bytes } from './frames';
 
 interface Outgoing {
@@ -17,9 +18,7 @@ export function createOutbox() {
       message: Uint8Array,
       onProgress: Outgoing['onProgress'],
     ): Promise<boolean> {
-      const bytes = new Uint8Array(LENGTH_BYTES + message.length);
-      bytes.set(uint32Bytes(message.length));
-      bytes.set(message, LENGTH_BYTES);
+      const bytes = concatBytes(uint32Bytes(message.length), message);
       return new Promise(resolve =>
         queue.push({ bytes, taken: 0, onProgress, resolve }),
       );

@@ -17,7 +17,7 @@ import { startHandshake, type Handshake } from './noise';
 import { seal, unseal } from './records';
 import type { Wire } from './wire';
 
-export const PREAMBLE = utf8fromString('foyer/1');
+const PREAMBLE = utf8fromString('foyer/1');
 const NONCE_BYTES = 16;
 
 export interface SecureChannel {

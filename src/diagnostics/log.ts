@@ -2,7 +2,7 @@ import type { OwnData } from '../lib/data';
 import type { LogEntry } from '../lib/model';
 import { listOf, rowsBy, type Rows } from '../lib/rows';
 
-export const MAX_LOG_ENTRIES = 200;
+const MAX_LOG_ENTRIES = 200;
 const MAX_ENTRY_CHARS = 200;
 
 export const newestFirst = (log: Rows<LogEntry>) =>

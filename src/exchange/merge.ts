@@ -7,6 +7,7 @@ import { indexMovies } from '../movies/movieIndex';
 import { reconcile } from '../movies/reconcile';
 import { ratingsOf } from '../people/ratingsOf';
 import type { ReceivedRating, Sender } from './payload';
+import { withSession } from './session';
 
 /** How far from ours an honest clock may be. */
 const CLOCK_SKEW_MS = 10 * 60_000;
@@ -48,7 +49,7 @@ export function* merge(
       lastSeen: now,
     }),
     peerRatings: withRow(data.peerRatings, peerId, held),
-    sessions: withRow(data.sessions, session.id, {
+    ...withSession(data, {
       ...session,
       ...counts,
       peerId,

@@ -3,8 +3,8 @@ import type { Movie, MyRating } from '../lib/model';
 import { remembered } from '../lib/remembered';
 import { listOf, type Rows } from '../lib/rows';
 import { codePoints } from '../lib/text';
-import { lostMovie, MOVIE_LIMITS } from '../movies/movie';
-import { isMovieYear, MAX_RATINGS, tidy, type PayloadRow } from './payload';
+import { isMovieYear, lostMovie, MOVIE_LIMITS } from '../movies/movie';
+import { MAX_RATINGS, tidy, type PayloadRow } from './payload';
 
 /** The shared ratings, most recently updated first, up to the limit. */
 export const outgoingRatings = remembered((ratings: Rows<MyRating>) =>

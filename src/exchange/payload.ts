@@ -9,15 +9,10 @@ import { parseJson } from '../lib/json';
 import { starsSchema, type Movie } from '../lib/model';
 import { eachInSteps, type Task } from '../lib/task';
 import { cleanText } from '../lib/text';
-import { MOVIE_LIMITS } from '../movies/movie';
+import { isMovieYear, MOVIE_LIMITS } from '../movies/movie';
 
 export const PAYLOAD_VERSION = 1;
 export const MAX_RATINGS = 5000;
-
-export const isMovieYear = (year: number) =>
-  Number.isInteger(year) &&
-  year >= MOVIE_LIMITS.firstYear &&
-  year <= MOVIE_LIMITS.lastYear;
 
 const aliasSchema = z.string().max(MAX_ALIAS_LENGTH);
 

@@ -35,6 +35,11 @@ export const MOVIE_LIMITS = {
   lastYear: 2200,
 };
 
+export const isMovieYear = (year: number) =>
+  Number.isInteger(year) &&
+  year >= MOVIE_LIMITS.firstYear &&
+  year <= MOVIE_LIMITS.lastYear;
+
 export type MovieName = Pick<Movie, 'id' | 'title' | 'year'>;
 
 /** A movie of which only some facts are known. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Movie } from '../lib/model';
 import { hashOf } from '../lib/random';
 import { cleanText, fold } from '../lib/text';
-import { MOVIE_LIMITS } from './movie';
+import { isMovieYear, MOVIE_LIMITS } from './movie';
 import { deriveId, idApartFromNamesakes } from './movieId';
 import type { MovieIndex } from './movieIndex';
 
@@ -23,10 +23,7 @@ export const draftSchema = z.object({
     .trim()
     .regex(/^\d{4}$/, 'Enter a year of four digits.')
     .transform(Number)
-    .refine(
-      year => year >= firstYear && year <= lastYear,
-      `Enter a year from ${firstYear} to ${lastYear}.`,
-    ),
+    .refine(isMovieYear, `Enter a year from ${firstYear} to ${lastYear}.`),
   director: line(DIRECTOR_CHARS),
   genres: z.array(z.string()).max(genres, `Choose ${genres} genres or fewer.`),
 });

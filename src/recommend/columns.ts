@@ -40,7 +40,7 @@ export function starsByColumn({ movies }: Corpus, { columns, stars }: Rater) {
   return all;
 }
 
-export interface Ranked {
+interface Ranked {
   column: number;
   value: number;
 }

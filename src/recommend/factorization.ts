@@ -9,7 +9,7 @@ import { spokenStars } from '../lib/text';
 import type { Corpus } from './corpus';
 import type { Predictor } from './predictor';
 import type { Rater } from './ratingTable';
-import { rememberedTask } from './rememberedTask';
+import { rememberedTask } from '../lib/rememberedTask';
 import { BIAS, FACTORS, ROW, train } from './training';
 
 /** The seed is fixed, so the same ratings would train the same factors again. */

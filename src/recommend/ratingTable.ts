@@ -8,7 +8,7 @@ import { hashOf } from '../lib/random';
 import { remembered } from '../lib/remembered';
 import { copyOf, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
-import { rememberedTask } from './rememberedTask';
+import { rememberedTask } from '../lib/rememberedTask';
 
 /** One person's ratings, in rising order of column. */
 export interface Rater<Id = string | null> {

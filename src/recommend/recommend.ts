@@ -14,10 +14,7 @@ import { userBased } from './userBased';
 
 export type Request = Pick<RecommendationRun, 'algorithm' | 'candidates'>;
 export type Suggestion = RecommendationRun['items'][number];
-export type Suggestions = Pick<
-  RecommendationRun,
-  'items' | 'inputs' | 'peerIds'
->;
+type Suggestions = Pick<RecommendationRun, 'items' | 'inputs' | 'peerIds'>;
 
 /** `say` is what a unit of the algorithm's lift is worth, beside the evidence. */
 const ALGORITHMS: Record<Algorithm, { predict: Predictor; say: number }> = {

@@ -19,7 +19,7 @@ const STARTING_RANGE = 0.1;
 export const ROW = FACTORS + 1;
 export const BIAS = FACTORS;
 
-export interface Factors {
+interface Factors {
   mean: number;
   people: ReadonlyMap<Rater, Float64Array>;
   /** The rows of all rated movies, end to end. */

@@ -1,7 +1,7 @@
 import type { Movie } from '../lib/model';
 import { eachInSteps, type Task } from '../lib/task';
 
-export interface Trait {
+interface Trait {
   kind: 'genre' | 'director' | 'actor';
   name: string;
 }

@@ -5,6 +5,7 @@ import { converse, type Speaker } from '../exchange/conversation';
 import type { Encounter } from '../exchange/encounters';
 import type { Outcome } from '../exchange/outcomes';
 import { createPacker } from '../exchange/pack';
+import { deferred } from '../lib/deferred';
 import type { Connection, NearbyPhone } from '../ports/PeerLink';
 import type { Core } from './core';
 import { openRecord } from './exchangeRecord';
@@ -29,6 +30,7 @@ export function beginEncounter(
   const currentParcel = createPacker(library, sender, ports.clock);
   const record = openRecord(core);
   const wire = openWire(ports.link);
+  const connected = deferred<Connection['role']>();
   let encounter: Encounter = {
     ...phone,
     sessionId: record.id,
@@ -38,7 +40,6 @@ export function beginEncounter(
     outcome: null,
   };
   let accept: () => void = noop;
-  let connect: (role: Connection['role']) => void = noop;
 
   const show = (change: Partial<Encounter>) =>
     watcher.onChange((encounter = { ...encounter, ...change }));
@@ -81,16 +82,13 @@ export function beginEncounter(
     show({ outcome });
   }
 
-  Promise.race([
-    new Promise<Connection['role']>(resolve => (connect = resolve)),
-    wire.broken,
-  ])
+  Promise.race([connected.promise, wire.broken])
     .then(role => converse(wire, role, me), reasonOf)
     .then(conclude);
   show({});
 
   return {
-    connect,
+    connect: connected.resolve,
     accept: () => accept(),
     close: wire.close,
     hasHungUp: () => wire.ending() !== undefined,

@@ -26,5 +26,3 @@ export function createLogStore(
         .catch(() => notices.fail('The log could not be shared. Try again.')),
   };
 }
-
-export type LogStore = ReturnType<typeof createLogStore>;

@@ -50,5 +50,3 @@ export function createMovieStore({ movieSource }: Ports, data: DataStore) {
     },
   };
 }
-
-export type MovieStore = ReturnType<typeof createMovieStore>;

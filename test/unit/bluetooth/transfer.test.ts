@@ -1,4 +1,4 @@
-import { MESSAGE_LIMIT } from '../../../src/bluetooth/inbox';
+import { MAX_BYTES_ON_AIR } from '../../../src/channel/wire';
 import {
   connectedRoom,
   expectCleanStop,
@@ -63,13 +63,15 @@ test('a message of 1 MB arrives, and one byte more is refused at its first frame
     mtu: 517,
     bytesPerSecond: 500_000,
   });
-  await settled(ada.link.send(new Uint8Array(MESSAGE_LIMIT)));
+  await settled(ada.link.send(new Uint8Array(MAX_BYTES_ON_AIR)));
   const framesBefore = radio.frames.length;
 
-  const sent = await settled(ada.link.send(new Uint8Array(MESSAGE_LIMIT + 1)));
+  const sent = await settled(
+    ada.link.send(new Uint8Array(MAX_BYTES_ON_AIR + 1)),
+  );
 
   expect(sent).toBe(false);
-  expect(bo.messages.map(({ length }) => length)).toEqual([MESSAGE_LIMIT]);
+  expect(bo.messages.map(({ length }) => length)).toEqual([MAX_BYTES_ON_AIR]);
   expect([ada.drops, bo.drops]).toEqual([['lost'], ['garbled']]);
   expect(radio.frames.length - framesBefore).toBeLessThan(5);
 });

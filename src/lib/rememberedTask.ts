@@ -1,4 +1,4 @@
-import type { Task } from '../lib/task';
+import type { Task } from './task';
 
 /** `remembered`, for long work. A task that is cancelled leaves nothing behind. */
 export function rememberedTask<Key extends object, Value>(

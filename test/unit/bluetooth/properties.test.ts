@@ -13,7 +13,6 @@ import {
 
 withFakeClock();
 
-const runs = numRuns => ({ seed: 7, numRuns });
 const upTo = percent => fc.nat(percent).map(chance => chance / 100);
 
 const conditions = (worstLoss = 10) =>
@@ -83,7 +82,7 @@ test('on a poor radio, messages arrive whole, in order and once', () =>
       await expectDelivery(ada, toAda);
       await expectDelivery(bo, toBo);
     }),
-    runs(40),
+    { numRuns: 40 },
   ));
 
 test('on a dreadful radio, they do or the link drops once', () =>
@@ -98,7 +97,7 @@ test('on a dreadful radio, they do or the link drops once', () =>
       expectAllOrADrop(ada, toAda);
       expectAllOrADrop(bo, toBo);
     }),
-    runs(15),
+    { numRuns: 15 },
   ));
 
 const damage = fc.oneof(
@@ -138,7 +137,7 @@ test('a damaged frame ends its connection cleanly, and is never delivered', () =
         }
       },
     ),
-    runs(50),
+    { numRuns: 50 },
   ));
 
 test('a cut at any frame leaves whole messages only', () =>
@@ -154,7 +153,7 @@ test('a cut at any frame leaves whole messages only', () =>
         expectAllOrADrop(bo, toBo);
       },
     ),
-    runs(25),
+    { numRuns: 25 },
   ));
 
 test('when both tap Connect, there is one connection with one caller', () =>
@@ -174,7 +173,7 @@ test('when both tap Connect, there is one connection with one caller', () =>
         await expectDelivery(bo, toBo);
       },
     ),
-    runs(50),
+    { numRuns: 50 },
   ));
 
 test('a third phone is told "busy", and disturbs nothing', () =>
@@ -191,7 +190,7 @@ test('a third phone is told "busy", and disturbs nothing', () =>
       await expectDelivery(bo, toBo);
       cy.link.stop();
     }),
-    runs(20),
+    { numRuns: 20 },
   ));
 
 test('a phone that stops at any moment hears nothing more, and keeps no timer', () =>
@@ -207,5 +206,5 @@ test('a phone that stops at any moment hears nothing more, and keeps no timer', 
       expect(heard()).toBe(heardBefore);
       expect(bo.drops).toHaveLength(bo.connections.length);
     }),
-    runs(40),
+    { numRuns: 40 },
   ));

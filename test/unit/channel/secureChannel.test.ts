@@ -87,7 +87,7 @@ test('a changed byte in any message, the revealed nonce included, is noticed', a
           expect(ending).toBe(spoilt < 2 ? 'unknownVersion' : 'garbled');
         },
       ),
-      { seed: spoilt, numRuns: 3, unbiased: true },
+      { numRuns: 3, unbiased: true },
     );
   }
 });

@@ -106,7 +106,7 @@ test('a mutated frame never crashes, hangs or stores anything wrong', () =>
           );
         },
       ),
-      { seed: 5, numRuns: 15, unbiased: true },
+      { numRuns: 15, unbiased: true },
     );
   }));
 
@@ -141,7 +141,7 @@ test('on a poor radio it all arrives, and repeating the exchange changes nothing
           });
         }),
     ),
-    { seed: 6, numRuns: 5 },
+    { numRuns: 5 },
   ));
 
 test('when both tap Connect, each has one session, and it is done', () =>
@@ -166,7 +166,7 @@ test('when both tap Connect, each has one session, and it is done', () =>
         ]);
       }),
     ),
-    { seed: 7, numRuns: 5 },
+    { numRuns: 5 },
   ));
 
 test('a third phone is told busy, and gets its turn afterwards', () =>

@@ -87,7 +87,7 @@ test('before encryption, what is sent is an alias, an ID and the shared ratings,
         ),
       );
     }),
-    { seed: 1, numRuns: 10 },
+    { numRuns: 10 },
   );
 });
 
@@ -120,7 +120,7 @@ test('no rating is even encrypted until both have accepted', async () => {
       }
       phones.ana.dispose();
     }),
-    { seed: 2, numRuns: 12 },
+    { numRuns: 12 },
   );
 });
 
@@ -182,7 +182,7 @@ test('whatever we send, we would accept', () => {
         tallyOutgoing(libraryOf(opinions).ratings).sent,
       );
     }),
-    { seed: 4, numRuns: 40 },
+    { numRuns: 40 },
   );
 });
 

@@ -183,6 +183,6 @@ test('a mutated payload is refused with no write, or else is stored soundly', as
         });
       }
     }),
-    { seed: 3, numRuns: 45 },
+    { numRuns: 45 },
   );
 });

@@ -17,7 +17,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { describePlace } from '../../places/placeLabel';
 import { useData } from '../../stores/hooks';
 import { Page, PushedScreen } from '../common/Screen';
-import { TasteHeadline } from '../people/TasteHeadline';
+import { TasteHeadline } from '../common/TasteHeadline';
 import { useExchange } from './useExchange';
 
 const UNCONFIRMED =

@@ -8,7 +8,7 @@ import { Dialog } from '../../components/Dialog';
 import { counted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';
-import { ExportProgressDialog } from './ExportProgressDialog';
+import { ExportProgressDialog } from '../common/ExportProgressDialog';
 import { NewPassphraseDialog } from './NewPassphraseDialog';
 
 /** The part of Settings that moves data in and out as files. */

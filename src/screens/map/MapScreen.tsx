@@ -1,15 +1,14 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Users from 'lucide-react-native/icons/users';
 import { useEffect, useMemo, useState } from 'react';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Loading } from '../../components/Loading';
 import { Segments } from '../../components/Segments';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { meetingsOf } from '../../people/meetings';
 import { useCollectedReady, useData } from '../../stores/hooks';
+import { GoToExchange } from '../common/GoToExchange';
 import { TabScreen } from '../common/Screen';
 import { PeopleList } from '../people/PeopleList';
 import { MeetingMap } from './MeetingMap';
@@ -37,7 +36,6 @@ const NOTHING_YET = {
 };
 
 export function MapScreen({ route: { params } }: ScreenProps<'Map'>) {
-  const navigation = useAppNavigation();
   const ready = useCollectedReady();
   const sessions = useData(data => data.sessions);
   const peers = useData(data => data.peers);
@@ -70,11 +68,7 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>) {
         <Loading text="Reading your meetings…" />
       ) : meetings.length === 0 ? (
         <EmptyState {...NOTHING_YET[view]}>
-          <Button
-            label="Go to Exchange"
-            icon={ArrowLeftRight}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Exchange' })}
-          />
+          <GoToExchange />
         </EmptyState>
       ) : (
         {

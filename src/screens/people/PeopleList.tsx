@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { everyoneMet, type PeopleOrder } from '../../people/everyone';
 import { useData } from '../../stores/hooks';
 import { palette, space } from '../../theme';
-import { MatchRing, spokenMatch } from './MatchRing';
+import { MatchRing, spokenMatch } from '../common/MatchRing';
 
 const ORDERS = { match: 'Taste match', lastSeen: 'Last seen' };
 

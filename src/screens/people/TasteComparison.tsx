@@ -5,9 +5,9 @@ import { compareTastes, type Opinions } from '../../people/comparison';
 import { ratingsOf } from '../../people/ratingsOf';
 import { useData, useMovieIndex } from '../../stores/hooks';
 import { palette, space } from '../../theme';
+import { TasteHeadline } from '../common/TasteHeadline';
 import { OpinionRow } from './OpinionRow';
 import { StarPlot } from './StarPlot';
-import { TasteHeadline } from './TasteHeadline';
 
 export function TasteComparison({ peerId }: { peerId: string }) {
   const index = useMovieIndex();

@@ -8,7 +8,8 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useFoyer } from '../../stores/hooks';
 import { useRecommendations } from '../../stores/recommendationHooks';
 import { palette, space } from '../../theme';
-import { ALGORITHM_NAMES, CANDIDATE_NAMES } from './wording';
+import { ALGORITHM_NAMES } from '../common/algorithmNames';
+import { CANDIDATE_NAMES } from './wording';
 
 export function Controls() {
   const navigation = useAppNavigation();

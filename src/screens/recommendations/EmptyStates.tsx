@@ -1,15 +1,16 @@
 import Equal from 'lucide-react-native/icons/equal';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { Button, type ButtonProps } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { Algorithm } from '../../lib/model';
 import { counted } from '../../lib/text';
-import { useAppNavigation, type TabRoutes } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/routes';
 import { MIN_RATINGS, type Shortfall } from '../../recommend/needs';
 import type { Request } from '../../recommend/recommend';
 import { latestRun } from '../../recommend/runs';
 import { useData, useFoyer } from '../../stores/hooks';
+import { GoToExchange } from '../common/GoToExchange';
 import { ALGORITHM_SUMMARIES } from './wording';
 
 export function NotEnough({
@@ -40,7 +41,7 @@ export function NotEnough({
         />
       ) : (
         <>
-          <TabButton label="Go to Exchange" tab="Exchange" />
+          <GoToExchange variant="outlined" />
           <Button
             label="Use Content"
             variant="plain"
@@ -53,13 +54,18 @@ export function NotEnough({
 }
 
 export function AllAlike() {
+  const navigation = useAppNavigation();
   return (
     <EmptyState
       icon={Equal}
       title="All your ratings are the same"
       text="Content learns from what you like more and less than usual. Give a few movies different stars."
     >
-      <TabButton label="Go to Library" tab="Library" />
+      <Button
+        label="Go to Library"
+        variant="outlined"
+        onPress={() => navigation.popTo('Tabs', { screen: 'Library' })}
+      />
     </EmptyState>
   );
 }
@@ -90,20 +96,6 @@ export function NothingToSuggest() {
       icon={SearchX}
       title="Nothing to suggest"
       text="Rate more movies or meet more people, then compute again. Another algorithm may find something now."
-    />
-  );
-}
-
-function TabButton({
-  tab,
-  label,
-}: Pick<ButtonProps, 'label'> & { tab: keyof TabRoutes }) {
-  const navigation = useAppNavigation();
-  return (
-    <Button
-      label={label}
-      variant="outlined"
-      onPress={() => navigation.navigate('Tabs', { screen: tab })}
     />
   );
 }

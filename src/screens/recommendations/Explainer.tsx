@@ -7,11 +7,8 @@ import { Dialog } from '../../components/Dialog';
 import { Point } from '../../components/Point';
 import { MIN_RATINGS } from '../../recommend/needs';
 import { MIN_IN_COMMON } from '../../recommend/userBased';
-import {
-  ALGORITHM_NAMES as names,
-  ALGORITHM_SUMMARIES as summaries,
-  CANDIDATE_NAMES,
-} from './wording';
+import { ALGORITHM_NAMES as names } from '../common/algorithmNames';
+import { ALGORITHM_SUMMARIES as summaries, CANDIDATE_NAMES } from './wording';
 
 const NEEDS = `Needs ${MIN_RATINGS} of your ratings`;
 

@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import type { Algorithm, Movie } from '../../lib/model';
 import type { Suggestion } from '../../recommend/recommend';
 import { matchPercent, shownStars } from '../../recommend/scores';
-import { ScoredRow, type Score } from './ScoredRow';
+import { ScoredRow, type Score } from '../common/ScoredRow';
 
 const present = (algorithm: Algorithm, score: number): Score =>
   algorithm === 'content'

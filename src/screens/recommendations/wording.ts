@@ -1,9 +1,3 @@
-export const ALGORITHM_NAMES = {
-  ucf: 'User-based CF',
-  content: 'Content',
-  mf: 'Matrix factorization',
-};
-
 export const CANDIDATE_NAMES = {
   safeBets: 'Safe bets',
   longShots: 'Long shots',

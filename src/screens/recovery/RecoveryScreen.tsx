@@ -8,7 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { counted } from '../../lib/text';
 import type { Trouble } from '../../stores/dataStore';
 import { useFoyer } from '../../stores/hooks';
-import { ExportProgressDialog } from '../files/ExportProgressDialog';
+import { ExportProgressDialog } from '../common/ExportProgressDialog';
 
 const WORDING: Record<Trouble | 'crashed', { title: string; text: string }> = {
   unreadable: {

@@ -7,7 +7,7 @@ import { List } from '../../components/List';
 import { Loading } from '../../components/Loading';
 import { matchPercent } from '../../recommend/scores';
 import { useFoyer } from '../../stores/hooks';
-import { ScoredRow } from '../recommendations/ScoredRow';
+import { ScoredRow } from '../common/ScoredRow';
 import { ReactionBars } from './ReactionBars';
 import { useGroupPicks, type Outcome } from './useGroupPicks';
 import { Wishes } from './Wishes';

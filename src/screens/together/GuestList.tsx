@@ -3,7 +3,6 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Loading } from '../../components/Loading';
@@ -14,9 +13,9 @@ import { TickBox } from '../../components/TickBox';
 import type { Peer } from '../../lib/model';
 import { listOf } from '../../lib/rows';
 import { counted, fold } from '../../lib/text';
-import { useAppNavigation } from '../../navigation/routes';
 import { useCollectedReady, useData, useFoyer } from '../../stores/hooks';
 import { palette, space } from '../../theme';
+import { GoToExchange } from '../common/GoToExchange';
 
 const FILTER_FROM = 10;
 
@@ -94,17 +93,13 @@ function GuestRow({ peerId, alias }: Peer) {
 }
 
 function NobodyYet() {
-  const navigation = useAppNavigation();
   return (
     <EmptyState
       icon={Users}
       title="Nobody to watch with yet"
       text="Swap ratings with your friends, then come back to find a movie for all of you."
     >
-      <Button
-        label="Go to Exchange"
-        onPress={() => navigation.popTo('Tabs', { screen: 'Exchange' })}
-      />
+      <GoToExchange />
     </EmptyState>
   );
 }

@@ -1,6 +1,9 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { Dialog } from '../../components/Dialog';
 import { useFoyer } from '../../stores/hooks';
+import type { Step } from '../../stores/importFlow';
+import { useStepBack } from '../common/useStepBack';
 import { ImportedStep, RestoredStep } from './FinishedSteps';
 import { LockedStep } from './LockedStep';
 import { PreviewStep } from './PreviewStep';
@@ -8,11 +11,46 @@ import { QuestionStep } from './QuestionStep';
 import { RestoreStep } from './RestoreStep';
 import { StartStep } from './StartStep';
 
+const HOLDING_A_FILE: Step['name'][] = [
+  'question',
+  'preview',
+  'locked',
+  'restorable',
+];
+
 export function ImportScreen() {
   const { imports } = useFoyer();
   const step = useStore(imports.state, state => state.step);
   useEffect(() => imports.reset, [imports]);
+  const [asking, setAsking] = useState(false);
+  const holdsAnswers = step.name === 'preview' && step.choices.size > 0;
 
+  function letGo() {
+    setAsking(false);
+    imports.reset();
+  }
+  useStepBack(HOLDING_A_FILE.includes(step.name), () =>
+    holdsAnswers ? setAsking(true) : letGo(),
+  );
+
+  return (
+    <>
+      <CurrentStep step={step} />
+      {asking && holdsAnswers && (
+        <Dialog
+          title="Discard your answers?"
+          text="Nothing has been imported yet."
+          danger
+          dismissLabel="Keep going"
+          onDismiss={() => setAsking(false)}
+          confirm={{ label: 'Discard', onPress: letGo }}
+        />
+      )}
+    </>
+  );
+}
+
+function CurrentStep({ step }: { step: Step }) {
   switch (step.name) {
     case 'start':
       return <StartStep {...step} />;

@@ -12,6 +12,7 @@ import { counted, dotted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Meeting } from '../../people/meetings';
 import { palette, space } from '../../theme';
+import { useAndroidBack } from './useAndroidBack';
 
 const ROW_HEIGHT = 65;
 const SHARE_OF_WINDOW = 0.28;
@@ -41,6 +42,7 @@ export function MeetingDrawer({
     meetings.length * ROW_HEIGHT * window.fontScale,
     window.height * SHARE_OF_WINDOW,
   );
+  useAndroidBack(open, onToggle);
   return (
     <View>
       <Tappable

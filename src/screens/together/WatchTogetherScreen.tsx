@@ -3,13 +3,15 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { useFoyer } from '../../stores/hooks';
 import { PushedScreen } from '../common/Screen';
+import { useStepBack } from '../common/useStepBack';
 import { GroupPicks } from './GroupPicks';
 import { GuestList } from './GuestList';
 
 export function WatchTogetherScreen() {
   const { together } = useFoyer();
   const guests = useStore(together.state, state => state.guests.length);
-  const [choosing, setChoosing] = useState(guests === 0);
+  const [choosing, setChoosing] = useState(true);
+  useStepBack(!choosing, () => setChoosing(true));
   return (
     <PushedScreen
       title="Watch together"

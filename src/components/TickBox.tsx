@@ -3,16 +3,18 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Inline } from './Stack';
+import { Inline, Stack } from './Stack';
 import { Tappable } from './Tappable';
 
 export function TickBox({
   label,
+  detail,
   ticked,
   onChange,
   picture,
 }: {
   label: string;
+  detail?: string;
   ticked: boolean;
   onChange: (ticked: boolean) => void;
   picture?: ReactNode;
@@ -21,6 +23,7 @@ export function TickBox({
     <Tappable
       role="checkbox"
       label={label}
+      accessibilityHint={detail}
       aria-checked={ticked}
       onPress={() => onChange(!ticked)}
     >
@@ -31,7 +34,14 @@ export function TickBox({
           size={22}
         />
         {picture}
-        <AppText fill>{label}</AppText>
+        <Stack fill>
+          <AppText>{label}</AppText>
+          {!!detail && (
+            <AppText variant="small" tone="soft">
+              {detail}
+            </AppText>
+          )}
+        </Stack>
       </Inline>
     </Tappable>
   );

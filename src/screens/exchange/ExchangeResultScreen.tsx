@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card, RowCard } from '../../components/Card';
-import { FactRow, PressRow } from '../../components/CardRows';
+import { RowCard } from '../../components/Card';
+import { FactRow } from '../../components/CardRows';
 import { EmptyState } from '../../components/EmptyState';
+import { Figures } from '../../components/Figures';
 import { PixelAvatar } from '../../components/PixelAvatar';
 import { Inline, Stack } from '../../components/Stack';
 import { StatusDot } from '../../components/StatusDot';
@@ -80,7 +81,7 @@ function Result({
     <Page>
       <Stack gap="xs" style={styles.centered}>
         <PixelAvatar peerId={peerId} size={56} />
-        <AppText role="heading" variant="display" centered>
+        <AppText role="heading" variant="display" numberOfLines={2} centered>
           {alias}
         </AppText>
         <StatusDot
@@ -88,19 +89,20 @@ function Result({
           tone="good"
         />
       </Stack>
-      <Card>
-        <Inline>
-          <Figure count={newCount} of="new" />
-          <Figure count={updatedCount} of="updated" />
-          <Figure
-            count={receivedCount - newCount - updatedCount}
-            of="unchanged"
-            quiet
-          />
-        </Inline>
-      </Card>
-      <TasteHeadline peerId={peerId} />
       <RowCard>
+        <Stack padded>
+          <Figures
+            figures={[
+              { count: newCount, of: 'new' },
+              { count: updatedCount, of: 'updated' },
+              {
+                count: receivedCount - newCount - updatedCount,
+                of: 'unchanged',
+                quiet: true,
+              },
+            ]}
+          />
+        </Stack>
         <FactRow
           label="You sent"
           value={counted(session.sentCount, 'rating')}
@@ -110,38 +112,16 @@ function Result({
           value={isLocating ? 'Locating…' : describePlace(session)}
         />
         <FactRow label="Time" value={formatDayAndTime(session.startedAt)} />
-        <PressRow
+      </RowCard>
+      <TasteHeadline peerId={peerId}>
+        <Button
           label="See their ratings"
+          variant="outlined"
+          compact
           onPress={() => navigation.navigate('PeerDetail', { peerId })}
         />
-      </RowCard>
+      </TasteHeadline>
     </Page>
-  );
-}
-
-function Figure({
-  count,
-  of,
-  quiet = count === 0,
-}: {
-  count: number;
-  of: string;
-  quiet?: boolean;
-}) {
-  return (
-    <Stack
-      fill
-      accessible
-      role="img"
-      aria-label={`${formatCount(count)} ${of}`}
-    >
-      <AppText variant="display" tone={quiet ? 'quiet' : 'gold'} centered>
-        {formatCount(count)}
-      </AppText>
-      <AppText variant="small" tone="soft" centered>
-        {of}
-      </AppText>
-    </Stack>
   );
 }
 

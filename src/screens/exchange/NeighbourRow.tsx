@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { PixelAvatar } from '../../components/PixelAvatar';
 import { Stack } from '../../components/Stack';
 import { StatusDot } from '../../components/StatusDot';
+import { useLargeText } from '../../components/useLargeText';
 import {
   isUnderWay,
   statusOf,
@@ -38,6 +39,7 @@ export function NeighbourRow({
   canConnect: boolean;
 }) {
   const { exchange } = useFoyer();
+  const largeText = useLargeText();
   const peer = encounter?.peer;
   const name = peer?.alias ?? label ?? 'Nearby phone';
   const status = statusOf(encounter);
@@ -82,8 +84,13 @@ export function NeighbourRow({
           </View>
         )
       }
-      trailing={<View style={styles.action}>{action}</View>}
-      footer={encounter && <Details encounter={encounter} />}
+      trailing={!largeText && <View style={styles.action}>{action}</View>}
+      footer={
+        <>
+          {encounter && <Details encounter={encounter} />}
+          {largeText && <View style={styles.details}>{action}</View>}
+        </>
+      }
     >
       <StatusDot
         word={capitalize(status)}

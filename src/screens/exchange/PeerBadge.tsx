@@ -15,7 +15,9 @@ export function PeerBadge({ peer }: { peer: Sender }) {
       <Inline gap="m">
         <PixelAvatar peerId={peer.peerId} size={56} />
         <Stack fill gap="xs">
-          <AppText variant="heading">{peer.alias}</AppText>
+          <AppText variant="heading" numberOfLines={3}>
+            {peer.alias}
+          </AppText>
           <Inline wrap>
             <Tag
               text={known ? 'Met before' : 'New'}

@@ -6,7 +6,7 @@ import { FactRow } from '../../components/CardRows';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { MovieRow } from '../../components/ListRow';
-import { Inline, Stack } from '../../components/Stack';
+import { Stack } from '../../components/Stack';
 import { Stars } from '../../components/Stars';
 import { outgoingRatings, outgoingRow } from '../../exchange/outgoing';
 import { MAX_RATINGS } from '../../exchange/payload';
@@ -43,7 +43,7 @@ function Envelope({ count }: { count: number }) {
       >
         <RowCard>
           <FactRow label="Alias" value={alias} />
-          <FactRow label="Random ID" value={peerId} />
+          <FactRow label="Peer ID" value={peerId} />
         </RowCard>
       </Section>
       <Section title={useSendSummary().label} note={noteOn(count)} />
@@ -77,12 +77,10 @@ function OutgoingRating({ rating }: { rating: MyRating }) {
         />
       }
     >
-      <Inline wrap>
-        <Stars stars={stars} />
-        <AppText variant="small" tone="quiet">
-          {formatDay(rating.updatedAt)}
-        </AppText>
-      </Inline>
+      <Stars stars={stars} />
+      <AppText variant="small" tone="quiet">
+        Changed {formatDay(rating.updatedAt)}
+      </AppText>
     </MovieRow>
   );
 }

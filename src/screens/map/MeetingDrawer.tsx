@@ -6,6 +6,7 @@ import { Icon, type IconShape } from '../../components/Icon';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { PixelAvatar } from '../../components/PixelAvatar';
+import { Inline } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { formatDayAndTime } from '../../lib/dates';
 import { counted, dotted } from '../../lib/text';
@@ -52,12 +53,14 @@ export function MeetingDrawer({
         style={styles.bar}
       >
         <Icon shape={icon} tone="gold" size={16} />
-        <AppText variant="strong" numberOfLines={1} fill>
-          {title}
-        </AppText>
-        <AppText variant="small" tone="soft">
-          {count}
-        </AppText>
+        <Inline wrap fill style={styles.words}>
+          <AppText variant="strong" numberOfLines={1}>
+            {title}
+          </AppText>
+          <AppText variant="small" tone="soft">
+            {count}
+          </AppText>
+        </Inline>
         <Icon shape={open ? ChevronDown : ChevronUp} tone="quiet" />
       </Tappable>
       {open && (
@@ -102,6 +105,7 @@ const styles = StyleSheet.create({
     borderColor: palette.line,
     backgroundColor: palette.row,
   },
+  words: { justifyContent: 'space-between', rowGap: 0 },
   landed: {
     position: 'absolute',
     top: 0,

@@ -3,19 +3,27 @@ import { AppText } from '../../components/AppText';
 import { Poster } from '../../components/poster/Poster';
 import { Inline, Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
+import { useLargeText } from '../../components/useLargeText';
 import type { Movie } from '../../lib/model';
 import { dotted } from '../../lib/text';
 
+const LONG_TITLE = 45;
+
 export function MovieFacts({ movie }: { movie: Movie }) {
   const { title, year, originalTitle, genres, director, actors, plot } = movie;
+  const fitsBesidePoster = !useLargeText() && title.length <= LONG_TITLE;
+  const heading = (
+    <AppText role="heading" variant="heading" selectable>
+      {title}
+    </AppText>
+  );
   return (
     <Stack gap="m">
+      {!fitsBesidePoster && heading}
       <Inline gap="l" style={styles.top}>
         <Poster movie={movie} width={120} />
         <Stack gap="s" fill>
-          <AppText variant="heading" selectable>
-            {title}
-          </AppText>
+          {fitsBesidePoster && heading}
           <AppText variant="small" tone="soft">
             {dotted(year, originalTitle)}
           </AppText>

@@ -2,13 +2,12 @@ import { sumBy } from 'es-toolkit/math';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
-import { AppText } from '../../components/AppText';
-import { Inline, Stack } from '../../components/Stack';
-import { formatCount } from '../../lib/text';
+import { Figures } from '../../components/Figures';
+import { Stack } from '../../components/Stack';
 import type { Tally } from '../../people/comparison';
 import { fonts, palette, space } from '../../theme';
 
-const STAR = 28;
+const STAR = 32;
 const PLOT = 5 * STAR;
 const AXIS = 32;
 const WHOLE_STARS = [1, 2, 3, 4, 5];
@@ -37,11 +36,12 @@ const SHARES: [string, (lead: number) => boolean][] = [
 export function StarPlot({ tallies }: { tallies: readonly Tally[] }) {
   const most = Math.max(3, ...tallies.map(({ movies }) => movies));
   return (
-    <Inline wrap style={styles.figure}>
+    <Stack gap="m" style={styles.figure}>
       <View
         accessible
         role="img"
         aria-label="Their stars plotted against yours"
+        style={styles.plot}
       >
         <Svg width={AXIS + PLOT} height={PLOT + AXIS}>
           <Path d={GRID} stroke={palette.line} />
@@ -80,32 +80,23 @@ export function StarPlot({ tallies }: { tallies: readonly Tally[] }) {
           </Text>
         </Svg>
       </View>
-      <Stack gap="s">
-        {SHARES.map(([words, applies]) => (
-          <View key={words} accessible>
-            <AppText variant="heading">
-              {formatCount(
-                sumBy(tallies, ({ mine, theirs, movies }) =>
-                  applies(theirs - mine) ? movies : 0,
-                ),
-              )}
-            </AppText>
-            <AppText variant="small" tone="soft">
-              {words}
-            </AppText>
-          </View>
-        ))}
-      </Stack>
-    </Inline>
+      <Figures
+        figures={SHARES.map(([of, applies]) => ({
+          of,
+          count: sumBy(tallies, ({ mine, theirs, movies }) =>
+            applies(theirs - mine) ? movies : 0,
+          ),
+        }))}
+      />
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   figure: {
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
     paddingTop: space.l,
     borderTopWidth: 1,
     borderColor: palette.line,
   },
+  plot: { alignSelf: 'center', paddingRight: AXIS },
 });

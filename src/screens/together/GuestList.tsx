@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Loading } from '../../components/Loading';
 import { PixelAvatar } from '../../components/PixelAvatar';
-import { Inline, Stack } from '../../components/Stack';
+import { Stack } from '../../components/Stack';
 import { QueryField } from '../../components/TextField';
 import { TickBox } from '../../components/TickBox';
 import type { Peer } from '../../lib/model';
@@ -76,19 +76,15 @@ function GuestRow({ peerId, alias }: Peer) {
   const here = useStore(state, ({ guests }) => guests.includes(peerId));
   const ratings = useData(data => data.peerRatings.get(peerId)?.size ?? 0);
   return (
-    <Inline style={styles.row}>
-      <Stack fill>
-        <TickBox
-          label={alias}
-          ticked={here}
-          onChange={() => toggleGuest(peerId)}
-          picture={<PixelAvatar peerId={peerId} />}
-        />
-      </Stack>
-      <AppText variant="small" tone="quiet">
-        {counted(ratings, 'rating')}
-      </AppText>
-    </Inline>
+    <Stack style={styles.row}>
+      <TickBox
+        label={alias}
+        detail={counted(ratings, 'rating')}
+        ticked={here}
+        onChange={() => toggleGuest(peerId)}
+        picture={<PixelAvatar peerId={peerId} />}
+      />
+    </Stack>
   );
 }
 

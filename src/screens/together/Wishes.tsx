@@ -9,6 +9,7 @@ import { Dialog } from '../../components/Dialog';
 import { Segments } from '../../components/Segments';
 import { Inline, Stack } from '../../components/Stack';
 import { TickBox } from '../../components/TickBox';
+import { useLargeText } from '../../components/useLargeText';
 import { GENRES } from '../../movies/movie';
 import { useData, useFoyer } from '../../stores/hooks';
 import { palette, space } from '../../theme';
@@ -24,6 +25,7 @@ export function Wishes({ onChangeGuests }: { onChangeGuests: () => void }) {
   const { guests, aim, rewatch, genre } = useStore(state);
   const peers = useData(data => data.peers);
   const [pickingGenre, setPickingGenre] = useState(false);
+  const largeText = useLargeText();
 
   function pickGenre(picked: string) {
     setPickingGenre(false);
@@ -50,8 +52,8 @@ export function Wishes({ onChangeGuests }: { onChangeGuests: () => void }) {
         chosen={aim}
         onChoose={chosen => plan({ aim: chosen })}
       />
-      <Inline style={styles.toEdge}>
-        <Stack fill>
+      <Inline wrap style={styles.toEdge}>
+        <Stack fill style={largeText && styles.wholeRow}>
           <TickBox
             label="Allow rewatches"
             ticked={rewatch}
@@ -89,4 +91,5 @@ const styles = StyleSheet.create({
     borderColor: palette.line,
   },
   toEdge: { marginRight: -space.m },
+  wholeRow: { minWidth: '100%' },
 });

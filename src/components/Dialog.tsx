@@ -17,7 +17,7 @@ export function Dialog({
   icon,
   danger,
   confirm,
-  dismissLabel = confirm ? 'Cancel' : 'Close',
+  dismissLabel,
   onDismiss,
   insistent,
   children,
@@ -56,6 +56,7 @@ export function Dialog({
         >
           <ScrollView
             tabIndex={0}
+            persistentScrollbar
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}
           >
@@ -81,10 +82,10 @@ export function Dialog({
           </ScrollView>
           <Inline wrap style={styles.actions}>
             <Button
-              label={dismissLabel}
+              label={dismissLabel ?? (confirm ? 'Cancel' : 'Close')}
               onPress={onDismiss}
-              variant={confirm ? 'neutral' : 'filled'}
-              grow={!!confirm}
+              variant="neutral"
+              grow
             />
             {confirm && (
               <Button

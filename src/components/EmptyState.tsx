@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { space } from '../theme';
+import { space, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconShape } from './Icon';
 import { Stack } from './Stack';
@@ -8,11 +8,14 @@ import { Stack } from './Stack';
 /** Says why there is nothing here. Its children are the buttons that lead on. */
 export function EmptyState({
   icon,
+  tone = 'quiet',
   title,
   text,
   children,
 }: {
   icon: IconShape;
+  /** The icon's colour, where the state is a success or a failure. */
+  tone?: Tone;
   title: string;
   text?: string;
   children?: ReactNode;
@@ -22,7 +25,7 @@ export function EmptyState({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.middle}
     >
-      <Icon shape={icon} tone="quiet" size={40} />
+      <Icon shape={icon} tone={tone} size={40} />
       <Stack gap="s" style={styles.column}>
         <AppText variant="title" centered>
           {title}

@@ -13,7 +13,7 @@ import { Inline, Stack } from '../../components/Stack';
 import { StatusDot } from '../../components/StatusDot';
 import { formatDayAndTime } from '../../lib/dates';
 import type { ExchangeSession, Peer } from '../../lib/model';
-import { counted, formatCount } from '../../lib/text';
+import { counted } from '../../lib/text';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { describePlace } from '../../places/placeLabel';
 import { useData } from '../../stores/hooks';

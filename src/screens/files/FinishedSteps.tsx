@@ -27,6 +27,7 @@ export function ImportedStep({ plan, share }: StepNamed<'imported'>) {
     <StepScreen buttons={<DoneButton />}>
       <EmptyState
         icon={CircleCheck}
+        tone="good"
         title="Imported"
         text={ratings.length > 0 ? sharing : undefined}
       >
@@ -48,6 +49,7 @@ export function RestoredStep({ withIdentity }: StepNamed<'restored'>) {
     <StepScreen title="Restore" buttons={<DoneButton />}>
       <EmptyState
         icon={CircleCheck}
+        tone="good"
         title="Restored"
         text={
           withIdentity

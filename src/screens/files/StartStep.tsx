@@ -39,7 +39,12 @@ export function StartStep({ problem }: StepNamed<'start'>) {
       )}
       {problem ? (
         <Stack fill role="alert">
-          <EmptyState icon={FileX} title="Nothing was changed" text={problem} />
+          <EmptyState
+            icon={FileX}
+            tone="danger"
+            title="Nothing was changed"
+            text={problem}
+          />
         </Stack>
       ) : (
         <Sources />

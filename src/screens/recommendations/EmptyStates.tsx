@@ -23,7 +23,8 @@ export function NotEnough({
   const navigation = useAppNavigation();
   const { choose } = useFoyer().recommendations;
   const steps = [
-    ratings > 0 && `Rate ${counted(ratings, 'more movie')}.`,
+    ratings > 0 &&
+      `Rate ${counted(ratings, ratings < MIN_RATINGS ? 'more movie' : 'movie')}.`,
     peer && 'Swap ratings with someone nearby.',
     peer && 'Content works without anyone else.',
   ];

@@ -27,7 +27,7 @@ export function Explainer({ onDismiss }: { onDismiss: () => void }) {
       <Point
         icon={Clapperboard}
         title={names.content}
-        text={`${summaries.content} A 50% match is neither for nor against. ${NEEDS}, and no peers.`}
+        text={`${summaries.content} A 50% match is neither for nor against. ${NEEDS}, and nobody else's.`}
       />
       <Point
         icon={Grid}

@@ -40,7 +40,7 @@ export function RecoveryScreen({
   const readable = useStore(data.state, state => state.data);
   return (
     <SafeAreaView style={styles.screen}>
-      <EmptyState icon={TriangleAlert} {...WORDING[cause]}>
+      <EmptyState icon={TriangleAlert} tone="danger" {...WORDING[cause]}>
         <Button label="Try again" onPress={onRetry} />
         {cause === 'damaged' && (
           <Button

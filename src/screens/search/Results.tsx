@@ -81,7 +81,7 @@ const ResultRow = memo(function ResultRowOf({ movie }: { movie: Movie }) {
       {(stars !== undefined || saved) && (
         <Inline wrap>
           {stars !== undefined && <Stars stars={stars} />}
-          {saved && <Tag icon={Bookmark} text="Watchlist" />}
+          {saved && <Tag icon={Bookmark} text="On watchlist" tone="gold" />}
         </Inline>
       )}
     </MovieRow>

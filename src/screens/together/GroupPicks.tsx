@@ -55,7 +55,11 @@ function NoPicks({
   }
   if (picks === 'failed') {
     return (
-      <EmptyState icon={TriangleAlert} title="The list could not be computed">
+      <EmptyState
+        icon={TriangleAlert}
+        tone="danger"
+        title="The list could not be computed"
+      >
         <Button label="Try again" onPress={() => plan({})} />
       </EmptyState>
     );

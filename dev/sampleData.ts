@@ -47,7 +47,7 @@ export function sampleOpinions(
       stars: clamp(Math.round(stars * 2) / 2, 0.5, 5),
       shared: random() > 0.12,
       at: Date.now() - Math.floor(random() * 700 * DAY),
-      turn: random() / 4 ** (movie.fame + taste),
+      turn: random() / 4 ** (3 * movie.fame + taste),
     };
   });
   return sortBy(all, ['turn']).slice(0, count);

@@ -9,10 +9,11 @@ import { readFile } from 'node:fs/promises';
 export { expect };
 
 type Start = 'fresh' | 'onboarded' | 'sample';
+export type Open = (name: string, start?: Start) => Promise<Page>;
 
 export const test = base.extend<{
   /** Starts a phone in a tab of its own. A test's phones are in range of each other. */
-  open: (name: string, start?: Start) => Promise<Page>;
+  open: Open;
   /** A test fails if any is left here. */
   consoleErrors: string[];
 }>({
@@ -56,8 +57,8 @@ export const button = (within: Page | Locator, name: string | RegExp) =>
 export const text = (within: Page | Locator, words: string | RegExp) =>
   within.getByText(words).locator('visible=true');
 
-export const goTo = (page: Page, tab: string) =>
-  page.getByRole('tab', { name: tab }).click();
+export const goTo = (within: Page | Locator, tab: string) =>
+  within.getByRole('tab', { name: tab }).click();
 
 export const choose = (within: Page | Locator, name: string) =>
   within.getByRole('radio', { name, exact: true }).click();
@@ -84,6 +85,18 @@ export const giveRatings = (
     },
     [starsById, shared] as const,
   );
+
+export async function chooseFile(page: Page, name: string, content: string) {
+  const [picker] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose a file').click(),
+  ]);
+  await picker.setFiles({
+    name,
+    mimeType: 'text/plain',
+    buffer: Buffer.from(content),
+  });
+}
 
 /** Presses a control, and gives the text of the file that it hands over. */
 export async function downloadFrom(control: Locator) {

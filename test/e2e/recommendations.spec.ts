@@ -131,4 +131,7 @@ test('a group gets movies with a verdict for each person', async ({ open }) => {
   await expect(button(phone, 'Genre: Comedy')).toBeVisible();
   await expect(verdicts(/: rated \d/).first()).toBeVisible();
   await expect(button(phone, /% on average/).first()).toBeVisible();
+
+  await button(phone, 'Back').click();
+  await expect(phone.getByRole('checkbox', { name: 'Wren' })).toBeChecked();
 });

@@ -113,6 +113,9 @@ function* upsert(
     });
     if ((before.get(movieId)?.stars ?? stars) !== stars) {
       updated.add(movieId);
+    } else {
+      // Two of their rows can be one movie here, and the second can undo the first.
+      updated.delete(movieId);
     }
   });
   return {

@@ -24,6 +24,18 @@ test('a far-future time neither counts as an update each time nor freezes the ra
   expect(starsFrom(ana, stranger.peerId)).toEqual({ [matrix.id]: 5 });
 });
 
+test('two far-future rows of one movie do not count as an update each time', async () => {
+  const { receiveRows } = await withStranger();
+  const updatedAt = '2099-01-01T00:00:00Z';
+  const rows = [
+    { stars: 1, updatedAt },
+    { stars: 5, updatedAt, movieId: 'thematrix-1999' },
+  ];
+  await receiveRows(...rows);
+
+  expect(await receiveRows(...rows)).toMatchObject({ updatedCount: 0 });
+});
+
 test('a change gets through from a phone whose clock was once years ahead', async () => {
   const { ana, bo } = await pair({ conditions: { clockShift: 1e12 } });
   await swap(ana, bo);

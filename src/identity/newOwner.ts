@@ -2,8 +2,10 @@ import type { OwnData } from '../lib/data';
 import { newIdentity, peerIdOf } from './identity';
 
 /** A new owner's data, built around whatever was `saved` of a damaged store. */
-export function newOwner(now: number, saved: Partial<OwnData> = {}): OwnData {
-  const identity = saved.identity ?? newIdentity();
+export function newOwner(now: number, saved?: Partial<OwnData>): OwnData {
+  const identity = saved?.identity ?? newIdentity();
+  // Settings that were lost may have been the discreet ones.
+  const isFresh = !saved;
   return {
     ratings: new Map(),
     watchlist: new Map(),
@@ -15,15 +17,15 @@ export function newOwner(now: number, saved: Partial<OwnData> = {}): OwnData {
     identity,
     profile: {
       alias: '',
-      defaultShare: true,
-      captureLocation: true,
+      defaultShare: isFresh,
+      captureLocation: isFresh,
       // The one algorithm that works before anyone has been met.
       algorithm: 'content',
       diagnosticsOptIn: false,
-      mapStyle: 'street',
+      mapStyle: isFresh ? 'street' : 'offline',
       createdAt: now,
       lastUpdatedAt: 0,
-      ...saved.profile,
+      ...saved?.profile,
       peerId: peerIdOf(identity),
     },
   };

@@ -1,4 +1,3 @@
-import { mapValues } from 'es-toolkit/object';
 import { isPlainObject } from 'es-toolkit/predicate';
 import { parseJson } from '../lib/json';
 import type { Task } from '../lib/task';
@@ -62,8 +61,14 @@ function withArrays(outline: unknown, arrays: unknown[][]): unknown {
   if (Array.isArray(outline)) {
     return arrays[outline[0]];
   }
+  // Not `mapValues`, which would make a `__proto__` key the object's prototype.
   return isPlainObject(outline)
-    ? mapValues(outline, value => withArrays(value, arrays))
+    ? Object.fromEntries(
+        Object.entries(outline).map(([key, value]) => [
+          key,
+          withArrays(value, arrays),
+        ]),
+      )
     : outline;
 }
 

@@ -86,7 +86,7 @@ test('JSON parsed in pieces equals JSON parsed whole, wherever it is cut', () =>
       fc.nat(2),
       async (value, size, indent) => {
         const text = JSON.stringify(
-          { value, tricky: ['\\', '"],[', [{}]] },
+          { value, ['__proto__']: { a: [1] }, tricky: ['\\', '"],[', [{}]] },
           null,
           indent,
         );

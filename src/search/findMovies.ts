@@ -1,10 +1,16 @@
 import { maxBy, uniq, uniqBy } from 'es-toolkit/array';
 import type { Movie } from '../lib/model';
 import type { Task } from '../lib/task';
-import { readingsOf, termsOf, type Term } from './query';
+import {
+  readingsOf,
+  shortened,
+  termsOf,
+  type Reading,
+  type Term,
+} from './query';
 import { isTitleMatch, relevanceTo } from './relevance';
 import type { SearchIndex } from './searchIndex';
-import { withNearSpellings } from './typos';
+import { nearSpellings, otherFirstLetters, respell } from './typos';
 
 export const MAX_RESULTS = 60;
 
@@ -13,7 +19,10 @@ const ENOUGH_NAMES = 3;
 
 type Filter = (movie: Movie) => boolean;
 
-/** The best matches, best first. Typos are forgiven when no title matches as typed. */
+/**
+ * The best matches, best first. Typos are forgiven when no title matches as
+ * typed. While nothing matches at all, so is a first letter, then a spare word.
+ */
 export function* findMovies(
   indexes: SearchIndex[],
   query: string,
@@ -23,29 +32,34 @@ export function* findMovies(
   if (terms.length === 0) {
     return [];
   }
-  const asTyped = yield* bestMatches(indexes, terms, wanted);
+  const matching = (wordings: Term[][]) =>
+    bestMatches(indexes, wordings.flatMap(readingsOf), wanted);
+  let hits = yield* matching([terms]);
   const enough = terms.length === 1 ? ENOUGH_NAMES : 1;
-  if (
-    asTyped.length >= enough ||
-    asTyped.some(hit => isTitleMatch(hit.points))
-  ) {
-    return moviesOf(asTyped);
+  if (hits.length >= enough || hits.some(hit => isTitleMatch(hit.points))) {
+    return moviesOf(hits);
   }
-  const respelt: Term[] = [];
-  for (const term of terms) {
-    respelt.push(yield* withNearSpellings(term, indexes));
+  const respelt = yield* respell(terms, indexes, nearSpellings);
+  hits = hits.concat(yield* matching([respelt]));
+  if (hits.length === 0) {
+    hits = yield* matching([
+      yield* respell(respelt, indexes, otherFirstLetters),
+    ]);
   }
-  return moviesOf(asTyped.concat(yield* bestMatches(indexes, respelt, wanted)));
+  if (hits.length === 0) {
+    hits = yield* matching(shortened(terms));
+  }
+  return moviesOf(hits);
 }
 
 function* bestMatches(
   indexes: SearchIndex[],
-  terms: Term[],
+  readings: Reading[],
   wanted: Filter,
 ): Task<Hit[]> {
   let hits: Hit[] = [];
   let pointsNeeded = 1;
-  for (const reading of readingsOf(terms)) {
+  for (const reading of readings) {
     const relevance = relevanceTo(reading);
     for (const index of indexes) {
       yield* index.scan(mostTelling(reading.terms), entry => {

@@ -1,5 +1,5 @@
-import { last } from 'es-toolkit/array';
-import { isArticle, numberForms, plainWords } from './words';
+import { sumBy } from 'es-toolkit/math';
+import { formsOf, isArticle, plainWords } from './words';
 
 export const MAX_QUERY_CHARS = 100;
 
@@ -21,9 +21,7 @@ export function termsOf(query: string): Term[] {
   return words.map(word => [
     word,
     // On its own, "2" would otherwise list every sequel.
-    ...(words.length > 1
-      ? numberForms(word).filter(form => form !== word)
-      : []),
+    ...(words.length > 1 ? formsOf(word).filter(form => form !== word) : []),
   ]);
 }
 
@@ -31,7 +29,7 @@ const isYear = ([typed]: Term) => /^(18|19|20)\d\d$/.test(typed);
 
 /** "the dune 2021" may be a whole title, or hold a year, or a needless article. */
 export function readingsOf(terms: Term[]): Reading[] {
-  const year = terms.length > 1 && [last(terms)!, terms[0]!].find(isYear);
+  const year = terms.length > 1 && terms.filter(isYear).pop();
   const readings: Reading[] = year
     ? [
         { terms },
@@ -46,4 +44,27 @@ export function readingsOf(terms: Term[]): Reading[] {
         ]
       : reading,
   );
+}
+
+export const letterCount = (terms: Term[]) =>
+  sumBy(terms, ([typed]) => typed.length);
+
+/** Words that people add to a title or a name: "top gun 2", "tom hanks movies". */
+const isAside = ([typed]: Term) =>
+  /^(\d\d?|part|movies?|films?|by|with|starring)$/.test(typed);
+
+/** With fewer words, one wrong word makes another title. With more, the search is slow. */
+const [FEWEST_TO_SHORTEN, MOST_TO_SHORTEN] = [4, 8];
+
+/** What may be meant when the whole query matches nothing: no asides, or else one word less. */
+export function shortened(terms: Term[]): Term[][] {
+  const essential = terms.filter(term => !isAside(term));
+  if (essential.length < terms.length) {
+    return essential.some(([typed]) => !isArticle(typed)) ? [essential] : [];
+  }
+  return terms.length < FEWEST_TO_SHORTEN || terms.length > MOST_TO_SHORTEN
+    ? []
+    : terms
+        .map(dropped => terms.filter(term => term !== dropped))
+        .filter(rest => letterCount(rest) >= 0.6 * letterCount(terms));
 }

@@ -1,11 +1,13 @@
 import { escapeRegExp } from 'es-toolkit/string';
-import type { Reading, Term } from './query';
+import { letterCount, type Reading, type Term } from './query';
 import { allWords, type Entry } from './searchIndex';
-import { isArticle } from './words';
+import { isArticle, plainWords } from './words';
 
 /** Fame adds up to 24, which reorders neighbouring kinds of title match only. */
 const POINTS = {
   wholeTitle: 300,
+  /** All that comes before a colon, which is how a series is named. */
+  mainTitle: 292,
   firstWords: 270,
   laterWords: 260,
   startOfTitle: 255,
@@ -44,27 +46,34 @@ const pattern = ([typed, ...others]: Term, spell: (word: string) => string) =>
 /** Gives each entry its points for this reading, or 0 if it does not match. */
 export function relevanceTo(reading: Reading): (entry: Entry) => number {
   const { terms } = reading;
-  const letters = terms.map(([typed]) => typed).join('').length;
+  const letters = letterCount(terms);
   const phrase = (spell: (word: string) => string) =>
     ` ${terms.map(term => pattern(term, spell)).join(' ?')}`;
   const whole = new RegExp(`${phrase(anySpacing)} `);
   const begun = new RegExp(
     phrase(letters < MIN_RUN_TOGETHER ? escapeRegExp : anySpacing),
   );
-  const scattered = (minStartLetters: number) => {
-    const each = terms.map(
+  const scattered = (some: Term[], minStartLetters: number) => {
+    const each = some.map(
       term =>
         new RegExp(
           ` ${pattern(term, anySpacing)}${term[0].length < minStartLetters ? ' ' : ''}`,
         ),
     );
     return (words: string) =>
-      each.length > 1 && each.every(term => term.test(words));
+      terms.length > 1 && each.every(term => term.test(words));
   };
-  const scatteredInTitle = scattered(1);
-  const scatteredAnywhere = scattered(MIN_NAME_LETTERS);
+  const scatteredInTitle = scattered(terms, 1);
+  const scatteredAnywhere = scattered(terms, MIN_NAME_LETTERS);
+  // A number and the word before it are a title's: "matrix 2" is not Abdul-Mateen II.
+  const numberedInTitle = scattered(
+    terms.filter((_, at) =>
+      terms.slice(at, at + 2).some(([typed]) => /^\d+$/.test(typed)),
+    ),
+    MIN_NAME_LETTERS,
+  );
 
-  function asTitle(title: string) {
+  function asTitle(title: string, written: string) {
     const words = whole.exec(title);
     const match = words ?? begun.exec(title);
     if (!match) {
@@ -73,12 +82,9 @@ export function relevanceTo(reading: Reading): (entry: Entry) => number {
     if (match.index > 0 && !isArticle(title.slice(1, match.index))) {
       return words ? POINTS.laterWords : POINTS.startOfLaterWord;
     }
-    const toTheEnd = match.index + match[0].length === title.length;
-    const points = toTheEnd
-      ? POINTS.wholeTitle
-      : words
-        ? POINTS.firstWords
-        : POINTS.startOfTitle;
+    const points = words
+      ? asOpeningWords(title, written, match.index + match[0].length)
+      : POINTS.startOfTitle;
     return points + (match.index > 0 ? POINTS.articleSkipped : 0);
   }
 
@@ -89,18 +95,34 @@ export function relevanceTo(reading: Reading): (entry: Entry) => number {
     if (begun.test(entry.cast)) {
       return whole.test(entry.cast) ? POINTS.actor : POINTS.startOfName;
     }
-    return scatteredAnywhere(allWords(entry)) ? POINTS.scattered : 0;
+    return scatteredAnywhere(allWords(entry)) && numberedInTitle(entry.title)
+      ? POINTS.scattered
+      : 0;
   }
 
   const mayBeName = letters >= MIN_NAME_LETTERS && !reading.articleDropped;
   return entry => {
     const points =
       Math.max(
-        asTitle(entry.title),
-        entry.original ? asTitle(entry.original) + POINTS.originalTitle : 0,
+        asTitle(entry.title, entry.movie.title),
+        entry.original
+          ? asTitle(entry.original, entry.movie.originalTitle!) +
+              POINTS.originalTitle
+          : 0,
       ) || (mayBeName ? asPeople(entry) : 0);
     return points && points + extraPoints(reading, entry);
   };
+}
+
+function asOpeningWords(title: string, written: string, end: number) {
+  if (end === title.length) {
+    return POINTS.wholeTitle;
+  }
+  const colon = written.indexOf(':');
+  return colon > 0 &&
+    plainWords(written.slice(0, colon)) === title.slice(0, end).trim()
+    ? POINTS.mainTitle
+    : POINTS.firstWords;
 }
 
 function extraPoints({ year, articleDropped }: Reading, { movie }: Entry) {

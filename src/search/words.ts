@@ -39,7 +39,7 @@ export const plainWords = (text: string) =>
 
 export const withoutSpaces = (words: string) => words.split(' ').join('');
 
-const NUMBERS = [
+const SAME_WORDS = [
   '1 one i',
   '2 two ii',
   '3 three iii',
@@ -53,13 +53,35 @@ const NUMBERS = [
   '11 eleven',
   '12 twelve',
   '13 thirteen',
+  '1st first',
+  '2nd second',
+  '3rd third',
+  '4th fourth',
+  '5th fifth',
+  '6th sixth',
+  '7th seventh',
+  '8th eighth',
+  '9th ninth',
+  '13th thirteenth',
+  'dr doctor',
+  'mr mister',
+  'pt part',
+  'st saint',
+  'vol volume',
+  'vs versus v',
 ].map(forms => forms.split(' '));
 
-/** The word, and its other forms if it is a number. "I", "V" and "X" seldom are. */
-export const numberForms = (word: string) =>
-  (!/^[ivx]$/.test(word) && NUMBERS.find(forms => forms.includes(word))) || [
-    word,
-  ];
+/** "I", "V" and "X" are left out, since they are seldom numbers. */
+const FORMS = new Map(
+  SAME_WORDS.flatMap(forms =>
+    forms
+      .filter(form => !/^[ivx]$/.test(form))
+      .map(form => [form, forms] as const),
+  ),
+);
+
+/** The word, and its other forms as a number or an abbreviation. */
+export const formsOf = (word: string) => FORMS.get(word) ?? [word];
 
 const ARTICLES = new Set('the a an le la les l el il der das'.split(' '));
 export const isArticle = (word: string) => ARTICLES.has(word);

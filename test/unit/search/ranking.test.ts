@@ -48,6 +48,20 @@ test.each([
   ['m', 'M', 1931],
   ['inceptoin', 'Inception', 2010],
   ['shawshenk redemtion', 'The Shawshank Redemption', 1994],
+  ['natrix', 'The Matrix', 1999],
+  ['odfather', 'The Godfather', 1972],
+  ['hte matrix', 'The Matrix', 1999],
+  ['the dark night', 'The Dark Knight', 2008],
+  ['jurrasic park', 'Jurassic Park', 1993],
+  ['pans labrynth', 'Labyrinth', 2006],
+  ['dr strange', 'Doctor Strange', 2016],
+  ['6th sense', 'The Sixth Sense', 1999],
+  ['lord of the rings', 'Fellowship', 2001],
+  ['rocky 1', 'Rocky', 1976],
+  ['barbie movie', 'Barbie', 2023],
+  ['inception by nolan', 'Inception', 2010],
+  ['titanic 1997 james cameron', 'Titanic', 1997],
+  ['no country for old man', 'No Country for Old Men', 2007],
   ['azkaban harry', 'Harry Potter', 2004],
   ['sen to chihiro', 'Spirited Away', 2001],
 ])('"%s" gives %s (%i) first', async (query, title, year) => {
@@ -60,6 +74,7 @@ test.each([
   ['almodovar', 'Pedro Almodóvar'],
   ['scorcese', 'Martin Scorsese'],
   ['tom hanks', 'Tom Hanks'],
+  ['tom hanks movies', 'Tom Hanks'],
 ])('"%s" gives the movies of %s', async (query, name) => {
   const best = (await source.search(query)).slice(0, 5);
   expect(best.map(movie => `${movie.director} ${movie.actors}`)).toEqual(
@@ -80,6 +95,11 @@ test('an actor’s name does not hide the title that it is a typo of', async () 
     (await source.search('birman')).map(movie => movie.title),
   ).toContainEqual(expect.stringContaining('Birdman'));
 });
+
+test.each(['qzxv movie', 'the qzxv matrix', 'my cousins wedding video'])(
+  '"%s" finds nothing, rather than something else',
+  async query => expect(await source.search(query)).toEqual([]),
+);
 
 const FOREIGN = [
   ['СМОТРИ', 'Иди и смотри'],

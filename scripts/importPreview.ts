@@ -60,7 +60,13 @@ async function main() {
   const answer = { type: 'string' } as const;
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { scale: answer, dates: answer, list: answer, column: answer },
+    options: {
+      scale: answer,
+      dates: answer,
+      list: answer,
+      column: answer,
+      rater: answer,
+    },
   });
   if (positionals.length !== 1) {
     throw new Error('Usage: npm run -s import:preview -- FILE');

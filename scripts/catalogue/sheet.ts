@@ -3,9 +3,8 @@ import { mapValues } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import Papa from 'papaparse';
 import { columnsOf, headerScore } from '../../src/imports/columns';
+import { DELIMITERS, ROWS_ABOVE_HEADER } from '../../src/imports/csv';
 import { cleanText, fold } from '../../src/lib/text';
-
-const ROWS_ABOVE_HEADER = 30;
 
 /** The columns of a ratings import, and those that only a catalogue has. */
 function columnsIn(header: string[]) {
@@ -63,7 +62,7 @@ function recordsOf(text: string, delimiter: string, preview = 0) {
 export function readSheet(saved: string) {
   const text = saved.replace(/\r\n?/g, '\n');
   const header = maxBy(
-    [',', ';', '\t', '|'].flatMap(delimiter =>
+    DELIMITERS.flatMap(delimiter =>
       recordsOf(text, delimiter, ROWS_ABOVE_HEADER).map(record => ({
         ...record,
         delimiter,

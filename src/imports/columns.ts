@@ -9,12 +9,15 @@ const HEADINGS = mapValues(
     originalTitle: 'originaltitle originaltitel',
     year: 'year releaseyear yearreleased yearofrelease jahr annee ano anno jaar released releasedate',
     imdbId: 'const tconst imdbid',
-    link: 'imdburl imdblink url link imdb id',
+    link: 'imdburl imdblink urlimdb linkimdb idimdb url link imdb id',
     uri: 'letterboxduri',
+    ownRating: 'yourrating yourated myrating myscore mystars personalrating',
     rating:
-      'yourrating yourated myrating myscore mystars userrating personalrating rating ratings stars starrating score bewertung sterne voto valutazione nota puntuacion etoiles',
+      'userrating rating ratings stars starrating score bewertung sterne voto valutazione nota puntuacion etoiles',
     ratedOn:
-      'daterated ratedon ratedat rateddate ratingdate watcheddate datewatched watchedon watchedat dateseen seenon',
+      'daterated ratedon ratedat rateddate ratingdate watcheddate datewatched watchedon watchedat dateseen seenon screeningdate gesehenam',
+    watched: 'watched seen',
+    rater: 'ratedby rater reviewer member user username userid person who name',
     loggedOn: 'date created dateadded added timestamp datum fecha data',
     type: 'titletype type mediatype',
     genres: 'genres genre',
@@ -28,9 +31,12 @@ const HEADINGS = mapValues(
 export type Column = keyof typeof HEADINGS;
 export type Columns = Record<Column, number | undefined>;
 
-/** Without any remark or scale: "Rating (1-10)", "Score /5", "Rating10". */
+/** A remark that changes the meaning, as in "Rating (IMDb)" and "Year (watched)", is no aside. */
+const ASIDE = /[([](?!(imdb|tmdb|average|avg|watched|seen)[)\]]).*/i;
+
+/** Without any aside or scale: "Rating (1-10)", "Score /5", "Rating10". */
 const headingOf = (cell: string) =>
-  fold(cell.slice(0, 80).replace(/[([].*/, '')).replace(/(outof)?\d+$/, '');
+  fold(cell.slice(0, 80).replace(ASIDE, '')).replace(/(outof)?\d+$/, '');
 
 /** Where each column could be, likeliest first. */
 export function placesOf(header: string[]): Record<Column, number[]> {

@@ -13,12 +13,12 @@ export interface Table {
   rows: string[][];
 }
 
-const DELIMITERS = [',', ';', '\t', '|'];
+export const DELIMITERS = [',', ';', '\t', '|'];
 /** Blank, or the fence round a table that was pasted from a chat. */
 const FILLER = /^\s*(```\w*)?$/;
 const CHARS_A_CHUNK = 16 * 1024;
 const MAX_ROW_CHARS = 1_000_000;
-const ROWS_ABOVE_HEADER = 30;
+export const ROWS_ABOVE_HEADER = 30;
 
 /** The header is the early row, split the way, that names the most columns. */
 function* findHeader(

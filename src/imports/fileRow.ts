@@ -4,8 +4,8 @@ import type { Moment, Movie } from '../lib/model';
 export interface RawRow {
   title: string;
   originalTitle?: string;
-  /** Undefined if the format has no such column: the title may end in the year. */
-  year?: string;
+  /** The title may end in the year too, or instead. */
+  year: string;
   imdbId: string;
   /** The source's own name for the movie, which tells namesakes apart. */
   uri?: string;
@@ -51,3 +51,6 @@ export interface ImportFile {
   scale: number | null;
   rows: FileRow[];
 }
+
+/** Whether a site gave the row a link, and so holds it apart from its namesakes. */
+export const hasOwnLink = ({ key, movie }: FileRow) => key !== movie.id;

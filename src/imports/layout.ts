@@ -1,22 +1,26 @@
 /** What a table's headings, and the file's name, say that its rows mean. */
-import { columnsOf, placesOf, type Column, type Columns } from './columns';
+import { columnsOf, type Column, type Columns } from './columns';
 import type { Table } from './csv';
 import type { RawRow } from './fileRow';
+import { ownRater, ownRatingColumn } from './ownRatings';
 import { Question, type Answers } from './question';
-import { quoted } from './refusal';
-import { readScore, scaleInHeading } from './stars';
+import { scaleInHeading } from './stars';
 
 export interface Layout {
   source: string;
   scale?: number;
   columns: Columns;
   list: RawRow['list'];
+  /** The owner's name, where rows hold other people's ratings too. */
+  rater?: string;
 }
 
 export function layoutOf(table: Table, name: string, answers: Answers): Layout {
   const columns = {
     ...columnsOf(table.header),
-    rating: ratingColumn(table, answers),
+    rating: isFromImdb(table)
+      ? imdbRatingColumn(table)
+      : ownRatingColumn(table, answers),
   };
   const has = (column: Column) => columns[column] !== undefined;
   const heading = table.header[columns.rating ?? -1] ?? '';
@@ -48,11 +52,23 @@ export function layoutOf(table: Table, name: string, answers: Answers): Layout {
   if (has('crowdRating') && has('imdbId')) {
     return layout('MovieLens', has('rating') ? null : 'watchlist', 5);
   }
-  return layout('Spreadsheet', listNamed(name));
+  return {
+    ...layout('Spreadsheet', listNamed(name)),
+    rater: ownRater(table, columns, answers),
+  };
 }
 
 const isFromImdb = ({ header }: Table) =>
   header.some(cell => /^\W*const\W*$/i.test(cell));
+
+/** An old export made while signed out says "Ana rated" for "You rated". */
+function imdbRatingColumn({ header }: Table) {
+  const { ownRating, rating, ratedOn } = columnsOf(header);
+  const named = header.findIndex(
+    (cell, at) => at !== ratedOn && cell.endsWith(' rated'),
+  );
+  return ownRating ?? rating ?? (named < 0 ? undefined : named);
+}
 
 function listNamed(name: string): Layout['list'] {
   if (
@@ -74,43 +90,4 @@ function askWhichList({ list }: Answers) {
     'This file has no Rating column. Is it a watchlist, or a list of movies you have seen?',
     { watchlist: 'Movies I want to watch', seen: 'Movies I have seen' },
   );
-}
-
-/** A club's sheet has a column for each member, and only the owner knows which is theirs. */
-function ratingColumn(table: Table, { column }: Answers): number | undefined {
-  const { header, rows } = table;
-  const places = placesOf(header);
-  if (isFromImdb(table)) {
-    // An old export made while signed out says "Ana rated" for "You rated".
-    const named = header.findIndex(cell => / rated$/.test(cell));
-    return (
-      places.rating[0] ??
-      (named < 0 || places.ratedOn.includes(named) ? undefined : named)
-    );
-  }
-  if (column) {
-    return column === 'none' ? undefined : Number(column) - 1;
-  }
-
-  const sample = rows.slice(0, 50);
-  const holdsScores = (at: number, highest: number) =>
-    sample.some(
-      row => (readScore(row[at] ?? '')?.value ?? Infinity) <= highest,
-    );
-  const known = Object.values(places).flat();
-  const candidates =
-    places.rating.length > 0
-      ? places.rating.filter(at => holdsScores(at, 100))
-      : header.flatMap((cell, at) =>
-          cell && !known.includes(at) && holdsScores(at, 20) ? at : [],
-        );
-  if (candidates.length <= Math.min(1, places.rating.length)) {
-    return candidates[0] ?? places.rating[0];
-  }
-  throw new Question('column', 'Which column holds your own ratings?', {
-    ...Object.fromEntries(
-      candidates.slice(0, 30).map(at => [at + 1, quoted(header[at]!)]),
-    ),
-    none: 'None of them',
-  });
 }

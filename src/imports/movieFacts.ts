@@ -33,10 +33,13 @@ const ifIntact = (text = '') => (isGarbled(text) ? '' : sendableText(text));
 
 export function readMovie(raw: RawRow, genres: string[]): Movie {
   const written = raw.title || raw.originalTitle || '';
-  const dated =
-    raw.year === undefined ? /^(.+)\((\d{4})\)$/.exec(written) : null;
-  const title = sendableText(dated?.[1] ?? written);
-  const year = readYear(dated?.[2] ?? raw.year ?? '');
+  const dated = written.endsWith(')')
+    ? /^(.+)\((\d{4})\)$/.exec(written)
+    : null;
+  const year = readYear(raw.year) ?? readYear(dated?.[2] ?? '');
+  const title = sendableText(
+    dated && Number(dated[2]) === year ? dated[1]! : written,
+  );
   const originalTitle = ifIntact(raw.originalTitle);
   return sketchMovie({
     id: (raw.imdbId && readImdbId(raw.imdbId)) || deriveId(title, year),

@@ -21,7 +21,10 @@ export interface LoadedFile {
   bytes: Uint8Array;
 }
 
-export type OpenedFile = OwnFile | { kind: 'ratings'; file: ImportFile };
+type OpenedFile = OwnFile | { kind: 'ratings'; file: ImportFile };
+
+/** Under a chat's fence or a comment too, so that it is never taken for a table. */
+const JSON_OPENING = /^\s*((```|\/\/).*\r?\n\s*)?(\{|\[\s*[{\]])/;
 
 const openingOf = (bytes: Uint8Array) =>
   String.fromCharCode(...bytes.subarray(0, 64));
@@ -69,7 +72,7 @@ function* openText(
 ): Task<OpenedFile> {
   const pieces = yield* stretch(0, 0.1, decode(bytes));
   let raw: RawRows;
-  if (/^\s*(\{|\[\s*[{\]])/.test(pieces[0] ?? '')) {
+  if (JSON_OPENING.test(pieces[0] ?? '')) {
     const json = yield* stretch(0.1, 0.4, parseJsonPieces(pieces));
     if (isOwnFile(json)) {
       return yield* stretch(0.4, 1, readOwnFile(json));

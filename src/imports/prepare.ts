@@ -3,10 +3,10 @@ import type { Movie } from '../lib/model';
 import { copyOf, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
 import { isImdbId } from '../movies/movieId';
-import { indexMovies } from '../movies/movieIndex';
 import { reconcile } from '../movies/reconcile';
 import type { FileRow } from './fileRow';
-import { matchRows, type Match } from './match';
+import type { Match } from './match';
+import { matchRows } from './matchRows';
 
 export interface Prepared {
   /** The phone's data, once it knows the movies that the file has IMDb ids for. */
@@ -40,6 +40,5 @@ export function* prepare(
     movies.size > data.movies.size
       ? yield* reconcile({ ...data, movies }, catalogue)
       : data;
-  const index = indexMovies(catalogue, base);
-  return { base, matches: yield* matchRows(rows, index, base.importMatches) };
+  return { base, matches: yield* matchRows(rows, base, catalogue) };
 }

@@ -10,6 +10,8 @@ export interface Answers {
   list?: string;
   /** The position of the owner's ratings, from 1, or `none`. */
   column?: string;
+  /** The owner's name, where each row says who rated it. */
+  rater?: string;
 }
 
 /** Stops the reading of a file until it is read again with this answered. */

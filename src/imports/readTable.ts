@@ -3,10 +3,14 @@ import { parseTable } from './csv';
 import type { RawRow, RawRows } from './fileRow';
 import { withoutGuard } from './formulaGuard';
 import { layoutOf } from './layout';
+import { raterKey } from './ownRatings';
 import { mapInSteps, stretch } from './progress';
 import type { Answers } from './question';
 
 const NOTHING = /^(-+|–|—|#?n\/?a|null|none|nan|\\n)$/i;
+const TICK = /^(y|yes|x|true|1|[✓✔✅]\ufe0f?)$/i;
+const DATE_LIKE = /\d\D+\d|^\d{5}/;
+const TOTAL = /^\s*(totals?|sum|average|avg|mean):?\s*$/i;
 const SPILLS_OVER =
   'It has more cells than there are headings. Put quotes round any value with a comma in it.';
 
@@ -17,9 +21,27 @@ export function* readTable(
   answers: Answers,
 ): Task<RawRows> {
   const table = yield* stretch(0, 0.7, parseTable(pieces));
-  const { source, scale, columns, list } = layoutOf(table, name, answers);
+  const { source, scale, columns, list, rater } = layoutOf(
+    table,
+    name,
+    answers,
+  );
   // A diary's links name its entries, not their movies.
   const uriColumn = columns.ratedOn === undefined ? columns.uri : undefined;
+
+  function flawOf(cells: string[]) {
+    const cell = (at = -1) => cells[at] ?? '';
+    if (cells.slice(table.header.length).some(extra => extra.trim())) {
+      return SPILLS_OVER;
+    }
+    const label = cell(columns.title) || cell(0);
+    if (TOTAL.test(label) && !(cell(columns.title) && cell(columns.year))) {
+      return 'A total, not a movie.';
+    }
+    return rater && raterKey(cell(columns.rater)) !== rater
+      ? 'It is not your rating.'
+      : undefined;
+  }
 
   function readRow(cells: string[]): RawRow {
     const text = (at?: number) =>
@@ -32,12 +54,16 @@ export function* readTable(
     const rating = value(columns.rating);
     // In a sheet of one's own, a rating is how a movie is ticked off the list.
     const listed = rating && source === 'Spreadsheet' ? null : list;
-    const ratedOn = value(columns.ratedOn);
+    // A Watched column holds either ticks or dates.
+    const watched = text(columns.watched);
+    const ratedOn =
+      value(columns.ratedOn) ||
+      (watched && DATE_LIKE.test(watched) ? watched : '');
     const loggedOn = value(columns.loggedOn);
     return {
       title: withoutGuard(text(columns.title)),
       originalTitle: text(columns.originalTitle),
-      year: columns.year === undefined ? undefined : text(columns.year),
+      year: text(columns.year),
       imdbId: text(columns.imdbId) || (/tt\d{7}/.test(link) ? link : ''),
       uri: text(uriColumn),
       type: value(columns.type),
@@ -47,10 +73,9 @@ export function* readTable(
       // The day a movie was put on a watchlist is not the day it was rated.
       ratedOn: ratedOn || (listed === 'watchlist' ? '' : loggedOn),
       addedOn: loggedOn,
-      list: listed ?? (ratedOn ? 'seen' : null),
-      flaw: cells.slice(table.header.length).some(cell => cell.trim())
-        ? SPILLS_OVER
-        : undefined,
+      list:
+        listed ?? (ratedOn || (watched && TICK.test(watched)) ? 'seen' : null),
+      flaw: flawOf(cells),
     };
   }
 

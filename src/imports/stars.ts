@@ -17,6 +17,7 @@ export function readScore(cell: string): Score | null {
   const text = cell
     .replace(FULL_WIDTH, char => char.normalize('NFKC'))
     .toLowerCase()
+    .replace(/([\s*★])1\/2/, '$1½')
     .replace(/[\s\ufe0f]/g, '')
     .replace(',', '.');
   const drawn = text !== '' && DRAWN.exec(text);

@@ -19,10 +19,12 @@ const KINDS = [
   ],
 ] as const;
 
-/** Undefined for a type that is not known. */
+/** Undefined for a type that is not known. People also write a genre under "Type". */
 export function kindOf(type: string) {
   const folded = fold(type);
-  return KINDS.find(([, words]) => words.test(folded))?.[0];
+  return genreByName.has(folded)
+    ? 'movie'
+    : KINDS.find(([, words]) => words.test(folded))?.[0];
 }
 
 const OTHER_NAMES: Partial<Record<(typeof GENRES)[number], string>> = {

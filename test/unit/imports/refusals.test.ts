@@ -101,3 +101,8 @@ test('JSON parsed in pieces equals JSON parsed whole, wherever it is cut', () =>
       },
     ),
   ));
+
+test('JSON under a comment is refused as JSON, not read as a table', () =>
+  expect(
+    read('// mine\n[{\n"movie": {\n"title": "Alien"}}]\n'),
+  ).rejects.toThrow('not valid JSON'));

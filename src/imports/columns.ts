@@ -9,7 +9,7 @@ const HEADINGS = mapValues(
     originalTitle: 'originaltitle originaltitel',
     year: 'year releaseyear yearreleased yearofrelease jahr annee ano anno jaar released releasedate',
     imdbId: 'const tconst imdbid',
-    link: 'imdburl imdblink urlimdb linkimdb idimdb url link imdb id',
+    link: 'imdburl imdblink url link imdb id',
     uri: 'letterboxduri',
     ownRating: 'yourrating yourated myrating myscore mystars personalrating',
     rating:
@@ -31,12 +31,18 @@ const HEADINGS = mapValues(
 export type Column = keyof typeof HEADINGS;
 export type Columns = Record<Column, number | undefined>;
 
-/** A remark that changes the meaning, as in "Rating (IMDb)" and "Year (watched)", is no aside. */
-const ASIDE = /[([](?!(imdb|tmdb|average|avg|watched|seen)[)\]]).*/i;
+/** Remarks that make it another column: "Rating (IMDb)", "Year (watched)". */
+const QUALIFIED =
+  /(rating|score)\s*[([](imdb|tmdb|average|avg)\b|(year|date)\s*[([](watched|seen)\b/i;
 
-/** Without any aside or scale: "Rating (1-10)", "Score /5", "Rating10". */
-const headingOf = (cell: string) =>
-  fold(cell.slice(0, 80).replace(ASIDE, '')).replace(/(outof)?\d+$/, '');
+/** Without any other remark or scale: "Rating (1-10)", "Score /5", "Rating10". */
+function headingOf(cell: string) {
+  const text = cell.slice(0, 80);
+  return fold(QUALIFIED.test(text) ? text : text.replace(/[([].*/, '')).replace(
+    /(outof)?\d+$/,
+    '',
+  );
+}
 
 /** Where each column could be, likeliest first. */
 export function placesOf(header: string[]): Record<Column, number[]> {

@@ -36,7 +36,7 @@ test.each([
 test.each([
   ['Member,Movie,Rating', 'Ana,Alien,4', 'Ben,Heat,5'],
   ['Title,Rating,Your Rating', 'Alien,8.1,4', 'Heat,7.9,5'],
-  ['Title,Rating (IMDb),Rating (mine)', 'Alien,8.1,4', 'Heat,7.9,5'],
+  ['Title (IMDb),Rating (IMDb),Rating (mine)', 'Alien,8.1,4', 'Heat,7.9,5'],
   ['Title,Viewings,Oscars,Rating', 'Alien,2,1,4', 'Heat,1,0,5'],
   ['Title,Type,Rating', 'Alien,Horror,4', 'Heat,Crime,5'],
 ])('%s needs no question', async (...lines) => {

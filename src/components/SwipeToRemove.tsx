@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -15,15 +15,26 @@ const band = () => (
 
 /** A shortcut only: give the row a button that does the same. */
 export function SwipeToRemove({
+  itemId,
   onRemove,
   children,
 }: {
+  itemId: string;
   onRemove: () => Promise<unknown>;
   /** In a browser a swipe also ends as a press, which `isSwiping` tells apart. */
   children: (isSwiping: () => boolean) => ReactNode;
 }) {
   const row = useRef<SwipeableMethods>(null);
   const swiping = useRef(false);
+
+  // A list reuses the row for another item, which has not been swiped.
+  useLayoutEffect(() => {
+    if (swiping.current) {
+      row.current?.reset();
+      swiping.current = false;
+    }
+  }, [itemId]);
+
   return (
     <Swipeable
       ref={row}

@@ -18,6 +18,14 @@ export interface Order<Row> {
   rank(row: Row, movie: Movie): number | string;
 }
 
+export interface Entry<Row> {
+  row: Row;
+  movie: Movie;
+  rank: number | string;
+}
+
+export const keyOfEntry = ({ movie }: Entry<unknown>) => movie.id;
+
 const sortTitle = remembered((movie: Movie) =>
   titleKey(movie.title.replace(/^(the|an?) /i, '')),
 );
@@ -59,7 +67,7 @@ export function arrange<Row extends { movieId: string }>(
   order: Order<Row>,
 ) {
   const wanted = titleKey(query);
-  const entries: { row: Row; movie: Movie; rank: number | string }[] = [];
+  const entries: Entry<Row>[] = [];
   rows.forEach(row => {
     const movie = movies.get(row.movieId) ?? lostMovie(row.movieId);
     if (wanted === '' || searchText(movie).includes(wanted)) {

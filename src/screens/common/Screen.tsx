@@ -1,5 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
@@ -93,9 +93,11 @@ function Header({ children }: { children: ReactNode }) {
 }
 
 function Body({ footer, children }: Pick<Props, 'footer' | 'children'>) {
+  // The header answers the tap at once, and the content follows it.
+  const drawn = useDeferredValue(true, false);
   return (
     <>
-      <Stack fill>{children}</Stack>
+      <Stack fill>{drawn && children}</Stack>
       {!!footer && (
         <Stack gap="s" style={styles.footer}>
           {footer}

@@ -9,9 +9,15 @@ import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Inline, Stack } from '../../components/Stack';
 import { StarHistogram } from '../../components/StarHistogram';
+import type { MyRating } from '../../lib/model';
 import { counted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
-import { libraryOrders, summarize } from '../../ratings/shelf';
+import {
+  keyOfEntry,
+  libraryOrders,
+  summarize,
+  type Entry,
+} from '../../ratings/shelf';
 import { useData } from '../../stores/hooks';
 import { space } from '../../theme';
 import { TabScreen } from '../common/Screen';
@@ -21,6 +27,10 @@ import { NoMatches, ShelfHeader } from './ShelfParts';
 import { useShelf } from './useShelf';
 
 const FILTERS = { all: 'All', shared: 'Shared', private: 'Private' };
+
+const ratingRow = ({ item }: { item: Entry<MyRating> }) => (
+  <RatingRow movie={item.movie} listed={item.row} />
+);
 
 export function LibraryScreen() {
   const navigation = useAppNavigation();
@@ -71,10 +81,8 @@ function Ratings() {
     <>
       <List
         data={shown}
-        keyExtractor={({ movie }) => movie.id}
-        renderItem={({ item }) => (
-          <RatingRow movie={item.movie} rating={item.row} />
-        )}
+        keyExtractor={keyOfEntry}
+        renderItem={ratingRow}
         ListEmptyComponent={NoMatches}
         ListHeaderComponent={
           <ShelfHeader>

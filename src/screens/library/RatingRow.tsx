@@ -10,17 +10,20 @@ import { Tappable } from '../../components/Tappable';
 import type { Movie, MyRating } from '../../lib/model';
 import { spokenStars } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
-import { useFoyer } from '../../stores/hooks';
+import { useData, useFoyer } from '../../stores/hooks';
 
 export const RatingRow = memo(function RatingRowOf({
   movie,
-  rating: { stars, shared },
+  listed,
 }: {
   movie: Movie;
-  rating: MyRating;
+  /** The rating when the list was last sorted, which can be a moment ago. */
+  listed: MyRating;
 }) {
   const navigation = useAppNavigation();
   const { library } = useFoyer();
+  const { stars, shared } =
+    useData(data => data.ratings.get(movie.id)) ?? listed;
   const tone = shared ? 'gold' : 'quiet';
   return (
     <MovieRow

@@ -10,9 +10,9 @@ import { List } from '../../components/List';
 import { MovieRow } from '../../components/ListRow';
 import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { formatDay } from '../../lib/dates';
-import type { Moment, Movie } from '../../lib/model';
+import type { Moment, Movie, WatchlistItem } from '../../lib/model';
 import { useAppNavigation } from '../../navigation/routes';
-import { watchlistOrders } from '../../ratings/shelf';
+import { keyOfEntry, watchlistOrders, type Entry } from '../../ratings/shelf';
 import { useData, useFoyer } from '../../stores/hooks';
 import { TabScreen } from '../common/Screen';
 import { FindMovieButton } from './FindMovieButton';
@@ -54,10 +54,8 @@ function SavedMovies() {
     <>
       <List
         data={entries}
-        keyExtractor={({ movie }) => movie.id}
-        renderItem={({ item }) => (
-          <SavedRow movie={item.movie} addedAt={item.row.addedAt} />
-        )}
+        keyExtractor={keyOfEntry}
+        renderItem={savedRow}
         ListHeaderComponent={<ShelfHeader>{controls}</ShelfHeader>}
         ListEmptyComponent={NoMatches}
       />
@@ -65,6 +63,10 @@ function SavedMovies() {
     </>
   );
 }
+
+const savedRow = ({ item }: { item: Entry<WatchlistItem> }) => (
+  <SavedRow movie={item.movie} addedAt={item.row.addedAt} />
+);
 
 const SavedRow = memo(function SavedRowOf({
   movie,
@@ -79,8 +81,7 @@ const SavedRow = memo(function SavedRowOf({
   const remove = () => library.removeFromWatchlist(movie);
   const open = () => navigation.navigate('MovieDetail', { movieId: movie.id });
   return (
-    // Keyed, or a reused row would still be swiped open.
-    <SwipeToRemove key={movie.id} onRemove={remove}>
+    <SwipeToRemove itemId={movie.id} onRemove={remove}>
       {isSwiping => (
         <MovieRow
           movie={movie}

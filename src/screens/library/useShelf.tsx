@@ -20,12 +20,15 @@ export function useShelf<Row extends { movieId: string }, Name extends string>(
   const [typed, setTyped] = useState('');
   const [sort, setSort] = useState<Name | 'recent'>('recent');
   const [choosing, setChoosing] = useState(false);
-  const query = useDeferredValue(typed);
   const order = orders[sort];
-  const entries = useMemo(
-    () => arrange(rows, movies, query, order),
-    [rows, movies, query, order],
+  // Sorting thousands of rows waits until the tap or key has been answered.
+  const inputs = useDeferredValue(
+    useMemo(
+      () => [rows, movies, typed, order] as const,
+      [rows, movies, typed, order],
+    ),
   );
+  const entries = useMemo(() => arrange(...inputs), [inputs]);
 
   const controls = (
     <Inline gap="xs">

@@ -15,9 +15,12 @@ import { palette } from './src/theme';
 import { themeForPaper } from './src/theme/libraryThemes';
 
 export function App({ foyer }: { foyer: Foyer }) {
-  // Not the message, which could quote the owner's data.
-  const noteCrash = (error: Error) =>
+  function onCrash(error: Error) {
+    // The recovery screen has no Stop button.
+    foyer.exchange.stop();
+    // Not the message, which could quote the owner's data.
     foyer.log.note(`Screen crashed: ${error.name}`);
+  }
   return (
     <FoyerContext value={foyer}>
       <GestureHandlerRootView style={styles.page}>
@@ -25,7 +28,7 @@ export function App({ foyer }: { foyer: Foyer }) {
           <StatusBar barStyle="light-content" />
           <KeyboardAvoidingView behavior="padding" style={styles.page}>
             <PaperProvider theme={themeForPaper}>
-              <CrashGuard onCrash={noteCrash}>
+              <CrashGuard onCrash={onCrash}>
                 <Opened />
               </CrashGuard>
               <Notices />

@@ -31,6 +31,9 @@ export function* restored(
 ): Task<Data> {
   const { profile, identity = data.identity } = snapshot;
   const later = nextUpdatedAtForAll(snapshot, nextUpdatedAtForAll(data, now));
+  const hasRatedSince =
+    data.profile.peerId === profile.peerId &&
+    data.profile.lastUpdatedAt > profile.lastUpdatedAt;
   let lastUpdatedAt = Math.max(
     profile.lastUpdatedAt,
     data.profile.lastUpdatedAt,
@@ -39,15 +42,19 @@ export function* restored(
   // Peers may hold this phone's version of a rating, and must see the file's as later.
   function overMine(rating: MyRating): MyRating {
     const mine = data.ratings.get(rating.movieId);
-    if (!mine) {
+    if (!mine && !hasRatedSince) {
       return rating;
     }
     const updatedAt =
-      mine.stars === rating.stars
+      mine?.stars === rating.stars
         ? Math.max(mine.updatedAt, rating.updatedAt)
         : later;
     lastUpdatedAt = Math.max(lastUpdatedAt, updatedAt);
-    return { ...rating, updatedAt, shared: rating.shared && mine.shared };
+    return {
+      ...rating,
+      updatedAt,
+      shared: rating.shared && mine?.shared !== false,
+    };
   }
 
   // An export can be edited, so its text is cleaned and no address is taken from it.

@@ -1,6 +1,6 @@
 /** Whatever comes from a file may later go to a peer, who checks these limits. */
 import { cleanText } from '../lib/text';
-import { MOVIE_LIMITS } from '../movies/movie';
+import { isMovieYear, MOVIE_LIMITS } from '../movies/movie';
 
 export const sendableText = (text: string, limit = MOVIE_LIMITS.titleChars) =>
   text && cleanText(text.trim().slice(0, limit));
@@ -11,5 +11,4 @@ export const sendableGenres = (genres: string[]) =>
     .filter(Boolean)
     .slice(0, MOVIE_LIMITS.genres);
 
-export const sendableYear = (year: number) =>
-  year >= MOVIE_LIMITS.firstYear && year <= MOVIE_LIMITS.lastYear ? year : null;
+export const sendableYear = (year: number) => (isMovieYear(year) ? year : null);

@@ -1,19 +1,35 @@
 import { createStore } from 'zustand/vanilla';
 import type { HiddenMovie, Movie } from '../lib/model';
+import { lostMovie } from '../movies/movie';
 import * as changes from '../ratings/changes';
 import type { Core } from './core';
 
 export const PEERS_KEEP_THEIR_COPY = 'Peers you already met keep their copy.';
 
 /** Rating, saving and hiding movies, from whichever screen. */
-export function createLibraryStore({ ports: { clock }, data, notices }: Core) {
+export function createLibraryStore({
+  ports: { clock },
+  data,
+  movies,
+  notices,
+}: Core) {
   /** A watchlisted movie that was just rated, while the owner is asked about it. */
   const state = createStore(() => ({ watched: null as Movie | null }));
   const keptOnWatchlist = new Set<string>();
 
+  /** A change can wait its turn while an exchange joins its movie to another id. */
+  function settled(movie: Movie) {
+    const index = movies.index();
+    const id = index.settledId(movie);
+    return id === movie.id || data.get().movies.has(movie.id)
+      ? movie
+      : index.get(id)!;
+  }
+  const movieOf = (id: string) => data.get().movies.get(id) ?? lostMovie(id);
+
   async function rate(movie: Movie, stars: number, shareIfNew?: boolean) {
     const saved = await data.change(own =>
-      changes.rate(own, movie, stars, clock.now(), shareIfNew),
+      changes.rate(own, settled(movie), stars, clock.now(), shareIfNew),
     );
     if (
       saved &&
@@ -35,8 +51,13 @@ export function createLibraryStore({ ports: { clock }, data, notices }: Core) {
   }
 
   async function setShared(movieIds: readonly string[], shared: boolean) {
+    const chosen = movieIds.map(movieOf);
     const saved = await data.change(own =>
-      changes.setShared(own, movieIds, shared),
+      changes.setShared(
+        own,
+        chosen.map(movie => settled(movie).id),
+        shared,
+      ),
     );
     if (saved && !shared) {
       notices.show({ text: `Private from now on. ${PEERS_KEEP_THEIR_COPY}` });
@@ -45,13 +66,20 @@ export function createLibraryStore({ ports: { clock }, data, notices }: Core) {
 
   async function deleteRating(movieId: string) {
     const rating = data.get().ratings.get(movieId);
+    const movie = movieOf(movieId);
     if (
       rating &&
       (await data.change(own => changes.deleteRating(own, movieId)))
     ) {
       notices.show({
         text: `Rating deleted. ${PEERS_KEEP_THEIR_COPY}`,
-        undo: () => data.change(own => changes.restoreRating(own, rating)),
+        undo: () =>
+          data.change(own =>
+            changes.restoreRating(own, {
+              ...rating,
+              movieId: settled(movie).id,
+            }),
+          ),
       });
     }
   }

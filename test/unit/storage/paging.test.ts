@@ -91,5 +91,5 @@ test('any run of additions, changes and removals reads back the same', async () 
       );
     },
   );
-  await fc.assert(property, { seed: 1, numRuns: 25 });
+  await fc.assert(property, { numRuns: 25 });
 });

@@ -1,6 +1,7 @@
 import {
   test as base,
   expect,
+  type BrowserContext,
   type Locator,
   type Page,
 } from '@playwright/test';
@@ -11,8 +12,21 @@ export { expect };
 type Start = 'fresh' | 'onboarded' | 'sample';
 export type Open = (name: string, start?: Start) => Promise<Page>;
 
+/** Chromium draws a background tab once a second, so each click there would take two. */
+async function newWindow(context: BrowserContext) {
+  const [opener] = context.pages();
+  if (!opener) {
+    return context.newPage();
+  }
+  const [page] = await Promise.all([
+    context.waitForEvent('page'),
+    opener.evaluate(() => window.open('about:blank', '', 'popup,noopener')),
+  ]);
+  return page;
+}
+
 export const test = base.extend<{
-  /** Starts a phone in a tab of its own. A test's phones are in range of each other. */
+  /** Starts a phone in a window of its own, one at a time. A test's phones are in range of each other. */
   open: Open;
   /** A test fails if any is left here. */
   consoleErrors: string[];
@@ -34,7 +48,7 @@ export const test = base.extend<{
   ],
   open: ({ context }, provide) =>
     provide(async (name, start = 'onboarded') => {
-      const page = await context.newPage();
+      const page = await newWindow(context);
       await page.goto(`/?phone=${encodeURIComponent(name)}`);
       await page.getByLabel('Your alias').waitFor();
       if (start !== 'fresh') {

@@ -62,7 +62,7 @@ test('Share all and Make all private ask first, with counts', async ({
 test('the diagnostics log is opt-in, holds nothing private, and is erased when switched off', async ({
   open,
 }) => {
-  const [phone, other] = await Promise.all([open('Ana'), open('Benedikt')]);
+  const [phone, other] = [await open('Ana'), await open('Benedikt')];
   await giveRatings(phone, { tt0078748: 4.5 });
   await button(phone, 'Settings').click();
   await expect(button(phone, 'View the log')).toBeHidden();
@@ -95,7 +95,7 @@ test('the diagnostics log is opt-in, holds nothing private, and is erased when s
 test('with location capture off, an exchange asks for no fix', async ({
   open,
 }) => {
-  const [phone, other] = await Promise.all([open('Ana'), open('Ben')]);
+  const [phone, other] = [await open('Ana'), await open('Ben')];
   await button(phone, 'Settings').click();
   await flip(phone, 'Capture location');
   await button(phone, 'Back').click();

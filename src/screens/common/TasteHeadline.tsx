@@ -47,7 +47,7 @@ function grounds({ kind, inCommon }: TasteMatch) {
   const movies = counted(inCommon, 'movie');
   return {
     scored: `${movies} in common`,
-    tooFew: `A match needs ${FEWEST_IN_COMMON} movies that you both rated. You have ${inCommon || 'none'} so far.`,
+    tooFew: `A match needs ${FEWEST_IN_COMMON} movies that you both rated. You have ${inCommon || 'none'}.`,
     flat: `One of you gave all ${movies} in common the same stars.`,
   }[kind];
 }

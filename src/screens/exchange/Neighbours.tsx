@@ -43,8 +43,9 @@ export function Neighbours() {
                 {isLooking ? 'Looking for people…' : 'Waiting to search'}
               </AppText>
               <AppText variant="small" tone="soft" centered>
-                Ask them to open Foyer and tap Start exchange, a few steps from
-                you.
+                {isLooking
+                  ? 'Ask them to open Foyer and tap Start exchange, a few steps from you.'
+                  : 'Tap Turn on above, and the search resumes by itself.'}
               </AppText>
             </>
           )}

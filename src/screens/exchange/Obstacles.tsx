@@ -37,7 +37,7 @@ export function NoRadio() {
 const RADIO_TROUBLE = {
   off: {
     icon: BluetoothOff,
-    text: 'Bluetooth is off. Switch it on and the search resumes.',
+    text: 'Bluetooth is off. Foyer needs it to find others.',
     page: 'bluetooth',
   },
   locationOff: {

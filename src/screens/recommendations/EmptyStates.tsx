@@ -21,7 +21,6 @@ export function NotEnough({
   shortfall: Shortfall;
 }) {
   const navigation = useAppNavigation();
-  const { choose } = useFoyer().recommendations;
   const steps = [
     ratings > 0 &&
       `Rate ${counted(ratings, ratings < MIN_RATINGS ? 'more movie' : 'movie')}.`,
@@ -43,11 +42,7 @@ export function NotEnough({
       ) : (
         <>
           <GoToExchange variant="outlined" />
-          <Button
-            label="Use Content"
-            variant="plain"
-            onPress={() => choose({ algorithm: 'content' })}
-          />
+          <UseContent />
         </>
       )}
     </EmptyState>
@@ -91,12 +86,30 @@ export function NotComputed({ algorithm }: Request) {
   );
 }
 
-export function NothingToSuggest() {
+export function NothingToSuggest({ algorithm }: { algorithm: Algorithm }) {
+  const needsPeers = algorithm !== 'content';
   return (
     <EmptyState
       icon={SearchX}
       title="Nothing to suggest"
-      text="Rate more movies or meet more people, then compute again. Another algorithm may find something now."
+      text={
+        needsPeers
+          ? 'These picks come from movies that your peers liked and you have not rated. Meet more people, then compute again.'
+          : 'Rate more movies, then compute again.'
+      }
+    >
+      {needsPeers && <UseContent />}
+    </EmptyState>
+  );
+}
+
+function UseContent() {
+  const { choose } = useFoyer().recommendations;
+  return (
+    <Button
+      label="Use Content"
+      variant="plain"
+      onPress={() => choose({ algorithm: 'content' })}
     />
   );
 }

@@ -57,7 +57,7 @@ export function Picks({ run }: { run: RecommendationRun }) {
   return (
     <Stack style={styles.picks}>
       <Status run={run} />
-      {picks.length === 0 && <NothingToSuggest />}
+      {picks.length === 0 && <NothingToSuggest algorithm={run.algorithm} />}
       {rowsOf(scored)}
       {unscored.length > 0 && (
         <Stack style={styles.heading}>

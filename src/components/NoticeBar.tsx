@@ -30,7 +30,7 @@ export function NoticeBar({
       contentStyle={styles.content}
     >
       <Inline gap="xs">
-        <Announced role={isError ? 'alert' : 'status'} numberOfLines={5} fill>
+        <Announced role={isError ? 'alert' : 'status'} numberOfLines={8} fill>
           {text}
         </Announced>
         {onUndo ? (

@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
 const LETTER_WIDTH_EM = 0.6;
+const MARGINS = 2 * space.s + space.xs;
 
 /** One of a few choices, kept to a single row for as long as no word must be split. */
 export function Segments<Value extends string>({
@@ -37,7 +38,7 @@ export function Segments<Value extends string>({
           style={[
             styles.segment,
             look.segment,
-            { flexBasis: longestWord(options[value]) * letter + space.m },
+            { flexBasis: longestWord(options[value]) * letter + MARGINS },
             value === chosen && look.chosen,
           ]}
         >
@@ -61,7 +62,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', borderColor: palette.line },
   segment: {
     flexGrow: 1,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.s,
     paddingVertical: 2,
     borderColor: 'transparent',
   },

@@ -14,7 +14,7 @@ export function useSendSummary() {
         kept > 0 && `${formatCount(kept)} kept private`,
         leftOut > 0 && `${formatCount(leftOut)} over the limit`,
         sent === 0 && 'You can still receive',
-      ) || 'See exactly what',
+      ) || 'See which ones',
   };
 }
 

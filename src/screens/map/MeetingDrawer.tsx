@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { PixelAvatar } from '../../components/PixelAvatar';
 import { Inline } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
+import { useLargeText } from '../../components/useLargeText';
 import { formatDayAndTime } from '../../lib/dates';
 import { counted, dotted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
@@ -37,6 +38,7 @@ export function MeetingDrawer({
 }) {
   const navigation = useAppNavigation();
   const window = useWindowDimensions();
+  const largeText = useLargeText();
   const count = counted(meetings.length, 'meeting');
   const landed = meetings.findIndex(({ session }) => session.id === landedId);
   const height = Math.min(
@@ -78,7 +80,7 @@ export function MeetingDrawer({
                   title={peer.alias}
                   detail={dotted(
                     formatDayAndTime(session.startedAt),
-                    counted(session.receivedCount, 'rating'),
+                    !largeText && counted(session.receivedCount, 'rating'),
                   )}
                   spoken={index === landed ? 'highlighted' : undefined}
                   onPress={() =>

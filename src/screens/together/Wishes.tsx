@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: palette.line,
   },
-  toEdge: { marginRight: -space.m },
+  toEdge: { justifyContent: 'flex-end', marginRight: -space.m },
   wholeRow: { minWidth: '100%' },
 });

@@ -83,7 +83,10 @@ export const tours: Record<string, (open: Open, look: Look) => Promise<void>> =
       });
       await press(phone, /^Retry/);
       await press(other, 'Accept');
-      await look('accept sheet', dialog(phone));
+      await look(
+        'accept sheet',
+        phone.getByRole('button', { name: 'Accept', disabled: false }),
+      );
       await press(phone, 'Accept');
       await look('result', button(phone, 'View on map'));
     },
@@ -198,5 +201,11 @@ export const tours: Record<string, (open: Open, look: Look) => Promise<void>> =
       await press(phone, 'Import or restore');
       await chooseFile(phone, 'export.json', exported);
       await look('restore', button(phone, 'Restore'));
+
+      await phone.evaluate(() =>
+        window.phone.storage.setMany({ 'watchlist/all/0a': '[["movieId' }),
+      );
+      await phone.reload();
+      await look('recovery', button(phone, 'Try again'));
     },
   };

@@ -1,6 +1,6 @@
 import { mapValues } from 'es-toolkit/object';
 import StarOff from 'lucide-react-native/icons/star-off';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chips } from '../../components/Chips';
 import { EmptyState } from '../../components/EmptyState';
@@ -13,6 +13,7 @@ import { ratingsOf } from '../../people/ratingsOf';
 import { arrange, libraryOrders, type Order } from '../../ratings/shelf';
 import { useData } from '../../stores/hooks';
 import { palette, space } from '../../theme';
+import { useLagging } from '../common/useLagging';
 import { NoMatches } from '../library/ShelfParts';
 import { OpinionRow } from './OpinionRow';
 
@@ -29,7 +30,7 @@ export function PeerRatings({ peerId }: { peerId: string }) {
   const movies = useData(data => data.peerMovies);
   const [typed, setTyped] = useState('');
   const [order, setOrder] = useState<keyof typeof ORDERS>('best');
-  const query = useDeferredValue(typed);
+  const query = useLagging(typed);
   const entries = useMemo(
     () => arrange<PeerRating>(theirs, movies, query, ORDERS[order]),
     [theirs, movies, query, order],

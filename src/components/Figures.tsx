@@ -27,7 +27,13 @@ export function Figures({ figures }: { figures: Figure[] }) {
           <AppText variant="display" tone={quiet ? 'quiet' : 'gold'} centered>
             {formatCount(count)}
           </AppText>
-          <AppText variant="small" tone="soft" centered={!listed} fill={listed}>
+          <AppText
+            variant="small"
+            tone="soft"
+            centered={!listed}
+            fill={listed}
+            style={!listed && styles.caption}
+          >
             {of}
           </AppText>
         </Pair>
@@ -36,4 +42,7 @@ export function Figures({ figures }: { figures: Figure[] }) {
   );
 }
 
-const styles = StyleSheet.create({ level: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  level: { alignItems: 'flex-start' },
+  caption: { alignSelf: 'center', maxWidth: 92 },
+});

@@ -35,5 +35,6 @@ body,
  */
 #root [aria-hidden='true']:has([role='heading']) {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+  z-index: -1;
 }

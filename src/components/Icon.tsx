@@ -1,10 +1,11 @@
 import type Star from 'lucide-react-native/icons/star';
+import { memo } from 'react';
 import { palette, sizes, type Tone } from '../theme';
 
 /** Any icon from `lucide-react-native/icons/`. */
 export type IconShape = typeof Star;
 
-export function Icon({
+export const Icon = memo(function IconOf({
   shape: Shape,
   tone = 'text',
   size = sizes.icon,
@@ -14,4 +15,4 @@ export function Icon({
   size?: number;
 }) {
   return <Shape aria-hidden color={palette[tone]} size={size} />;
-}
+});

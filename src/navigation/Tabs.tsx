@@ -7,6 +7,7 @@ import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { WatchlistScreen } from '../screens/library/WatchlistScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { RecommendationsScreen } from '../screens/recommendations/RecommendationsScreen';
+import { useFoyer } from '../stores/hooks';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -14,8 +15,17 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function Tabs() {
+  const { notices } = useFoyer();
+  // A notice from the last tab would cover this one's main button.
+  const listeners = {
+    state: () => notices.state.getState().notice?.isError || notices.dismiss(),
+  };
   return (
-    <Tab.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      screenListeners={listeners}
+      tabBar={tabBar}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Watchlist" component={WatchlistScreen} />
       <Tab.Screen name="Exchange" component={ExchangeScreen} />

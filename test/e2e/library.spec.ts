@@ -96,3 +96,25 @@ test("a movie shows its facts, and each peer's stars under their count and avera
     '<b>Ben</b>',
   );
 });
+
+test('the library keeps up with a burst of changes on a slow phone', async ({
+  open,
+  context,
+}) => {
+  const phone = await open('Ana');
+  const processor = await context.newCDPSession(phone);
+  await processor.send('Emulation.setCPUThrottlingRate', { rate: 3 });
+  await phone.evaluate(async () => {
+    const { foyer, catalogue } = window.phone;
+    const movies = (await catalogue.all()).slice(0, 8);
+    for (let round = 0; round < 3; round++) {
+      for (const movie of movies) {
+        await foyer.library.rate(movie, 3);
+      }
+      for (const movie of movies.slice(1)) {
+        await foyer.library.deleteRating(movie.id);
+      }
+    }
+  });
+  await expect(button(phone, /3 stars$/)).toHaveCount(1);
+});

@@ -38,6 +38,7 @@ export function TabScreen({ title, action, footer, children }: Props) {
           role="heading"
           variant="heading"
           numberOfLines={1}
+          maxFontSizeMultiplier={1.25}
           centered
           fill
         >
@@ -60,7 +61,13 @@ export function PushedScreen({ title, action, footer, children }: Props) {
     <Stack fill style={{ paddingBottom: bottom }}>
       <Header>
         <IconButton icon={ArrowLeft} label="Back" onPress={back} />
-        <AppText role="heading" variant="title" numberOfLines={1} fill>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.25}
+          fill
+        >
           {title}
         </AppText>
         {action}

@@ -20,10 +20,11 @@ import {
 } from '../../ratings/shelf';
 import { useData } from '../../stores/hooks';
 import { space } from '../../theme';
+import { NoMatches } from '../common/NoMatches';
 import { TabScreen } from '../common/Screen';
 import { FindMovieButton } from './FindMovieButton';
 import { RatingRow } from './RatingRow';
-import { NoMatches, ShelfHeader } from './ShelfParts';
+import { ShelfHeader } from './ShelfHeader';
 import { useShelf } from './useShelf';
 
 const FILTERS = { all: 'All', shared: 'Shared', private: 'Private' };

@@ -14,9 +14,10 @@ import type { Moment, Movie, WatchlistItem } from '../../lib/model';
 import { useAppNavigation } from '../../navigation/routes';
 import { keyOfEntry, watchlistOrders, type Entry } from '../../ratings/shelf';
 import { useData, useFoyer } from '../../stores/hooks';
+import { NoMatches } from '../common/NoMatches';
 import { TabScreen } from '../common/Screen';
 import { FindMovieButton } from './FindMovieButton';
-import { NoMatches, ShelfHeader } from './ShelfParts';
+import { ShelfHeader } from './ShelfHeader';
 import { useShelf } from './useShelf';
 
 export function WatchlistScreen() {

@@ -1,6 +1,6 @@
 import { mapValues } from 'es-toolkit/object';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Chips } from '../../components/Chips';
 import { Dialog } from '../../components/Dialog';
 import { IconButton } from '../../components/IconButton';
@@ -9,6 +9,7 @@ import { QueryField } from '../../components/TextField';
 import type { Rows } from '../../lib/rows';
 import { arrange, type Order } from '../../ratings/shelf';
 import { useData } from '../../stores/hooks';
+import { useLagging } from '../common/useLagging';
 
 /** A list's entries, with the controls that filter and sort them. */
 export function useShelf<Row extends { movieId: string }, Name extends string>(
@@ -22,7 +23,7 @@ export function useShelf<Row extends { movieId: string }, Name extends string>(
   const [choosing, setChoosing] = useState(false);
   const order = orders[sort];
   // Sorting thousands of rows waits until the tap or key has been answered.
-  const inputs = useDeferredValue(
+  const inputs = useLagging(
     useMemo(
       () => [rows, movies, typed, order] as const,
       [rows, movies, typed, order],

@@ -14,7 +14,7 @@ import { arrange, libraryOrders, type Order } from '../../ratings/shelf';
 import { useData } from '../../stores/hooks';
 import { palette, space } from '../../theme';
 import { useLagging } from '../common/useLagging';
-import { NoMatches } from '../library/ShelfParts';
+import { NoMatches } from '../common/NoMatches';
 import { OpinionRow } from './OpinionRow';
 
 const ORDERS = {

@@ -1,7 +1,5 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
 import { Stack } from '../../components/Stack';
 import { palette, space } from '../../theme';
 
@@ -10,16 +8,6 @@ export function ShelfHeader({ children }: { children: ReactNode }) {
     <Stack gap="xs" style={styles.header}>
       {children}
     </Stack>
-  );
-}
-
-export function NoMatches() {
-  return (
-    <EmptyState
-      icon={SearchX}
-      title="No matches"
-      text="Change or clear the filter to see more."
-    />
   );
 }
 

@@ -5,6 +5,8 @@
 export type Task<Result> = Generator<number | void, Result, void>;
 
 const SLICE_MS = 10;
+/** A report redraws the screen, which can cost more than a slice of work. */
+const REPORT_EVERY_MS = 150;
 
 /**
  * Runs a task on the JavaScript thread, handing the thread back about every
@@ -14,6 +16,7 @@ export async function runInSlices<Result>(
   task: Task<Result>,
   options: { signal?: AbortSignal; onProgress?: (done: number) => void } = {},
 ): Promise<Result> {
+  let nextReport = 0;
   while (!options.signal?.aborted) {
     const sliceStart = performance.now();
     let progress: number | undefined;
@@ -24,7 +27,8 @@ export async function runInSlices<Result>(
       }
       progress = step.value ?? progress;
     } while (performance.now() - sliceStart < SLICE_MS);
-    if (progress !== undefined) {
+    if (progress !== undefined && sliceStart >= nextReport) {
+      nextReport = sliceStart + REPORT_EVERY_MS;
       options.onProgress?.(progress);
     }
     await new Promise<void>(resume => setTimeout(resume, 0));

@@ -27,7 +27,8 @@ export function MovieSearchScreen() {
   // Also on coming back, when a movie may have been added or corrected.
   useFocusEffect(
     useCallback(() => {
-      search.refresh();
+      const oncePainted = setTimeout(search.refresh);
+      return () => clearTimeout(oncePainted);
     }, [search]),
   );
   useEffect(() => search.leave, [search]);

@@ -17,6 +17,10 @@ export function effectsOf(plan: Plan) {
   };
 }
 
+/** The entries that would be written under a movie of another year or wording. */
+export const guessesOf = (plan: Plan) =>
+  plan.new.concat(plan.changed).filter(({ match }) => match.note);
+
 /** Where every row would go in an empty library, as plain data. */
 export function reportOf(plan: Plan) {
   const { ratings, watchlist, seen } = effectsOf(plan);

@@ -134,3 +134,23 @@ test('restoring a JSON export over existing data asks first, and keeps the peer 
   await phone.reload();
   await expect(text(phone, /^1 rating$/)).toBeVisible();
 });
+
+test('a match that is a year off is shown first, and can be refused', async ({
+  open,
+}) => {
+  const phone = await open('Ana');
+  await button(phone, 'Import or restore').click();
+  await chooseFile(
+    phone,
+    'mine.csv',
+    'Title,Year,Rating\nAlien,1979,4.5\nThe Class,2007,5',
+  );
+  await expect(phone.getByRole('radio', { name: 'Check 1' })).toBeChecked();
+  await button(phone, /^The Class, 2008/).click();
+  await button(phone, /^Keep as written/).click();
+  await expect(button(phone, /^The Class, 2007/)).toBeVisible();
+  await button(phone, 'Import 2 rows').click();
+  await button(phone, 'Done').click();
+
+  await expect(button(phone, 'The Class, 2007, 5 stars')).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
@@ -6,6 +6,7 @@ import { Chips } from '../../components/Chips';
 import { List } from '../../components/List';
 import { Stack } from '../../components/Stack';
 import type { Entry, Outcome } from '../../imports/plan';
+import { guessesOf } from '../../imports/report';
 import { counted, dotted, formatCount } from '../../lib/text';
 import { useFoyer } from '../../stores/hooks';
 import type { StepNamed } from '../../stores/importFlow';
@@ -13,8 +14,12 @@ import { ChoiceDialog } from './ChoiceDialog';
 import { EntryRow } from './EntryRow';
 import { StepScreen } from './StepScreen';
 
-const OUTCOMES: Record<Outcome, string> = {
+type Group = Outcome | 'guessed';
+
+const GROUPS: Record<Group, string> = {
   doubtful: 'Doubtful',
+  // Also among the new and changed rows, where a wrong one would go unseen.
+  guessed: 'Check',
   new: 'New',
   changed: 'Changed',
   unchanged: 'Unchanged',
@@ -26,15 +31,16 @@ export function PreviewStep(step: StepNamed<'preview'>) {
   const { imports } = useFoyer();
   const [wanted, setWanted] = useState<string | null>(null);
   const [asked, setAsked] = useState<Entry | null>(null);
-  const outcomes = (Object.keys(OUTCOMES) as Outcome[]).filter(
-    one => plan[one].length > 0,
+  const rows = useMemo(() => ({ ...plan, guessed: guessesOf(plan) }), [plan]);
+  const groups = (Object.keys(GROUPS) as Group[]).filter(
+    one => rows[one].length > 0,
   );
-  const shown = outcomes.find(one => one === wanted) ?? outcomes[0]!;
+  const shown = groups.find(one => one === wanted) ?? groups[0]!;
 
   return (
     <StepScreen title="Preview" buttons={<ImportButton {...step} />}>
       <List
-        data={plan[shown]}
+        data={rows[shown]}
         renderItem={({ item }) => <EntryRow entry={item} onAsk={setAsked} />}
         ListHeaderComponent={
           <Stack gap="l" padded>
@@ -52,9 +58,9 @@ export function PreviewStep(step: StepNamed<'preview'>) {
               <Chips
                 label="Rows"
                 options={Object.fromEntries(
-                  outcomes.map(one => [
+                  groups.map(one => [
                     one,
-                    `${OUTCOMES[one]} ${formatCount(plan[one].length)}`,
+                    `${GROUPS[one]} ${formatCount(rows[one].length)}`,
                   ]),
                 )}
                 chosen={shown}

@@ -1,4 +1,4 @@
-import type { Task } from '../lib/task';
+import { eachInSteps, type Task } from '../lib/task';
 
 /** Maps a list, reporting how far it is after each `stride` items. */
 export function* mapInSteps<Item, Result>(
@@ -7,10 +7,12 @@ export function* mapInSteps<Item, Result>(
   stride = 100,
 ): Task<Result[]> {
   const results: Result[] = [];
-  for (let start = 0; start < items.length; start += stride) {
-    items
-      .slice(start, start + stride)
-      .forEach(item => results.push(map(item, results.length)));
+  const steps = eachInSteps(
+    items,
+    (item, index) => results.push(map(item, index)),
+    stride,
+  );
+  while (!steps.next().done) {
     yield results.length / items.length;
   }
   return results;

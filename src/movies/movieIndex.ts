@@ -13,6 +13,8 @@ export interface MovieIndex {
   named(title: string, year: number | null): Movie[];
   /** The id under which this phone keeps that movie. */
   settledId(movie: MovieName): string;
+  /** That movie as this phone keeps it, or itself if it is unknown. */
+  settled(movie: Movie): Movie;
   /** Each movie once. */
   all(): Movie[];
 }
@@ -52,6 +54,7 @@ export function indexMovies(
     get,
     named,
     settledId,
+    settled: movie => get(settledId(movie)) ?? movie,
     all: () => layers.flatMap(layer => listOf(layer).filter(isBestRecord)),
   };
 }

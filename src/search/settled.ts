@@ -4,7 +4,4 @@ import type { MovieIndex } from '../movies/movieIndex';
 
 /** Each movie once, as the phone keeps it, even if it was listed under two ids. */
 export const settled = (known: MovieIndex, movies: Movie[]) =>
-  uniqBy(
-    movies.map(movie => known.get(known.settledId(movie)) ?? movie),
-    movie => movie.id,
-  );
+  uniqBy(movies.map(known.settled), movie => movie.id);

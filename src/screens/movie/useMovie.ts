@@ -10,7 +10,7 @@ export function useMovie(movieId: string) {
     () => movies.index().get(movieId) ?? lostMovie(movieId),
     [movies, movieId],
   );
-  const movie = index.get(index.settledId(opened)) ?? opened;
+  const movie = index.settled(opened);
 
   useEffect(() => {
     if (movie.fetchedAt === null) {

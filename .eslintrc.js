@@ -27,13 +27,13 @@ const mayImport = {
     'lib',
   ],
   stores: [...topics, 'ports', 'lib'],
-  components: ['theme', 'lib'],
+  components: ['theme', 'model', 'lib'],
   theme: [],
-  native: ['bluetooth', 'theme', 'ports', 'lib'],
+  native: ['exchange/bluetooth', 'theme', 'ports', 'model', 'lib'],
   ...Object.fromEntries(
     topics.map(name => [name, [...topics, 'ports', 'lib']]),
   ),
-  ports: ['lib'],
+  ports: ['model', 'lib'],
   lib: [],
 };
 

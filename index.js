@@ -4,7 +4,7 @@ import { AppRegistry } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { App } from './App';
 import { name } from './app.json';
-import { createBundledSource } from './src/catalogue/bundledSource';
+import { createBundledSource } from './src/movies/catalogue/bundledSource';
 import { createBluetoothLink } from './src/native/bluetoothLink';
 import { clearSharedFiles, files } from './src/native/files';
 import { foreground } from './src/native/foreground';

@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { createBundledSource } from '../src/catalogue/bundledSource';
+import { createBundledSource } from '../src/movies/catalogue/bundledSource';
 import { createFoyer } from '../src/stores/foyer';
 import { standInDevice, usualConditions } from '../test/stand-ins/device';
 import { androidLike } from '../test/stand-ins/storage';

@@ -1,6 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
-import { loadTowns } from '../src/places/towns';
+import { loadTowns } from '../src/map/places/towns';
 import { createDevPhone } from './devPhone';
 import { Stage } from './Stage';
 

@@ -1,10 +1,10 @@
 /** Made-up people and their made-up tastes, the same at every run. */
 import { sortBy } from 'es-toolkit/array';
 import { clamp, meanBy } from 'es-toolkit/math';
-import type { Data } from '../src/lib/data';
-import type { Movie } from '../src/lib/model';
+import type { Data } from '../src/model/data';
+import type { Movie } from '../src/model/schemas';
 import { seededRandom } from '../src/lib/random';
-import { addToWatchlist } from '../src/ratings/changes';
+import { addToWatchlist } from '../src/library/changes';
 import {
   withMeetings,
   withRatings,

@@ -1,5 +1,5 @@
-import { createBundledSource } from '../src/catalogue/bundledSource';
-import type { Movie } from '../src/lib/model';
+import { createBundledSource } from '../src/movies/catalogue/bundledSource';
+import type { Movie } from '../src/model/schemas';
 import {
   peerIdFor,
   sampleIdentities,

@@ -1,8 +1,8 @@
 import { resolve } from 'node:path';
-import { createBundledSource } from '../src/catalogue/bundledSource';
-import type { Movie } from '../src/lib/model';
+import { createBundledSource } from '../src/movies/catalogue/bundledSource';
+import type { Movie } from '../src/model/schemas';
 import { addFilms } from './catalogue/add';
-import { CATALOGUE_FOLDER } from './catalogue/shelfFiles';
+import { CATALOGUE_FOLDER } from './catalogue/shardFiles';
 
 const USAGE = `Usage: npm run -s catalogue -- COMMAND
 

@@ -3,7 +3,7 @@ import { equal } from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
-import { NOISE_PROTOCOL, startHandshake } from '../src/channel/noise';
+import { NOISE_PROTOCOL, startHandshake } from '../src/exchange/channel/noise';
 
 const bytes = z.hex().transform(hexToBytes);
 

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DETAIL, type TileRecord } from '../src/map/atlas';
 import { project } from '../src/map/mercator';
-import type { TownRecord } from '../src/places/towns';
+import type { TownRecord } from '../src/map/places/towns';
 import { countryRecords, tileRecords } from './places/land';
 import { townRecords } from './places/towns';
 

@@ -1,11 +1,11 @@
 import { readFileSync, statSync } from 'node:fs';
-import { decode } from '../../src/imports/decode';
-import { checkBytes, MB } from '../../src/imports/limits';
+import { decode } from '../../src/files/import/decode';
+import { checkBytes, MB } from '../../src/files/import/limits';
 import { runInSlices } from '../../src/lib/task';
 import { counted } from '../../src/lib/text';
 import { mergeRows } from './merge';
 import { readSheet } from './sheet';
-import { readShelves, writeShelves } from './shelfFiles';
+import { readShelves, writeShelves } from './shardFiles';
 
 const MAX_FILE_BYTES = 100 * MB;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import type { Line } from '../../src/catalogue/line';
+import type { Line } from '../../src/movies/catalogue/row';
 import { isBundledPoster } from '../../src/components/poster/bundledPath';
-import type { Movie } from '../../src/lib/model';
+import type { Movie } from '../../src/model/schemas';
 import { GENRES, MOVIE_LIMITS } from '../../src/movies/movie';
 import { deriveId, isImdbId } from '../../src/movies/movieId';
 

@@ -1,14 +1,14 @@
 import { uniq } from 'es-toolkit/array';
 import { pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
-import { isGarbled, readMovie } from '../../src/imports/movieFacts';
-import { quoted } from '../../src/imports/refusal';
-import { readGenres } from '../../src/imports/vocabulary';
-import type { Movie } from '../../src/lib/model';
+import { isGarbled, readMovie } from '../../src/files/import/movieFacts';
+import { quoted } from '../../src/files/fileError';
+import { readGenres } from '../../src/files/import/vocabulary';
+import type { Movie } from '../../src/model/schemas';
 import { copyOf, listOf, rowsBy } from '../../src/lib/rows';
 import { sketchMovie } from '../../src/movies/movie';
 import { deriveId, isImdbId, titleKey } from '../../src/movies/movieId';
-import { indexMovies, type MovieIndex } from '../../src/movies/movieIndex';
+import { indexMovies, type MovieIndex } from '../../src/movies/resolver';
 import { filmSchema } from './film';
 import type { Cells, SheetRow } from './sheet';
 

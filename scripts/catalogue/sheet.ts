@@ -2,8 +2,8 @@ import { maxBy } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import Papa from 'papaparse';
-import { columnsOf, headerScore } from '../../src/imports/columns';
-import { DELIMITERS, ROWS_ABOVE_HEADER } from '../../src/imports/csv';
+import { columnsOf, headerScore } from '../../src/files/import/columns';
+import { DELIMITERS, ROWS_ABOVE_HEADER } from '../../src/files/import/csv';
 import { cleanText, fold } from '../../src/lib/text';
 
 /** The columns of a ratings import, and those that only a catalogue has. */

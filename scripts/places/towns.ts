@@ -1,6 +1,6 @@
 import { round } from 'es-toolkit/math';
-import { distanceKm } from '../../src/places/distance';
-import { radiusKm, type TownRecord } from '../../src/places/towns';
+import { distanceKm } from '../../src/map/places/distance';
+import { radiusKm, type TownRecord } from '../../src/map/places/towns';
 
 interface GeoName {
   cityId: number;

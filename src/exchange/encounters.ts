@@ -1,8 +1,8 @@
-import type { ExchangeSession, Peer } from '../lib/model';
+import type { ExchangeSession, Peer } from '../model/schemas';
 import { listOf, type Rows } from '../lib/rows';
 import { fold } from '../lib/text';
 import type { NearbyPhone } from '../ports/PeerLink';
-import type { Introduction } from './conversation';
+import type { Introduction } from './runExchange';
 import { SETBACKS, type Outcome } from './outcomes';
 import type { Sender } from './payload';
 

@@ -1,9 +1,9 @@
-import type { Data } from '../lib/data';
-import type { ExchangeSession, Movie } from '../lib/model';
+import type { Data } from '../model/data';
+import type { ExchangeSession, Movie } from '../model/schemas';
 import { copyOf, withRow, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
 import { sketchMovie } from '../movies/movie';
-import { indexMovies } from '../movies/movieIndex';
+import { indexMovies } from '../movies/resolver';
 import { reconcile } from '../movies/reconcile';
 import { ratingsOf } from '../people/ratingsOf';
 import type { ReceivedRating, Sender } from './payload';

@@ -1,9 +1,9 @@
 /** What phones say over a secure channel: a byte for the kind, then its body. */
 import { concatBytes } from '@noble/hashes/utils.js';
-import { Breakdown } from '../channel/breakdown';
-import { sealedLength } from '../channel/records';
-import type { SecureChannel } from '../channel/secureChannel';
-import { MAX_BYTES_ON_AIR } from '../channel/wire';
+import { Breakdown } from './channel/channelError';
+import { sealedLength } from './channel/records';
+import type { SecureChannel } from './channel/secureChannel';
+import { MAX_BYTES_ON_AIR } from './channel/wire';
 
 /** Each phone sends each kind once, in this order. */
 const KINDS = { hello: 1, accept: 2, payload: 3, receipt: 4 };

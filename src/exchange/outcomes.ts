@@ -1,4 +1,4 @@
-import type { BreakReason } from '../channel/breakdown';
+import type { BreakReason } from './channel/channelError';
 
 export type Setback = BreakReason | 'declined' | 'notSaved';
 export type Outcome = 'done' | Setback;

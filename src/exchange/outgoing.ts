@@ -1,6 +1,6 @@
 /** What leaves the phone. The payload and its preview are both made from these. */
-import type { Movie, MyRating } from '../lib/model';
-import { remembered } from '../lib/remembered';
+import type { Movie, MyRating } from '../model/schemas';
+import { remembered } from '../lib/memoize';
 import { listOf, type Rows } from '../lib/rows';
 import { codePoints } from '../lib/text';
 import { isMovieYear, lostMovie, MOVIE_LIMITS } from '../movies/movie';

@@ -1,9 +1,9 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { chunk } from 'es-toolkit/array';
-import { deflate, MAX_BYTES_INFLATED } from '../channel/compression';
-import type { OwnData } from '../lib/data';
-import type { MyRating } from '../lib/model';
+import { deflate, MAX_BYTES_INFLATED } from './channel/compression';
+import type { OwnData } from '../model/data';
+import type { MyRating } from '../model/schemas';
 import { runInSlices, type Task } from '../lib/task';
 import type { Clock } from '../ports/device';
 import { fitsOnAir } from './messages';

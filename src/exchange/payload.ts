@@ -2,11 +2,11 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import { once } from 'es-toolkit/function';
 import { z } from 'zod';
-import { Breakdown } from '../channel/breakdown';
-import { inflate } from '../channel/compression';
-import { MAX_ALIAS_LENGTH } from '../identity/alias';
+import { Breakdown } from './channel/channelError';
+import { inflate } from './channel/compression';
+import { MAX_ALIAS_LENGTH } from '../people/alias';
 import { parseJson } from '../lib/json';
-import { starsSchema, type Movie } from '../lib/model';
+import { starsSchema, type Movie } from '../model/schemas';
 import { eachInSteps, type Task } from '../lib/task';
 import { cleanText } from '../lib/text';
 import { isMovieYear, MOVIE_LIMITS } from '../movies/movie';

@@ -1,6 +1,6 @@
 import { v4 as uuid } from 'uuid';
-import type { Data } from '../lib/data';
-import type { ExchangeSession } from '../lib/model';
+import type { Data } from '../model/data';
+import type { ExchangeSession } from '../model/schemas';
 import { withRow } from '../lib/rows';
 import { SETBACKS, type Setback } from './outcomes';
 

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { Moment } from './model';
+import type { Moment } from '../model/schemas';
 
 /** A calendar day counts as its first instant in the phone's time zone. */
 export const instantOf = (moment: Moment) =>

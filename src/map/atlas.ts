@@ -1,5 +1,5 @@
 import { once } from 'es-toolkit/function';
-import { loadTowns } from '../places/towns';
+import { loadTowns } from './places/towns';
 
 /** A square of the world, as SVG paths that need no work on the phone. */
 export type TileRecord = [

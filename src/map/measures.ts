@@ -1,7 +1,7 @@
 /** The grid and the scale bar. */
 import { range } from 'es-toolkit/math';
 import { formatCount } from '../lib/text';
-import { KM_PER_DEGREE, RADIANS } from '../places/distance';
+import { KM_PER_DEGREE, RADIANS } from './places/distance';
 import { areaOf, offsetOf, worldSize, type Camera, type Size } from './camera';
 import { project, unproject } from './mercator';
 

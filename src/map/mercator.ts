@@ -1,7 +1,7 @@
 /** Web Mercator, which the street maps use too, scaled to a world 1 wide and 1 high. */
 import { clamp } from 'es-toolkit/math';
-import type { Spot } from '../lib/model';
-import { RADIANS } from '../places/distance';
+import type { Spot } from '../model/schemas';
+import { RADIANS } from './places/distance';
 
 export interface Point {
   x: number;

@@ -1,10 +1,10 @@
 import { uniq } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
 import { formatDay } from '../lib/dates';
-import { remembered } from '../lib/remembered';
+import { remembered } from '../lib/memoize';
 import { counted } from '../lib/text';
 import { newestFirst, type Meeting } from '../people/meetings';
-import { describePlace, spotOf } from '../places/placeLabel';
+import { describePlace, spotOf } from './places/placeLabel';
 import {
   CITY_ZOOM,
   CLOSEST_ZOOM,

@@ -3,7 +3,7 @@
  * can slide under a finger. Its coordinates are dp from its middle.
  */
 import { range } from 'es-toolkit/math';
-import { radiusKm, type TownRecord } from '../places/towns';
+import { radiusKm, type TownRecord } from './places/towns';
 import { TILE_UNITS, type Atlas } from './atlas';
 import {
   areaOf,

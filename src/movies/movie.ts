@@ -1,4 +1,4 @@
-import type { Movie } from '../lib/model';
+import type { Movie } from '../model/schemas';
 
 export const GENRES = [
   'Action',

@@ -1,11 +1,11 @@
 /** The rules for a movie that the owner adds or corrects. */
 import { z } from 'zod';
-import type { Movie } from '../lib/model';
+import type { Movie } from '../model/schemas';
 import { hashOf } from '../lib/random';
 import { cleanText, fold } from '../lib/text';
 import { isMovieYear, MOVIE_LIMITS } from './movie';
 import { deriveId, idApartFromNamesakes } from './movieId';
-import type { MovieIndex } from './movieIndex';
+import type { MovieIndex } from './resolver';
 
 const { titleChars, firstYear, lastYear, genres } = MOVIE_LIMITS;
 const DIRECTOR_CHARS = 200;

@@ -1,10 +1,10 @@
 import { uniqBy } from 'es-toolkit/array';
-import type { Data } from '../lib/data';
+import type { Data } from '../model/data';
 import { instantOf } from '../lib/dates';
-import type { Movie, MyRating, PeerRating } from '../lib/model';
+import type { Movie, MyRating, PeerRating } from '../model/schemas';
 import { copyOf, listOf, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
-import { indexMovies, type MovieIndex } from './movieIndex';
+import { indexMovies, type MovieIndex } from './resolver';
 
 type Renames = ReadonlyMap<string, string>;
 

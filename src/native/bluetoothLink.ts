@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { createLink } from '../bluetooth/link';
+import { createLink } from '../exchange/bluetooth/link';
 import type { PeerLink } from '../ports/PeerLink';
 import { createCentral } from './adapters/central';
 import { createPeripheral } from './adapters/peripheral';

@@ -1,6 +1,6 @@
 import { countBy } from 'es-toolkit/array';
-import type { Data } from '../lib/data';
-import { STAR_STEPS } from '../lib/model';
+import type { Data } from '../model/data';
+import { STAR_STEPS } from '../model/schemas';
 import { pairUp, type Pair, type StarsByMovie } from './tasteMatch';
 
 /** A movie that a peer rated, with the owner's stars if there are any. */

@@ -1,4 +1,4 @@
-import type { Data } from '../lib/data';
+import type { Data } from '../model/data';
 import { listOf } from '../lib/rows';
 import { ratingsOf } from './ratingsOf';
 import { tasteMatch, type TasteMatch } from './tasteMatch';

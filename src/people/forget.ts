@@ -1,4 +1,4 @@
-import type { CollectedData } from '../lib/data';
+import type { CollectedData } from '../model/data';
 import { rowsWhere, withoutRow } from '../lib/rows';
 
 /**

@@ -1,5 +1,5 @@
-import type { Data } from '../lib/data';
-import type { ExchangeSession, Peer } from '../lib/model';
+import type { Data } from '../model/data';
+import type { ExchangeSession, Peer } from '../model/schemas';
 import { listOf } from '../lib/rows';
 
 /** An exchange that got to its end. */

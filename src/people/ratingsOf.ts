@@ -1,5 +1,5 @@
-import type { Data } from '../lib/data';
-import type { PeerRating } from '../lib/model';
+import type { Data } from '../model/data';
+import type { PeerRating } from '../model/schemas';
 import type { Rows } from '../lib/rows';
 
 const NONE: Rows<PeerRating> = new Map();

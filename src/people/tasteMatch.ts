@@ -1,5 +1,5 @@
 import { pearson } from '../lib/pearson';
-import { remembered } from '../lib/remembered';
+import { remembered } from '../lib/memoize';
 import type { Rows } from '../lib/rows';
 
 export type StarsByMovie = Rows<{ stars: number }>;

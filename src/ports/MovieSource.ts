@@ -1,4 +1,4 @@
-import type { Movie } from '../lib/model';
+import type { Movie } from '../model/schemas';
 
 /** Where movie facts come from. Any rejection counts as "unreachable". */
 export interface MovieSource {

@@ -1,4 +1,4 @@
-import type { Spot } from '../lib/model';
+import type { Spot } from '../model/schemas';
 
 export interface Clock {
   /** Milliseconds since 1970. The owner can set it back. */

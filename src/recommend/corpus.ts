@@ -1,9 +1,9 @@
-import type { Data } from '../lib/data';
-import type { Movie } from '../lib/model';
+import type { Data } from '../model/data';
+import type { Movie } from '../model/schemas';
 import { listOf, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
 import { lostMovie } from '../movies/movie';
-import { indexMovies, type MovieIndex } from '../movies/movieIndex';
+import { indexMovies, type MovieIndex } from '../movies/resolver';
 import { tabulate, type PeerRater, type RatingTable } from './ratingTable';
 import { tabulateTraits, type TraitTable } from './traits';
 

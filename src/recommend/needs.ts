@@ -1,4 +1,4 @@
-import type { Algorithm } from '../lib/model';
+import type { Algorithm } from '../model/schemas';
 import { listOf } from '../lib/rows';
 import type { Sources } from './corpus';
 

@@ -3,9 +3,9 @@
  * columns are put in an order of their own, because sums and training depend
  * on order, and that of a Map changes with every restart.
  */
-import type { Data } from '../lib/data';
+import type { Data } from '../model/data';
 import { hashOf } from '../lib/random';
-import { remembered } from '../lib/remembered';
+import { remembered } from '../lib/memoize';
 import { copyOf, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
 import { rememberedTask } from '../lib/rememberedTask';

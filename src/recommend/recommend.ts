@@ -1,4 +1,4 @@
-import type { Algorithm, RecommendationRun } from '../lib/model';
+import type { Algorithm, RecommendationRun } from '../model/schemas';
 import type { Task } from '../lib/task';
 import { openMovies } from './candidates';
 import { bestColumns, type ByColumn } from './columns';

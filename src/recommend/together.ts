@@ -8,7 +8,7 @@
  * is not always the least happy. One that cannot score the movie counts as 0.
  */
 import { clamp } from 'es-toolkit/math';
-import type { Movie } from '../lib/model';
+import type { Movie } from '../model/schemas';
 import type { Task } from '../lib/task';
 import { openMovies } from './candidates';
 import { eachColumn, mapColumns, starsByColumn } from './columns';

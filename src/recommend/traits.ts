@@ -1,4 +1,4 @@
-import type { Movie } from '../lib/model';
+import type { Movie } from '../model/schemas';
 import { eachInSteps, type Task } from '../lib/task';
 
 interface Trait {

@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit/function';
 import { z } from 'zod';
-import type { CollectedData, Data, OwnData } from '../lib/data';
-import * as model from '../lib/model';
+import type { CollectedData, Data, OwnData } from '../model/data';
+import * as model from '../model/schemas';
 import type { Rows } from '../lib/rows';
 
 export type Row = Record<string, unknown>;

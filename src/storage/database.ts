@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
-import type { Data } from '../lib/data';
+import type { Data } from '../model/data';
 import { hashOf } from '../lib/random';
 import { runInSlices, type Task } from '../lib/task';
 import type { KeyValueStore } from '../ports/KeyValueStore';

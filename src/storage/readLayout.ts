@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit/array';
 import { z } from 'zod';
-import type { Data } from '../lib/data';
+import type { Data } from '../model/data';
 import { parseJson } from '../lib/json';
 import { eachInSteps, runInSlices } from '../lib/task';
 import type { KeyValueStore } from '../ports/KeyValueStore';

@@ -1,9 +1,9 @@
-import { deriveKey } from '../backup/passphrase';
-import { readDecrypted } from '../backup/readExport';
-import { restored } from '../backup/restore';
-import { keyFits, unseal, type Sealed } from '../backup/seal';
-import { parseJsonPieces } from '../imports/json';
-import { stretch } from '../imports/progress';
+import { deriveKey } from '../files/backup/passphrase';
+import { readDecrypted } from '../files/backup/readExport';
+import { restored } from '../files/backup/restore';
+import { keyFits, unseal, type Sealed } from '../files/backup/seal';
+import { parseJsonPieces } from '../files/import/json';
+import { stretch } from '../files/import/progress';
 import { runInSlices } from '../lib/task';
 import type { Core } from './core';
 import type { ImportFlow } from './importFlow';

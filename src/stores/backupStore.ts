@@ -1,16 +1,16 @@
 import { sumBy } from 'es-toolkit/math';
 import { createStore } from 'zustand/vanilla';
-import { MAX_BACKUP_CHARS } from '../backup/format';
-import { writeLetterboxdCsv } from '../backup/letterboxdCsv';
-import { deriveKey, newKdf } from '../backup/passphrase';
-import { seal } from '../backup/seal';
-import { writeExport } from '../backup/writeExport';
-import { messageOf, Refusal } from '../imports/refusal';
-import type { Data } from '../lib/data';
+import { MAX_BACKUP_CHARS } from '../files/backup/format';
+import { writeLetterboxdCsv } from '../files/backup/letterboxdCsv';
+import { deriveKey, newKdf } from '../files/backup/passphrase';
+import { seal } from '../files/backup/seal';
+import { writeExport } from '../files/backup/writeExport';
+import { messageOf, Refusal } from '../files/fileError';
+import type { Data } from '../model/data';
 import { dayOf } from '../lib/dates';
 import { runInSlices } from '../lib/task';
 import type { Core } from './core';
-import { createJobs, type Progress, type Watch } from './importJobs';
+import { createJobs, type Progress, type Watch } from './job';
 
 const MIME_TYPES = { json: 'application/json', csv: 'text/csv' };
 const TOO_LARGE =

@@ -1,8 +1,8 @@
 import { pickBy } from 'es-toolkit/object';
 import { Mutex } from 'es-toolkit/promise';
 import { createStore } from 'zustand/vanilla';
-import { newOwner } from '../identity/newOwner';
-import { nothingCollected, type Data, type OwnData } from '../lib/data';
+import { newOwner } from '../people/newOwner';
+import { nothingCollected, type Data, type OwnData } from '../model/data';
 import type { Ports } from '../ports';
 import { COLLECTED, OWN } from '../storage/collections';
 import { openDatabase } from '../storage/database';

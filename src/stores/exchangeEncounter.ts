@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit/function';
-import { reasonOf } from '../channel/breakdown';
-import { openWire } from '../channel/wire';
-import { converse, type Speaker } from '../exchange/conversation';
+import { reasonOf } from '../exchange/channel/channelError';
+import { openWire } from '../exchange/channel/wire';
+import { converse, type Speaker } from '../exchange/runExchange';
 import type { Encounter } from '../exchange/encounters';
 import type { Outcome } from '../exchange/outcomes';
 import { createPacker } from '../exchange/pack';

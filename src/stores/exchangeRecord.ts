@@ -7,9 +7,9 @@ import {
   newSession,
   withSession,
 } from '../exchange/session';
-import type { ExchangeSession } from '../lib/model';
+import type { ExchangeSession } from '../model/schemas';
 import { runInSlices } from '../lib/task';
-import { placeLabel } from '../places/placeLabel';
+import { placeLabel } from '../map/places/placeLabel';
 import type { Core } from './core';
 
 /** One session's way into storage. Nothing is written until it has ended. */

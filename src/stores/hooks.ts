@@ -1,7 +1,7 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { Data } from '../lib/data';
-import { indexMovies } from '../movies/movieIndex';
+import type { Data } from '../model/data';
+import { indexMovies } from '../movies/resolver';
 import type { Foyer } from './foyer';
 
 export const FoyerContext = createContext<Foyer | null>(null);

@@ -1,17 +1,17 @@
 import { createStore } from 'zustand/vanilla';
-import type { Snapshot } from '../backup/format';
-import type { Sealed } from '../backup/seal';
-import type { ImportFile } from '../imports/fileRow';
-import type { LoadedFile } from '../imports/openFile';
-import type { Choice, Plan } from '../imports/plan';
-import type { Prepared } from '../imports/prepare';
-import type { Answers, Question } from '../imports/question';
-import { messageOf } from '../imports/refusal';
-import type { Receipt } from '../imports/undo';
-import type { Data } from '../lib/data';
+import type { Snapshot } from '../files/backup/format';
+import type { Sealed } from '../files/backup/seal';
+import type { ImportFile } from '../files/import/fileRow';
+import type { LoadedFile } from '../files/openFile';
+import type { Choice, Plan } from '../files/import/plan';
+import type { Prepared } from '../files/import/prepare';
+import type { Answers, Question } from '../files/import/question';
+import { messageOf } from '../files/fileError';
+import type { Receipt } from '../files/import/undo';
+import type { Data } from '../model/data';
 import type { Rows } from '../lib/rows';
 import type { Core } from './core';
-import { createJobs, type Progress, type Watch } from './importJobs';
+import { createJobs, type Progress, type Watch } from './job';
 
 export type Step =
   | { name: 'start'; problem?: string }

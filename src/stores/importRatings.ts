@@ -1,15 +1,15 @@
-import { applyPlan } from '../imports/apply';
-import type { ImportFile } from '../imports/fileRow';
-import { planImport, type Choice, type Plan } from '../imports/plan';
-import { prepare } from '../imports/prepare';
-import { stretch } from '../imports/progress';
-import { undoImport, type Receipt } from '../imports/undo';
-import type { Data } from '../lib/data';
+import { applyPlan } from '../files/import/apply';
+import type { ImportFile } from '../files/import/fileRow';
+import { planImport, type Choice, type Plan } from '../files/import/plan';
+import { prepare } from '../files/import/prepare';
+import { stretch } from '../files/import/progress';
+import { undoImport, type Receipt } from '../files/import/undo';
+import type { Data } from '../model/data';
 import { copyOf, type Rows } from '../lib/rows';
 import { runInSlices } from '../lib/task';
 import type { Core } from './core';
 import type { ImportFlow, Step } from './importFlow';
-import type { Watch } from './importJobs';
+import type { Watch } from './job';
 
 /** Previewing, importing and undoing another app's ratings. */
 export function createRatingsImport(

@@ -1,10 +1,10 @@
-import { loadFile, openFile, type LoadedFile } from '../imports/openFile';
-import { Question, type Answers } from '../imports/question';
+import { loadFile, openFile, type LoadedFile } from '../files/openFile';
+import { Question, type Answers } from '../files/import/question';
 import { runInSlices } from '../lib/task';
 import { createRestore } from './backupRestore';
 import type { Core } from './core';
 import { createImportFlow, type Step } from './importFlow';
-import type { Watch } from './importJobs';
+import type { Watch } from './job';
 import { createRatingsImport } from './importRatings';
 
 const READING = 'Reading the file…';

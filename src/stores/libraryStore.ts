@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import type { HiddenMovie, Movie } from '../lib/model';
+import type { HiddenMovie, Movie } from '../model/schemas';
 import { lostMovie } from '../movies/movie';
-import * as changes from '../ratings/changes';
+import * as changes from '../library/changes';
 import type { Core } from './core';
 
 export const PEERS_KEEP_THEIR_COPY = 'Peers you already met keep their copy.';

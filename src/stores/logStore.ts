@@ -1,4 +1,4 @@
-import { addToLog, logAsLines } from '../diagnostics/log';
+import { addToLog, logAsLines } from '../model/diagnosticsLog';
 import type { Ports } from '../ports';
 import type { DataStore } from './dataStore';
 import type { NoticeStore } from './noticeStore';

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
-import type { Data } from '../lib/data';
-import type { Movie } from '../lib/model';
+import type { Data } from '../model/data';
+import type { Movie } from '../model/schemas';
 import { rowsBy, withRow, type Rows } from '../lib/rows';
 import { runInSlices } from '../lib/task';
-import { indexMovies } from '../movies/movieIndex';
+import { indexMovies } from '../movies/resolver';
 import { reconcile } from '../movies/reconcile';
 import type { Ports } from '../ports';
 import type { DataStore } from './dataStore';

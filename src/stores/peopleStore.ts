@@ -1,4 +1,4 @@
-import type { Peer } from '../lib/model';
+import type { Peer } from '../model/schemas';
 import { forgetPeer } from '../people/forget';
 import type { Core } from './core';
 

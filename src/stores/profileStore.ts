@@ -1,5 +1,5 @@
-import { nothingCollected } from '../lib/data';
-import type { Profile } from '../lib/model';
+import { nothingCollected } from '../model/data';
+import type { Profile } from '../model/schemas';
 import { cleanText } from '../lib/text';
 import type { Core } from './core';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { RecommendationRun } from '../lib/model';
+import type { RecommendationRun } from '../model/schemas';
 import { runInSlices } from '../lib/task';
 import { digestInputs } from '../recommend/inputs';
 import { useData, useFoyer } from './hooks';

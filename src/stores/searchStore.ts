@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
-import type { Movie } from '../lib/model';
+import type { Movie } from '../model/schemas';
 import { runInSlices } from '../lib/task';
-import { createSavedSearch } from '../search/savedSearch';
-import { settled } from '../search/settled';
-import { pickStarters } from '../search/starters';
+import { createSavedSearch } from '../movies/search/savedSearch';
+import { settled } from '../movies/search/settled';
+import { pickStarters } from '../movies/search/starters';
 import type { Core } from './core';
-import { createMovieEdits } from './searchEdits';
+import { createMovieEdits } from './movieEdits';
 
 const DEBOUNCE_MS = 400;
 const SLOW_SOURCE_MS = 5000;

@@ -1,5 +1,5 @@
 /** The app's logic from end to end, on the real link over a simulated radio. */
-import { createBundledSource } from '../../src/catalogue/bundledSource';
+import { createBundledSource } from '../../src/movies/catalogue/bundledSource';
 import { listOf } from '../../src/lib/rows';
 import { createSimulatedRadio } from '../stand-ins/simulatedRadio';
 import { startPhone } from '../support/phone';

@@ -1,6 +1,6 @@
 import { createNanoEvents } from 'nanoevents';
 import { v4 as uuid } from 'uuid';
-import type { LinkEvents } from '../../src/bluetooth/events';
+import type { LinkEvents } from '../../src/exchange/bluetooth/events';
 import type {
   NearbyPhone,
   PeerLink,

@@ -1,5 +1,5 @@
 import { v4 as uuid } from 'uuid';
-import type { LinkEvents } from '../../src/bluetooth/events';
+import type { LinkEvents } from '../../src/exchange/bluetooth/events';
 import type {
   Connection,
   DialOutcome,

@@ -1,8 +1,8 @@
 import { noop } from 'es-toolkit/function';
 import { deflateSync, strToU8 } from 'fflate';
-import { openWire } from '../../src/channel/wire';
-import { converse } from '../../src/exchange/conversation';
-import { newIdentity, peerIdOf } from '../../src/identity/identity';
+import { openWire } from '../../src/exchange/channel/wire';
+import { converse } from '../../src/exchange/runExchange';
+import { newIdentity, peerIdOf } from '../../src/people/identity';
 import type { PeerLink } from '../../src/ports/PeerLink';
 
 /**

@@ -1,4 +1,4 @@
-import type { Movie } from '../../src/lib/model';
+import type { Movie } from '../../src/model/schemas';
 import { fold } from '../../src/lib/text';
 import { sketchMovie } from '../../src/movies/movie';
 import type { MovieSource } from '../../src/ports/MovieSource';

@@ -1,8 +1,8 @@
 /** Builders that put a past on a phone without acting it out. Pass them to `changeAll`. */
 import { v4 as uuid, v5 as uuidOfName } from 'uuid';
-import { peerIdOf } from '../../src/identity/identity';
-import type { Data } from '../../src/lib/data';
-import type { ExchangeSession, Identity, Movie } from '../../src/lib/model';
+import { peerIdOf } from '../../src/people/identity';
+import type { Data } from '../../src/model/data';
+import type { ExchangeSession, Identity, Movie } from '../../src/model/schemas';
 import { copyOf, withRow } from '../../src/lib/rows';
 import { sketchMovie } from '../../src/movies/movie';
 

@@ -1,4 +1,4 @@
-import type { Movie } from '../../lib/model';
+import type { Movie } from '../../model/schemas';
 import { ANY_GENRE, GENRE_STYLES } from './genreStyles';
 import { inksFor, MOODS } from './inks';
 import { diceFor } from './layers';

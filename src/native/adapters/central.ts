@@ -11,8 +11,17 @@ import {
   type Device,
   type Subscription,
 } from 'react-native-ble-plx';
-import { NOTIFY_UUID, SERVICE_UUID, WRITE_UUID } from '../../bluetooth/gatt';
-import type { Central, Pipe, Power, ScanFailure } from '../../bluetooth/pipes';
+import {
+  NOTIFY_UUID,
+  SERVICE_UUID,
+  WRITE_UUID,
+} from '../../exchange/bluetooth/gatt';
+import type {
+  Central,
+  Pipe,
+  Power,
+  ScanFailure,
+} from '../../exchange/bluetooth/pipes';
 
 /** For connecting, discovery and the MTU together. Any of them can hang. */
 const DIAL_MS = 12_000;

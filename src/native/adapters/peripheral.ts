@@ -1,7 +1,11 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { EventSubscription, PlatformOSType } from 'react-native';
-import { NOTIFY_UUID, SERVICE_UUID, WRITE_UUID } from '../../bluetooth/gatt';
-import type { Peripheral, Pipe } from '../../bluetooth/pipes';
+import {
+  NOTIFY_UUID,
+  SERVICE_UUID,
+  WRITE_UUID,
+} from '../../exchange/bluetooth/gatt';
+import type { Peripheral, Pipe } from '../../exchange/bluetooth/pipes';
 import type { Spec } from '../specs/NativeFoyerPeripheral';
 
 interface Listener {

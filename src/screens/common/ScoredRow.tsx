@@ -7,12 +7,12 @@ import { Poster } from '../../components/poster/Poster';
 import { Inline, Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { Tappable } from '../../components/Tappable';
-import type { Movie } from '../../lib/model';
+import type { Movie } from '../../model/schemas';
 import { dotted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData } from '../../stores/hooks';
 import { palette, space } from '../../theme';
-import { Backing, backingText } from './Backing';
+import { Backing, backingText } from './SupportMeter';
 import { WatchlistButton } from './WatchlistButton';
 
 const BADGE = 'On watchlist';

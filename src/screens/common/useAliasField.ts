@@ -3,7 +3,7 @@ import {
   aliasLength,
   aliasProblem,
   MAX_ALIAS_LENGTH,
-} from '../../identity/alias';
+} from '../../people/alias';
 import { useData, useFoyer } from '../../stores/hooks';
 
 /** The props of a `TextField` for the owner's alias, and how to save it. */

@@ -5,7 +5,7 @@ import { Announced } from '../../components/Announced';
 import { AppText } from '../../components/AppText';
 import { Dialog } from '../../components/Dialog';
 import { Stack } from '../../components/Stack';
-import type { Introduction } from '../../exchange/conversation';
+import type { Introduction } from '../../exchange/runExchange';
 import { statusOf } from '../../exchange/encounters';
 import { useFoyer } from '../../stores/hooks';
 import { corners, palette, space } from '../../theme';

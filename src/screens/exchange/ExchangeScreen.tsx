@@ -4,9 +4,9 @@ import { useFoyer } from '../../stores/hooks';
 import { TabScreen } from '../common/Screen';
 import { EncounterSheet } from './EncounterSheet';
 import { Invitation } from './Invitation';
-import { Neighbours } from './Neighbours';
+import { Neighbours } from './NearbyPeers';
 import { NoRadio, PermissionRefused } from './Obstacles';
-import { useAftermath } from './useAftermath';
+import { useAftermath } from './useExchangeOutcome';
 import { useExchange } from './useExchange';
 
 const BODIES = {

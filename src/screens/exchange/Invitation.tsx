@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Point } from '../../components/Point';
 import { Stack } from '../../components/Stack';
 import { Page } from '../common/Screen';
-import { Halo } from './Halo';
+import { Halo } from './ScanRings';
 import { SendSummary } from './SendSummary';
 
 export function Invitation() {

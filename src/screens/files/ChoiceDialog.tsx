@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { RowCard } from '../../components/Card';
 import { PressRow } from '../../components/CardRows';
 import { Dialog } from '../../components/Dialog';
-import type { Choice, Entry } from '../../imports/plan';
+import type { Choice, Entry } from '../../files/import/plan';
 import { dotted, spokenStars } from '../../lib/text';
 import { useFoyer, useMovieIndex } from '../../stores/hooks';
 

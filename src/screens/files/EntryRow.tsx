@@ -6,7 +6,7 @@ import { Poster } from '../../components/poster/Poster';
 import { Inline } from '../../components/Stack';
 import { Stars } from '../../components/Stars';
 import { Tag } from '../../components/Tag';
-import type { Entry } from '../../imports/plan';
+import type { Entry } from '../../files/import/plan';
 import { dotted, spokenStars } from '../../lib/text';
 
 /** One row of a file, and what would become of it. */

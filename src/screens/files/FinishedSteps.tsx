@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { FactRow } from '../../components/CardRows';
 import { EmptyState } from '../../components/EmptyState';
-import { effectsOf } from '../../imports/report';
+import { effectsOf } from '../../files/import/report';
 import { formatCount } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useFoyer } from '../../stores/hooks';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import {
   MIN_PASSPHRASE_CHARS,
   passphraseProblem,
-} from '../../backup/passphrase';
+} from '../../files/backup/passphrase';
 import { Dialog } from '../../components/Dialog';
 import { PassphraseField } from './PassphraseField';
 

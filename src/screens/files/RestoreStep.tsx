@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
-import { holdsAnything } from '../../backup/restore';
+import { holdsAnything } from '../../files/backup/restore';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowCard, Section } from '../../components/Card';

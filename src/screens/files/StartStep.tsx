@@ -14,7 +14,7 @@ import { Card, Section } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Point } from '../../components/Point';
 import { Stack } from '../../components/Stack';
-import { IMPORT_LIMITS, MB } from '../../imports/limits';
+import { IMPORT_LIMITS, MB } from '../../files/import/limits';
 import { formatCount } from '../../lib/text';
 import { useFoyer } from '../../stores/hooks';
 import type { StepNamed } from '../../stores/importFlow';

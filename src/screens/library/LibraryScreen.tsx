@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Inline, Stack } from '../../components/Stack';
 import { StarHistogram } from '../../components/StarHistogram';
-import type { MyRating } from '../../lib/model';
+import type { MyRating } from '../../model/schemas';
 import { counted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import {
@@ -17,15 +17,15 @@ import {
   libraryOrders,
   summarize,
   type Entry,
-} from '../../ratings/shelf';
+} from '../../library/sortAndFilter';
 import { useData } from '../../stores/hooks';
 import { space } from '../../theme';
 import { NoMatches } from '../common/NoMatches';
 import { TabScreen } from '../common/Screen';
 import { FindMovieButton } from './FindMovieButton';
 import { RatingRow } from './RatingRow';
-import { ShelfHeader } from './ShelfHeader';
-import { useShelf } from './useShelf';
+import { ShelfHeader } from './ListHeader';
+import { useShelf } from './useSortedList';
 
 const FILTERS = { all: 'All', shared: 'Shared', private: 'Private' };
 

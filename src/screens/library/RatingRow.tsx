@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { MovieRow } from '../../components/ListRow';
 import { Stars } from '../../components/Stars';
 import { Tappable } from '../../components/Tappable';
-import type { Movie, MyRating } from '../../lib/model';
+import type { Movie, MyRating } from '../../model/schemas';
 import { spokenStars } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';

@@ -10,15 +10,19 @@ import { List } from '../../components/List';
 import { MovieRow } from '../../components/ListRow';
 import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { formatDay } from '../../lib/dates';
-import type { Moment, Movie, WatchlistItem } from '../../lib/model';
+import type { Moment, Movie, WatchlistItem } from '../../model/schemas';
 import { useAppNavigation } from '../../navigation/routes';
-import { keyOfEntry, watchlistOrders, type Entry } from '../../ratings/shelf';
+import {
+  keyOfEntry,
+  watchlistOrders,
+  type Entry,
+} from '../../library/sortAndFilter';
 import { useData, useFoyer } from '../../stores/hooks';
 import { NoMatches } from '../common/NoMatches';
 import { TabScreen } from '../common/Screen';
 import { FindMovieButton } from './FindMovieButton';
-import { ShelfHeader } from './ShelfHeader';
-import { useShelf } from './useShelf';
+import { ShelfHeader } from './ListHeader';
+import { useShelf } from './useSortedList';
 
 export function WatchlistScreen() {
   const navigation = useAppNavigation();

@@ -6,7 +6,7 @@ import { Stack } from '../../components/Stack';
 import type { Size } from '../../map/camera';
 import { holds, pinsBeside, pinUp } from '../../map/pins';
 import type { Meeting } from '../../people/meetings';
-import { describePlace, NO_LOCATION } from '../../places/placeLabel';
+import { describePlace, NO_LOCATION } from '../../map/places/placeLabel';
 import { palette } from '../../theme';
 import { MeetingDrawer } from './MeetingDrawer';
 import { PinBoard } from './PinBoard';

@@ -11,7 +11,7 @@ import { counted, dotted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Meeting } from '../../people/meetings';
 import { byDay, type Day } from '../../people/timeline';
-import { describePlace } from '../../places/placeLabel';
+import { describePlace } from '../../map/places/placeLabel';
 import { corners, palette, space } from '../../theme';
 
 const AXIS_WIDTH = 16;

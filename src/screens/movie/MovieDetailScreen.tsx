@@ -14,7 +14,7 @@ import { Stack } from '../../components/Stack';
 import { Stars } from '../../components/Stars';
 import { counted, dotted, spokenStars } from '../../lib/text';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { peerOpinions } from '../../ratings/peerOpinions';
+import { peerOpinions } from '../../people/peerOpinions';
 import { useCollectedReady, useData, useFoyer } from '../../stores/hooks';
 import { PushedScreen } from '../common/Screen';
 import { MovieFacts } from './MovieFacts';

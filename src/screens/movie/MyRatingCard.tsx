@@ -5,7 +5,7 @@ import { RowCard, Section } from '../../components/Card';
 import { PressRow, SwitchRow } from '../../components/CardRows';
 import { Stack } from '../../components/Stack';
 import { StarPicker } from '../../components/StarPicker';
-import type { Movie } from '../../lib/model';
+import type { Movie } from '../../model/schemas';
 import { formatDay } from '../../lib/dates';
 import { dotted, spokenStars } from '../../lib/text';
 import { useData, useFoyer } from '../../stores/hooks';

@@ -7,10 +7,14 @@ import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Stack } from '../../components/Stack';
 import { QueryField } from '../../components/TextField';
-import type { PeerRating } from '../../lib/model';
+import type { PeerRating } from '../../model/schemas';
 import { counted } from '../../lib/text';
 import { ratingsOf } from '../../people/ratingsOf';
-import { arrange, libraryOrders, type Order } from '../../ratings/shelf';
+import {
+  arrange,
+  libraryOrders,
+  type Order,
+} from '../../library/sortAndFilter';
 import { useData } from '../../stores/hooks';
 import { palette, space } from '../../theme';
 import { useLagging } from '../common/useLagging';

@@ -7,10 +7,10 @@ import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { formatDayAndTime } from '../../lib/dates';
-import type { ExchangeSession } from '../../lib/model';
+import type { ExchangeSession } from '../../model/schemas';
 import { dotted, formatCount } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
-import { describePlace, spotOf } from '../../places/placeLabel';
+import { describePlace, spotOf } from '../../map/places/placeLabel';
 
 export function PeerSessions({
   sessions,

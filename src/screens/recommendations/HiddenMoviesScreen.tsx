@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { MovieRow } from '../../components/ListRow';
-import type { HiddenMovie } from '../../lib/model';
+import type { HiddenMovie } from '../../model/schemas';
 import { listOf } from '../../lib/rows';
 import { lostMovie } from '../../movies/movie';
 import { useAppNavigation } from '../../navigation/routes';

@@ -6,7 +6,7 @@ import { PressRow } from '../../components/CardRows';
 import { Dialog } from '../../components/Dialog';
 import { StarPicker } from '../../components/StarPicker';
 import { TickBox } from '../../components/TickBox';
-import type { HiddenMovie, Movie } from '../../lib/model';
+import type { HiddenMovie, Movie } from '../../model/schemas';
 import { useData, useFoyer } from '../../stores/hooks';
 import { HIDING_REASONS } from './wording';
 

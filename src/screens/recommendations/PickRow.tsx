@@ -3,7 +3,7 @@ import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import type { Algorithm, Movie } from '../../lib/model';
+import type { Algorithm, Movie } from '../../model/schemas';
 import type { Suggestion } from '../../recommend/recommend';
 import { matchPercent, shownStars } from '../../recommend/scores';
 import { ScoredRow, type Score } from '../common/ScoredRow';

@@ -6,7 +6,7 @@ import { Section } from '../../components/Card';
 import { Loading } from '../../components/Loading';
 import { Stack } from '../../components/Stack';
 import { formatDayAndTime } from '../../lib/dates';
-import type { Movie, RecommendationRun } from '../../lib/model';
+import type { Movie, RecommendationRun } from '../../model/schemas';
 import { counted, dotted } from '../../lib/text';
 import { ratesAllAlike } from '../../recommend/needs';
 import { useData, useMovieIndex } from '../../stores/hooks';

@@ -9,7 +9,7 @@ import { Loading } from '../../components/Loading';
 import { Stack } from '../../components/Stack';
 import { QueryField } from '../../components/TextField';
 import { MIN_RATINGS } from '../../recommend/needs';
-import { MAX_QUERY_CHARS } from '../../search/query';
+import { MAX_QUERY_CHARS } from '../../movies/search/query';
 import { useData, useFoyer } from '../../stores/hooks';
 import { palette, space } from '../../theme';
 import { PushedScreen } from '../common/Screen';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Dialog } from '../../components/Dialog';
 import { MovieRow } from '../../components/ListRow';
-import type { Movie } from '../../lib/model';
+import type { Movie } from '../../model/schemas';
 
 export function NamesakeDialog({
   namesakes,

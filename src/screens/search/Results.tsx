@@ -11,10 +11,10 @@ import { Loading } from '../../components/Loading';
 import { Inline, Stack } from '../../components/Stack';
 import { Stars } from '../../components/Stars';
 import { Tag } from '../../components/Tag';
-import type { Movie } from '../../lib/model';
+import type { Movie } from '../../model/schemas';
 import { spokenStars } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
-import { MAX_RESULTS } from '../../search/findMovies';
+import { MAX_RESULTS } from '../../movies/search/findMovies';
 import { useData } from '../../stores/hooks';
 
 export function Results({

@@ -13,7 +13,7 @@ import {
 } from '../../movies/movieDraft';
 import { useAppNavigation, type AppRoutes } from '../../navigation/routes';
 import { useFoyer } from '../../stores/hooks';
-import type { EditOutcome } from '../../stores/searchEdits';
+import type { EditOutcome } from '../../stores/movieEdits';
 
 /** The form's fields, its saving, and the questions that it may have to ask. */
 export function useMovieForm(start: AppRoutes['MovieForm']) {

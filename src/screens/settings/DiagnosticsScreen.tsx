@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { Stack } from '../../components/Stack';
-import { newestFirst } from '../../diagnostics/log';
+import { newestFirst } from '../../model/diagnosticsLog';
 import { formatDayAndTime } from '../../lib/dates';
 import { useData, useFoyer } from '../../stores/hooks';
 import { space } from '../../theme';

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { RowCard, Section } from '../../components/Card';
 import { SwitchRow } from '../../components/CardRows';
 import { counted, formatCount } from '../../lib/text';
-import { summarize } from '../../ratings/shelf';
+import { summarize } from '../../library/sortAndFilter';
 import { useData, useFoyer } from '../../stores/hooks';
 import { PEERS_KEEP_THEIR_COPY } from '../../stores/libraryStore';
 import { ConfirmedRow } from './ConfirmedRow';

@@ -1,4 +1,4 @@
-import type { Pipe, Power } from '../../../src/bluetooth/pipes';
+import type { Pipe, Power } from '../../../src/exchange/bluetooth/pipes';
 
 export interface HandsetOptions {
   platform?: 'android' | 'ios';

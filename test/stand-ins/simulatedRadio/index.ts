@@ -8,8 +8,8 @@
  *     await jest.advanceTimersByTimeAsync(1000);
  */
 import { sumBy } from 'es-toolkit/math';
-import { createLink } from '../../../src/bluetooth/link';
-import type { Power } from '../../../src/bluetooth/pipes';
+import { createLink } from '../../../src/exchange/bluetooth/link';
+import type { Power } from '../../../src/exchange/bluetooth/pipes';
 import { createAir, type AirFrame, type RadioOptions } from './air';
 import { createHandset, type Handset, type HandsetOptions } from './handset';
 import { centralOf, peripheralOf } from './roles';

@@ -3,7 +3,7 @@ import type {
   Central,
   Peripheral,
   ScanFailure,
-} from '../../../src/bluetooth/pipes';
+} from '../../../src/exchange/bluetooth/pipes';
 import type { Air } from './air';
 import { canHear, type Handset } from './handset';
 import { connect } from './wire';

@@ -1,5 +1,5 @@
 import { delay } from 'es-toolkit/promise';
-import type { Pipe } from '../../../src/bluetooth/pipes';
+import type { Pipe } from '../../../src/exchange/bluetooth/pipes';
 import type { Air } from './air';
 import { canHear, type Handset, type Wire } from './handset';
 

@@ -1,5 +1,5 @@
 /** Other things that happen on a phone while it is exchanging. */
-import { newOwner } from '../../../src/identity/newOwner';
+import { newOwner } from '../../../src/people/newOwner';
 import { sketchMovie } from '../../../src/movies/movie';
 import { films } from '../../stand-ins/movies';
 import { peerIdFor, withMeetings } from '../../support/history';

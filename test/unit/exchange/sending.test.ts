@@ -1,6 +1,6 @@
 import fc from '../../support/fastCheck';
 import { inflateSync, strFromU8 } from 'fflate';
-import * as records from '../../../src/channel/records';
+import * as records from '../../../src/exchange/channel/records';
 import { fitsOnAir } from '../../../src/exchange/messages';
 import { tallyOutgoing } from '../../../src/exchange/outgoing';
 import { pack } from '../../../src/exchange/pack';

@@ -13,7 +13,7 @@ import {
 } from '../../../src/map/camera';
 import { scaleBar } from '../../../src/map/measures';
 import { project, unproject } from '../../../src/map/mercator';
-import { distanceKm } from '../../../src/places/distance';
+import { distanceKm } from '../../../src/map/places/distance';
 import { pinsAt, spots, VIEW } from './pins';
 
 const overBerlin = { ...project(spots.berlin), zoom: 8 };

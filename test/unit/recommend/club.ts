@@ -1,6 +1,6 @@
 import { finish } from '../../../bench/recommend/finish';
-import { newOwner } from '../../../src/identity/newOwner';
-import { nothingCollected } from '../../../src/lib/data';
+import { newOwner } from '../../../src/people/newOwner';
+import { nothingCollected } from '../../../src/model/data';
 import { seededRandom } from '../../../src/lib/random';
 import { rowsBy } from '../../../src/lib/rows';
 import { GENRES, sketchMovie } from '../../../src/movies/movie';

@@ -1,6 +1,6 @@
 import { sum } from 'es-toolkit/math';
 import { deriveId } from '../../../src/movies/movieId';
-import { hide } from '../../../src/ratings/changes';
+import { hide } from '../../../src/library/changes';
 import { gather } from '../../../src/recommend/corpus';
 import { recommend } from '../../../src/recommend/recommend';
 import { ridgeBlend } from '../../../src/recommend/ridge';

@@ -1,4 +1,4 @@
-import { hide } from '../../../src/ratings/changes';
+import { hide } from '../../../src/library/changes';
 import { watchTogether } from '../../../src/recommend/together';
 import { fixedSource } from '../../stand-ins/movies';
 import { peerIdFor } from '../../support/history';

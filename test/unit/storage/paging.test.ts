@@ -1,5 +1,5 @@
 import fc from '../../support/fastCheck';
-import { STAR_STEPS } from '../../../src/lib/model';
+import { STAR_STEPS } from '../../../src/model/schemas';
 import { rowsWhere } from '../../../src/lib/rows';
 import { films, manyFilms } from '../../stand-ins/movies';
 import { withRatings } from '../../support/history';

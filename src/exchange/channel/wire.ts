@@ -1,0 +1,72 @@
+import { noop } from 'es-toolkit/function';
+import type { PeerLink } from '../../ports/PeerLink';
+import { Breakdown, type BreakReason } from './channelError';
+
+export const MAX_BYTES_ON_AIR = 1024 * 1024;
+
+/** An honest phone waits for an answer before it is this far ahead. */
+const MAX_UNREAD = 4;
+
+export type Wire = ReturnType<typeof openWire>;
+
+/** One connection of a link, as messages to await. Open it before the first arrives. */
+export function openWire(link: PeerLink) {
+  const unread: Uint8Array[] = [];
+  let ending: BreakReason | undefined;
+  let wakeReader: () => void = noop;
+  let fail: (error: Breakdown) => void = noop;
+  const broken = new Promise<never>((_, reject) => (fail = reject));
+  broken.catch(noop);
+
+  const subscriptions = [link.onPayload(hear), link.onDrop(end)];
+
+  function hear(message: Uint8Array) {
+    if (message.length > MAX_BYTES_ON_AIR || unread.length >= MAX_UNREAD) {
+      close('garbled');
+    } else {
+      unread.push(message);
+      wakeReader();
+    }
+  }
+
+  function end(reason: BreakReason) {
+    ending = reason;
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    fail(new Breakdown(reason));
+  }
+
+  function close(reason: BreakReason) {
+    unread.length = 0;
+    // After a drop, the link may already belong to the next caller.
+    if (!ending) {
+      end(reason);
+      link.disconnect();
+    }
+  }
+
+  return {
+    /** Rejects once the connection has ended, at either end. */
+    broken,
+    ending: () => ending,
+    /** Hangs up. Whoever is waiting on the wire fails for this reason. */
+    close,
+    onProgress: link.onProgress,
+
+    async send(message: Uint8Array) {
+      if (ending || !(await link.send(message))) {
+        await broken;
+      }
+    },
+
+    /** What arrived before a drop can still be read. */
+    async receive(): Promise<Uint8Array> {
+      if (unread.length === 0) {
+        await Promise.race([
+          new Promise<void>(resolve => (wakeReader = resolve)),
+          broken,
+        ]);
+      }
+      return unread.shift() ?? broken;
+    },
+  };
+}

@@ -1,0 +1,128 @@
+import type { Data } from '../../model/data';
+import type { Movie } from '../../model/schemas';
+import type { Rows } from '../../lib/rows';
+import { eachInSteps, type Task } from '../../lib/task';
+import { isImdbId } from '../../movies/movieId';
+import { indexMovies } from '../../movies/resolver';
+import { hasOwnLink, type FileRow } from './fileRow';
+import { indexLooseTitles } from './looseTitles';
+import { certain, doubtful, sentences, type Match } from './match';
+import { matchByTitle } from './matchTitle';
+import { mapInSteps } from './progress';
+import { indexRewordings } from './rewordings';
+
+/** Tells which ids are claimed by rows that the file itself holds apart. */
+function* contested<Item>(
+  items: readonly Item[],
+  idOf: (item: Item) => string,
+  rowOf: (item: Item) => FileRow,
+): Task<Set<string>> {
+  const claims = new Map<string, string>();
+  const ids = new Set<string>();
+  yield* eachInSteps(items, item => {
+    const { key, flaw } = rowOf(item);
+    const id = idOf(item);
+    if (!flaw) {
+      if ((claims.get(id) ?? key) !== key) {
+        ids.add(id);
+      }
+      claims.set(id, key);
+    }
+  });
+  return ids;
+}
+
+/** A site that lists Whiplash 2014 as well means another movie by Whiplash 2013. */
+function* withoutRuledOutGuesses(matches: Match[]): Task<Match[]> {
+  const taken = new Set<string>();
+  yield* eachInSteps(
+    matches,
+    ({ row, movie, options }) =>
+      !row.flaw && options.length === 0 && taken.add(movie.id),
+  );
+  const isRuledOut = ({ row, options }: Match) =>
+    options.length > 1 &&
+    hasOwnLink(row) &&
+    row.movie.year !== null &&
+    !row.caution &&
+    !row.garbled &&
+    options.every(option => option === row.movie || taken.has(option.id));
+  return matches.map(match =>
+    isRuledOut(match) ? certain(match.row, match.row.movie) : match,
+  );
+}
+
+export function* matchRows(
+  rows: FileRow[],
+  data: Data,
+  catalogue: Rows<Movie>,
+): Task<Match[]> {
+  const index = indexMovies(catalogue, data);
+  const twins = yield* contested(
+    rows,
+    row => row.movie.id,
+    row => row,
+  );
+  const needsLoose = rows.some(
+    ({ movie, garbled }) =>
+      (movie.year === null || garbled) && !isImdbId(movie.id),
+  );
+  const loose = yield* indexLooseTitles(needsLoose ? index.all() : []);
+  const lookups = { index, loose, rewordingsOf: indexRewordings(catalogue) };
+
+  function matchMovie(row: FileRow): Match {
+    const { movie } = row;
+    const hasId = isImdbId(movie.id);
+    const known = hasId && index.get(movie.id);
+    if (known) {
+      return certain(row, known);
+    }
+    if (movie.title === '') {
+      return certain({ ...row, flaw: 'It has no title.' }, movie);
+    }
+    if (row.garbled) {
+      const doubt =
+        'Some characters of the title could not be read. Saving the file as UTF-8 mends that.';
+      return doubtful(row, doubt, hasId ? [] : loose.resembling(movie));
+    }
+    return hasId
+      ? certain(row, movie)
+      : matchByTitle(row, lookups, twins.has(movie.id));
+  }
+
+  function matchRow(row: FileRow): Match {
+    const answer = data.importMatches.get(row.key);
+    const settled = row.flaw ? row.movie : answer && index.get(answer.movieId);
+    if (settled) {
+      return certain(row, settled);
+    }
+    const match = matchMovie(row);
+    return row.caution && !match.row.flaw
+      ? doubtful(
+          row,
+          sentences(row.caution, match.doubt),
+          match.options,
+          match.movie,
+        )
+      : match;
+  }
+
+  // Few rows a step, since the first of each year has that year's titles folded.
+  const matches = yield* withoutRuledOutGuesses(
+    yield* mapInSteps(rows, matchRow, 5),
+  );
+  const shared = yield* contested(
+    matches,
+    ({ movie }) => movie.id,
+    ({ row }) => row,
+  );
+  return matches.map(match =>
+    match.note && shared.has(match.movie.id)
+      ? doubtful(
+          match.row,
+          `${match.note} Another row may be the same movie.`,
+          [match.movie],
+        )
+      : match,
+  );
+}

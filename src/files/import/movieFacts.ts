@@ -1,0 +1,53 @@
+import type { Movie } from '../../model/schemas';
+import { sketchMovie } from '../../movies/movie';
+import { deriveId } from '../../movies/movieId';
+import type { RawRow } from './fileRow';
+import { sendableText, sendableYear } from './sendable';
+
+/** Spreadsheets group digits and add decimals: "1,999", "1999.0". */
+const plainNumber = (cell: string) =>
+  /\D/.test(cell)
+    ? cell.replace(/[.,]00?$/, '').replace(/(\d)[\s,.'’](?=\d{3}\b)/g, '$1')
+    : cell;
+
+const readYear = (cell: string) =>
+  sendableYear(
+    Number(cell.length === 4 ? cell : /\b\d{4}\b/.exec(plainNumber(cell))),
+  );
+
+/** From an id, a link, or a number that has lost its `tt` and leading zeros. */
+function readImdbId(cell: string): string | null {
+  const [, digits] =
+    /\btt(\d{1,10})\b/i.exec(cell) ??
+    /^(\d{1,10})$/.exec(plainNumber(cell)) ??
+    [];
+  const number = Number(digits);
+  return number > 0 ? `tt${String(number).padStart(7, '0')}` : null;
+}
+
+/** Undecodable bytes, UTF-8 saved again as Windows-1252, or letters replaced by "?". */
+export const isGarbled = (text: string) =>
+  /\ufffd|Ã[\u0080-\u00bf]|â€|^\?\?|[A-Za-z]\?[a-z]/.test(text);
+
+const ifIntact = (text = '') => (isGarbled(text) ? '' : sendableText(text));
+
+export function readMovie(raw: RawRow, genres: string[]): Movie {
+  const written = raw.title || raw.originalTitle || '';
+  const dated = written.endsWith(')')
+    ? /^(.+)\((\d{4})\)$/.exec(written)
+    : null;
+  const year = readYear(raw.year) ?? readYear(dated?.[2] ?? '');
+  const title = sendableText(
+    dated && Number(dated[2]) === year ? dated[1]! : written,
+  );
+  const originalTitle = ifIntact(raw.originalTitle);
+  return sketchMovie({
+    id: (raw.imdbId && readImdbId(raw.imdbId)) || deriveId(title, year),
+    title,
+    year,
+    genres,
+    director: ifIntact(raw.director),
+    originalTitle:
+      originalTitle && originalTitle !== title ? originalTitle : null,
+  });
+}

@@ -1,0 +1,95 @@
+/** Narrowing and ordering the owner's lists. */
+import { instantOf } from '../lib/dates';
+import {
+  STAR_STEPS,
+  type Movie,
+  type MyRating,
+  type WatchlistItem,
+} from '../model/schemas';
+import { remembered } from '../lib/memoize';
+import type { Rows } from '../lib/rows';
+import { fold } from '../lib/text';
+import { lostMovie } from '../movies/movie';
+import { titleKey } from '../movies/movieId';
+
+export interface Order<Row> {
+  label: string;
+  /** Lower comes first. */
+  rank(row: Row, movie: Movie): number | string;
+}
+
+export interface Entry<Row> {
+  row: Row;
+  movie: Movie;
+  rank: number | string;
+}
+
+export const keyOfEntry = ({ movie }: Entry<unknown>) => movie.id;
+
+const sortTitle = remembered((movie: Movie) =>
+  titleKey(movie.title.replace(/^(the|an?) /i, '')),
+);
+const searchText = remembered((movie: Movie) =>
+  [
+    titleKey(movie.title),
+    fold(movie.originalTitle ?? ''),
+    fold(movie.director),
+    movie.year,
+  ].join(' '),
+);
+const ratedInstant = remembered((rating: MyRating) =>
+  instantOf(rating.ratedAt ?? 0),
+);
+
+const byMovie: Record<'title' | 'newest' | 'oldest', Order<unknown>> = {
+  title: { label: 'Title', rank: (_, movie) => sortTitle(movie) },
+  newest: { label: 'Newest movie', rank: (_, movie) => -(movie.year ?? 0) },
+  oldest: { label: 'Oldest movie', rank: (_, movie) => movie.year ?? Infinity },
+};
+
+export const libraryOrders = {
+  recent: { label: 'Recently rated', rank: rating => -ratedInstant(rating) },
+  best: { label: 'Most stars', rank: rating => -rating.stars },
+  worst: { label: 'Fewest stars', rank: rating => rating.stars },
+  ...byMovie,
+} satisfies Record<string, Order<MyRating>>;
+
+export const watchlistOrders = {
+  recent: { label: 'Recently added', rank: item => -instantOf(item.addedAt) },
+  ...byMovie,
+} satisfies Record<string, Order<WatchlistItem>>;
+
+/** The rows whose title, director or year holds `query`, each with its movie. */
+export function arrange<Row extends { movieId: string }>(
+  rows: Rows<Row>,
+  movies: Rows<Movie>,
+  query: string,
+  order: Order<Row>,
+) {
+  const wanted = titleKey(query);
+  const entries: Entry<Row>[] = [];
+  rows.forEach(row => {
+    const movie = movies.get(row.movieId) ?? lostMovie(row.movieId);
+    if (wanted === '' || searchText(movie).includes(wanted)) {
+      entries.push({ row, movie, rank: order.rank(row, movie) });
+    }
+  });
+  return entries.sort((a, b) =>
+    (a.rank === b.rank ? a.movie.title < b.movie.title : a.rank < b.rank)
+      ? -1
+      : 1,
+  );
+}
+
+/** How many ratings have each number of stars, and how many are shared. */
+export function summarize(ratings: Rows<MyRating>) {
+  const counts = STAR_STEPS.map(() => 0);
+  let sum = 0;
+  let shared = 0;
+  ratings.forEach(rating => {
+    counts[rating.stars * 2 - 1]!++;
+    sum += rating.stars;
+    shared += Number(rating.shared);
+  });
+  return { counts, shared, mean: sum / ratings.size };
+}

@@ -1,0 +1,37 @@
+import { once } from 'es-toolkit/function';
+import type { Movie } from '../../model/schemas';
+import { eachInSteps, runInSlices } from '../../lib/task';
+import type { MovieSource } from '../../ports/MovieSource';
+import { findMovies } from '../search/findMovies';
+import { createSearchIndex } from '../search/searchIndex';
+import { movieOf } from './row';
+import { SHELVES, type Shelf } from './shards';
+
+/** The catalogue inside the app: read when first asked, indexed when first searched. */
+export function createBundledSource(
+  shelves: Pick<Shelf, 'open'>[] = SHELVES,
+): MovieSource {
+  const all = once(async () => {
+    const movies: Movie[] = [];
+    const fetchedAt = Date.now();
+    for (const shelf of shelves) {
+      const lines = (await shelf.open()).default;
+      await runInSlices(
+        eachInSteps(lines, line => movies.push(movieOf(line, fetchedAt))),
+      );
+    }
+    return movies;
+  });
+
+  const indexed = once(async () => {
+    const index = createSearchIndex();
+    await runInSlices(index.add(await all()));
+    return index;
+  });
+
+  return {
+    all,
+    get: async id => (await all()).find(movie => movie.id === id) ?? null,
+    search: async title => runInSlices(findMovies([await indexed()], title)),
+  };
+}

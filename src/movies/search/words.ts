@@ -1,0 +1,87 @@
+import uFuzzy from '@leeoniya/ufuzzy';
+import { memoize } from 'es-toolkit/function';
+import { fold } from '../../lib/text';
+
+const SPELT_OUT: Partial<Record<string, string>> = {
+  '&': ' and ',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+};
+
+const ACCENT = /[\u0300-\u036f]/;
+/** Thai, Japanese, Chinese and Korean, where a word can start at any character. */
+const UNSPACED = /[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]/;
+
+const plainCharacter = memoize((character: string) => {
+  const plain = SPELT_OUT[character] ?? uFuzzy.latinize(fold(character));
+  if (UNSPACED.test(character)) {
+    return ` ${plain} `;
+  }
+  return plain || (ACCENT.test(character) ? '' : ' ');
+});
+
+/** As in Se7en and M3GAN. */
+const DIGIT_AS_LETTER = /[37](?<=[a-z].)(?=[a-z])/g;
+const letterLike = (digit: string) => (digit === '3' ? 'e' : 'v');
+
+/**
+ * Text as search compares it: folded words with one space between them.
+ * Symbols alone, such as "$", stay themselves.
+ */
+export const plainWords = (text: string) =>
+  text
+    .toLowerCase()
+    .replace(/[^a-z0-9 ]/g, plainCharacter)
+    .replace(DIGIT_AS_LETTER, letterLike)
+    .replace(/ {2,}/g, ' ')
+    .trim() || text.trim();
+
+export const withoutSpaces = (words: string) => words.split(' ').join('');
+
+const SAME_WORDS = [
+  '1 one i',
+  '2 two ii',
+  '3 three iii',
+  '4 four iv',
+  '5 five v',
+  '6 six vi',
+  '7 seven vii',
+  '8 eight viii',
+  '9 nine ix',
+  '10 ten x',
+  '11 eleven',
+  '12 twelve',
+  '13 thirteen',
+  '1st first',
+  '2nd second',
+  '3rd third',
+  '4th fourth',
+  '5th fifth',
+  '6th sixth',
+  '7th seventh',
+  '8th eighth',
+  '9th ninth',
+  '13th thirteenth',
+  'dr doctor',
+  'mr mister',
+  'pt part',
+  'st saint',
+  'vol volume',
+  'vs versus v',
+].map(forms => forms.split(' '));
+
+/** "I", "V" and "X" are left out, since they are seldom numbers. */
+const FORMS = new Map(
+  SAME_WORDS.flatMap(forms =>
+    forms
+      .filter(form => !/^[ivx]$/.test(form))
+      .map(form => [form, forms] as const),
+  ),
+);
+
+/** The word, and its other forms as a number or an abbreviation. */
+export const formsOf = (word: string) => FORMS.get(word) ?? [word];
+
+const ARTICLES = new Set('the a an le la les l el il der das'.split(' '));
+export const isArticle = (word: string) => ARTICLES.has(word);

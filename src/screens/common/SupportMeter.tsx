@@ -1,0 +1,39 @@
+import Svg, { Rect } from 'react-native-svg';
+import { AppText } from '../../components/AppText';
+import { Inline } from '../../components/Stack';
+import type { Movie } from '../../model/schemas';
+import { counted } from '../../lib/text';
+import { palette } from '../../theme';
+
+/** How many raters light each bar. */
+const BARS = [1, 2, 4, 8];
+
+const FAME = ['No peers', 'Niche', 'Fairly known', 'Well known', 'Famous'];
+
+export const backingText = (raters: number, { fame }: Movie) =>
+  raters > 0 ? counted(raters, 'peer') : FAME[fame];
+
+/** How much evidence stands behind a pick: its raters, or else its fame. */
+export function Backing({ raters, movie }: { raters: number; movie: Movie }) {
+  return (
+    <Inline gap="xs">
+      {raters > 0 && (
+        <Svg aria-hidden width={18} height={12}>
+          {BARS.map((least, at) => (
+            <Rect
+              key={least}
+              x={at * 5}
+              y={9 - at * 3}
+              width={3}
+              height={3 + at * 3}
+              fill={raters >= least ? palette.soft : palette.line}
+            />
+          ))}
+        </Svg>
+      )}
+      <AppText variant="tiny" tone="quiet">
+        {backingText(raters, movie)}
+      </AppText>
+    </Inline>
+  );
+}

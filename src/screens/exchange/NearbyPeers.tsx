@@ -1,0 +1,71 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Stack } from '../../components/Stack';
+import { StatusDot } from '../../components/StatusDot';
+import { isUnderWay, listNeighbours } from '../../exchange/encounters';
+import { useData } from '../../stores/hooks';
+import { palette, space } from '../../theme';
+import { Halo } from './ScanRings';
+import { NeighbourRow } from './NearbyPeerRow';
+import { RadioBanner } from './Obstacles';
+import { SendSummary } from './SendSummary';
+import { useExchange } from './useExchange';
+
+export function Neighbours() {
+  const alias = useData(data => data.profile.alias);
+  const { radio, nearby, earlier, encounter } = useExchange(state => state);
+  const neighbours = listNeighbours(nearby, earlier, encounter);
+  const isLooking = radio === 'on' || radio === 'unseen';
+
+  return (
+    <>
+      <RadioBanner />
+      <ScrollView contentContainerStyle={styles.page}>
+        <Stack padded style={styles.status}>
+          <StatusDot
+            word={isLooking ? `On the air as ${alias}` : 'Paused'}
+            tone={isLooking ? 'good' : 'soft'}
+            pulsing={isLooking}
+          />
+        </Stack>
+        {neighbours.map(neighbour => (
+          <NeighbourRow
+            key={neighbour.handle}
+            neighbour={neighbour}
+            canConnect={!isUnderWay(encounter)}
+          />
+        ))}
+        <Stack gap="m" style={styles.rest}>
+          {neighbours.length === 0 && (
+            <>
+              <Halo live={isLooking} />
+              <AppText variant="title" centered>
+                {isLooking ? 'Looking for people…' : 'Waiting to search'}
+              </AppText>
+              <AppText variant="small" tone="soft" centered>
+                {isLooking
+                  ? 'Ask them to open Foyer and tap Start exchange, a few steps from you.'
+                  : 'Tap Turn on above, and the search resumes by itself.'}
+              </AppText>
+            </>
+          )}
+        </Stack>
+        <Stack padded>
+          <SendSummary />
+        </Stack>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, paddingBottom: space.s },
+  status: { borderBottomWidth: 1, borderColor: palette.line },
+  rest: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    maxWidth: 280,
+    paddingTop: space.l,
+  },
+});

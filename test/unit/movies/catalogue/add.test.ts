@@ -1,0 +1,113 @@
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { addFilms } from '../../../../scripts/catalogue/add';
+import {
+  readShelves,
+  writeShelves,
+} from '../../../../scripts/catalogue/shardFiles';
+import { films } from '../../../stand-ins/movies';
+
+const shelved = [
+  films.alien,
+  films.heat,
+  { ...films.heat, id: 'tt9000001' },
+  { ...films.up, id: 'up-2009' },
+];
+let folder;
+
+beforeEach(() => {
+  folder = mkdtempSync(join(tmpdir(), 'foyer-shelves-'));
+  writeShelves(folder, shelved);
+});
+afterEach(() => rmSync(folder, { recursive: true }));
+
+function add(csv) {
+  writeFileSync(join(folder, 'list.csv'), csv);
+  return addFilms(join(folder, 'list.csv'), folder);
+}
+
+const CLEAN =
+  'imdb_id,title,year,genres,actors\ntt0054215,Psycho,1960,Horror|Sci-Fi,Zoë Ré|Al Bo\n';
+
+test.each([
+  ['as documented', CLEAN],
+  [
+    'by Excel in Europe',
+    `\ufeff${CLEAN.replace(/,/g, ';').replace(/\n/g, '\r\n')}`,
+  ],
+  [
+    'as Unicode text',
+    Buffer.from(`\ufeff${CLEAN.replace(/,/g, '\t')}`, 'utf16le'),
+  ],
+  ['with a title and empty rows', `Club list\n\n${CLEAN},,,,\n`],
+  ['twice over', CLEAN + CLEAN],
+  [
+    'by hand',
+    'Year, TITLE ,Cast,Genre,IMDb ID\n1960.0,Psycho,"Zoë Ré, Al Bo","horror, science fiction",54215',
+  ],
+])('a list saved %s puts one line on its decade’s shelf', async (_, csv) => {
+  expect(await add(csv)).toBe('Added 1 film and updated 0 films.');
+  expect(readFileSync(join(folder, '1960s.json'), 'utf8')).toBe(
+    '[\n["tt0054215","Psycho","","",1960,"Horror|Sci-Fi","","Zoë Ré|Al Bo","",1]\n]\n',
+  );
+});
+
+test('a row updates the film it names, and its empty cells erase nothing', async () => {
+  const csv =
+    'imdb_id,title,year,director,poster\n,Alien,1979,,posters/alien.jpg\ntt1049413,Up,2009,,\n';
+  expect(await add(csv)).toBe('Added 0 films and updated 2 films.');
+  expect(readShelves(folder)).toEqual([
+    { ...films.alien, posterUrl: 'posters/alien.jpg' },
+    shelved[1],
+    shelved[2],
+    films.up,
+  ]);
+  expect(await add(csv)).toBe('Added 0 films and updated 0 films.');
+});
+
+test('a list’s own numbering is not an IMDb id, and unknown columns are named', async () => {
+  expect(await add('id,title,year,budget\n7,Night Ferry,2021,9\n')).toContain(
+    'Ignored columns: budget.',
+  );
+  expect(readShelves(folder).pop().id).toBe('nightferry-2021');
+});
+
+test('every bad row is reported by its line, and nothing is written', async () => {
+  const lines = [
+    'imdb_id,title,year,genres,poster',
+    ',"Good, on\ntwo lines",2001,Drama,',
+    ',No Year,soon,,',
+    'abc,Bad Id,2001,Polka,',
+    ',Remote,2001,,https://example.com/a.jpg',
+    'tt0078748,Another Film,2001,,',
+    ',Heat,1995,,',
+    ',Good on two lines,2001,Comedy,',
+    ',Am\ufffdlie,2001,,',
+    ',I, Robot,2004,Action,,x',
+    ',"Cut off,2001',
+  ];
+  const { message } = await add(lines.join('\n')).catch(error => error);
+  expect(message.split('\n')).toEqual(
+    [
+      'Line 4: year “soon”',
+      'Line 5: genres “Polka”',
+      'Line 5: id “abc”',
+      'Line 6: posterUrl',
+      'Line 7: tt0078748 is the id of Alien (1979)',
+      'Line 8: several films have this title and year',
+      'Line 9: line 2 gives other facts',
+      'Line 10: “Am\ufffdlie” has lost letters',
+      'Line 11: there are more cells than headings',
+      'Line 12: a quotation mark is not closed',
+      '10 problems. Nothing was written.',
+    ].map(start => expect.stringContaining(start)),
+  );
+  expect(readShelves(folder)).toEqual(shelved);
+});
+
+test('a file without the two needed columns is refused', async () => {
+  await expect(add('title,director\nAlien,Ridley Scott\n')).rejects.toThrow(
+    'at least title and year',
+  );
+});

@@ -1,0 +1,55 @@
+import { countBy } from 'es-toolkit/array';
+import { filmSchema, lineOf } from '../../../../scripts/catalogue/film';
+import { createBundledSource } from '../../../../src/movies/catalogue/bundledSource';
+import { SHELVES } from '../../../../src/movies/catalogue/shards';
+
+const source = createBundledSource();
+const titlesWhere = async isFaulty =>
+  (await source.all()).filter(isFaulty).map(film => film.title);
+
+test('every film fits the schema, under an IMDb id or its derived one', async () => {
+  expect(
+    await titlesWhere(film => !filmSchema.safeParse(film).success),
+  ).toEqual([]);
+});
+
+test('no two films share an id', async () => {
+  const uses = countBy(await source.all(), film => film.id);
+  expect(await titlesWhere(film => uses[film.id] > 1)).toEqual([]);
+});
+
+test('every line is one that the script would write', async () => {
+  const shelves = await Promise.all(SHELVES.map(shelf => shelf.open()));
+  expect((await source.all()).map(lineOf)).toEqual(
+    shelves.flatMap(shelf => shelf.default),
+  );
+});
+
+test('the catalogue is broad, recent and international', async () => {
+  const films = await source.all();
+  expect(films.length).toBeGreaterThanOrEqual(4000);
+  expect(films.filter(film => film.year >= 2019).length).toBeGreaterThanOrEqual(
+    600,
+  );
+  expect(
+    films.filter(film => film.language && film.language !== 'en').length,
+  ).toBeGreaterThanOrEqual(600);
+});
+
+test('a film is found by its id', async () => {
+  expect(await source.get('tt0245429')).toMatchObject({
+    title: 'Spirited Away',
+    year: 2001,
+    language: 'ja',
+    director: 'Hayao Miyazaki',
+  });
+  expect(await source.get('tt0000000')).toBeNull();
+});
+
+test('a shelf is opened once, and only when asked for', async () => {
+  const open = jest.fn(SHELVES[0].open);
+  const lazy = createBundledSource([{ open }]);
+  expect(open).not.toHaveBeenCalled();
+  await Promise.all([lazy.all(), lazy.search('m'), lazy.get('tt0022100')]);
+  expect(open).toHaveBeenCalledTimes(1);
+});

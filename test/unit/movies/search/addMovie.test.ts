@@ -1,0 +1,129 @@
+import { draftSchema } from '../../../../src/movies/movieDraft';
+import { peerOpinions } from '../../../../src/people/peerOpinions';
+import { films, fixedSource } from '../../../stand-ins/movies';
+import { startPhone } from '../../../support/phone';
+import { createRoom, swap } from '../../../support/swap';
+
+const facts = (title, year, director = '') => ({
+  title,
+  year,
+  director,
+  genres: [],
+});
+
+async function addAndRate(phone, movieFacts, stars) {
+  const { movieId } = await phone.search.addMovie(movieFacts);
+  const movie = phone.movies.index().get(movieId);
+  await phone.library.rate(movie, stars);
+  return movie;
+}
+
+function expectOneMovie(phone, id, mine, theirs) {
+  const data = phone.data.get();
+  expect(new Set([...data.movies.keys(), ...data.peerMovies.keys()])).toEqual(
+    new Set([id]),
+  );
+  expect(data.ratings.get(id).stars).toBe(mine);
+  expect(peerOpinions(data, id).map(opinion => opinion.stars)).toEqual([
+    theirs,
+  ]);
+}
+
+test.each([
+  [' \u202e ', '1999', 'Enter the title.'],
+  ['x'.repeat(301), '1999', 'Use 300 characters or fewer.'],
+  ['Heat', '95', 'Enter a year of four digits.'],
+  ['Heat', '1066', 'Enter a year from 1870 to 2200.'],
+])('the form refuses bad input %#', (title, year, message) => {
+  expect(draftSchema.safeParse(facts(title, year)).error.issues).toMatchObject([
+    { message },
+  ]);
+});
+
+test('an added movie is still there after a restart', async () => {
+  const phone = await startPhone();
+  await phone.search.addMovie(
+    draftSchema.parse(facts(' De  Noorderlingen', '1992')),
+  );
+  const { data } = await startPhone({ disk: phone.disk });
+  expect(data.get().movies.get('denoorderlingen-1992').title).toBe(
+    'De Noorderlingen',
+  );
+});
+
+test('a failed save is reported and adds nothing', async () => {
+  const phone = await startPhone();
+  phone.storage.writesLeft = 0;
+  expect(await phone.search.addMovie(facts('Abel', 1986))).toEqual({
+    kind: 'failed',
+  });
+  expect(phone.notice().isError).toBe(true);
+  expect(phone.data.get().movies.size).toBe(0);
+});
+
+test('a known title and year opens that movie', async () => {
+  const phone = await startPhone();
+  expect(await phone.search.addMovie(facts('AMELIE', 2001, 'jeunet'))).toEqual({
+    kind: 'open',
+    movieId: films.amelie.id,
+  });
+  expect(phone.data.get().movies.size).toBe(0);
+});
+
+test('namesakes are put to the owner, and stay apart if they say so', async () => {
+  const { search } = await startPhone();
+  const other = facts('Heat', 1995, 'Someone Else');
+  expect(await search.addMovie(other)).toEqual({
+    kind: 'ask',
+    namesakes: [films.heat],
+  });
+  const { movieId } = await search.addAnother(other);
+  const { namesakes } = await search.addMovie(facts('Heat', 1995));
+  expect(namesakes.map(movie => movie.id)).toEqual([films.heat.id, movieId]);
+});
+
+test('a correction keeps the id, which a later movie of the old title does not take', async () => {
+  const phone = await startPhone();
+  const movie = await addAndRate(phone, facts('Able', 1986), 4);
+  await phone.search.correctMovie(movie, facts('Abel', 1986));
+  const later = await addAndRate(phone, facts('Able', 1986), 2);
+  const { movies, ratings } = phone.data.get();
+  expect([
+    movies.get('able-1986').title,
+    ratings.get('able-1986').stars,
+  ]).toEqual(['Abel', 4]);
+  expect([later.title, ratings.get(later.id).stars]).toEqual(['Able', 2]);
+});
+
+test('a correction to a catalogue movie moves the rating to it', async () => {
+  const phone = await startPhone();
+  const movie = await addAndRate(phone, facts('Alein', 1979), 4);
+  expect(await phone.search.correctMovie(movie, facts('Alien', 1979))).toEqual({
+    kind: 'open',
+    movieId: films.alien.id,
+  });
+  expect([...phone.data.get().ratings.keys()]).toEqual([films.alien.id]);
+});
+
+test.each([
+  ['both add it', [], 'amelie-2001'],
+  ['only one knows its IMDb id', [films.amelie], films.amelie.id],
+])(
+  'two phones have one movie with both ratings when %s',
+  async (_, catalogue, id) => {
+    const room = createRoom();
+    const ana = await room.startPhone({
+      alias: 'Ana',
+      source: fixedSource(catalogue),
+    });
+    const ben = await room.startPhone({
+      alias: 'Ben',
+      source: fixedSource([]),
+    });
+    await addAndRate(ana, facts('Amélie', 2001), 5);
+    await addAndRate(ben, facts('amelie!', 2001), 3);
+    await swap(ana, ben);
+    expectOneMovie(ana, id, 5, 3);
+    expectOneMovie(ben, id, 3, 5);
+  },
+);

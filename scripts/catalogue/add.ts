@@ -5,17 +5,17 @@ import { runInSlices } from '../../src/lib/task';
 import { counted } from '../../src/lib/text';
 import { mergeRows } from './merge';
 import { readSheet } from './sheet';
-import { readShelves, writeShelves } from './shardFiles';
+import { readShards, writeShards } from './shardFiles';
 
 const MAX_FILE_BYTES = 100 * MB;
 
-/** Merges a CSV into the shelves in `folder`, whole or not at all, and says what it did. */
+/** Merges a CSV into the shards in `folder`, whole or not at all, and says what it did. */
 export async function addFilms(path: string, folder: string): Promise<string> {
   checkBytes(statSync(path).size, MAX_FILE_BYTES);
   const pieces = await runInSlices(decode(readFileSync(path)));
   const { rows, ignored } = readSheet(pieces.join(''));
   const { problems, films, added, updated } = mergeRows(
-    readShelves(folder),
+    readShards(folder),
     rows,
   );
   if (problems.length > 0) {
@@ -26,7 +26,7 @@ export async function addFilms(path: string, folder: string): Promise<string> {
       ].join('\n'),
     );
   }
-  writeShelves(folder, films);
+  writeShards(folder, films);
   const done = `Added ${counted(added, 'film')} and updated ${counted(updated, 'film')}.`;
   return ignored.length > 0
     ? `${done} Ignored columns: ${ignored.join(', ')}.`

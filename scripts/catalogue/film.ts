@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Line } from '../../src/movies/catalogue/row';
+import type { Row } from '../../src/movies/catalogue/row';
 import { isBundledPoster } from '../../src/components/poster/bundledPath';
 import type { Movie } from '../../src/model/schemas';
 import { GENRES, MOVIE_LIMITS } from '../../src/movies/movie';
@@ -49,8 +49,8 @@ export const filmSchema = z
     },
   );
 
-export function lineOf(film: Movie): Line {
-  const line: Line = [
+export function rowOf(film: Movie): Row {
+  const line: Row = [
     film.id,
     film.title,
     film.originalTitle ?? '',

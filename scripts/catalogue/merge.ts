@@ -6,9 +6,9 @@ import { quoted } from '../../src/files/fileError';
 import { readGenres } from '../../src/files/import/vocabulary';
 import type { Movie } from '../../src/model/schemas';
 import { copyOf, listOf, rowsBy } from '../../src/lib/rows';
-import { sketchMovie } from '../../src/movies/movie';
+import { partialMovie } from '../../src/movies/movie';
 import { deriveId, isImdbId, titleKey } from '../../src/movies/movieId';
-import { indexMovies, type MovieIndex } from '../../src/movies/resolver';
+import { createResolver, type MovieResolver } from '../../src/movies/resolver';
 import { filmSchema } from './film';
 import type { Cells, SheetRow } from './sheet';
 
@@ -51,7 +51,7 @@ function factsIn(cells: Cells) {
 
 type Facts = ReturnType<typeof factsIn>;
 
-function filmsMeantBy({ id, title, year }: Facts, index: MovieIndex) {
+function filmsMeantBy({ id, title, year }: Facts, index: MovieResolver) {
   const byId = index.get(id);
   return byId
     ? [byId]
@@ -94,7 +94,7 @@ function doubtsAbout(facts: Facts, [known, ...others]: Movie[]): string[] {
 /** A row updates the film with its id, or else with its title and year, or else is new. */
 export function mergeRows(catalogue: Movie[], rows: SheetRow[]) {
   const before = rowsBy(catalogue, 'id');
-  const index = indexMovies(before, {
+  const index = createResolver(before, {
     movies: new Map(),
     peerMovies: new Map(),
   });
@@ -105,7 +105,7 @@ export function mergeRows(catalogue: Movie[], rows: SheetRow[]) {
     const facts = factsIn(cells);
     const meant = filmsMeantBy(facts, index);
     const key = meant[0]?.id ?? facts.id;
-    const film = sketchMovie({
+    const film = partialMovie({
       fame: 1,
       ...meant[0],
       ...facts,

@@ -3,7 +3,7 @@ import { listOf, type Rows } from '../lib/rows';
 import { fold } from '../lib/text';
 import type { NearbyPhone } from '../ports/PeerLink';
 import type { Introduction } from './runExchange';
-import { SETBACKS, type Outcome } from './outcomes';
+import { FAILURES, type Outcome } from './outcomes';
 import type { Sender } from './payload';
 
 /** An exchange with one phone, as the screen follows it. */
@@ -25,7 +25,7 @@ export interface Encounter extends NearbyPhone {
   outcome: Outcome | null;
 }
 
-export interface Neighbour extends NearbyPhone {
+export interface NearbyPeer extends NearbyPhone {
   inRange: boolean;
   encounter?: Encounter;
 }
@@ -34,11 +34,11 @@ export interface Neighbour extends NearbyPhone {
  * Everyone in range, with our last encounter. The latest one stays listed when
  * its phone is out of sight, so that the owner can read what went wrong.
  */
-export function listNeighbours(
+export function listNearbyPeers(
   nearby: readonly NearbyPhone[],
   earlier: Rows<Encounter>,
   latest: Encounter | null,
-): Neighbour[] {
+): NearbyPeer[] {
   const inRange = nearby.map(phone => ({
     ...phone,
     inRange: true,
@@ -65,7 +65,7 @@ export function statusOf(encounter?: Encounter): ExchangeSession['state'] {
   }
   const { stage, outcome } = encounter;
   if (outcome) {
-    return outcome === 'done' ? outcome : SETBACKS[outcome].state;
+    return outcome === 'done' ? outcome : FAILURES[outcome].state;
   }
   return stage === 'transferring' || stage === 'saving'
     ? 'transferring'

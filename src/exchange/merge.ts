@@ -2,8 +2,8 @@ import type { Data } from '../model/data';
 import type { ExchangeSession, Movie } from '../model/schemas';
 import { copyOf, withRow, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
-import { sketchMovie } from '../movies/movie';
-import { indexMovies } from '../movies/resolver';
+import { partialMovie } from '../movies/movie';
+import { createResolver } from '../movies/resolver';
 import { reconcile } from '../movies/reconcile';
 import { ratingsOf } from '../people/ratingsOf';
 import type { ReceivedRating, Sender } from './payload';
@@ -66,15 +66,15 @@ function* adoptMovies(
   catalogue: Rows<Movie>,
   received: readonly ReceivedRating[],
 ) {
-  const index = indexMovies(catalogue, data);
+  const index = createResolver(catalogue, data);
   const movies = draftOf(data.peerMovies);
   const ratings: ReceivedRating[] = [];
   yield* eachInSteps(received, ({ movie, stars, updatedAt }) => {
-    const id = index.settledId(movie);
+    const id = index.canonicalId(movie);
     const { title, year, genres } = index.get(id) ?? movie;
     const facts = { id, title, year, genres };
     if (!movies.rows().has(id)) {
-      movies.set(id, sketchMovie(facts));
+      movies.set(id, partialMovie(facts));
     }
     ratings.push({ movie: facts, stars, updatedAt });
   });
@@ -87,7 +87,7 @@ function* upsert(
   catalogue: Rows<Movie>,
   { peer, ratings, session, now }: Delivery,
 ) {
-  const index = indexMovies(catalogue, data);
+  const index = createResolver(catalogue, data);
   const before = ratingsOf(data, peer.peerId);
   const held = draftOf(before);
   const updated = new Set<string>();
@@ -95,7 +95,7 @@ function* upsert(
   const isFarAhead = (time: number) => time > now + CLOCK_SKEW_MS;
 
   yield* eachInSteps(ratings, ({ movie, stars, updatedAt }) => {
-    const movieId = index.settledId(movie);
+    const movieId = index.canonicalId(movie);
     const old = held.rows().get(movieId);
     if (
       old &&

@@ -1,6 +1,6 @@
 /** What phones say over a secure channel: a byte for the kind, then its body. */
 import { concatBytes } from '@noble/hashes/utils.js';
-import { Breakdown } from './channel/channelError';
+import { ChannelError } from './channel/channelError';
 import { sealedLength } from './channel/records';
 import type { SecureChannel } from './channel/secureChannel';
 import { MAX_BYTES_ON_AIR } from './channel/wire';
@@ -18,7 +18,7 @@ export const say = (
 export async function hear(channel: SecureChannel, kind: Kind) {
   const message = await channel.receive();
   if (message[0] !== KINDS[kind]) {
-    throw new Breakdown('garbled');
+    throw new ChannelError('garbled');
   }
   return message.subarray(1);
 }

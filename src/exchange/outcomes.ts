@@ -1,7 +1,7 @@
-import type { BreakReason } from './channel/channelError';
+import type { ChannelErrorReason } from './channel/channelError';
 
-export type Setback = BreakReason | 'declined' | 'notSaved';
-export type Outcome = 'done' | Setback;
+export type FailureReason = ChannelErrorReason | 'declined' | 'notSaved';
+export type Outcome = 'done' | FailureReason;
 
 interface Explanation {
   state: 'failed' | 'cancelled';
@@ -18,7 +18,7 @@ const failed = (message: string, advice: string): Explanation => ({
   advice,
 });
 
-export const SETBACKS: Record<Setback, Explanation> = {
+export const FAILURES: Record<FailureReason, Explanation> = {
   cancelled: {
     state: 'cancelled',
     message: 'You called it off',

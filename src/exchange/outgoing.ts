@@ -1,20 +1,20 @@
 /** What leaves the phone. The payload and its preview are both made from these. */
 import type { Movie, MyRating } from '../model/schemas';
-import { remembered } from '../lib/memoize';
+import { memoizeWeak } from '../lib/memoize';
 import { listOf, type Rows } from '../lib/rows';
 import { codePoints } from '../lib/text';
 import { isMovieYear, lostMovie, MOVIE_LIMITS } from '../movies/movie';
 import { MAX_RATINGS, tidy, type PayloadRow } from './payload';
 
 /** The shared ratings, most recently updated first, up to the limit. */
-export const outgoingRatings = remembered((ratings: Rows<MyRating>) =>
+export const outgoingRatings = memoizeWeak((ratings: Rows<MyRating>) =>
   listOf(ratings)
     .filter(({ shared, movieId }) => shared && canTravel(movieId))
     .sort((a, b) => b.updatedAt - a.updatedAt)
     .slice(0, MAX_RATINGS),
 );
 
-export const tallyOutgoing = remembered((ratings: Rows<MyRating>) => {
+export const tallyOutgoing = memoizeWeak((ratings: Rows<MyRating>) => {
   const sent = outgoingRatings(ratings).length;
   const kept = listOf(ratings).filter(({ shared }) => !shared).length;
   return { sent, kept, leftOut: ratings.size - sent - kept };

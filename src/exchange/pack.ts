@@ -15,13 +15,13 @@ const ROWS_A_STEP = 200;
 type Library = Pick<OwnData, 'ratings' | 'movies'>;
 
 /** A deflated payload, and how many ratings are in it. */
-export interface Parcel {
+export interface EncodedPayload {
   bytes: Uint8Array;
   count: number;
 }
 
 /**
- * Returns how to get the library as a parcel. A call made early saves time
+ * Returns how to get the library as a payload. A call made early saves time
  * later, yet no call resolves with anything but what is shared at that moment.
  */
 export function createPacker(
@@ -29,17 +29,17 @@ export function createPacker(
   sender: Sender,
   clock: Clock,
 ) {
-  let packing: (Library & { parcel: Promise<Parcel> }) | undefined;
+  let packing: (Library & { payload: Promise<EncodedPayload> }) | undefined;
 
-  return async function currentParcel(): Promise<Parcel> {
+  return async function currentPayload(): Promise<EncodedPayload> {
     const finished = packing;
-    await finished?.parcel;
+    await finished?.payload;
     const { ratings, movies } = await library();
     if (packing?.ratings !== ratings || packing.movies !== movies) {
       const task = pack({ ratings, movies }, sender, clock.now());
-      packing = { ratings, movies, parcel: runInSlices(task) };
+      packing = { ratings, movies, payload: runInSlices(task) };
     }
-    return packing === finished ? packing.parcel : currentParcel();
+    return packing === finished ? packing.payload : currentPayload();
   };
 }
 
@@ -47,7 +47,7 @@ export function* pack(
   { ratings, movies }: Library,
   { peerId, alias }: Sender,
   now: number,
-): Task<Parcel> {
+): Task<EncodedPayload> {
   const sentAt = new Date(now).toISOString();
   const empty = { v: PAYLOAD_VERSION, peerId, alias, sentAt, ratings: [] };
   let sent = outgoingRatings(ratings);

@@ -2,7 +2,7 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import { once } from 'es-toolkit/function';
 import { z } from 'zod';
-import { Breakdown } from './channel/channelError';
+import { ChannelError } from './channel/channelError';
 import { inflate } from './channel/compression';
 import { MAX_ALIAS_LENGTH } from '../people/alias';
 import { parseJson } from '../lib/json';
@@ -61,7 +61,7 @@ export function* unpack(
   yield;
   const json = parseJson(text);
   if (check(versionSchema, json).v !== PAYLOAD_VERSION) {
-    throw new Breakdown('unknownVersion');
+    throw new ChannelError('unknownVersion');
   }
   const { peerId, ratings } = check(envelopeSchema, json);
   if (peerId !== provedPeerId) {
@@ -104,5 +104,5 @@ const check = <Value>(schema: z.ZodType<Value>, value: unknown) =>
   schema.safeParse(value).data ?? refuse();
 
 function refuse(): never {
-  throw new Breakdown('garbled');
+  throw new ChannelError('garbled');
 }

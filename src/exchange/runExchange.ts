@@ -1,6 +1,6 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { noop } from 'es-toolkit/function';
-import { Breakdown, reasonOf } from './channel/channelError';
+import { ChannelError, reasonOf } from './channel/channelError';
 import { secure, type SecureChannel } from './channel/secureChannel';
 import type { Wire } from './channel/wire';
 import type { Identity } from '../model/schemas';
@@ -8,7 +8,7 @@ import { runInSlices } from '../lib/task';
 import type { Connection, LinkProgress } from '../ports/PeerLink';
 import { hear, say } from './messages';
 import type { Outcome } from './outcomes';
-import type { Parcel } from './pack';
+import type { EncodedPayload } from './pack';
 import { readAlias, unpack, type ReceivedRating, type Sender } from './payload';
 import { startWatchdog } from './watchdog';
 
@@ -25,7 +25,7 @@ export interface Speaker extends Sender {
   /** Resolves if the owner accepts. To decline, close the wire. */
   ask(peer: Introduction): Promise<void>;
   /** Called only once both owners have accepted. */
-  release(): Promise<Parcel>;
+  release(): Promise<EncodedPayload>;
   onProgress(progress: LinkProgress): void;
   onSent(count: number): void;
   /** False if the ratings could not be stored. */
@@ -35,7 +35,7 @@ export interface Speaker extends Sender {
 }
 
 /** One exchange, from the handshake to hanging up. It never rejects. */
-export async function converse(
+export async function runExchange(
   wire: Wire,
   role: Connection['role'],
   me: Speaker,
@@ -49,7 +49,7 @@ export async function converse(
     await say(channel, 'hello', utf8fromString(me.alias));
     const alias = readAlias(await hear(channel, 'hello'));
     if (peerId === me.peerId) {
-      throw new Breakdown('garbled');
+      throw new ChannelError('garbled');
     }
     return { peerId, alias, code };
   }
@@ -109,7 +109,7 @@ export async function converse(
       return reasonOf(error);
     }
     // Both phones count the same minute, and the first to finish hangs up.
-    return watchdog.isAboutToBark() ? 'timedOut' : meaningOfHangUp;
+    return watchdog.isNearTimeout() ? 'timedOut' : meaningOfHangUp;
   } finally {
     watchdog.stop();
     wire.close('hungUp');

@@ -2,7 +2,7 @@ import { v4 as uuid } from 'uuid';
 import type { Data } from '../model/data';
 import type { ExchangeSession } from '../model/schemas';
 import { withRow } from '../lib/rows';
-import { SETBACKS, type Setback } from './outcomes';
+import { FAILURES, type FailureReason } from './outcomes';
 
 export const newSession = (startedAt: number): ExchangeSession => ({
   id: uuid(),
@@ -22,11 +22,11 @@ export const newSession = (startedAt: number): ExchangeSession => ({
 });
 
 export function endedBy(
-  setback: Setback,
+  failure: FailureReason,
   session: ExchangeSession,
   endedAt: number,
 ): ExchangeSession {
-  const { state, message } = SETBACKS[setback];
+  const { state, message } = FAILURES[failure];
   return {
     ...session,
     state,

@@ -3,16 +3,16 @@ const CEILING_MS = 15 * 60_000;
 /** How much sooner the other phone's time can run out than ours. */
 const LEAD_MS = 3000;
 
-/** Barks after a minute in which nothing happened, or a quarter of an hour in all. */
-export function startWatchdog(bark: () => void) {
-  const ceiling = countDown(CEILING_MS, bark);
-  let patience = countDown(PATIENCE_MS, bark);
+/** Times out after a minute in which nothing happened, or a quarter of an hour in all. */
+export function startWatchdog(onTimeout: () => void) {
+  const ceiling = countDown(CEILING_MS, onTimeout);
+  let patience = countDown(PATIENCE_MS, onTimeout);
   return {
     feed(ms = PATIENCE_MS) {
       patience.cancel();
-      patience = countDown(ms, bark);
+      patience = countDown(ms, onTimeout);
     },
-    isAboutToBark: () => patience.isNearlyUp() || ceiling.isNearlyUp(),
+    isNearTimeout: () => patience.isNearlyUp() || ceiling.isNearlyUp(),
     stop() {
       patience.cancel();
       ceiling.cancel();

@@ -1,10 +1,10 @@
 import { cleanText } from '../lib/text';
 
 /** Why a file cannot be read or made, in words for the owner. */
-export class Refusal extends Error {}
+export class FileError extends Error {}
 
 export const messageOf = (error: unknown, otherwise: string) =>
-  error instanceof Refusal ? error.message : otherwise;
+  error instanceof FileError ? error.message : otherwise;
 
 /** A file's own words as a message cites them, however long they are. */
 export const quoted = (cell: string) =>

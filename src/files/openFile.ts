@@ -2,18 +2,17 @@ import { partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { MAX_BACKUP_BYTES } from './backup/format';
 import { isOwnFile, readOwnFile, type OwnFile } from './backup/readExport';
-import { eachInSteps, type Task } from '../lib/task';
+import { eachInSteps, type Task, scaleProgress } from '../lib/task';
 import type { PickedFile } from '../ports/Files';
 import { decode } from './import/decode';
 import type { ImportFile, RawRows } from './import/fileRow';
 import { interpret } from './import/interpret';
 import { parseJsonPieces } from './import/json';
 import { checkBytes, checkRowCount, IMPORT_LIMITS } from './import/limits';
-import { stretch } from './import/progress';
 import type { Answers } from './import/question';
 import { readTable } from './import/readTable';
 import { readTrakt } from './import/readTrakt';
-import { Refusal } from './fileError';
+import { FileError } from './fileError';
 import { unzipLists, WORKBOOK } from './import/zip';
 
 export interface LoadedFile {
@@ -44,7 +43,7 @@ export async function loadFile({
 }
 
 /**
- * Tells what a file is by its content, and reads it. Throws a `Refusal`, which
+ * Tells what a file is by its content, and reads it. Throws a `FileError`, which
  * is a `Question` if the owner can settle it.
  */
 export function* openFile(
@@ -53,15 +52,15 @@ export function* openFile(
 ): Task<OpenedFile> {
   const opening = openingOf(file.bytes);
   if (opening === '') {
-    throw new Refusal('This file is empty.');
+    throw new FileError('This file is empty.');
   }
   if (opening.startsWith('\xd0\xcf\x11\xe0')) {
-    throw new Refusal(WORKBOOK);
+    throw new FileError(WORKBOOK);
   }
   const isZip = opening.startsWith('PK\x03\x04');
   const opened = yield* (isZip ? openZip : openText)(file, answers);
   if (opened.kind === 'ratings' && opened.file.rows.length === 0) {
-    throw new Refusal('This file lists no movies.');
+    throw new FileError('This file lists no movies.');
   }
   return opened;
 }
@@ -70,29 +69,29 @@ function* openText(
   { name, bytes }: LoadedFile,
   answers: Answers,
 ): Task<OpenedFile> {
-  const pieces = yield* stretch(0, 0.1, decode(bytes));
+  const pieces = yield* scaleProgress(0, 0.1, decode(bytes));
   let raw: RawRows;
   if (JSON_OPENING.test(pieces[0] ?? '')) {
-    const json = yield* stretch(0.1, 0.4, parseJsonPieces(pieces));
+    const json = yield* scaleProgress(0.1, 0.4, parseJsonPieces(pieces));
     if (isOwnFile(json)) {
-      return yield* stretch(0.4, 1, readOwnFile(json));
+      return yield* scaleProgress(0.4, 1, readOwnFile(json));
     }
-    raw = yield* stretch(0.4, 0.5, readTrakt(json));
+    raw = yield* scaleProgress(0.4, 0.5, readTrakt(json));
   } else {
-    raw = yield* stretch(0.1, 0.5, readTable(pieces, name, answers));
+    raw = yield* scaleProgress(0.1, 0.5, readTable(pieces, name, answers));
   }
   return {
     kind: 'ratings',
-    file: yield* stretch(0.5, 1, interpret(raw, answers)),
+    file: yield* scaleProgress(0.5, 1, interpret(raw, answers)),
   };
 }
 
 function* openZip({ bytes }: LoadedFile, answers: Answers): Task<OpenedFile> {
-  const entries = yield* stretch(0, 0.2, unzipLists(bytes));
+  const entries = yield* scaleProgress(0, 0.2, unzipLists(bytes));
   const progressAt = (entry: number) => 0.2 + (0.8 * entry) / entries.length;
   const files: ImportFile[] = [];
   for (const [at, entry] of entries.entries()) {
-    const opened = yield* stretch(
+    const opened = yield* scaleProgress(
       progressAt(at),
       progressAt(at + 1),
       openText(entry, answers),

@@ -1,8 +1,10 @@
+import type { Task } from './task';
+
 /**
  * Remembers a function's result for as long as its argument lives. Data is
  * immutable, so the same object always has the same answer.
  */
-export function remembered<Key extends object, Value>(
+export function memoizeWeak<Key extends object, Value>(
   compute: (key: Key) => Value,
 ): (key: Key) => Value {
   const results = new WeakMap<Key, Value>();
@@ -11,5 +13,17 @@ export function remembered<Key extends object, Value>(
       results.set(key, compute(key));
     }
     return results.get(key) as Value;
+  };
+}
+
+/** `memoizeWeak`, for long work. A task that is cancelled leaves nothing behind. */
+export function memoizeWeakTask<Key extends object, Value>(
+  compute: (key: Key) => Task<Value>,
+): (key: Key) => Task<Value> {
+  const results = new WeakMap<Key, Value>();
+  return function* (key) {
+    const result = results.get(key) ?? (yield* compute(key));
+    results.set(key, result);
+    return result;
   };
 }

@@ -6,7 +6,7 @@ import {
   type MyRating,
   type WatchlistItem,
 } from '../model/schemas';
-import { remembered } from '../lib/memoize';
+import { memoizeWeak } from '../lib/memoize';
 import type { Rows } from '../lib/rows';
 import { fold } from '../lib/text';
 import { lostMovie } from '../movies/movie';
@@ -26,10 +26,10 @@ export interface Entry<Row> {
 
 export const keyOfEntry = ({ movie }: Entry<unknown>) => movie.id;
 
-const sortTitle = remembered((movie: Movie) =>
+const sortTitle = memoizeWeak((movie: Movie) =>
   titleKey(movie.title.replace(/^(the|an?) /i, '')),
 );
-const searchText = remembered((movie: Movie) =>
+const searchText = memoizeWeak((movie: Movie) =>
   [
     titleKey(movie.title),
     fold(movie.originalTitle ?? ''),
@@ -37,7 +37,7 @@ const searchText = remembered((movie: Movie) =>
     movie.year,
   ].join(' '),
 );
-const ratedInstant = remembered((rating: MyRating) =>
+const ratedInstant = memoizeWeak((rating: MyRating) =>
   instantOf(rating.ratedAt ?? 0),
 );
 
@@ -60,7 +60,7 @@ export const watchlistOrders = {
 } satisfies Record<string, Order<WatchlistItem>>;
 
 /** The rows whose title, director or year holds `query`, each with its movie. */
-export function arrange<Row extends { movieId: string }>(
+export function sortAndFilter<Row extends { movieId: string }>(
   rows: Rows<Row>,
   movies: Rows<Movie>,
   query: string,

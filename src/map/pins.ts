@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
 import { formatDay } from '../lib/dates';
-import { remembered } from '../lib/memoize';
+import { memoizeWeak } from '../lib/memoize';
 import { counted } from '../lib/text';
 import { newestFirst, type Meeting } from '../people/meetings';
 import { describePlace, spotOf } from './places/placeLabel';
@@ -38,7 +38,7 @@ export function pinUp(meetings: readonly Meeting[]) {
 export const holds = (meetings: readonly Meeting[], sessionId?: string) =>
   meetings.some(({ session }) => session.id === sessionId);
 
-const spots = remembered(spotsOf<Pin>);
+const spots = memoizeWeak(spotsOf<Pin>);
 const spotWith = (pins: readonly Pin[], sessionId: string) =>
   spots(pins).find(({ members }) => holds(members, sessionId));
 
@@ -69,12 +69,12 @@ export function closeUp(
   return { x: spot.x, y: spot.y, zoom: Math.max(apart, leastZoom) };
 }
 
-export const placesIn = remembered(({ members }: PinCluster) =>
+export const placesIn = memoizeWeak(({ members }: PinCluster) =>
   uniq(members.map(({ session }) => describePlace(session))),
 );
 
 /** "Kestrel, Berlin, 2 May 2024", "3 meetings, Berlin" or "9 meetings, 4 places". */
-export const describeCluster = remembered((group: PinCluster) => {
+export const describeCluster = memoizeWeak((group: PinCluster) => {
   const places = placesIn(group);
   const where = places.length > 1 ? counted(places.length, 'place') : places[0];
   const { peer, session } = group.members[0]!;

@@ -43,7 +43,7 @@ export const isMovieYear = (year: number) =>
 export type MovieName = Pick<Movie, 'id' | 'title' | 'year'>;
 
 /** A movie of which only some facts are known. */
-export const sketchMovie = (facts: MovieName & Partial<Movie>): Movie => ({
+export const partialMovie = (facts: MovieName & Partial<Movie>): Movie => ({
   id: facts.id,
   title: facts.title,
   year: facts.year,
@@ -60,4 +60,4 @@ export const sketchMovie = (facts: MovieName & Partial<Movie>): Movie => ({
 
 /** Keeps a rating in view when a damaged store has lost its movie's facts. */
 export const lostMovie = (id: string) =>
-  sketchMovie({ id, title: id, year: null });
+  partialMovie({ id, title: id, year: null });

@@ -5,7 +5,7 @@ import { hashOf } from '../lib/random';
 import { cleanText, fold } from '../lib/text';
 import { isMovieYear, MOVIE_LIMITS } from './movie';
 import { deriveId, idApartFromNamesakes } from './movieId';
-import type { MovieIndex } from './resolver';
+import type { MovieResolver } from './resolver';
 
 const { titleChars, firstYear, lastYear, genres } = MOVIE_LIMITS;
 const DIRECTOR_CHARS = 200;
@@ -55,7 +55,7 @@ export function certainMatch(facts: DraftFacts, namesakes: Movie[]) {
  */
 export function idForNewMovie(
   { title, year, director }: DraftFacts,
-  index: MovieIndex,
+  index: MovieResolver,
 ) {
   const derived = deriveId(title, year);
   const marked = (salt: string) =>

@@ -4,7 +4,7 @@ import { instantOf } from '../lib/dates';
 import type { Movie, MyRating, PeerRating } from '../model/schemas';
 import { copyOf, listOf, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
-import { indexMovies, type MovieIndex } from './resolver';
+import { createResolver, type MovieResolver } from './resolver';
 
 type Renames = ReadonlyMap<string, string>;
 
@@ -14,10 +14,10 @@ type Renames = ReadonlyMap<string, string>;
  * that has gained movies. Collections with nothing to mend keep their identity.
  */
 export function* reconcile(data: Data, catalogue: Rows<Movie>): Task<Data> {
-  const index = indexMovies(catalogue, data);
+  const index = createResolver(catalogue, data);
   const renames = new Map<string, string>();
   const weigh = (movie: Movie) => {
-    const id = index.settledId(movie);
+    const id = index.canonicalId(movie);
     if (id !== movie.id) {
       renames.set(movie.id, id);
     }
@@ -38,7 +38,11 @@ function enrich(movies: Rows<Movie>, catalogue: Rows<Movie>): Rows<Movie> {
     : fuller.reduce((all, movie) => all.set(movie.id, movie), copyOf(movies));
 }
 
-function* rename(data: Data, renames: Renames, index: MovieIndex): Task<Data> {
+function* rename(
+  data: Data,
+  renames: Renames,
+  index: MovieResolver,
+): Task<Data> {
   const renamed = <Row extends { movieId: string }>(row: Row): Row => {
     const movieId = renames.get(row.movieId);
     return movieId ? { ...row, movieId } : row;

@@ -1,28 +1,28 @@
 import { groupBy, uniqBy } from 'es-toolkit/array';
 import type { Data } from '../model/data';
 import type { Movie } from '../model/schemas';
-import { remembered } from '../lib/memoize';
+import { memoizeWeak } from '../lib/memoize';
 import { listOf, type Rows } from '../lib/rows';
 import type { MovieName } from './movie';
 import { isImdbId, mayBeAlias, titleKey } from './movieId';
 
 /** Every movie the phone knows: the catalogue's facts, else ours, else a peer's. */
-export interface MovieIndex {
+export interface MovieResolver {
   get(id: string): Movie | undefined;
   /** Movies of that year with that title or original title, however spelt. */
   named(title: string, year: number | null): Movie[];
   /** The id under which this phone keeps that movie. */
-  settledId(movie: MovieName): string;
+  canonicalId(movie: MovieName): string;
   /** That movie as this phone keeps it, or itself if it is unknown. */
   settled(movie: Movie): Movie;
   /** Each movie once. */
   all(): Movie[];
 }
 
-export function indexMovies(
+export function createResolver(
   catalogue: Rows<Movie>,
   { movies, peerMovies }: Pick<Data, 'movies' | 'peerMovies'>,
-): MovieIndex {
+): MovieResolver {
   const layers = [catalogue, movies, peerMovies];
   const get = (id: string) =>
     catalogue.get(id) ?? movies.get(id) ?? peerMovies.get(id);
@@ -34,7 +34,7 @@ export function indexMovies(
     return uniqBy(found.filter(isBestRecord), movie => movie.id);
   }
 
-  function settledId(movie: MovieName): string {
+  function canonicalId(movie: MovieName): string {
     if (!mayBeAlias(movie.id)) {
       return movie.id;
     }
@@ -47,20 +47,20 @@ export function indexMovies(
         ? movie.id
         : (imdbIds[0] ?? ids.find(mayBeAlias) ?? movie.id);
     // One that was found by its original title may be an alias in turn.
-    return id === movie.id ? id : settledId(get(id)!);
+    return id === movie.id ? id : canonicalId(get(id)!);
   }
 
   return {
     get,
     named,
-    settledId,
-    settled: movie => get(settledId(movie)) ?? movie,
+    canonicalId,
+    settled: movie => get(canonicalId(movie)) ?? movie,
     all: () => layers.flatMap(layer => listOf(layer).filter(isBestRecord)),
   };
 }
 
 /** Folding is the slow part, so a year's titles wait until it is asked for. */
-const titlesOf = remembered((layer: Rows<Movie>) => {
+const titlesOf = memoizeWeak((layer: Rows<Movie>) => {
   const byYear = groupBy(listOf(layer), movie => movie.year ?? 0);
   const folded = new Map<number | null, Map<string, Movie[]>>();
   return (year: number | null) => {

@@ -1,5 +1,5 @@
 import { pearson } from '../lib/pearson';
-import { remembered } from '../lib/memoize';
+import { memoizeWeak } from '../lib/memoize';
 import type { Rows } from '../lib/rows';
 
 export type StarsByMovie = Rows<{ stars: number }>;
@@ -60,8 +60,8 @@ function score(pairs: Pair[]): TasteMatch {
   return { kind: 'scored', inCommon, percent };
 }
 
-const matches = remembered((mine: StarsByMovie) =>
-  remembered((theirs: StarsByMovie) => score(pairUp(mine, theirs))),
+const matches = memoizeWeak((mine: StarsByMovie) =>
+  memoizeWeak((theirs: StarsByMovie) => score(pairUp(mine, theirs))),
 );
 
 export const tasteMatch = (mine: StarsByMovie, theirs: StarsByMovie) =>

@@ -3,7 +3,7 @@ import type { Movie } from '../model/schemas';
 import { listOf, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
 import { lostMovie } from '../movies/movie';
-import { indexMovies, type MovieIndex } from '../movies/resolver';
+import { createResolver, type MovieResolver } from '../movies/resolver';
 import { tabulate, type PeerRater, type RatingTable } from './ratingTable';
 import { tabulateTraits, type TraitTable } from './traits';
 
@@ -18,7 +18,7 @@ export interface Corpus extends TraitTable {
   table: RatingTable;
   /** By column: the table's movies, then those that nobody has rated. */
   movies: readonly Movie[];
-  index: MovieIndex;
+  index: MovieResolver;
   aliasOf(peer: PeerRater): string;
   /** How many peers have rated a movie. */
   raters(column: number): number;
@@ -28,7 +28,7 @@ export interface Corpus extends TraitTable {
 
 export function* gather(sources: Sources): Task<Corpus> {
   const table = yield* tabulate(sources);
-  const index = indexMovies(sources.catalogue, sources);
+  const index = createResolver(sources.catalogue, sources);
   const movies: Movie[] = [];
   yield* eachInSteps(table.movieIds, id =>
     movies.push(index.get(id) ?? lostMovie(id)),

@@ -9,11 +9,11 @@ import { spokenStars } from '../lib/text';
 import type { Corpus } from './corpus';
 import type { Predictor } from './predictor';
 import type { Rater } from './ratingTable';
-import { rememberedTask } from '../lib/rememberedTask';
+import { memoizeWeakTask } from '../lib/memoize';
 import { BIAS, FACTORS, ROW, train } from './training';
 
 /** The seed is fixed, so the same ratings would train the same factors again. */
-const factorsOf = rememberedTask(train);
+const factorsOf = memoizeWeakTask(train);
 
 export const factorization: Predictor = function* (corpus, person) {
   const { mean, people, movies } = yield* factorsOf(corpus.table);

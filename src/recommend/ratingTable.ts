@@ -5,10 +5,9 @@
  */
 import type { Data } from '../model/data';
 import { hashOf } from '../lib/random';
-import { remembered } from '../lib/memoize';
+import { memoizeWeak, memoizeWeakTask } from '../lib/memoize';
 import { copyOf, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
-import { rememberedTask } from '../lib/rememberedTask';
 
 /** One person's ratings, in rising order of column. */
 export interface Rater<Id = string | null> {
@@ -38,8 +37,8 @@ type Numbering = Pick<RatingTable, 'movieIds' | 'columnOf'>;
 export const tabulate = (data: Pick<Data, 'ratings' | 'peerRatings'>) =>
   tableOf(data.peerRatings)(data.ratings);
 
-const tableOf = remembered((peerRatings: Rows<Ratings>) =>
-  rememberedTask(function* (own: Ratings): Task<RatingTable> {
+const tableOf = memoizeWeak((peerRatings: Rows<Ratings>) =>
+  memoizeWeakTask(function* (own: Ratings): Task<RatingTable> {
     const crowd = yield* crowdOf(peerRatings);
     const numbering = yield* numberMovies([own], crowd);
     const owner = yield* raterOf(null, own, numbering);
@@ -48,7 +47,7 @@ const tableOf = remembered((peerRatings: Rows<Ratings>) =>
 );
 
 /** The peers' part is the large one, and outlasts many of the owner's ratings. */
-const crowdOf = rememberedTask(function* (peerRatings: Rows<Ratings>) {
+const crowdOf = memoizeWeakTask(function* (peerRatings: Rows<Ratings>) {
   const held = Array.from(peerRatings)
     .filter(([, ratings]) => ratings.size > 0)
     .sort(([a], [b]) => (a < b ? -1 : 1));

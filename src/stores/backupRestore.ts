@@ -3,15 +3,14 @@ import { readDecrypted } from '../files/backup/readExport';
 import { restored } from '../files/backup/restore';
 import { keyFits, unseal, type Sealed } from '../files/backup/seal';
 import { parseJsonPieces } from '../files/import/json';
-import { stretch } from '../files/import/progress';
-import { runInSlices } from '../lib/task';
+import { runInSlices, scaleProgress } from '../lib/task';
 import type { Core } from './core';
 import type { ImportFlow } from './importFlow';
 
 function* decrypt(sealed: Sealed, key: Uint8Array) {
-  const pieces = yield* stretch(0, 0.6, unseal(sealed, key));
-  const json = yield* stretch(0.6, 0.8, parseJsonPieces(pieces));
-  return yield* stretch(0.8, 1, readDecrypted(json));
+  const pieces = yield* scaleProgress(0, 0.6, unseal(sealed, key));
+  const json = yield* scaleProgress(0.6, 0.8, parseJsonPieces(pieces));
+  return yield* scaleProgress(0.8, 1, readDecrypted(json));
 }
 
 /** Unlocking and restoring Foyer's own files. */

@@ -5,7 +5,7 @@ import { writeLetterboxdCsv } from '../files/backup/letterboxdCsv';
 import { deriveKey, newKdf } from '../files/backup/passphrase';
 import { seal } from '../files/backup/seal';
 import { writeExport } from '../files/backup/writeExport';
-import { messageOf, Refusal } from '../files/fileError';
+import { messageOf, FileError } from '../files/fileError';
 import type { Data } from '../model/data';
 import { dayOf } from '../lib/dates';
 import { runInSlices } from '../lib/task';
@@ -38,7 +38,7 @@ export function createBackupStore(core: Core) {
         const pieces = await write(data.get(), watch);
         const length = sumBy(pieces, piece => piece.length);
         if (length > MAX_BACKUP_CHARS) {
-          throw new Refusal(TOO_LARGE);
+          throw new FileError(TOO_LARGE);
         }
         watch('Handing the file over…').onProgress(1);
         await ports.files.share({

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit/function';
 import { reasonOf } from '../exchange/channel/channelError';
 import { openWire } from '../exchange/channel/wire';
-import { converse, type Speaker } from '../exchange/runExchange';
+import { runExchange, type Speaker } from '../exchange/runExchange';
 import type { Encounter } from '../exchange/encounters';
 import type { Outcome } from '../exchange/outcomes';
 import { createPacker } from '../exchange/pack';
@@ -27,7 +27,7 @@ export function beginEncounter(
   const sender = { peerId: profile.peerId, alias: profile.alias };
   // Behind the queued changes, since one of them may make a rating private.
   const library = () => data.change(() => ({})).then(data.get);
-  const currentParcel = createPacker(library, sender, ports.clock);
+  const currentPayload = createPacker(library, sender, ports.clock);
   const record = openRecord(core);
   const wire = openWire(ports.link);
   const connected = deferred<Connection['role']>();
@@ -52,14 +52,14 @@ export function beginEncounter(
       record.learn({ peerId: peer.peerId });
       show({ stage: 'asking', peer });
       // Packing takes about as long as comparing the codes.
-      currentParcel().catch(noop);
+      currentPayload().catch(noop);
       await accepted;
       show({ stage: 'waiting' });
       watcher.onAccepted(record);
     },
     release() {
       show({ stage: 'transferring' });
-      return currentParcel();
+      return currentPayload();
     },
     onProgress({ direction, bytes, total }) {
       // In whole percents, so that a thousand frames redraw a hundred times.
@@ -83,7 +83,7 @@ export function beginEncounter(
   }
 
   Promise.race([connected.promise, wire.broken])
-    .then(role => converse(wire, role, me), reasonOf)
+    .then(role => runExchange(wire, role, me), reasonOf)
     .then(conclude);
   show({});
 

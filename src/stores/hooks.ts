@@ -1,7 +1,7 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Data } from '../model/data';
-import { indexMovies } from '../movies/resolver';
+import { createResolver } from '../movies/resolver';
 import type { Foyer } from './foyer';
 
 export const FoyerContext = createContext<Foyer | null>(null);
@@ -24,12 +24,12 @@ export function useData<Selected>(select: (data: Data) => Selected): Selected {
 export const useCollectedReady = () =>
   useStore(useFoyer().data.state, state => state.collectedReady);
 
-export function useMovieIndex() {
+export function useResolver() {
   const catalogue = useStore(useFoyer().movies.state, state => state.catalogue);
   const movies = useData(data => data.movies);
   const peerMovies = useData(data => data.peerMovies);
   return useMemo(
-    () => indexMovies(catalogue, { movies, peerMovies }),
+    () => createResolver(catalogue, { movies, peerMovies }),
     [catalogue, movies, peerMovies],
   );
 }

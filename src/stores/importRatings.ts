@@ -2,11 +2,10 @@ import { applyPlan } from '../files/import/apply';
 import type { ImportFile } from '../files/import/fileRow';
 import { planImport, type Choice, type Plan } from '../files/import/plan';
 import { prepare } from '../files/import/prepare';
-import { stretch } from '../files/import/progress';
 import { undoImport, type Receipt } from '../files/import/undo';
 import type { Data } from '../model/data';
 import { copyOf, type Rows } from '../lib/rows';
-import { runInSlices } from '../lib/task';
+import { runInSlices, scaleProgress } from '../lib/task';
 import type { Core } from './core';
 import type { ImportFlow, Step } from './importFlow';
 import type { Watch } from './job';
@@ -67,7 +66,7 @@ export function createRatingsImport(
           now: clock.now(),
         });
         const after = await movies.reconciled(
-          await runInSlices(stretch(0, 0.3, applying), saving),
+          await runInSlices(scaleProgress(0, 0.3, applying), saving),
         );
         saving.onProgress(0.6);
         receipt = { before: { ...prepared.base, movies: all.movies }, after };

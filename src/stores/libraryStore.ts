@@ -20,7 +20,7 @@ export function createLibraryStore({
   /** A change can wait its turn while an exchange joins its movie to another id. */
   function settled(movie: Movie) {
     const index = movies.index();
-    const id = index.settledId(movie);
+    const id = index.canonicalId(movie);
     return id === movie.id || data.get().movies.has(movie.id)
       ? movie
       : index.get(id)!;

@@ -1,7 +1,7 @@
 import type { Data } from '../model/data';
 import type { Movie } from '../model/schemas';
 import { withRow } from '../lib/rows';
-import { sketchMovie } from '../movies/movie';
+import { partialMovie } from '../movies/movie';
 import {
   certainMatch,
   idForNewMovie,
@@ -22,7 +22,7 @@ export function createMovieEdits({ data, movies, notices }: Core) {
     const saved = await data.changeAll(all => {
       const movie = make(all);
       const next = { ...all, movies: withRow(all.movies, movie.id, movie) };
-      movieId = movies.index(next).settledId(movie);
+      movieId = movies.index(next).canonicalId(movie);
       return movies.reconciled(next);
     });
     return saved ? { kind: 'open', movieId } : { kind: 'failed' };
@@ -31,7 +31,7 @@ export function createMovieEdits({ data, movies, notices }: Core) {
   /** Adds the movie even if others have its title and year. */
   const addAnother = (facts: DraftFacts) =>
     keep(all =>
-      sketchMovie({ ...facts, id: idForNewMovie(facts, movies.index(all)) }),
+      partialMovie({ ...facts, id: idForNewMovie(facts, movies.index(all)) }),
     );
 
   async function addMovie(facts: DraftFacts): Promise<EditOutcome> {

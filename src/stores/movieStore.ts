@@ -3,7 +3,7 @@ import type { Data } from '../model/data';
 import type { Movie } from '../model/schemas';
 import { rowsBy, withRow, type Rows } from '../lib/rows';
 import { runInSlices } from '../lib/task';
-import { indexMovies } from '../movies/resolver';
+import { createResolver } from '../movies/resolver';
 import { reconcile } from '../movies/reconcile';
 import type { Ports } from '../ports';
 import type { DataStore } from './dataStore';
@@ -37,7 +37,7 @@ export function createMovieStore({ movieSource }: Ports, data: DataStore) {
      * makes a change of its own, so await it before a change, not inside one.
      */
     loadCatalogue: () => (loading ??= load()),
-    index: (of = data.get()) => indexMovies(catalogue(), of),
+    index: (of = data.get()) => createResolver(catalogue(), of),
     /** Pass any data that has gained movies through this before it is saved. */
     reconciled,
 

@@ -107,7 +107,7 @@ export function createSearchStore(core: Core) {
     const { ratings, hidden, watchlist } = data.get();
     const known = movies.index();
     const isNew = (movie: Movie) => {
-      const id = known.settledId(movie);
+      const id = known.canonicalId(movie);
       return !ratings.has(id) && !hidden.has(id) && !watchlist.has(id);
     };
     // People who start on the same day get the same list, and so movies in common.

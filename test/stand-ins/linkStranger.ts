@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit/function';
 import { deflateSync, strToU8 } from 'fflate';
 import { openWire } from '../../src/exchange/channel/wire';
-import { converse } from '../../src/exchange/runExchange';
+import { runExchange } from '../../src/exchange/runExchange';
 import { newIdentity, peerIdOf } from '../../src/people/identity';
 import type { PeerLink } from '../../src/ports/PeerLink';
 
@@ -17,7 +17,7 @@ export function strangerOn(link: PeerLink, identity = newIdentity()) {
   };
   link.onConnected(({ role }) => {
     const { peerId, alias, sends } = stranger;
-    converse(openWire(link), role, {
+    runExchange(openWire(link), role, {
       identity,
       peerId,
       alias,

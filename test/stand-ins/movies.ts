@@ -1,6 +1,6 @@
 import type { Movie } from '../../src/model/schemas';
 import { fold } from '../../src/lib/text';
-import { sketchMovie } from '../../src/movies/movie';
+import { partialMovie } from '../../src/movies/movie';
 import type { MovieSource } from '../../src/ports/MovieSource';
 
 const film = (
@@ -10,7 +10,7 @@ const film = (
   genres: string,
   director: string,
 ) =>
-  sketchMovie({
+  partialMovie({
     id,
     title,
     year,

@@ -4,7 +4,7 @@ import { peerIdOf } from '../../src/people/identity';
 import type { Data } from '../../src/model/data';
 import type { ExchangeSession, Identity, Movie } from '../../src/model/schemas';
 import { copyOf, withRow } from '../../src/lib/rows';
-import { sketchMovie } from '../../src/movies/movie';
+import { partialMovie } from '../../src/movies/movie';
 
 export interface Opinion {
   movie: Movie;
@@ -71,7 +71,7 @@ export function withMeetings(data: Data, meetings: Meeting[]): Data {
         if (!peerMovies.has(movieId)) {
           peerMovies.set(
             movieId,
-            sketchMovie({ id: movieId, title, year, genres }),
+            partialMovie({ id: movieId, title, year, genres }),
           );
         }
       },

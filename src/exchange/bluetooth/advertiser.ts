@@ -3,7 +3,7 @@ import type { Peripheral, Pipe } from './pipes';
 const RETRY_MS = 5000;
 
 /** Keeps the peripheral open, trying again for as long as it refuses. */
-export function createBeacon(
+export function createAdvertiser(
   peripheral: Peripheral,
   onCaller: (pipe: Pipe) => void,
   onFindable: (isFindable: boolean) => void,

@@ -1,6 +1,6 @@
 import type { DialOutcome } from '../../ports/PeerLink';
 import { deferred } from '../../lib/deferred';
-import type { Line } from './reliableConnection';
+import type { ReliableConnection } from './reliableConnection';
 
 /** This phone's dealings with one other, from the first ring to the end. */
 export interface Call {
@@ -8,10 +8,10 @@ export interface Call {
   readonly outcome: ReturnType<typeof deferred<DialOutcome>>;
   /** Aborted when the call is over. */
   readonly life: AbortController;
-  /** The line that our dial is greeting on, and whose verdict it has asked for. */
-  attempt?: { line: Line; calleeNonce?: number };
+  /** The connection that our dial is greeting on, and whose verdict it has asked for. */
+  attempt?: { connection: ReliableConnection; calleeNonce?: number };
   /** The connection, whichever phone dialled it. */
-  line?: Line;
+  connection?: ReliableConnection;
 }
 
 export const createCall = (handle: string): Call => ({
@@ -21,4 +21,4 @@ export const createCall = (handle: string): Call => ({
 });
 
 export const isRinging = (call: Call) =>
-  !call.line && !call.life.signal.aborted;
+  !call.connection && !call.life.signal.aborted;

@@ -3,16 +3,16 @@ import { createCall, isRinging, type Call } from './call';
 import { dial } from './dial';
 import type { LinkEvents } from './events';
 import { giveVerdict, greetCaller, leaveRinging, type Badge } from './greeting';
-import { openLine, type Line } from './reliableConnection';
+import { openConnection, type ReliableConnection } from './reliableConnection';
 import type { Central, Pipe } from './pipes';
-import type { Roster } from './discoveredDevices';
+import type { DiscoveredDevices } from './discoveredDevices';
 
 /** More than a phone's radio can hold, so only a flood meets it. */
 const LINE_LIMIT = 16;
 
 interface Wiring {
   central: Central;
-  roster: Roster;
+  devices: DiscoveredDevices;
   me: Badge;
   random: () => number;
   events: LinkEvents;
@@ -22,19 +22,19 @@ interface Wiring {
 }
 
 /** Holds one call at a time, and decides who gets it. */
-export function createSwitchboard(wiring: Wiring) {
-  const { roster, me, events, onEngagedChange } = wiring;
-  const lines = new Set<Line>();
+export function createConnections(wiring: Wiring) {
+  const { devices, me, events, onEngagedChange } = wiring;
+  const open = new Set<ReliableConnection>();
   let current: Call | undefined;
   let isClosed = false;
   /** Dials queue up: closing an old pipe would cut a new one to that phone. */
   let dials = wiring.radioFree;
 
-  function track(pipe: Pipe): Line {
-    const line = openLine(pipe);
-    lines.add(line);
-    line.released.then(() => lines.delete(line));
-    return line;
+  function track(pipe: Pipe): ReliableConnection {
+    const connection = openConnection(pipe);
+    open.add(connection);
+    connection.released.then(() => open.delete(connection));
+    return connection;
   }
 
   function end(outcome: Exclude<DialOutcome, 'connected'> = 'stopped') {
@@ -43,29 +43,33 @@ export function createSwitchboard(wiring: Wiring) {
       current = undefined;
       call.outcome.resolve(outcome);
       call.life.abort();
-      call.attempt?.line.hangUp();
-      call.line?.hangUp();
+      call.attempt?.connection.hangUp();
+      call.connection?.hangUp();
       onEngagedChange();
     }
   }
 
-  async function converse(call: Call, line: Line, role: Connection['role']) {
+  async function deliverMessages(
+    call: Call,
+    connection: ReliableConnection,
+    role: Connection['role'],
+  ) {
     current = call;
-    call.line = line;
-    call.attempt?.line.hangUp();
+    call.connection = connection;
+    call.attempt?.connection.hangUp();
     call.outcome.resolve('connected');
     onEngagedChange();
-    line.watchProgress(progress => events.emit('progress', progress));
+    connection.watchProgress(progress => events.emit('progress', progress));
     events.emit('connected', { role, handle: call.handle });
 
-    let message = await line.read();
+    let message = await connection.read();
     while (message && call === current) {
       events.emit('payload', message);
-      message = await line.read();
+      message = await connection.read();
     }
     if (call === current) {
       end();
-      events.emit('drop', line.endReason());
+      events.emit('drop', connection.endReason());
     }
   }
 
@@ -73,13 +77,13 @@ export function createSwitchboard(wiring: Wiring) {
     if (!current) {
       return 'welcome';
     }
-    if (current.line) {
+    if (current.connection) {
       return 'busy';
     }
     const asked = current.attempt?.calleeNonce;
     if (asked === undefined) {
       // Our dial has asked nobody yet, so a call from that phone can replace it.
-      return roster.find(current.handle)?.tag === caller.tag
+      return devices.find(current.handle)?.tag === caller.tag
         ? 'welcome'
         : 'busy';
     }
@@ -89,29 +93,31 @@ export function createSwitchboard(wiring: Wiring) {
     return caller.nonce < me.nonce ? 'welcome' : 'oursStands';
   }
 
-  async function answer(line: Line) {
-    const caller = await greetCaller(line, me);
+  async function answer(connection: ReliableConnection) {
+    const caller = await greetCaller(connection, me);
     if (caller && !isClosed) {
       const verdict = judge(caller);
       if (verdict === 'welcome') {
-        giveVerdict(line, verdict);
-        const call = current ?? createCall(roster.handleOf(caller.tag));
-        await converse(call, line, 'callee');
+        giveVerdict(connection, verdict);
+        const call = current ?? createCall(devices.handleOf(caller.tag));
+        await deliverMessages(call, connection, 'callee');
       } else if (verdict === 'busy') {
-        await giveVerdict(line, verdict);
+        await giveVerdict(connection, verdict);
       } else {
-        await leaveRinging(line);
+        await leaveRinging(connection);
       }
     }
-    line.hangUp();
+    connection.hangUp();
   }
 
   async function place(call: Call) {
     await dial(call, {
       ...wiring,
-      openLine: track,
-      onVerdict: (verdict, line) =>
-        verdict === 'welcome' ? converse(call, line, 'caller') : end('busy'),
+      openConnection: track,
+      onVerdict: (verdict, connection) =>
+        verdict === 'welcome'
+          ? deliverMessages(call, connection, 'caller')
+          : end('busy'),
     });
     if (isRinging(call)) {
       end('notFound');
@@ -133,23 +139,24 @@ export function createSwitchboard(wiring: Wiring) {
     },
 
     admit(pipe: Pipe) {
-      if (isClosed || lines.size >= LINE_LIMIT) {
+      if (isClosed || open.size >= LINE_LIMIT) {
         pipe.close();
         return;
       }
-      const line = track(pipe);
-      line.released.then(pipe.close);
-      answer(line);
+      const connection = track(pipe);
+      connection.released.then(pipe.close);
+      answer(connection);
     },
 
-    send: async (message: Uint8Array) => current?.line?.send(message) ?? false,
+    send: async (message: Uint8Array) =>
+      current?.connection?.send(message) ?? false,
 
     disconnect: () => end(),
 
     loseRadio() {
-      lines.forEach(line => line.cut('radioOff'));
+      open.forEach(connection => connection.cut('radioOff'));
       // A connection ends itself, once its last message has been read.
-      if (!current?.line) {
+      if (!current?.connection) {
         end();
       }
     },
@@ -158,8 +165,11 @@ export function createSwitchboard(wiring: Wiring) {
     close(): Promise<unknown> {
       isClosed = true;
       end();
-      lines.forEach(line => line.hangUp());
-      return Promise.all([dials, ...Array.from(lines, line => line.released)]);
+      open.forEach(connection => connection.hangUp());
+      return Promise.all([
+        dials,
+        ...Array.from(open, connection => connection.released),
+      ]);
     },
   };
 }

@@ -2,9 +2,9 @@ import { noop } from 'es-toolkit/function';
 import { delay } from 'es-toolkit/promise';
 import { isRinging, type Call } from './call';
 import { greetCallee, type Badge, type Verdict } from './greeting';
-import type { Line } from './reliableConnection';
+import type { ReliableConnection } from './reliableConnection';
 import type { Central, Pipe } from './pipes';
-import type { Roster } from './discoveredDevices';
+import type { DiscoveredDevices } from './discoveredDevices';
 
 /** Android fails some dials for no lasting reason, with status 133. */
 const ATTEMPTS = 3;
@@ -15,11 +15,11 @@ const BACK_OFF_MS = 1000;
 
 interface Dialling {
   central: Central;
-  roster: Roster;
+  devices: DiscoveredDevices;
   me: Badge;
   random: () => number;
-  openLine: (pipe: Pipe) => Line;
-  onVerdict: (verdict: Verdict, line: Line) => void;
+  openConnection: (pipe: Pipe) => ReliableConnection;
+  onVerdict: (verdict: Verdict, connection: ReliableConnection) => void;
 }
 
 /**
@@ -27,13 +27,13 @@ interface Dialling {
  * run out. Resolves only once every pipe that it opened is closed.
  */
 export async function dial(call: Call, dialling: Dialling): Promise<void> {
-  const { central, roster, random } = dialling;
+  const { central, devices, random } = dialling;
   const { signal } = call.life;
 
   for (let tried = 0; tried < ATTEMPTS && isRinging(call); tried++) {
     const pause = SETTLE_MS + tried * random() * BACK_OFF_MS;
     await delay(pause, { signal }).catch(noop);
-    const address = roster.find(call.handle)?.address;
+    const address = devices.find(call.handle)?.address;
     if (!address || !isRinging(call)) {
       return;
     }
@@ -44,23 +44,23 @@ export async function dial(call: Call, dialling: Dialling): Promise<void> {
 }
 
 async function ring(call: Call, pipe: Pipe, dialling: Dialling) {
-  const line = dialling.openLine(pipe);
+  const connection = dialling.openConnection(pipe);
   if (isRinging(call)) {
-    call.attempt = { line };
-    const verdict = await greetCallee(line, dialling.me, callee => {
-      call.attempt = { line, calleeNonce: callee.nonce };
+    call.attempt = { connection };
+    const verdict = await greetCallee(connection, dialling.me, callee => {
+      call.attempt = { connection, calleeNonce: callee.nonce };
       return isRinging(call);
     });
     call.attempt = undefined;
     if (verdict && isRinging(call)) {
-      dialling.onVerdict(verdict, line);
+      dialling.onVerdict(verdict, connection);
     }
   }
-  if (line !== call.line) {
-    line.hangUp();
+  if (connection !== call.connection) {
+    connection.hangUp();
   }
-  await line.released;
+  await connection.released;
   // Crossed pipes may share one radio link, so the spare is kept to the end.
-  await call.line?.released;
+  await call.connection?.released;
   pipe.close();
 }

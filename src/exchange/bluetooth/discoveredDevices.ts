@@ -4,7 +4,7 @@ import { readAdvert, type Advert } from './advert';
 import type { Sighting } from './pipes';
 
 const DEPARTED_MS = 10_000;
-export const ROSTER_LIMIT = 100;
+export const MAX_DEVICES = 100;
 
 interface Entry extends NearbyPhone {
   /** Null until its advert or its hello has been heard. */
@@ -14,13 +14,13 @@ interface Entry extends NearbyPhone {
   unseenMs: number;
 }
 
-export type Roster = ReturnType<typeof createRoster>;
+export type DiscoveredDevices = ReturnType<typeof createDiscoveredDevices>;
 
 /**
  * Turns sightings of ever-changing addresses into a steady list of phones. A
  * departed phone is remembered, so that it returns under the same handle.
  */
-export function createRoster(
+export function createDiscoveredDevices(
   newHandle: () => string,
   onChange: (phones: NearbyPhone[]) => void,
 ) {
@@ -28,7 +28,7 @@ export function createRoster(
   let listed: NearbyPhone[] = [];
 
   function add(tag: string | null): Entry {
-    if (entries.length >= ROSTER_LIMIT) {
+    if (entries.length >= MAX_DEVICES) {
       const stalest = maxBy(entries, ({ unseenMs }) => unseenMs);
       remove(entries, entry => entry === stalest);
     }

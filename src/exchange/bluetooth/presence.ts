@@ -1,11 +1,11 @@
 import type { NearbyPhone, RadioState } from '../../ports/PeerLink';
 import { randomTag, writeAdvert } from './advert';
-import { createBeacon } from './advertiser';
+import { createAdvertiser } from './advertiser';
 import type { LinkEvents } from './events';
 import type { Central, Peripheral, Power } from './pipes';
-import { createRoster } from './discoveredDevices';
+import { createDiscoveredDevices } from './discoveredDevices';
 import { createScanner, type Obstacle, type ScanRation } from './scanner';
-import { createSwitchboard } from './connections';
+import { createConnections } from './connections';
 
 interface Equipment {
   central: Central;
@@ -33,21 +33,23 @@ export function beginPresence(equipment: Equipment, radioFree: Promise<void>) {
   let reported: RadioState | undefined;
   let isOver = false;
 
-  const roster = createRoster(equipment.newHandle, phones =>
+  const devices = createDiscoveredDevices(equipment.newHandle, phones =>
     known.onNearby?.(phones),
   );
-  const scanner = createScanner(central, scanRation, roster, obstacle =>
+  const scanner = createScanner(central, scanRation, devices, obstacle =>
     learn({ obstacle }),
   );
-  const switchboard = createSwitchboard({
+  const connections = createConnections({
     ...equipment,
-    roster,
+    devices,
     me,
     radioFree,
     onEngagedChange: () => learn({}),
   });
-  const beacon = createBeacon(peripheral, switchboard.admit, isFindable =>
-    learn({ isFindable }),
+  const advertiser = createAdvertiser(
+    peripheral,
+    connections.admit,
+    isFindable => learn({ isFindable }),
   );
 
   function radioState(): RadioState | undefined {
@@ -65,9 +67,9 @@ export function beginPresence(equipment: Equipment, radioFree: Promise<void>) {
     const { power, advert, isRadioFree, onNearby } = Object.assign(known, news);
     const isOn = power === 'on';
     // A scan takes radio time from a call: dials fail and transfers slow down.
-    scanner.setWanted(isOn && !!onNearby && !switchboard.isEngaged());
+    scanner.setWanted(isOn && !!onNearby && !connections.isEngaged());
     if (isOn && isRadioFree && advert) {
-      beacon.show(advert);
+      advertiser.show(advert);
     }
     const state = radioState();
     if (state && state !== reported) {
@@ -81,10 +83,10 @@ export function beginPresence(equipment: Equipment, radioFree: Promise<void>) {
     known.power = power;
     // Pipes and adverts die with the radio, often without saying so.
     if (wasOn && power !== 'on') {
-      switchboard.loseRadio();
-      beacon.hide();
+      connections.loseRadio();
+      advertiser.hide();
       peripheral.close();
-      roster.expireAll();
+      devices.expireAll();
     }
     learn({});
   });
@@ -97,15 +99,15 @@ export function beginPresence(equipment: Equipment, radioFree: Promise<void>) {
 
     discover(onNearby: (phones: NearbyPhone[]) => void) {
       learn({ onNearby });
-      if (roster.list().length > 0) {
-        onNearby(roster.list());
+      if (devices.list().length > 0) {
+        onNearby(devices.list());
       }
     },
 
     connect: async (handle: string) =>
-      known.power === 'on' ? switchboard.connect(handle) : 'stopped',
-    send: switchboard.send,
-    disconnect: switchboard.disconnect,
+      known.power === 'on' ? connections.connect(handle) : 'stopped',
+    send: connections.send,
+    disconnect: connections.disconnect,
 
     /** Falls silent at once, and resolves when the goodbyes are over. */
     async end() {
@@ -113,8 +115,8 @@ export function beginPresence(equipment: Equipment, radioFree: Promise<void>) {
       known.onNearby = undefined;
       stopWatching();
       scanner.setWanted(false);
-      beacon.hide();
-      await switchboard.close();
+      advertiser.hide();
+      await connections.close();
       peripheral.close();
     },
   };

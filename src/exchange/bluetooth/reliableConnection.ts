@@ -27,7 +27,7 @@ const FRAMES_PER_ACK = 12;
 const ABORT: Frame = { kind: 'abort', number: 0, body: NO_BYTES };
 
 /** Whole messages, in order and once each, over a pipe that promises neither. */
-export interface Line {
+export interface ReliableConnection {
   send(message: Uint8Array): Promise<boolean>;
   /** The next message, or null once there will be no more. */
   read(): Promise<Uint8Array | null>;
@@ -43,11 +43,11 @@ export interface Line {
   hangUp(): void;
   /** Ends at once, without a word. */
   cut(reason: DropReason): void;
-  /** Resolves when the line has no more use for its pipe. */
+  /** Resolves when the connection has no more use for its pipe. */
   released: Promise<void>;
 }
 
-export function openLine(pipe: Pipe): Line {
+export function openConnection(pipe: Pipe): ReliableConnection {
   let ending: DropReason | undefined;
   /** The only frame left to write, once the other end is no longer listened to. */
   let lastWord: Frame | undefined;

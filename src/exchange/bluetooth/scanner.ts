@@ -1,5 +1,5 @@
 import type { Central, ScanFailure } from './pipes';
-import type { Roster } from './discoveredDevices';
+import type { DiscoveredDevices } from './discoveredDevices';
 
 const TICK_MS = 1000;
 /** Android weakens a long scan, and reports location off only at a start. */
@@ -30,11 +30,11 @@ export function createScanRation() {
   };
 }
 
-/** Keeps one scan running, and the roster fresh, for as long as it is wanted. */
+/** Keeps one scan running, and the discovered devices fresh, for as long as it is wanted. */
 export function createScanner(
   central: Central,
   ration: ScanRation,
-  roster: Roster,
+  devices: DiscoveredDevices,
   onObstacle: (obstacle: Obstacle | undefined) => void,
 ) {
   let ticker: ReturnType<typeof setInterval> | undefined;
@@ -48,7 +48,7 @@ export function createScanner(
   function beginScan() {
     if (ration.take()) {
       endScan();
-      scan = { stop: central.scan(roster.see, fail), ageMs: 0 };
+      scan = { stop: central.scan(devices.see, fail), ageMs: 0 };
     }
   }
 
@@ -57,7 +57,7 @@ export function createScanner(
     if (failure !== 'other') {
       // It was turned down before it reached the system's scanner.
       ration.giveBack();
-      roster.expireAll();
+      devices.expireAll();
       onObstacle(failure);
     }
   }
@@ -69,7 +69,7 @@ export function createScanner(
     }
     scan.ageMs += TICK_MS;
     // Only time spent listening says that a phone has left.
-    roster.age(TICK_MS);
+    devices.age(TICK_MS);
     // Nothing confirms a scan, so one that has lasted a tick is taken to work.
     onObstacle(undefined);
   }

@@ -1,6 +1,6 @@
 import type { DropReason } from '../../ports/PeerLink';
 
-export type BreakReason =
+export type ChannelErrorReason =
   | DropReason
   | 'busy'
   | 'notFound'
@@ -9,12 +9,12 @@ export type BreakReason =
   | 'cancelled';
 
 /** Thrown wherever two phones cannot go on. */
-export class Breakdown extends Error {
-  constructor(readonly reason: BreakReason) {
+export class ChannelError extends Error {
+  constructor(readonly reason: ChannelErrorReason) {
     super(reason);
   }
 }
 
 /** Ciphers, inflate and UTF-8 all meet bad bytes with errors of their own. */
-export const reasonOf = (error: unknown): BreakReason =>
-  error instanceof Breakdown ? error.reason : 'garbled';
+export const reasonOf = (error: unknown): ChannelErrorReason =>
+  error instanceof ChannelError ? error.reason : 'garbled';

@@ -1,7 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { Deflate, Inflate } from 'fflate';
 import type { Task } from '../../lib/task';
-import { Breakdown } from './channelError';
+import { ChannelError } from './channelError';
 
 export const MAX_BYTES_INFLATED = 4 * 1024 * 1024;
 
@@ -21,7 +21,7 @@ export function* inflate(bytes: Uint8Array): Task<Uint8Array> {
   const stream = new Inflate(piece => {
     length += piece.length;
     if (length > MAX_BYTES_INFLATED) {
-      throw new Breakdown('garbled');
+      throw new ChannelError('garbled');
     }
     pieces.push(piece);
   });

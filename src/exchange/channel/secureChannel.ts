@@ -12,7 +12,7 @@ import { peerIdOfKey } from '../../people/identity';
 import type { Identity } from '../../model/schemas';
 import { runInSlices } from '../../lib/task';
 import type { Connection } from '../../ports/PeerLink';
-import { Breakdown } from './channelError';
+import { ChannelError } from './channelError';
 import { startHandshake, type Handshake } from './noise';
 import { seal, unseal } from './records';
 import type { Wire } from './wire';
@@ -40,7 +40,7 @@ export async function secure(
     wire.send(PREAMBLE),
   ]);
   if (!equalBytes(theirPreamble, PREAMBLE)) {
-    throw new Breakdown('unknownVersion');
+    throw new ChannelError('unknownVersion');
   }
   const handshake = startHandshake({
     isInitiator: role === 'caller',
@@ -70,7 +70,7 @@ async function call(wire: Wire, handshake: Handshake) {
   await wire.send(handshake.write(ours));
   const theirs = await wire.receive();
   if (!equalBytes(sha256(theirs), commitment)) {
-    throw new Breakdown('garbled');
+    throw new ChannelError('garbled');
   }
   return [ours, theirs];
 }

@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit/function';
 import type { PeerLink } from '../../ports/PeerLink';
-import { Breakdown, type BreakReason } from './channelError';
+import { ChannelError, type ChannelErrorReason } from './channelError';
 
 export const MAX_BYTES_ON_AIR = 1024 * 1024;
 
@@ -12,9 +12,9 @@ export type Wire = ReturnType<typeof openWire>;
 /** One connection of a link, as messages to await. Open it before the first arrives. */
 export function openWire(link: PeerLink) {
   const unread: Uint8Array[] = [];
-  let ending: BreakReason | undefined;
+  let ending: ChannelErrorReason | undefined;
   let wakeReader: () => void = noop;
-  let fail: (error: Breakdown) => void = noop;
+  let fail: (error: ChannelError) => void = noop;
   const broken = new Promise<never>((_, reject) => (fail = reject));
   broken.catch(noop);
 
@@ -29,13 +29,13 @@ export function openWire(link: PeerLink) {
     }
   }
 
-  function end(reason: BreakReason) {
+  function end(reason: ChannelErrorReason) {
     ending = reason;
     subscriptions.forEach(unsubscribe => unsubscribe());
-    fail(new Breakdown(reason));
+    fail(new ChannelError(reason));
   }
 
-  function close(reason: BreakReason) {
+  function close(reason: ChannelErrorReason) {
     unread.length = 0;
     // After a drop, the link may already belong to the next caller.
     if (!ending) {

@@ -1,12 +1,11 @@
 import { chunk } from 'es-toolkit/array';
 import Papa from 'papaparse';
 import { NEEDS_GUARD } from '../formulaGuard';
-import { mapInSteps } from '../import/progress';
 import type { OwnData } from '../../model/data';
 import { dayOf } from '../../lib/dates';
 import type { MyRating } from '../../model/schemas';
 import { listOf } from '../../lib/rows';
-import type { Task } from '../../lib/task';
+import { type Task, mapInSteps } from '../../lib/task';
 import { lostMovie } from '../../movies/movie';
 import { isImdbId } from '../../movies/movieId';
 

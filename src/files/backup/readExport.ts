@@ -1,9 +1,8 @@
 import { sumBy } from 'es-toolkit/math';
 import { isPlainObject } from 'es-toolkit/predicate';
-import { mapInSteps, stretch } from '../import/progress';
-import { Refusal } from '../fileError';
+import { FileError } from '../fileError';
 import { identitySchema, peerSchema } from '../../model/schemas';
-import type { Task } from '../../lib/task';
+import { type Task, mapInSteps, scaleProgress } from '../../lib/task';
 import { formatCount } from '../../lib/text';
 import { collections, type Row } from '../../storage/collections';
 import {
@@ -23,7 +22,7 @@ export type OwnFile =
 const DAY_LENGTH = 'yyyy-MM-dd'.length;
 
 const damaged = (part: string) =>
-  new Refusal(
+  new FileError(
     `This file is damaged: ${part} is missing or not valid. Try another copy of it.`,
   );
 
@@ -33,7 +32,7 @@ export const isOwnFile = (json: unknown): json is Row =>
 export function* readOwnFile(json: Row): Task<OwnFile> {
   if (json.version !== FORMAT_VERSION) {
     throw Number(json.version) > FORMAT_VERSION
-      ? new Refusal(
+      ? new FileError(
           'This file was made by a newer version of Foyer. Update the app, then try again.',
         )
       : damaged('its version');
@@ -123,7 +122,7 @@ function* readSnapshot(json: Row): Task<Snapshot> {
   for (const { name, records } of lists) {
     const from = done / total;
     done += records.length;
-    snapshot[name] = yield* stretch(
+    snapshot[name] = yield* scaleProgress(
       from,
       done / total,
       readList(name, records),

@@ -2,11 +2,10 @@ import { pick } from 'es-toolkit/object';
 import { aliasProblem } from '../../people/alias';
 import { peerIdOf } from '../../people/identity';
 import { nextUpdatedAtForAll } from '../import/apply';
-import { mapInSteps } from '../import/progress';
 import type { Data } from '../../model/data';
 import type { Movie, MyRating, Peer } from '../../model/schemas';
 import { listOf, rowsBy, type Rows } from '../../lib/rows';
-import type { Task } from '../../lib/task';
+import { type Task, mapInSteps } from '../../lib/task';
 import { cleanText } from '../../lib/text';
 import { LISTS, type Snapshot } from './format';
 

@@ -7,9 +7,8 @@ import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 import { chacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { z } from 'zod';
-import { mapInSteps } from '../import/progress';
-import { Refusal } from '../fileError';
-import type { Task } from '../../lib/task';
+import { FileError } from '../fileError';
+import { type Task, mapInSteps } from '../../lib/task';
 import { BACKUP_FORMAT, FORMAT_VERSION } from './format';
 import { kdfSchema, type Kdf } from './passphrase';
 
@@ -72,7 +71,7 @@ export const unseal = (sealed: Sealed, key: Uint8Array): Task<string[]> =>
     (_, index) => {
       const text = openChunk(sealed, key, index);
       if (text === null) {
-        throw new Refusal(
+        throw new FileError(
           'The passphrase is right, but this backup is damaged. Try another copy of it.',
         );
       }

@@ -1,9 +1,8 @@
 import type { Data } from '../../model/data';
 import { copyOf, type Rows } from '../../lib/rows';
-import type { Task } from '../../lib/task';
+import { type Task, mapInSteps } from '../../lib/task';
 import { nextUpdatedAt } from '../../library/changes';
 import type { Choice, Plan } from './plan';
-import { mapInSteps } from './progress';
 
 /** One `updatedAt` for many ratings at once, later than any that they had. */
 export function nextUpdatedAtForAll(

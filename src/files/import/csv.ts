@@ -1,11 +1,10 @@
 import { maxBy } from 'es-toolkit/array';
 import Papa from 'papaparse';
 import { formatCount } from '../../lib/text';
-import type { Task } from '../../lib/task';
+import { type Task, mapInSteps, scaleProgress } from '../../lib/task';
 import { headerScore } from './columns';
 import { checkRowCount } from './limits';
-import { mapInSteps, stretch } from './progress';
-import { Refusal } from '../fileError';
+import { FileError } from '../fileError';
 
 export interface Table {
   header: string[];
@@ -39,7 +38,7 @@ function* findHeader(
   }
   const best = maxBy(candidates, ({ score }) => score);
   if (!best?.score) {
-    throw new Refusal(
+    throw new FileError(
       'No column of titles was found in this file. A spreadsheet needs a row of headings, such as Title, Year and Rating, and to be saved as CSV.',
     );
   }
@@ -77,7 +76,9 @@ const withOneLineEnding = (pieces: string[]) =>
   );
 
 export function* parseTable(pieces: string[]): Task<Table> {
-  const text = (yield* stretch(0, 0.3, withOneLineEnding(pieces))).join('');
+  const text = (yield* scaleProgress(0, 0.3, withOneLineEnding(pieces))).join(
+    '',
+  );
   const { delimiter, at, header } = yield* findHeader(text);
   const holdsData = (row: string[]) =>
     row.some(cell => !FILLER.test(cell)) &&
@@ -91,7 +92,7 @@ export function* parseTable(pieces: string[]): Task<Table> {
     // A row that the chunk cut short comes again, whole, with the next one.
     const error = errors.find(({ row = 0 }) => row < data.length);
     if (error || charsRead - meta.cursor > MAX_ROW_CHARS) {
-      throw new Refusal(
+      throw new FileError(
         `Row ${formatCount(rowsRead + (error?.row ?? 0) + 1)} has a quotation mark that is not closed properly. The file may be cut off. Mend that row, or export the file again.`,
       );
     }
@@ -106,7 +107,7 @@ export function* parseTable(pieces: string[]): Task<Table> {
     firstShort === rows.length - 1 &&
     !text.endsWith('\n')
   ) {
-    throw new Refusal(
+    throw new FileError(
       `This file ends in the middle of row ${formatCount(rowsRead)}, so it looks cut off. Export it again, or finish that row.`,
     );
   }

@@ -1,7 +1,6 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { range } from 'es-toolkit/math';
-import type { Task } from '../../lib/task';
-import { mapInSteps } from './progress';
+import { type Task, mapInSteps } from '../../lib/task';
 
 const BYTES_A_PIECE = 32 * 1024;
 

@@ -1,10 +1,9 @@
 import { memoize } from 'es-toolkit/function';
-import type { Task } from '../../lib/task';
+import { type Task, mapInSteps, scaleProgress } from '../../lib/task';
 import { isImdbId } from '../../movies/movieId';
 import { dayPart, isDayFirst, readDay } from './days';
 import type { FileRow, ImportFile, RawRow, RawRows } from './fileRow';
 import { isGarbled, readMovie } from './movieFacts';
-import { mapInSteps, stretch } from './progress';
 import type { Answers } from './question';
 import { quoted } from '../fileError';
 import { readScore, scaleOfValues, toStars } from './stars';
@@ -39,7 +38,7 @@ function* surveyColumns(rows: RawRow[]) {
 
 /** Turns any format's cells into movies, stars and dates. */
 export function* interpret(raw: RawRows, answers: Answers): Task<ImportFile> {
-  const { values, stated, days } = yield* stretch(
+  const { values, stated, days } = yield* scaleProgress(
     0,
     0.1,
     surveyColumns(raw.rows),
@@ -88,7 +87,7 @@ export function* interpret(raw: RawRows, answers: Answers): Task<ImportFile> {
     };
   }
 
-  const rows = yield* stretch(0.1, 1, mapInSteps(raw.rows, readRow, 25));
+  const rows = yield* scaleProgress(0.1, 1, mapInSteps(raw.rows, readRow, 25));
   const rated = rows.some(({ stars }) => stars !== null);
   return { source: raw.source, scale: rated ? scale : null, rows };
 }

@@ -1,8 +1,7 @@
 import { isPlainObject } from 'es-toolkit/predicate';
 import { parseJson } from '../../lib/json';
-import type { Task } from '../../lib/task';
-import { mapInSteps } from './progress';
-import { Refusal } from '../fileError';
+import { type Task, mapInSteps } from '../../lib/task';
+import { FileError } from '../fileError';
 
 /**
  * `JSON.parse` without the freeze. The bulk of a file is in its outermost
@@ -41,7 +40,7 @@ export function* parseJsonPieces(pieces: string[]): Task<unknown> {
 
   yield* mapInSteps(pieces, readPiece, 1);
   if (items) {
-    throw new Refusal(BROKEN);
+    throw new FileError(BROKEN);
   }
   return withArrays(parse(outline + unparsed), arrays);
 }
@@ -52,7 +51,7 @@ const BROKEN =
 function parse(text: string) {
   const value = parseJson(text);
   if (value === undefined) {
-    throw new Refusal(BROKEN);
+    throw new FileError(BROKEN);
   }
   return value;
 }

@@ -1,5 +1,5 @@
 import { formatCount } from '../../lib/text';
-import { Refusal } from '../fileError';
+import { FileError } from '../fileError';
 
 export const MB = 1_000_000;
 
@@ -11,7 +11,7 @@ export const IMPORT_LIMITS = {
 
 export function checkBytes(bytes: number, limit: number, what = 'This file') {
   if (bytes > limit) {
-    throw new Refusal(
+    throw new FileError(
       `${what} is ${formatCount(Math.ceil(bytes / MB))} MB, and the limit is ${limit / MB} MB. Check that it is the right file, or split it.`,
     );
   }
@@ -19,7 +19,7 @@ export function checkBytes(bytes: number, limit: number, what = 'This file') {
 
 export function checkRowCount(rows: number) {
   if (rows > IMPORT_LIMITS.rows) {
-    throw new Refusal(
+    throw new FileError(
       `This file has more than ${formatCount(IMPORT_LIMITS.rows)} rows, which is the limit. Split it and import each part.`,
     );
   }

@@ -1,14 +1,13 @@
 import type { Data } from '../../model/data';
 import type { Movie } from '../../model/schemas';
 import type { Rows } from '../../lib/rows';
-import { eachInSteps, type Task } from '../../lib/task';
+import { eachInSteps, type Task, mapInSteps } from '../../lib/task';
 import { isImdbId } from '../../movies/movieId';
-import { indexMovies } from '../../movies/resolver';
+import { createResolver } from '../../movies/resolver';
 import { hasOwnLink, type FileRow } from './fileRow';
 import { indexLooseTitles } from './looseTitles';
 import { certain, doubtful, sentences, type Match } from './match';
 import { matchByTitle } from './matchTitle';
-import { mapInSteps } from './progress';
 import { indexRewordings } from './rewordings';
 
 /** Tells which ids are claimed by rows that the file itself holds apart. */
@@ -57,7 +56,7 @@ export function* matchRows(
   data: Data,
   catalogue: Rows<Movie>,
 ): Task<Match[]> {
-  const index = indexMovies(catalogue, data);
+  const index = createResolver(catalogue, data);
   const twins = yield* contested(
     rows,
     row => row.movie.id,

@@ -4,7 +4,7 @@ import type { Movie } from '../../model/schemas';
 import { hashOf } from '../../lib/random';
 import { fold } from '../../lib/text';
 import { idApartFromNamesakes, titleKey } from '../../movies/movieId';
-import type { MovieIndex } from '../../movies/resolver';
+import type { MovieResolver } from '../../movies/resolver';
 import { hasOwnLink, type FileRow } from './fileRow';
 import type { LooseTitles } from './looseTitles';
 import { certain, doubtful, likely, type Match } from './match';
@@ -14,7 +14,7 @@ import { articleFirst, type Rewordings } from './rewordings';
 const NO_YEAR = 'The file gives no year.';
 
 interface Lookups {
-  index: MovieIndex;
+  index: MovieResolver;
   loose: LooseTitles;
   rewordingsOf(title: string, year: number): Rewordings;
 }

@@ -1,5 +1,5 @@
 import type { Movie } from '../../model/schemas';
-import { sketchMovie } from '../../movies/movie';
+import { partialMovie } from '../../movies/movie';
 import { deriveId } from '../../movies/movieId';
 import type { RawRow } from './fileRow';
 import { sendableText, sendableYear } from './sendable';
@@ -41,7 +41,7 @@ export function readMovie(raw: RawRow, genres: string[]): Movie {
     dated && Number(dated[2]) === year ? dated[1]! : written,
   );
   const originalTitle = ifIntact(raw.originalTitle);
-  return sketchMovie({
+  return partialMovie({
     id: (raw.imdbId && readImdbId(raw.imdbId)) || deriveId(title, year),
     title,
     year,

@@ -1,4 +1,4 @@
-import { Refusal } from '../fileError';
+import { FileError } from '../fileError';
 
 /** What the owner has said about a file that could be read in several ways. */
 export interface Answers {
@@ -15,7 +15,7 @@ export interface Answers {
 }
 
 /** Stops the reading of a file until it is read again with this answered. */
-export class Question extends Refusal {
+export class Question extends FileError {
   constructor(
     readonly topic: keyof Answers,
     message: string,

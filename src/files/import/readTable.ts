@@ -1,10 +1,9 @@
-import type { Task } from '../../lib/task';
+import { type Task, mapInSteps, scaleProgress } from '../../lib/task';
 import { parseTable } from './csv';
 import type { RawRow, RawRows } from './fileRow';
 import { withoutGuard } from '../formulaGuard';
 import { layoutOf } from './layout';
 import { raterKey } from './ownRatings';
-import { mapInSteps, stretch } from './progress';
 import type { Answers } from './question';
 
 const NOTHING = /^(-+|–|—|#?n\/?a|null|none|nan|\\n)$/i;
@@ -20,7 +19,7 @@ export function* readTable(
   name: string,
   answers: Answers,
 ): Task<RawRows> {
-  const table = yield* stretch(0, 0.7, parseTable(pieces));
+  const table = yield* scaleProgress(0, 0.7, parseTable(pieces));
   const { source, scale, columns, list, rater } = layoutOf(
     table,
     name,
@@ -82,6 +81,6 @@ export function* readTable(
   return {
     source,
     scale,
-    rows: yield* stretch(0.7, 1, mapInSteps(table.rows, readRow)),
+    rows: yield* scaleProgress(0.7, 1, mapInSteps(table.rows, readRow)),
   };
 }

@@ -1,8 +1,7 @@
-import type { Task } from '../../lib/task';
+import { type Task, mapInSteps } from '../../lib/task';
 import type { RawRow, RawRows } from './fileRow';
 import { checkRowCount } from './limits';
-import { mapInSteps } from './progress';
-import { Refusal } from '../fileError';
+import { FileError } from '../fileError';
 
 type Fields = Partial<Record<string, unknown>>;
 
@@ -43,7 +42,7 @@ function readRecord(value: unknown): RawRow {
 /** Trakt's ratings, watchlist, watched list or history. */
 export function* readTrakt(json: unknown): Task<RawRows> {
   if (!Array.isArray(json) || (json.length > 0 && !json.some(typeOf))) {
-    throw new Refusal(
+    throw new FileError(
       'This JSON file is neither a Trakt export nor one of Foyer’s own. Try a CSV with Title, Year and Rating columns.',
     );
   }

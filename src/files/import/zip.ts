@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 import { Unzip, UnzipInflate, unzipSync, type UnzipFileInfo } from 'fflate';
 import type { Task } from '../../lib/task';
 import { checkBytes, IMPORT_LIMITS } from './limits';
-import { Refusal } from '../fileError';
+import { FileError } from '../fileError';
 
 export const WORKBOOK =
   'This is an Excel, Numbers or LibreOffice file, which Foyer cannot read. Save the sheet as CSV and choose that.';
@@ -38,7 +38,7 @@ const pathOf = ({ name }: { name: string }) => name.replace(/\\/g, '/');
 /** An account's own lists or, in any other zip, every table. */
 function chooseEntries(entries: UnzipFileInfo[]) {
   if (entries.some(({ name }) => WORKBOOK_PART.test(name))) {
-    throw new Refusal(WORKBOOK);
+    throw new FileError(WORKBOOK);
   }
   const readable = entries.filter(
     entry => TEXT_FILE.test(entry.name) && !NEVER_READ.test(pathOf(entry)),
@@ -46,7 +46,7 @@ function chooseEntries(entries: UnzipFileInfo[]) {
   const lists = readable.filter(entry => ACCOUNT_LIST.test(pathOf(entry)));
   const chosen = lists.length > 0 ? lists : readable;
   if (chosen.length === 0) {
-    throw new Refusal('This zip holds no CSV or JSON file of ratings.');
+    throw new FileError('This zip holds no CSV or JSON file of ratings.');
   }
   const size = sumBy(chosen, entry => entry.originalSize);
   checkBytes(size, IMPORT_LIMITS.unzippedBytes, 'Unzipped, this file');
@@ -94,10 +94,10 @@ export function* unzipLists(
   try {
     const files = yield* inflate(zip, chooseEntries(listEntries(zip)));
     if (files.some(({ bytes, filled }) => filled < bytes.length)) {
-      throw new Refusal(DAMAGED);
+      throw new FileError(DAMAGED);
     }
     return files.filter(({ filled }) => filled > 0);
   } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal(DAMAGED);
+    throw error instanceof FileError ? error : new FileError(DAMAGED);
   }
 }

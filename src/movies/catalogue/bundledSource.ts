@@ -5,19 +5,19 @@ import type { MovieSource } from '../../ports/MovieSource';
 import { findMovies } from '../search/findMovies';
 import { createSearchIndex } from '../search/searchIndex';
 import { movieOf } from './row';
-import { SHELVES, type Shelf } from './shards';
+import { SHARDS, type Shard } from './shards';
 
 /** The catalogue inside the app: read when first asked, indexed when first searched. */
 export function createBundledSource(
-  shelves: Pick<Shelf, 'open'>[] = SHELVES,
+  shards: Pick<Shard, 'open'>[] = SHARDS,
 ): MovieSource {
   const all = once(async () => {
     const movies: Movie[] = [];
     const fetchedAt = Date.now();
-    for (const shelf of shelves) {
-      const lines = (await shelf.open()).default;
+    for (const shard of shards) {
+      const rows = (await shard.open()).default;
       await runInSlices(
-        eachInSteps(lines, line => movies.push(movieOf(line, fetchedAt))),
+        eachInSteps(rows, row => movies.push(movieOf(row, fetchedAt))),
       );
     }
     return movies;

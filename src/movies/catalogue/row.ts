@@ -1,7 +1,7 @@
 import type { Movie } from '../../model/schemas';
 
-/** One film in a shelf's file. Lists are joined by `|`, and unknown text is empty. */
-export type Line = [
+/** One film in a shard's file. Lists are joined by `|`, and unknown text is empty. */
+export type Row = [
   id: string,
   title: string,
   originalTitle: string,
@@ -18,17 +18,17 @@ export type Line = [
 const listIn = (text: string) => (text === '' ? [] : text.split('|'));
 
 // By position, because Hermes destructures an array through a slow iterator.
-export const movieOf = (line: Line, fetchedAt: number): Movie => ({
-  id: line[0],
-  title: line[1],
-  year: line[4],
-  genres: listIn(line[5]),
-  director: line[6],
-  actors: listIn(line[7]),
-  plot: line[8],
-  originalTitle: line[2] || null,
-  language: line[3] || null,
-  fame: line[9],
-  posterUrl: line[10] ?? null,
+export const movieOf = (row: Row, fetchedAt: number): Movie => ({
+  id: row[0],
+  title: row[1],
+  year: row[4],
+  genres: listIn(row[5]),
+  director: row[6],
+  actors: listIn(row[7]),
+  plot: row[8],
+  originalTitle: row[2] || null,
+  language: row[3] || null,
+  fame: row[9],
+  posterUrl: row[10] ?? null,
   fetchedAt,
 });

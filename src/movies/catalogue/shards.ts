@@ -1,14 +1,14 @@
-import type { Line } from './row';
+import type { Row } from './row';
 
-export interface Shelf {
+export interface Shard {
   /** Its file in assets/catalogue, without the extension. */
   name: string;
   firstYear: number;
-  open(): Promise<{ default: Line[] }>;
+  open(): Promise<{ default: Row[] }>;
 }
 
 // `as string` keeps the type checker from reading every film to infer a type.
-export const SHELVES: Shelf[] = [
+export const SHARDS: Shard[] = [
   {
     name: 'early',
     firstYear: 0,

@@ -2,7 +2,7 @@ import type { Data } from '../../model/data';
 import type { Movie } from '../../model/schemas';
 import { listOf, type Rows } from '../../lib/rows';
 import type { Task } from '../../lib/task';
-import type { MovieIndex } from '../resolver';
+import type { MovieResolver } from '../resolver';
 import { findMovies } from './findMovies';
 import { createSearchIndex } from './searchIndex';
 import { settled } from './settled';
@@ -34,7 +34,7 @@ export function createSavedSearch() {
   return function* search(
     query: string,
     saved: Saved,
-    known: MovieIndex,
+    known: MovieResolver,
     answer: Movie[] | null,
   ): Task<Movie[]> {
     yield* catchUp(saved.movies);

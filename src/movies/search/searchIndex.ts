@@ -1,5 +1,5 @@
 import type { Movie } from '../../model/schemas';
-import { remembered } from '../../lib/memoize';
+import { memoizeWeak } from '../../lib/memoize';
 import type { Task } from '../../lib/task';
 import { plainWords, withoutSpaces } from './words';
 
@@ -36,7 +36,7 @@ function entryOf(movie: Movie): Entry {
 export const allWords = (entry: Entry) =>
   entry.title + entry.original + entry.director + entry.cast;
 
-const wordsOf = remembered(({ entries }: Block) =>
+const wordsOf = memoizeWeak(({ entries }: Block) =>
   entries.map(entry => allWords(entry) + withoutSpaces(entry.title)).join(''),
 );
 

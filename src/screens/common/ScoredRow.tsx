@@ -12,7 +12,7 @@ import { dotted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData } from '../../stores/hooks';
 import { palette, space } from '../../theme';
-import { Backing, backingText } from './SupportMeter';
+import { SupportMeter, supportText } from './SupportMeter';
 import { WatchlistButton } from './WatchlistButton';
 
 const BADGE = 'On watchlist';
@@ -47,7 +47,7 @@ export function ScoredRow({
     movie.title,
     detail,
     rank && `${rank.value}${rank.stars ? ' stars' : ''} ${rank.caption}`,
-    raters !== undefined && backingText(raters, movie),
+    raters !== undefined && supportText(raters, movie),
     saved && BADGE,
   ];
   return (
@@ -72,7 +72,7 @@ export function ScoredRow({
             <Inline wrap gap="m" style={styles.marks}>
               {rank && <ScoreMark {...rank} />}
               {raters !== undefined && (
-                <Backing raters={raters} movie={movie} />
+                <SupportMeter raters={raters} movie={movie} />
               )}
               {saved && <Tag text={BADGE} icon={Bookmark} tone="gold" />}
             </Inline>

@@ -10,11 +10,17 @@ const BARS = [1, 2, 4, 8];
 
 const FAME = ['No peers', 'Niche', 'Fairly known', 'Well known', 'Famous'];
 
-export const backingText = (raters: number, { fame }: Movie) =>
+export const supportText = (raters: number, { fame }: Movie) =>
   raters > 0 ? counted(raters, 'peer') : FAME[fame];
 
 /** How much evidence stands behind a pick: its raters, or else its fame. */
-export function Backing({ raters, movie }: { raters: number; movie: Movie }) {
+export function SupportMeter({
+  raters,
+  movie,
+}: {
+  raters: number;
+  movie: Movie;
+}) {
   return (
     <Inline gap="xs">
       {raters > 0 && (
@@ -32,7 +38,7 @@ export function Backing({ raters, movie }: { raters: number; movie: Movie }) {
         </Svg>
       )}
       <AppText variant="tiny" tone="quiet">
-        {backingText(raters, movie)}
+        {supportText(raters, movie)}
       </AppText>
     </Inline>
   );

@@ -4,15 +4,15 @@ import { useFoyer } from '../../stores/hooks';
 import { TabScreen } from '../common/Screen';
 import { EncounterSheet } from './EncounterSheet';
 import { Invitation } from './Invitation';
-import { Neighbours } from './NearbyPeers';
+import { NearbyPeers } from './NearbyPeers';
 import { NoRadio, PermissionRefused } from './Obstacles';
-import { useAftermath } from './useExchangeOutcome';
+import { useExchangeOutcome } from './useExchangeOutcome';
 import { useExchange } from './useExchange';
 
 const BODIES = {
   idle: Invitation,
   starting: Invitation,
-  on: Neighbours,
+  on: NearbyPeers,
   refused: PermissionRefused,
   unsupported: NoRadio,
 };
@@ -21,7 +21,7 @@ export function ExchangeScreen() {
   const { exchange } = useFoyer();
   const mode = useExchange(state => state.mode);
   const Body = BODIES[mode];
-  useAftermath();
+  useExchangeOutcome();
 
   return (
     <TabScreen

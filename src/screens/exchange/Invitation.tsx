@@ -6,14 +6,14 @@ import { AppText } from '../../components/AppText';
 import { Point } from '../../components/Point';
 import { Stack } from '../../components/Stack';
 import { Page } from '../common/Screen';
-import { Halo } from './ScanRings';
+import { ScanRings } from './ScanRings';
 import { SendSummary } from './SendSummary';
 
 export function Invitation() {
   return (
     <Page>
       <Stack gap="m" style={styles.middle}>
-        <Halo />
+        <ScanRings />
         <AppText variant="title" centered>
           Swap ratings nearby
         </AppText>

@@ -14,9 +14,9 @@ import {
   isUnderWay,
   statusOf,
   type Encounter,
-  type Neighbour,
+  type NearbyPeer,
 } from '../../exchange/encounters';
-import { SETBACKS } from '../../exchange/outcomes';
+import { FAILURES } from '../../exchange/outcomes';
 import { useFoyer } from '../../stores/hooks';
 import { corners, palette, space } from '../../theme';
 import { TransferProgress } from './TransferProgress';
@@ -31,11 +31,11 @@ const TONES = {
   cancelled: 'soft',
 } as const;
 
-export function NeighbourRow({
-  neighbour: { handle, label, inRange, encounter },
+export function NearbyPeerRow({
+  nearbyPeer: { handle, label, inRange, encounter },
   canConnect,
 }: {
-  neighbour: Neighbour;
+  nearbyPeer: NearbyPeer;
   canConnect: boolean;
 }) {
   const { exchange } = useFoyer();
@@ -44,11 +44,11 @@ export function NeighbourRow({
   const name = peer?.alias ?? label ?? 'Nearby phone';
   const status = statusOf(encounter);
   const isLive = isUnderWay(encounter);
-  const setback = encounter && setbackOf(encounter);
+  const failure = encounter && setbackOf(encounter);
   // One sentence, as a second announcement would cut off the first.
   useAnnouncement(
     encounter
-      ? `${name}: ${setback ? `${setback.message}. ${setback.advice}` : status}`
+      ? `${name}: ${failure ? `${failure.message}. ${failure.advice}` : status}`
       : undefined,
   );
 
@@ -102,16 +102,16 @@ export function NeighbourRow({
 }
 
 const setbackOf = ({ outcome }: Encounter) =>
-  outcome && outcome !== 'done' ? SETBACKS[outcome] : null;
+  outcome && outcome !== 'done' ? FAILURES[outcome] : null;
 
 function Details({ encounter }: { encounter: Encounter }) {
-  const setback = setbackOf(encounter);
-  if (setback) {
+  const failure = setbackOf(encounter);
+  if (failure) {
     return (
       <Stack role="alert" style={styles.details}>
-        <AppText variant="strong">{setback.message}</AppText>
+        <AppText variant="strong">{failure.message}</AppText>
         <AppText variant="small" tone="soft">
-          {setback.advice}
+          {failure.advice}
         </AppText>
       </Stack>
     );

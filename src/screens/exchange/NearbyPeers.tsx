@@ -2,19 +2,19 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Stack } from '../../components/Stack';
 import { StatusDot } from '../../components/StatusDot';
-import { isUnderWay, listNeighbours } from '../../exchange/encounters';
+import { isUnderWay, listNearbyPeers } from '../../exchange/encounters';
 import { useData } from '../../stores/hooks';
 import { palette, space } from '../../theme';
-import { Halo } from './ScanRings';
-import { NeighbourRow } from './NearbyPeerRow';
+import { ScanRings } from './ScanRings';
+import { NearbyPeerRow } from './NearbyPeerRow';
 import { RadioBanner } from './Obstacles';
 import { SendSummary } from './SendSummary';
 import { useExchange } from './useExchange';
 
-export function Neighbours() {
+export function NearbyPeers() {
   const alias = useData(data => data.profile.alias);
   const { radio, nearby, earlier, encounter } = useExchange(state => state);
-  const neighbours = listNeighbours(nearby, earlier, encounter);
+  const nearbyPeers = listNearbyPeers(nearby, earlier, encounter);
   const isLooking = radio === 'on' || radio === 'unseen';
 
   return (
@@ -28,17 +28,17 @@ export function Neighbours() {
             pulsing={isLooking}
           />
         </Stack>
-        {neighbours.map(neighbour => (
-          <NeighbourRow
-            key={neighbour.handle}
-            neighbour={neighbour}
+        {nearbyPeers.map(nearbyPeer => (
+          <NearbyPeerRow
+            key={nearbyPeer.handle}
+            nearbyPeer={nearbyPeer}
             canConnect={!isUnderWay(encounter)}
           />
         ))}
         <Stack gap="m" style={styles.rest}>
-          {neighbours.length === 0 && (
+          {nearbyPeers.length === 0 && (
             <>
-              <Halo live={isLooking} />
+              <ScanRings live={isLooking} />
               <AppText variant="title" centered>
                 {isLooking ? 'Looking for people…' : 'Waiting to search'}
               </AppText>

@@ -16,7 +16,7 @@ const SIZE = 160;
 const RADII = [43, 61, 79];
 
 /** The owner's avatar in rings of radio, which ripple while it is `live`. */
-export function Halo({ live }: { live?: boolean }) {
+export function ScanRings({ live }: { live?: boolean }) {
   const peerId = useData(data => data.profile.peerId);
   const still = useReducedMotion() || !live;
   return (

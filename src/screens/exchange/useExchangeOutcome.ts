@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { isUnderWay } from '../../exchange/encounters';
-import { SETBACKS } from '../../exchange/outcomes';
+import { FAILURES } from '../../exchange/outcomes';
 import { useAppNavigation } from '../../navigation/routes';
 import { useFoyer } from '../../stores/hooks';
 import { useExchange } from './useExchange';
@@ -9,7 +9,7 @@ import { useExchange } from './useExchange';
 const FORGOTTEN_MS = 5 * 60_000;
 
 /** The exchange stays on behind other screens, so its ending must reach the owner there. */
-export function useAftermath() {
+export function useExchangeOutcome() {
   const { exchange, notices } = useFoyer();
   const navigation = useAppNavigation();
 
@@ -23,7 +23,7 @@ export function useAftermath() {
         if (outcome === 'done') {
           navigation.navigate('ExchangeResult', { sessionId });
         } else if (outcome !== 'cancelled' && !navigation.isFocused()) {
-          const { message, advice } = SETBACKS[outcome];
+          const { message, advice } = FAILURES[outcome];
           notices.show({ text: `${message}. ${advice}` });
         }
       }),

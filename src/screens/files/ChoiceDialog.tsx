@@ -5,7 +5,7 @@ import { PressRow } from '../../components/CardRows';
 import { Dialog } from '../../components/Dialog';
 import type { Choice, Entry } from '../../files/import/plan';
 import { dotted, spokenStars } from '../../lib/text';
-import { useFoyer, useMovieIndex } from '../../stores/hooks';
+import { useFoyer, useResolver } from '../../stores/hooks';
 
 /** Asks which movie a row is about, or whose stars stand. */
 export function ChoiceDialog({
@@ -16,7 +16,7 @@ export function ChoiceDialog({
   onClose: () => void;
 }) {
   const { imports } = useFoyer();
-  const index = useMovieIndex();
+  const index = useResolver();
   const { row, options } = match;
   const choose = (choice: Choice) => () => {
     onClose();

@@ -24,8 +24,8 @@ import { NoMatches } from '../common/NoMatches';
 import { TabScreen } from '../common/Screen';
 import { FindMovieButton } from './FindMovieButton';
 import { RatingRow } from './RatingRow';
-import { ShelfHeader } from './ListHeader';
-import { useShelf } from './useSortedList';
+import { ListHeader } from './ListHeader';
+import { useSortedList } from './useSortedList';
 
 const FILTERS = { all: 'All', shared: 'Shared', private: 'Private' };
 
@@ -65,7 +65,7 @@ export function LibraryScreen() {
 function Ratings() {
   const ratings = useData(data => data.ratings);
   const [filter, setFilter] = useState<keyof typeof FILTERS>('all');
-  const { entries, controls } = useShelf(
+  const { entries, controls } = useSortedList(
     ratings,
     libraryOrders,
     'Filter your ratings',
@@ -86,7 +86,7 @@ function Ratings() {
         renderItem={ratingRow}
         ListEmptyComponent={NoMatches}
         ListHeaderComponent={
-          <ShelfHeader>
+          <ListHeader>
             <Inline wrap style={styles.summary}>
               <Stack>
                 <AppText variant="strong">
@@ -105,7 +105,7 @@ function Ratings() {
               chosen={filter}
               onChoose={setFilter}
             />
-          </ShelfHeader>
+          </ListHeader>
         }
       />
       <FindMovieButton />

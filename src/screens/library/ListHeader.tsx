@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Stack } from '../../components/Stack';
 import { palette, space } from '../../theme';
 
-export function ShelfHeader({ children }: { children: ReactNode }) {
+export function ListHeader({ children }: { children: ReactNode }) {
   return (
     <Stack gap="xs" style={styles.header}>
       {children}

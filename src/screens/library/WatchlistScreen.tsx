@@ -21,8 +21,8 @@ import { useData, useFoyer } from '../../stores/hooks';
 import { NoMatches } from '../common/NoMatches';
 import { TabScreen } from '../common/Screen';
 import { FindMovieButton } from './FindMovieButton';
-import { ShelfHeader } from './ListHeader';
-import { useShelf } from './useSortedList';
+import { ListHeader } from './ListHeader';
+import { useSortedList } from './useSortedList';
 
 export function WatchlistScreen() {
   const navigation = useAppNavigation();
@@ -50,7 +50,7 @@ export function WatchlistScreen() {
 
 function SavedMovies() {
   const watchlist = useData(data => data.watchlist);
-  const { entries, controls } = useShelf(
+  const { entries, controls } = useSortedList(
     watchlist,
     watchlistOrders,
     'Filter your watchlist',
@@ -61,7 +61,7 @@ function SavedMovies() {
         data={entries}
         keyExtractor={keyOfEntry}
         renderItem={savedRow}
-        ListHeaderComponent={<ShelfHeader>{controls}</ShelfHeader>}
+        ListHeaderComponent={<ListHeader>{controls}</ListHeader>}
         ListEmptyComponent={NoMatches}
       />
       <FindMovieButton />

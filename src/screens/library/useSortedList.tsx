@@ -7,12 +7,15 @@ import { IconButton } from '../../components/IconButton';
 import { Inline, Stack } from '../../components/Stack';
 import { QueryField } from '../../components/TextField';
 import type { Rows } from '../../lib/rows';
-import { arrange, type Order } from '../../library/sortAndFilter';
+import { sortAndFilter, type Order } from '../../library/sortAndFilter';
 import { useData } from '../../stores/hooks';
 import { useLagging } from '../common/useLagging';
 
 /** A list's entries, with the controls that filter and sort them. */
-export function useShelf<Row extends { movieId: string }, Name extends string>(
+export function useSortedList<
+  Row extends { movieId: string },
+  Name extends string,
+>(
   rows: Rows<Row>,
   orders: Record<Name | 'recent', Order<NoInfer<Row>>>,
   filterLabel: string,
@@ -29,7 +32,7 @@ export function useShelf<Row extends { movieId: string }, Name extends string>(
       [rows, movies, typed, order],
     ),
   );
-  const entries = useMemo(() => arrange(...inputs), [inputs]);
+  const entries = useMemo(() => sortAndFilter(...inputs), [inputs]);
 
   const controls = (
     <Inline gap="xs">

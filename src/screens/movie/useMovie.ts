@@ -1,11 +1,11 @@
 import { useEffect, useMemo } from 'react';
 import { lostMovie } from '../../movies/movie';
-import { useFoyer, useMovieIndex } from '../../stores/hooks';
+import { useFoyer, useResolver } from '../../stores/hooks';
 
 /** The best facts there are, followed if the movie turns out to have another id. */
 export function useMovie(movieId: string) {
   const { movies } = useFoyer();
-  const index = useMovieIndex();
+  const index = useResolver();
   const opened = useMemo(
     () => movies.index().get(movieId) ?? lostMovie(movieId),
     [movies, movieId],

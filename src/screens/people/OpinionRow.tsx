@@ -7,7 +7,7 @@ import { spokenStars } from '../../lib/text';
 import { lostMovie } from '../../movies/movie';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Opinions } from '../../people/comparison';
-import { useMovieIndex } from '../../stores/hooks';
+import { useResolver } from '../../stores/hooks';
 
 /** A peer's stars for a movie, with the owner's beside them. */
 export const OpinionRow = memo(function OpinionRowOf({
@@ -16,7 +16,7 @@ export const OpinionRow = memo(function OpinionRowOf({
   mine,
 }: Opinions) {
   const navigation = useAppNavigation();
-  const movie = useMovieIndex().get(movieId) ?? lostMovie(movieId);
+  const movie = useResolver().get(movieId) ?? lostMovie(movieId);
   return (
     <MovieRow
       movie={movie}

@@ -11,7 +11,7 @@ import type { PeerRating } from '../../model/schemas';
 import { counted } from '../../lib/text';
 import { ratingsOf } from '../../people/ratingsOf';
 import {
-  arrange,
+  sortAndFilter,
   libraryOrders,
   type Order,
 } from '../../library/sortAndFilter';
@@ -36,7 +36,7 @@ export function PeerRatings({ peerId }: { peerId: string }) {
   const [order, setOrder] = useState<keyof typeof ORDERS>('best');
   const query = useLagging(typed);
   const entries = useMemo(
-    () => arrange<PeerRating>(theirs, movies, query, ORDERS[order]),
+    () => sortAndFilter<PeerRating>(theirs, movies, query, ORDERS[order]),
     [theirs, movies, query, order],
   );
 

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Section } from '../../components/Card';
 import { compareTastes, type Opinions } from '../../people/comparison';
 import { ratingsOf } from '../../people/ratingsOf';
-import { useData, useMovieIndex } from '../../stores/hooks';
+import { useData, useResolver } from '../../stores/hooks';
 import { palette, space } from '../../theme';
 import { TasteHeadline } from '../common/TasteHeadline';
 import { OpinionRow } from './OpinionRow';
 import { StarPlot } from './StarPlot';
 
 export function TasteComparison({ peerId }: { peerId: string }) {
-  const index = useMovieIndex();
+  const index = useResolver();
   const ratings = useData(data => data.ratings);
   const hidden = useData(data => data.hidden);
   const theirs = useData(data => ratingsOf(data, peerId));

@@ -9,7 +9,7 @@ import type { HiddenMovie } from '../../model/schemas';
 import { listOf } from '../../lib/rows';
 import { lostMovie } from '../../movies/movie';
 import { useAppNavigation } from '../../navigation/routes';
-import { useData, useFoyer, useMovieIndex } from '../../stores/hooks';
+import { useData, useFoyer, useResolver } from '../../stores/hooks';
 import { PushedScreen } from '../common/Screen';
 import { HIDING_REASONS } from './wording';
 
@@ -41,7 +41,7 @@ export function HiddenMoviesScreen() {
 function HiddenRow({ movieId, reason }: HiddenMovie) {
   const navigation = useAppNavigation();
   const { library } = useFoyer();
-  const movie = useMovieIndex().get(movieId) ?? lostMovie(movieId);
+  const movie = useResolver().get(movieId) ?? lostMovie(movieId);
   return (
     <MovieRow
       movie={movie}

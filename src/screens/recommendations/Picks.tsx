@@ -9,7 +9,7 @@ import { formatDayAndTime } from '../../lib/dates';
 import type { Movie, RecommendationRun } from '../../model/schemas';
 import { counted, dotted } from '../../lib/text';
 import { ratesAllAlike } from '../../recommend/needs';
-import { useData, useMovieIndex } from '../../stores/hooks';
+import { useData, useResolver } from '../../stores/hooks';
 import {
   useCatalogueSettled,
   useOutOfDate,
@@ -21,7 +21,7 @@ import { PickRow } from './PickRow';
 
 /** A saved list, less the movies rated or hidden since. */
 export function Picks({ run }: { run: RecommendationRun }) {
-  const index = useMovieIndex();
+  const index = useResolver();
   const settled = useCatalogueSettled();
   const ratings = useData(data => data.ratings);
   const hidden = useData(data => data.hidden);

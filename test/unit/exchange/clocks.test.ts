@@ -1,4 +1,4 @@
-import { sketchMovie } from '../../../src/movies/movie';
+import { partialMovie } from '../../../src/movies/movie';
 import { films } from '../../stand-ins/movies';
 import { swap } from '../../support/swap';
 import { idOf, pair, starsFrom, withStranger } from './meeting';
@@ -76,7 +76,7 @@ test('a clock that is a little ahead still has its older rating ignored', async 
 test('after two ratings were joined and deleted, a new one gets through though the clock went back', async () => {
   const { ana, bo } = await pair({ conditions: { clockShift: 300_000 } });
   ana.conditions.clockShift = 0;
-  await ana.library.rate(sketchMovie({ ...matrix, id: 'thematrix-1999' }), 2);
+  await ana.library.rate(partialMovie({ ...matrix, id: 'thematrix-1999' }), 2);
   await ana.data.changeAll(ana.movies.reconciled);
   await swap(ana, bo);
   await ana.library.deleteRating(matrix.id);

@@ -1,6 +1,6 @@
 /** Other things that happen on a phone while it is exchanging. */
 import { newOwner } from '../../../src/people/newOwner';
-import { sketchMovie } from '../../../src/movies/movie';
+import { partialMovie } from '../../../src/movies/movie';
 import { films } from '../../stand-ins/movies';
 import { peerIdFor, withMeetings } from '../../support/history';
 import { startPhone } from '../../support/phone';
@@ -99,7 +99,7 @@ test("the catalogue's facts beat a peer's, even before it has been read", async 
     conditions: { sourceOffline: true },
   });
   const name = { title: 'Abel', year: 1986 };
-  await ana.library.rate(sketchMovie({ id: 'abel-1986', ...name }), 5);
+  await ana.library.rate(partialMovie({ id: 'abel-1986', ...name }), 5);
   ana.conditions.sourceOffline = false;
   await receiveRows({ movieId: matrix.id, ...name });
 

@@ -1,4 +1,4 @@
-import { sketchMovie } from '../../../src/movies/movie';
+import { partialMovie } from '../../../src/movies/movie';
 import { deriveId } from '../../../src/movies/movieId';
 import { films, manyFilms } from '../../stand-ins/movies';
 import { withRatings } from '../../support/history';
@@ -15,7 +15,7 @@ import {
 
 const { matrix, alien, heat } = films;
 const added = (title, year) =>
-  sketchMovie({ id: deriveId(title, year), title, year });
+  partialMovie({ id: deriveId(title, year), title, year });
 
 test('both phones end done, with matching counts, and still hold it all after a restart', async () => {
   const { ana, bo } = await pair();
@@ -79,7 +79,7 @@ test.each([
   ['both added it by hand', added('de noorderlingen!', 1992)],
   [
     'only one knows its IMDb id',
-    sketchMovie({ id: 'tt0105014', title: 'De Noorderlingen', year: 1992 }),
+    partialMovie({ id: 'tt0105014', title: 'De Noorderlingen', year: 1992 }),
   ],
 ])(
   'one title and year is one movie with both ratings when %s',

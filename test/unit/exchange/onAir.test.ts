@@ -1,4 +1,7 @@
-import { aliasCaution, listNeighbours } from '../../../src/exchange/encounters';
+import {
+  aliasCaution,
+  listNearbyPeers,
+} from '../../../src/exchange/encounters';
 import { nextSession, swap, when } from '../../support/swap';
 import { call, openSheets, pair, reaches, stateOf } from './meeting';
 import { inFakeTime, pass } from './time';
@@ -75,7 +78,7 @@ test('a caller who cannot be found is listed while the exchange lasts', async ()
   const { ana, bo } = await pair();
   const listed = () => {
     const { nearby, earlier, encounter } = stateOf(bo);
-    return listNeighbours(nearby, earlier, encounter);
+    return listNearbyPeers(nearby, earlier, encounter);
   };
   ana.radio.setState('unseen');
   const { sessions } = await openSheets(ana, bo);

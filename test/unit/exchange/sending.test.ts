@@ -7,7 +7,7 @@ import { pack } from '../../../src/exchange/pack';
 import { unpack } from '../../../src/exchange/payload';
 import { seededRandom } from '../../../src/lib/random';
 import { runInSlices } from '../../../src/lib/task';
-import { sketchMovie } from '../../../src/movies/movie';
+import { partialMovie } from '../../../src/movies/movie';
 import { films, manyFilms } from '../../stand-ins/movies';
 import { withMeetings, withRatings } from '../../support/history';
 import { swap } from '../../support/swap';
@@ -171,7 +171,7 @@ test('whatever we send, we would accept', () => {
         ),
         genres: fc.array(text(50), { maxLength: 15, size: 'max' }),
       })
-      .map(sketchMovie),
+      .map(partialMovie),
     stars: fc.constantFrom(0.5, 5),
     at: fc.integer({ min: -62167219200000, max: 253402300799999 }),
   });

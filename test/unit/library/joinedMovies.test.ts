@@ -1,11 +1,11 @@
 import { restored } from '../../../src/files/backup/restore';
 import { runInSlices } from '../../../src/lib/task';
-import { sketchMovie } from '../../../src/movies/movie';
+import { partialMovie } from '../../../src/movies/movie';
 import { films } from '../../stand-ins/movies';
 import { swap } from '../../support/swap';
 import { idOf, pair, starsFrom } from '../exchange/meeting';
 
-const typed = sketchMovie({ id: 'abel-1986', title: 'Abel', year: 1986 });
+const typed = partialMovie({ id: 'abel-1986', title: 'Abel', year: 1986 });
 const listed = { ...typed, id: 'tt0090579' };
 
 async function bothRated(shared) {

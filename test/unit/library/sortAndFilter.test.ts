@@ -1,6 +1,6 @@
 import { rowsBy } from '../../../src/lib/rows';
 import {
-  arrange,
+  sortAndFilter,
   libraryOrders,
   summarize,
 } from '../../../src/library/sortAndFilter';
@@ -32,7 +32,7 @@ const ratings = rowsBy(
   'movieId',
 );
 const titles = (query, order) =>
-  arrange(ratings, movies, query, libraryOrders[order]).map(
+  sortAndFilter(ratings, movies, query, libraryOrders[order]).map(
     ({ movie }) => movie.title,
   );
 

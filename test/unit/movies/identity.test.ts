@@ -1,11 +1,11 @@
-import { sketchMovie } from '../../../src/movies/movie';
+import { partialMovie } from '../../../src/movies/movie';
 import { deriveId, idApartFromNamesakes } from '../../../src/movies/movieId';
 import { films, fixedSource } from '../../stand-ins/movies';
 import { peerIdFor, withMeetings, withRatings } from '../../support/history';
 import { startPhone } from '../../support/phone';
 
 const typed = (title, year) =>
-  sketchMovie({ id: deriveId(title, year), title, year });
+  partialMovie({ id: deriveId(title, year), title, year });
 const { amelie } = films;
 
 test.each([
@@ -111,7 +111,7 @@ test('a title that two IMDb movies share that year is joined to neither', async 
     source: fixedSource([amelie, { ...amelie, id: 'tt7654321' }]),
   });
   const sketch = typed('Amélie', 2001);
-  expect(phone.movies.index().settledId(sketch)).toBe(sketch.id);
+  expect(phone.movies.index().canonicalId(sketch)).toBe(sketch.id);
 });
 
 test('an original title finds its movie, and a namesake kept apart stays apart', async () => {
@@ -121,14 +121,14 @@ test('an original title finds its movie, and a namesake kept apart stays apart',
   ).movies.index();
   const id = idApartFromNamesakes(deriveId('Amélie', 2001), '2');
 
-  expect(index.settledId(typed(originalTitle, 2001))).toBe(amelie.id);
-  expect(index.settledId({ id, title: 'Amélie', year: 2001 })).toBe(id);
+  expect(index.canonicalId(typed(originalTitle, 2001))).toBe(amelie.id);
+  expect(index.canonicalId({ id, title: 'Amélie', year: 2001 })).toBe(id);
 });
 
 test("a sketched movie gains the source's facts once it can be reached", async () => {
   const phone = await startPhone({ conditions: { sourceOffline: true } });
   await phone.library.rate(
-    sketchMovie({ id: amelie.id, title: 'Amelie?', year: 2002 }),
+    partialMovie({ id: amelie.id, title: 'Amelie?', year: 2002 }),
     4,
   );
   await phone.movies.enrich(amelie.id);

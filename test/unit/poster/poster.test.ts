@@ -5,12 +5,12 @@ import { GENRE_STYLES } from '../../../src/components/poster/genreStyles';
 import { diceFor } from '../../../src/components/poster/layers';
 import * as motifs from '../../../src/components/poster/motifs';
 import { setTitle } from '../../../src/components/poster/titleBlock';
-import { GENRES, sketchMovie } from '../../../src/movies/movie';
+import { GENRES, partialMovie } from '../../../src/movies/movie';
 import { films, manyFilms } from '../../stand-ins/movies';
 
 test('a peer’s sketch of a movie gets the poster of its full record', () => {
   const { id, title, year, genres } = films.alien;
-  expect(designPoster(sketchMovie({ id, title, year, genres }))).toEqual(
+  expect(designPoster(partialMovie({ id, title, year, genres }))).toEqual(
     designPoster(films.alien),
   );
 });

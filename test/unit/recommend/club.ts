@@ -3,7 +3,7 @@ import { newOwner } from '../../../src/people/newOwner';
 import { nothingCollected } from '../../../src/model/data';
 import { seededRandom } from '../../../src/lib/random';
 import { rowsBy } from '../../../src/lib/rows';
-import { GENRES, sketchMovie } from '../../../src/movies/movie';
+import { GENRES, partialMovie } from '../../../src/movies/movie';
 import { gather } from '../../../src/recommend/corpus';
 import { recommend } from '../../../src/recommend/recommend';
 import { withMeetings, withRatings } from '../../support/history';
@@ -17,7 +17,7 @@ export const REQUESTS = ['ucf', 'content', 'mf'].flatMap(algorithm =>
 let lastNumber = 1_000_000;
 
 export const film = (title, facts = {}) =>
-  sketchMovie({
+  partialMovie({
     id: `tt${++lastNumber}`,
     title,
     year: 2000,

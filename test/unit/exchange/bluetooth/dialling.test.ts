@@ -1,4 +1,4 @@
-import { openLine } from '../../../../src/exchange/bluetooth/reliableConnection';
+import { openConnection } from '../../../../src/exchange/bluetooth/reliableConnection';
 import {
   addPhone,
   connectedRoom,
@@ -98,11 +98,11 @@ test('a phone that is dialling someone else is busy', async () => {
 test('a caller that never says hello blocks nobody, and is hung up on', async () => {
   const { radio, ada, bo } = await room();
   const { central } = radio.addPhone('Mute');
-  const line = openLine(await settled(central.dial('Bo')));
+  const connection = openConnection(await settled(central.dial('Bo')));
 
   expect(await settled(ada.call('Bo'))).toBe('connected');
-  await settled(line.released);
-  expect(line.endReason()).toBe('hungUp');
+  await settled(connection.released);
+  expect(connection.endReason()).toBe('hungUp');
   expect(bo.story).toEqual(['connected']);
 });
 

@@ -1,6 +1,6 @@
 import {
-  createRoster,
-  ROSTER_LIMIT,
+  createDiscoveredDevices,
+  MAX_DEVICES,
 } from '../../../../src/exchange/bluetooth/discoveredDevices';
 import { createSimulatedRadio } from '../../../stand-ins/simulatedRadio';
 import {
@@ -192,9 +192,9 @@ test('calls straight after one another connect, within the ration of scans', asy
 
 test('a flood of addresses cannot grow the list without end', () => {
   let handles = 0;
-  const roster = createRoster(() => `${handles++}`, jest.fn());
-  for (let address = 0; address < 3 * ROSTER_LIMIT; address++) {
-    roster.see({ address: `${address}`, advert: null });
+  const devices = createDiscoveredDevices(() => `${handles++}`, jest.fn());
+  for (let address = 0; address < 3 * MAX_DEVICES; address++) {
+    devices.see({ address: `${address}`, advert: null });
   }
-  expect(roster.list()).toHaveLength(ROSTER_LIMIT);
+  expect(devices.list()).toHaveLength(MAX_DEVICES);
 });

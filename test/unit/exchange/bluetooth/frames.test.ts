@@ -5,7 +5,7 @@ import {
   NO_BYTES,
   uint32Bytes,
 } from '../../../../src/exchange/bluetooth/frames';
-import { openLine } from '../../../../src/exchange/bluetooth/reliableConnection';
+import { openConnection } from '../../../../src/exchange/bluetooth/reliableConnection';
 import { pass, withFakeClock } from './room';
 
 withFakeClock();
@@ -13,17 +13,17 @@ withFakeClock();
 const frame = (kind, number, ...body) =>
   encodeFrame({ kind, number, body: Uint8Array.from(body) });
 
-/** A line whose other end is played by the test. */
-function lineHearing(...frames) {
+/** A connection whose other end is played by the test. */
+function connectionHearing(...frames) {
   const written = [];
   let hear;
-  const line = openLine({
+  const connection = openConnection({
     frameLimit: 20,
     listen: onFrame => (hear = onFrame),
     write: async bytes => written.push(toHex(bytes)),
   });
   frames.forEach(hear);
-  return { line, written };
+  return { connection, written };
 }
 
 test('the checksum gives the published check value of CRC-16/CCITT-FALSE', () => {
@@ -31,9 +31,11 @@ test('the checksum gives the published check value of CRC-16/CCITT-FALSE', () =>
 });
 
 test('the example in docs/bluetooth.md is read and acknowledged', async () => {
-  const { line, written } = lineHearing(fromHex('00000000000268692052'));
+  const { connection, written } = connectionHearing(
+    fromHex('00000000000268692052'),
+  );
   await pass(250);
-  expect(Buffer.from(await line.read()).toString()).toBe('hi');
+  expect(Buffer.from(await connection.read()).toString()).toBe('hi');
   expect(written).toEqual(['3001000000008bcd']);
 });
 
@@ -55,18 +57,24 @@ test.each([
   ],
   ['an acknowledgement of nothing', [frame('ack', 1, ...uint32Bytes(0))]],
   ['an acknowledgement with no body', [frame('ack', 0)]],
-])('%s garbles the line, and the other end is told', async (_, frames) => {
-  const { line, written } = lineHearing(...frames);
-  await line.released;
-  expect(await line.read()).toBeNull();
-  expect(line.endReason()).toBe('garbled');
-  expect(written).toEqual([toHex(frame('abort', 0))]);
-  expect(jest.getTimerCount()).toBe(0);
-});
+])(
+  '%s garbles the connection, and the other end is told',
+  async (_, frames) => {
+    const { connection, written } = connectionHearing(...frames);
+    await connection.released;
+    expect(await connection.read()).toBeNull();
+    expect(connection.endReason()).toBe('garbled');
+    expect(written).toEqual([toHex(frame('abort', 0))]);
+    expect(jest.getTimerCount()).toBe(0);
+  },
+);
 
-test('a write that is refused fails its message and loses the line', async () => {
-  const line = openLine({ listen() {}, write: () => Promise.reject() });
-  expect(await line.send(Uint8Array.of(1))).toBe(false);
-  expect(await line.read()).toBeNull();
+test('a write that is refused fails its message and loses the connection', async () => {
+  const connection = openConnection({
+    listen() {},
+    write: () => Promise.reject(),
+  });
+  expect(await connection.send(Uint8Array.of(1))).toBe(false);
+  expect(await connection.read()).toBeNull();
   expect(jest.getTimerCount()).toBe(0);
 });

@@ -2,7 +2,7 @@ import fc from '../../../support/fastCheck';
 import { STAR_STEPS } from '../../../../src/model/schemas';
 import { rowsBy } from '../../../../src/lib/rows';
 import { cleanText } from '../../../../src/lib/text';
-import { sketchMovie } from '../../../../src/movies/movie';
+import { partialMovie } from '../../../../src/movies/movie';
 
 const record = fields => fc.record(fields, { noNullPrototype: true });
 const rows = (key, row) =>
@@ -25,7 +25,7 @@ const movie = record({
   genres: fc.subarray(['Drama', 'Sci-Fi']),
   plot: text,
   fetchedAt: fc.option(instant),
-}).map(sketchMovie);
+}).map(partialMovie);
 
 export const anyPreferences = record({
   alias: fc.constantFrom('Ana', '🎬'.repeat(24)),

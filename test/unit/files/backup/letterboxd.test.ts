@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { sketchMovie } from '../../../../src/movies/movie';
+import { partialMovie } from '../../../../src/movies/movie';
 import { deriveId } from '../../../../src/movies/movieId';
 import { films } from '../../../stand-ins/movies';
 import { withRatings } from '../../../support/history';
@@ -38,7 +38,7 @@ test('no title runs as a formula, and each comes back unchanged', async () => {
   ];
   const text = await exported(
     titles.map(title =>
-      sketchMovie({ id: deriveId(title, 2000), title, year: 2000 }),
+      partialMovie({ id: deriveId(title, 2000), title, year: 2000 }),
     ),
   );
   expect(

@@ -1,6 +1,6 @@
 import { mapValues, omit } from 'es-toolkit/object';
 import { strToU8, zipSync } from 'fflate';
-import { sketchMovie } from '../../../../src/movies/movie';
+import { partialMovie } from '../../../../src/movies/movie';
 import { films } from '../../../stand-ins/movies';
 import { withRatings } from '../../../support/history';
 import { startPhone } from '../../../support/phone';
@@ -117,7 +117,7 @@ test.each(['', '2022-06-15', '2099-01-01'])(
 test('a row with an IMDb id is weighed against a rating made before the id was known', async () => {
   const phone = await startPhone();
   await phone.library.rate(
-    sketchMovie({ id: 'tinorbit-2011', title: 'Tin Orbit', year: 2011 }),
+    partialMovie({ id: 'tinorbit-2011', title: 'Tin Orbit', year: 2011 }),
     2,
   );
   await importing(

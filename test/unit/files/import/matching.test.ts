@@ -1,4 +1,4 @@
-import { MOVIE_LIMITS, sketchMovie } from '../../../../src/movies/movie';
+import { MOVIE_LIMITS, partialMovie } from '../../../../src/movies/movie';
 import { fixedSource } from '../../../stand-ins/movies';
 import { startPhone } from '../../../support/phone';
 import { csv, pick, stepOf } from './reading';
@@ -11,7 +11,7 @@ const catalogue = [
   ['The Tide', 2011],
   ['Amélie', 2001],
 ].map(([title, year], at) =>
-  sketchMovie({ id: `tt900000${at}`, title, year, fetchedAt: 0 }),
+  partialMovie({ id: `tt900000${at}`, title, year, fetchedAt: 0 }),
 );
 const [exMachina, , moonlight, , , amelie] = catalogue;
 

@@ -1,4 +1,4 @@
-import { sketchMovie } from '../../../../src/movies/movie';
+import { partialMovie } from '../../../../src/movies/movie';
 import { csv, read } from './reading';
 
 const catalogue = [
@@ -12,7 +12,7 @@ const catalogue = [
   ['Drift', 1984, 'Mara Voss'],
   ['Drift', 2021, 'Ivo Lind'],
 ].map(([title, year, director = ''], at) =>
-  sketchMovie({ id: `tt900000${at}`, title, year, director }),
+  partialMovie({ id: `tt900000${at}`, title, year, director }),
 );
 
 const readRow = row =>

@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { addFilms } from '../../../../scripts/catalogue/add';
 import {
-  readShelves,
-  writeShelves,
+  readShards,
+  writeShards,
 } from '../../../../scripts/catalogue/shardFiles';
 import { films } from '../../../stand-ins/movies';
 
@@ -17,8 +17,8 @@ const shelved = [
 let folder;
 
 beforeEach(() => {
-  folder = mkdtempSync(join(tmpdir(), 'foyer-shelves-'));
-  writeShelves(folder, shelved);
+  folder = mkdtempSync(join(tmpdir(), 'foyer-shards-'));
+  writeShards(folder, shelved);
 });
 afterEach(() => rmSync(folder, { recursive: true }));
 
@@ -46,7 +46,7 @@ test.each([
     'by hand',
     'Year, TITLE ,Cast,Genre,IMDb ID\n1960.0,Psycho,"Zoë Ré, Al Bo","horror, science fiction",54215',
   ],
-])('a list saved %s puts one line on its decade’s shelf', async (_, csv) => {
+])('a list saved %s puts one line on its decade’s shard', async (_, csv) => {
   expect(await add(csv)).toBe('Added 1 film and updated 0 films.');
   expect(readFileSync(join(folder, '1960s.json'), 'utf8')).toBe(
     '[\n["tt0054215","Psycho","","",1960,"Horror|Sci-Fi","","Zoë Ré|Al Bo","",1]\n]\n',
@@ -57,7 +57,7 @@ test('a row updates the film it names, and its empty cells erase nothing', async
   const csv =
     'imdb_id,title,year,director,poster\n,Alien,1979,,posters/alien.jpg\ntt1049413,Up,2009,,\n';
   expect(await add(csv)).toBe('Added 0 films and updated 2 films.');
-  expect(readShelves(folder)).toEqual([
+  expect(readShards(folder)).toEqual([
     { ...films.alien, posterUrl: 'posters/alien.jpg' },
     shelved[1],
     shelved[2],
@@ -70,7 +70,7 @@ test('a list’s own numbering is not an IMDb id, and unknown columns are named'
   expect(await add('id,title,year,budget\n7,Night Ferry,2021,9\n')).toContain(
     'Ignored columns: budget.',
   );
-  expect(readShelves(folder).pop().id).toBe('nightferry-2021');
+  expect(readShards(folder).pop().id).toBe('nightferry-2021');
 });
 
 test('every bad row is reported by its line, and nothing is written', async () => {
@@ -103,7 +103,7 @@ test('every bad row is reported by its line, and nothing is written', async () =
       '10 problems. Nothing was written.',
     ].map(start => expect.stringContaining(start)),
   );
-  expect(readShelves(folder)).toEqual(shelved);
+  expect(readShards(folder)).toEqual(shelved);
 });
 
 test('a file without the two needed columns is refused', async () => {

@@ -1,7 +1,7 @@
 import { countBy } from 'es-toolkit/array';
-import { filmSchema, lineOf } from '../../../../scripts/catalogue/film';
+import { filmSchema, rowOf } from '../../../../scripts/catalogue/film';
 import { createBundledSource } from '../../../../src/movies/catalogue/bundledSource';
-import { SHELVES } from '../../../../src/movies/catalogue/shards';
+import { SHARDS } from '../../../../src/movies/catalogue/shards';
 
 const source = createBundledSource();
 const titlesWhere = async isFaulty =>
@@ -19,9 +19,9 @@ test('no two films share an id', async () => {
 });
 
 test('every line is one that the script would write', async () => {
-  const shelves = await Promise.all(SHELVES.map(shelf => shelf.open()));
-  expect((await source.all()).map(lineOf)).toEqual(
-    shelves.flatMap(shelf => shelf.default),
+  const shards = await Promise.all(SHARDS.map(shard => shard.open()));
+  expect((await source.all()).map(rowOf)).toEqual(
+    shards.flatMap(shard => shard.default),
   );
 });
 
@@ -46,8 +46,8 @@ test('a film is found by its id', async () => {
   expect(await source.get('tt0000000')).toBeNull();
 });
 
-test('a shelf is opened once, and only when asked for', async () => {
-  const open = jest.fn(SHELVES[0].open);
+test('a shard is opened once, and only when asked for', async () => {
+  const open = jest.fn(SHARDS[0].open);
   const lazy = createBundledSource([{ open }]);
   expect(open).not.toHaveBeenCalled();
   await Promise.all([lazy.all(), lazy.search('m'), lazy.get('tt0022100')]);

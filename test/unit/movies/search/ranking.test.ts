@@ -2,7 +2,7 @@ import fc from '../../../support/fastCheck';
 import { createBundledSource } from '../../../../src/movies/catalogue/bundledSource';
 import { rowsBy } from '../../../../src/lib/rows';
 import { runInSlices } from '../../../../src/lib/task';
-import { sketchMovie } from '../../../../src/movies/movie';
+import { partialMovie } from '../../../../src/movies/movie';
 import {
   findMovies,
   MAX_RESULTS,
@@ -16,7 +16,7 @@ async function searchAmong(titles, query) {
   const index = createSearchIndex();
   await runInSlices(
     index.add(
-      titles.map(title => sketchMovie({ id: title, title, year: null })),
+      titles.map(title => partialMovie({ id: title, title, year: null })),
     ),
   );
   return (await runInSlices(findMovies([index], query))).map(

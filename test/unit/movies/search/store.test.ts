@@ -1,4 +1,4 @@
-import { sketchMovie } from '../../../../src/movies/movie';
+import { partialMovie } from '../../../../src/movies/movie';
 import { films, fixedSource } from '../../../stand-ins/movies';
 import { withMeetings } from '../../../support/history';
 import { startPhone } from '../../../support/phone';
@@ -127,7 +127,7 @@ test('a corrected movie is found by its new title only', async () => {
 test('a rating does not make saved movies be indexed again', async () => {
   const phone = await searcher();
   const cast = jest.fn(() => []);
-  const movie = sketchMovie({
+  const movie = partialMovie({
     id: 'tt9000001',
     title: 'Night Ferry',
     year: 2021,

@@ -37,7 +37,7 @@ export function sampleOpinions(
     const taste = meanBy(movie.genres, genre => leaning(person + genre));
     const stars =
       2.5 +
-      0.3 * movie.fame +
+      0.15 * (movie.acclaim ?? 6) +
       1.1 * leaning(movie.id) +
       1.3 * taste +
       random() -
@@ -47,7 +47,7 @@ export function sampleOpinions(
       stars: clamp(Math.round(stars * 2) / 2, 0.5, 5),
       shared: random() > 0.12,
       at: Date.now() - Math.floor(random() * 700 * DAY),
-      turn: random() / 4 ** (3 * movie.fame + taste),
+      turn: random() / 4 ** (1.2 * (movie.popularity ?? 0) + taste),
     };
   });
   return sortBy(all, ['turn']).slice(0, count);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Row } from '../../src/movies/catalogue/row';
 import { isBundledPoster } from '../../src/components/poster/bundledPath';
+import { AUDIENCES, MOODS, POPULARITIES, THEMES } from '../../src/model/labels';
 import type { Movie } from '../../src/model/schemas';
 import { GENRES, MOVIE_LIMITS } from '../../src/movies/movie';
 import { deriveId, isImdbId } from '../../src/movies/movieId';
@@ -13,6 +14,10 @@ const wholeNumber = (min: number, max: number) => {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.int(error).min(min, error).max(max, error);
 };
+const someOf = (words: readonly string[], most: number) =>
+  z
+    .array(z.enum(words, `may name only ${words.join(', ')}`))
+    .max(most, `may name at most ${most}`);
 
 /** What every film of the catalogue keeps to. A message follows the field's name. */
 export const filmSchema = z
@@ -25,13 +30,30 @@ export const filmSchema = z
       .regex(/^[a-z]{2}$/, 'must be a two-letter code, such as en')
       .nullable(),
     year: wholeNumber(firstYear, lastYear),
-    genres: z
-      .array(z.enum(GENRES, `may name only ${GENRES.join(', ')}`))
-      .max(MOVIE_LIMITS.genres, `may name at most ${MOVIE_LIMITS.genres}`),
+    otherTitles: z.array(text(titleChars)).optional(),
+    countries: z
+      .array(
+        z
+          .string()
+          .regex(/^[A-Z]{2}$/, 'must be two-letter codes, such as FR|IT'),
+      )
+      .optional(),
+    runtime: wholeNumber(1, 2000).optional(),
+    genres: someOf(GENRES, MOVIE_LIMITS.genres),
     director: text(300),
     actors: z.array(text(100)),
     plot: text(1000),
-    fame: wholeNumber(1, 4),
+    acclaim: wholeNumber(1, 9).optional(),
+    popularity: z.literal(
+      POPULARITIES,
+      `must be one of ${POPULARITIES.join(', ')}`,
+    ),
+    axes: z
+      .string()
+      .regex(/^[1-9]{8}$/, 'must be eight digits from 1 to 9')
+      .optional(),
+    audiences: someOf(AUDIENCES, 3).optional(),
+    tags: someOf([...MOODS, ...THEMES], 5).optional(),
     posterUrl: z
       .string()
       .refine(
@@ -49,21 +71,30 @@ export const filmSchema = z
     },
   );
 
+const joined = (list: readonly string[] = []) => list.join('|');
+
 export function rowOf(film: Movie): Row {
-  const line: Row = [
+  const row: Row = [
     film.id,
     film.title,
-    film.originalTitle ?? '',
-    film.language ?? '',
     film.year!,
-    film.genres.join('|'),
+    film.originalTitle ?? '',
+    joined(film.otherTitles),
+    film.language ?? '',
+    joined(film.countries),
+    film.runtime ?? 0,
+    joined(film.genres),
     film.director,
-    film.actors.join('|'),
+    joined(film.actors),
     film.plot,
-    film.fame,
+    film.acclaim ?? 0,
+    film.popularity ?? 0,
+    film.axes ?? '',
+    joined(film.audiences),
+    joined(film.tags),
   ];
   if (film.posterUrl) {
-    line.push(film.posterUrl);
+    row.push(film.posterUrl);
   }
-  return line;
+  return row;
 }

@@ -1,9 +1,14 @@
 import { uniq } from 'es-toolkit/array';
 import { pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
-import { isGarbled, readMovie } from '../../src/files/import/movieFacts';
+import {
+  isGarbled,
+  plainNumber,
+  readMovie,
+} from '../../src/files/import/movieFacts';
 import { quoted } from '../../src/files/fileError';
 import { readGenres } from '../../src/files/import/vocabulary';
+import type { Labels } from '../../src/model/labels';
 import type { Movie } from '../../src/model/schemas';
 import { copyOf, listOf, rowsBy } from '../../src/lib/rows';
 import { partialMovie } from '../../src/movies/movie';
@@ -19,6 +24,8 @@ const listIn = (cell: string) =>
       .split(/[|;]/.test(cell) ? /\s*[|;]\s*/ : /\s*,(?! ?[JS]r\b)\s*/)
       .filter(Boolean),
   );
+
+const numberIn = (cell: string) => Number(cell.replace(',', '.'));
 
 const UNRATED = { type: '', rating: '', ratedOn: '', addedOn: '', list: null };
 
@@ -38,7 +45,15 @@ function factsIn(cells: Cells) {
     director: listIn(cells.director).join(', '),
     actors: listIn(cells.actors),
     plot: cells.plot,
-    fame: Number(cells.fame.replace(',', '.')),
+    // Titles hold commas and semicolons.
+    otherTitles: uniq(cells.otherTitles.split(/\s*\|\s*/).filter(Boolean)),
+    countries: listIn(cells.countries.toUpperCase()),
+    runtime: numberIn(cells.runtime.replace(/\s*min(ute)?s?\.?$/i, '')),
+    acclaim: numberIn(cells.acclaim),
+    popularity: numberIn(cells.popularity),
+    axes: plainNumber(cells.axes),
+    audiences: listIn(cells.audiences.toLowerCase()) as Labels['audiences'],
+    tags: listIn(cells.tags.toLowerCase()) as Labels['tags'],
     posterUrl: cells.posterUrl,
   };
   return {
@@ -105,12 +120,13 @@ export function mergeRows(catalogue: Movie[], rows: SheetRow[]) {
     const facts = factsIn(cells);
     const meant = filmsMeantBy(facts, index);
     const key = meant[0]?.id ?? facts.id;
-    const film = partialMovie({
-      fame: 1,
+    const film = {
+      ...partialMovie(facts),
+      popularity: 1,
       ...meant[0],
       ...facts,
       id: isImdbId(key) ? key : facts.id,
-    });
+    };
     const firstLine = firstLines.get(key);
     if (firstLine && !isEqual(after.get(key), film)) {
       return [`line ${firstLine} gives other facts for the same film`];

@@ -1,28 +1,32 @@
+import { sortBy } from 'es-toolkit/array';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { movieOf, type Row } from '../../src/movies/catalogue/row';
-import { SHARDS, type Shard } from '../../src/movies/catalogue/shards';
 import type { Movie } from '../../src/model/schemas';
+import { CatalogueMovie, type Row } from '../../src/movies/catalogue/row';
+import { SHARDS } from '../../src/movies/catalogue/shards';
 import { rowOf } from './film';
 
 export const CATALOGUE_FOLDER = join(__dirname, '../../assets/catalogue');
 
-const fileOf = (folder: string, shard: Shard) =>
-  join(folder, `${shard.name}.json`);
+const FIRST_YEARS = Object.keys(SHARDS).map(Number);
 
 export const readShards = (folder: string): Movie[] =>
-  SHARDS.flatMap((shard): Row[] =>
-    JSON.parse(readFileSync(fileOf(folder, shard), 'utf8')),
-  ).map(line => movieOf(line, 0));
+  FIRST_YEARS.flatMap((first): Row[] =>
+    JSON.parse(readFileSync(join(folder, `${first}.json`), 'utf8')),
+  ).map(row => new CatalogueMovie(row, 0).toJSON());
 
-/** One film a line and in the order given, so that a diff shows only what changed. */
+/** One film a line, by year and title, so that a diff shows only what changed. */
 export function writeShards(folder: string, films: Movie[]) {
-  const shardOf = (film: Movie) =>
-    SHARDS.findLast(shard => shard.firstYear <= film.year!);
-  for (const shard of SHARDS) {
-    const lines = films
-      .filter(film => shardOf(film) === shard)
+  const sorted = sortBy(films, ['year', 'title', 'id']);
+  const shardOf = ({ year }: Movie) =>
+    FIRST_YEARS.findLast(first => first <= year!);
+  for (const first of FIRST_YEARS) {
+    const lines = sorted
+      .filter(film => shardOf(film) === first)
       .map(film => JSON.stringify(rowOf(film)));
-    writeFileSync(fileOf(folder, shard), `[\n${lines.join(',\n')}\n]\n`);
+    writeFileSync(
+      join(folder, `${first}.json`),
+      `[\n${lines.join(',\n')}\n]\n`,
+    );
   }
 }

@@ -23,7 +23,14 @@ function columnsIn(header: string[]) {
     language: headed(/^(original)?language$/),
     actors: headed(/^(actors?|cast)$/),
     plot: headed(/^(plot|overview|synopsis)$/),
-    fame: headed(/^fame$/),
+    otherTitles: headed(/^othertitles?$/),
+    countries: headed(/^countr(y|ies)$/),
+    runtime: headed(/^runtime(min(ute)?s)?$/),
+    acclaim: headed(/^acclaim$/),
+    popularity: headed(/^popularity$/),
+    axes: headed(/^axes$/),
+    audiences: headed(/^audiences?$/),
+    tags: headed(/^tags$/),
     posterUrl: headed(/^poster(path|url)?$/),
   };
 }

@@ -7,6 +7,7 @@ import type {
   WatchlistItem,
 } from '../model/schemas';
 import { copyOf, withoutRow, withRow } from '../lib/rows';
+import { partialMovie } from '../movies/movie';
 
 type Change = Partial<OwnData>;
 
@@ -19,7 +20,9 @@ export const nextUpdatedAt = (
 
 /** Saves the movie's facts, so the library opens without the movie source. */
 const keepMovie = ({ movies }: OwnData, movie: Movie): Change =>
-  movies.has(movie.id) ? {} : { movies: withRow(movies, movie.id, movie) };
+  movies.has(movie.id)
+    ? {}
+    : { movies: withRow(movies, movie.id, partialMovie(movie)) };
 
 export function rate(
   data: OwnData,

@@ -3,6 +3,7 @@
  * from it, and storage and backups are checked against it.
  */
 import { z } from 'zod';
+import type { Labels } from './labels';
 
 /** Milliseconds since 1970, up to the end of the year 9999. */
 const instant = z.number().min(-62167219200000).max(253402300799999);
@@ -53,13 +54,19 @@ export const movieSchema = z.object({
   plot: z.string(),
   originalTitle: z.string().nullable(),
   language: z.string().nullable(),
-  /** From 1 (niche) to 4 (nearly everyone knows it); 0 outside the catalogue. */
-  fame: count,
   posterUrl: z.string().nullable(),
   /** When the movie source supplied it. Null for a peer's, a file's or the owner's own. */
   fetchedAt: instant.nullable(),
 });
-export type Movie = z.infer<typeof movieSchema>;
+export type SavedMovie = z.infer<typeof movieSchema>;
+
+/** Only the catalogue knows more than is saved. */
+export interface Movie extends SavedMovie, Partial<Labels> {
+  /** In minutes. */
+  runtime?: number;
+  countries?: readonly string[];
+  otherTitles?: readonly string[];
+}
 
 export const myRatingSchema = z.object({
   movieId: id,

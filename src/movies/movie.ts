@@ -53,7 +53,6 @@ export const partialMovie = (facts: MovieName & Partial<Movie>): Movie => ({
   plot: facts.plot ?? '',
   originalTitle: facts.originalTitle ?? null,
   language: facts.language ?? null,
-  fame: facts.fame ?? 0,
   posterUrl: facts.posterUrl ?? null,
   fetchedAt: facts.fetchedAt ?? null,
 });

@@ -4,6 +4,7 @@ import { instantOf } from '../lib/dates';
 import type { Movie, MyRating, PeerRating } from '../model/schemas';
 import { copyOf, listOf, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
+import { partialMovie } from './movie';
 import { createResolver, type MovieResolver } from './resolver';
 
 type Renames = ReadonlyMap<string, string>;
@@ -35,7 +36,10 @@ function enrich(movies: Rows<Movie>, catalogue: Rows<Movie>): Rows<Movie> {
   );
   return fuller.length === 0
     ? movies
-    : fuller.reduce((all, movie) => all.set(movie.id, movie), copyOf(movies));
+    : fuller.reduce(
+        (all, movie) => all.set(movie.id, partialMovie(movie)),
+        copyOf(movies),
+      );
 }
 
 function* rename(
@@ -56,7 +60,10 @@ function* rename(
     );
   const settledMovie = (movie: Movie) => {
     const settled = index.get(renames.get(movie.id)!)!;
-    return { ...settled, director: settled.director || movie.director };
+    return {
+      ...partialMovie(settled),
+      director: settled.director || movie.director,
+    };
   };
 
   const peerRatings = new Map<string, Rows<PeerRating>>();

@@ -23,18 +23,22 @@ const gap = ({ mine, theirs }: Pair) => Math.abs(mine - theirs);
 export function compareTastes(
   { ratings, hidden }: Pick<Data, 'ratings' | 'hidden'>,
   theirs: StarsByMovie,
-  fameOf: (movieId: string) => number,
+  popularityOf: (movieId: string) => number,
 ) {
   const top = <Row extends Opinions>(
     rows: Row[],
     measure: (row: Row) => number,
   ) =>
     rows
-      .map(row => ({ row, measure: measure(row), fame: fameOf(row.movieId) }))
+      .map(row => ({
+        row,
+        measure: measure(row),
+        popularity: popularityOf(row.movieId),
+      }))
       .sort(
         (a, b) =>
           b.measure - a.measure ||
-          b.fame - a.fame ||
+          b.popularity - a.popularity ||
           (a.row.movieId < b.row.movieId ? -1 : 1),
       )
       .slice(0, SHORTLIST)

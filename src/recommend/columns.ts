@@ -58,7 +58,8 @@ export function* bestColumns(
   const beats = (a: Ranked, b: Ranked) =>
     (a.value - b.value ||
       raters(a.column) - raters(b.column) ||
-      movies[a.column]!.fame - movies[b.column]!.fame ||
+      (movies[a.column]!.popularity ?? 0) -
+        (movies[b.column]!.popularity ?? 0) ||
       Number(movies[a.column]!.id < movies[b.column]!.id)) > 0;
 
   const best: Ranked[] = [];

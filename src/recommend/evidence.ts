@@ -14,8 +14,8 @@ import { viewingHabits } from './habits';
 import { ridgeBlend } from './ridge';
 import { LIST_LENGTH } from './shortlist';
 
-/** What each fame tier is worth, in peers' stars. */
-const FAME_STARS = [0, 0.5, 1.5, 5, 15];
+/** What each step of popularity is worth, in peers' stars. */
+const POPULARITY_STARS = [0, 0.3, 0.5, 1.2, 2.5, 4, 7, 11, 15, 20];
 const RENOWN_WEIGHT = 0.2;
 /** Keeps the logarithms finite. */
 const LEAST = 0.001;
@@ -27,11 +27,12 @@ const balance = (n: number, p: number) => ({
   habitWeight: p ** -0.15,
 });
 
-/** The stars that peers gave a movie in all, and some more for its fame. */
+/** The stars that peers gave a movie in all, and some more for its popularity. */
 export const renownIn =
   ({ table, movies }: Corpus): ByColumn =>
   column =>
-    (table.starTotals[column] ?? 0) + (FAME_STARS[movies[column]!.fame] ?? 0);
+    (table.starTotals[column] ?? 0) +
+    POPULARITY_STARS[Math.floor(movies[column]!.popularity ?? 0)]!;
 
 export function* weighEvidence(
   corpus: Corpus,

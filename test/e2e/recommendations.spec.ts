@@ -48,7 +48,9 @@ test('acceptance 11: with ten ratings and peers, each algorithm ranks movies tha
   const phone = await open('Ana');
   const rated = await phone.evaluate(async () => {
     const { foyer, catalogue, history } = window.phone;
-    const movies = (await catalogue.all()).filter(({ fame }) => fame === 4);
+    const movies = (await catalogue.all()).filter(
+      movie => movie.popularity >= 8,
+    );
     const own = history.sampleOpinions('Ana', movies, 10);
     const meetings = ['Noor', 'Wren', 'Kestrel'].map(alias => ({
       alias,

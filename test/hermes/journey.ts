@@ -21,7 +21,7 @@ export default async function journey() {
 
   const [matrix] = await source.search('matirx');
   const famous = (await source.all()).filter(
-    movie => movie.fame === 4 && movie.year < 1990,
+    movie => (movie.popularity ?? 0) >= 8 && movie.year < 1990,
   );
   await ana.library.rate(matrix, 5, false);
   for (const [at, movie] of famous.slice(0, 50).entries()) {

@@ -9,16 +9,17 @@ const film = (
   year: number,
   genres: string,
   director: string,
-) =>
-  partialMovie({
+) => ({
+  ...partialMovie({
     id,
     title,
     year,
     genres: genres.split(' '),
     director,
-    fame: 3,
     fetchedAt: 0,
-  });
+  }),
+  popularity: 5,
+});
 
 export const films = {
   matrix: film(

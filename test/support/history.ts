@@ -29,7 +29,7 @@ export function withRatings(data: Data, opinions: Opinion[]): Data {
   const ratings = copyOf(data.ratings);
   const movies = copyOf(data.movies);
   opinions.forEach(({ movie, stars, shared = true, at = Date.now() }) => {
-    movies.set(movie.id, movie);
+    movies.set(movie.id, partialMovie(movie));
     ratings.set(movie.id, {
       movieId: movie.id,
       stars,

@@ -2,6 +2,7 @@ import type { Data } from '../../model/data';
 import { copyOf, type Rows } from '../../lib/rows';
 import { type Task, mapInSteps } from '../../lib/task';
 import { nextUpdatedAt } from '../../library/changes';
+import { partialMovie } from '../../movies/movie';
 import type { Choice, Plan } from './plan';
 
 /** One `updatedAt` for many ratings at once, later than any that they had. */
@@ -35,7 +36,7 @@ export function* applyPlan(
     const { row, movie } = entry.match;
     const movieId = movie.id;
     if (!movies.has(movieId)) {
-      movies.set(movieId, movie);
+      movies.set(movieId, partialMovie(movie));
     }
     if (choices.get(row.key)?.movie) {
       importMatches.set(row.key, { row: row.key, movieId });

@@ -5,7 +5,7 @@ import type { RawRow } from './fileRow';
 import { sendableText, sendableYear } from './sendable';
 
 /** Spreadsheets group digits and add decimals: "1,999", "1999.0". */
-const plainNumber = (cell: string) =>
+export const plainNumber = (cell: string) =>
   /\D/.test(cell)
     ? cell.replace(/[.,]00?$/, '').replace(/(\d)[\s,.'’](?=\d{3}\b)/g, '$1')
     : cell;

@@ -4,20 +4,22 @@ import { eachInSteps, runInSlices } from '../../lib/task';
 import type { MovieSource } from '../../ports/MovieSource';
 import { findMovies } from '../search/findMovies';
 import { createSearchIndex } from '../search/searchIndex';
-import { movieOf } from './row';
+import { CatalogueMovie } from './row';
 import { SHARDS, type Shard } from './shards';
 
 /** The catalogue inside the app: read when first asked, indexed when first searched. */
 export function createBundledSource(
-  shards: Pick<Shard, 'open'>[] = SHARDS,
+  shards: Shard[] = Object.values(SHARDS),
 ): MovieSource {
   const all = once(async () => {
     const movies: Movie[] = [];
     const fetchedAt = Date.now();
     for (const shard of shards) {
-      const rows = (await shard.open()).default;
+      const rows = (await shard()).default;
       await runInSlices(
-        eachInSteps(rows, row => movies.push(movieOf(row, fetchedAt))),
+        eachInSteps(rows, row =>
+          movies.push(new CatalogueMovie(row, fetchedAt)),
+        ),
       );
     }
     return movies;

@@ -3,7 +3,7 @@ import { letterCount, type Reading, type Term } from './query';
 import { allWords, type Entry } from './searchIndex';
 import { isArticle, plainWords } from './words';
 
-/** Fame adds up to 24, which reorders neighbouring kinds of title match only. */
+/** Popularity adds up to 27, which reorders neighbouring kinds of title match only. */
 const POINTS = {
   wholeTitle: 300,
   /** All that comes before a colon, which is how a series is named. */
@@ -18,7 +18,7 @@ const POINTS = {
   startOfName: 170,
   scattered: 140,
 
-  perFameTier: 6,
+  perPopularity: 3,
   originalTitle: -14,
   articleSkipped: -2,
   articleDropped: -45,
@@ -131,7 +131,7 @@ function extraPoints({ year, articleDropped }: Reading, { movie }: Entry) {
       POINTS.otherYear)
     : 0;
   return (
-    movie.fame * POINTS.perFameTier +
+    (movie.popularity ?? 0) * POINTS.perPopularity +
     forYear +
     (articleDropped ? POINTS.articleDropped : 0)
   );

@@ -4,7 +4,6 @@ import { seededRandom } from '../../lib/random';
 import { rowsWhere, listOf, type Rows } from '../../lib/rows';
 
 const HOW_MANY = 60;
-const TOP_FAME = 4;
 /** Enough to choose from that neighbours can differ. */
 const POOL = 3 * HOW_MANY;
 
@@ -21,8 +20,10 @@ export function pickStarters(
 ): Movie[] {
   const random = seededRandom(seed);
   const pool: Movie[] = [];
-  for (let fame = TOP_FAME; fame > 1 && pool.length < POOL; fame--) {
-    const tier = listOf(rowsWhere(catalogue, movie => movie.fame === fame));
+  for (let level = 9; level > 2 && pool.length < POOL; level--) {
+    const tier = listOf(
+      rowsWhere(catalogue, movie => movie.popularity === level),
+    );
     const drawn = tier.map(movie => ({ movie, lot: random() }));
     sortBy(drawn, ['lot']).forEach(
       ({ movie }) => pool.length < POOL && wanted(movie) && pool.push(movie),

@@ -8,12 +8,15 @@ import { palette } from '../../theme';
 /** How many raters light each bar. */
 const BARS = [1, 2, 4, 8];
 
-const FAME = ['No peers', 'Niche', 'Fairly known', 'Well known', 'Famous'];
+/** For each two steps of popularity. */
+const KNOWN = ['No peers', 'Niche', 'Fairly known', 'Well known'];
 
-export const supportText = (raters: number, { fame }: Movie) =>
-  raters > 0 ? counted(raters, 'peer') : FAME[fame];
+export const supportText = (raters: number, { popularity = 0 }: Movie) =>
+  raters > 0
+    ? counted(raters, 'peer')
+    : (KNOWN[Math.ceil(popularity / 2)] ?? 'Famous');
 
-/** How much evidence stands behind a pick: its raters, or else its fame. */
+/** How much evidence stands behind a pick: its raters, or else its popularity. */
 export function SupportMeter({
   raters,
   movie,

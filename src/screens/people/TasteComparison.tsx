@@ -19,7 +19,7 @@ export function TasteComparison({ peerId }: { peerId: string }) {
       compareTastes(
         { ratings, hidden },
         theirs,
-        id => index.get(id)?.fame ?? 0,
+        id => index.get(id)?.popularity ?? 0,
       ),
     [ratings, hidden, theirs, index],
   );

@@ -16,14 +16,11 @@ export const REQUESTS = ['ucf', 'content', 'mf'].flatMap(algorithm =>
 
 let lastNumber = 1_000_000;
 
-export const film = (title, facts = {}) =>
-  partialMovie({
-    id: `tt${++lastNumber}`,
-    title,
-    year: 2000,
-    genres: ['Drama'],
-    ...facts,
-  });
+export const film = (title, facts = {}) => ({
+  ...partialMovie({ id: `tt${++lastNumber}`, title, year: 2000 }),
+  genres: ['Drama'],
+  ...facts,
+});
 
 /** "Horror 1", "Horror 2" and so on. */
 export const filmsOf = (genre, count, facts = {}) =>
@@ -59,7 +56,7 @@ export function randomClub(peerCount = 6) {
       genres: [GENRES[roll(4)], GENRES[4 + roll(4)]],
       director: `Director ${roll(30)}`,
       actors: [`Actor ${roll(60)}`],
-      fame: 1 + roll(4),
+      popularity: [2, 3, 5, 8][roll(4)],
     }),
   );
   const opinions = () =>

@@ -83,13 +83,13 @@ describe.each(REQUESTS)('$algorithm $candidates', request => {
 });
 
 test('with no peers, Safe bets are famous and Long shots need not be', () => {
-  const famous = filmsOf('Comedy', 25, { fame: 4, director: 'Ro Vance' });
+  const famous = filmsOf('Comedy', 25, { popularity: 8, director: 'Ro Vance' });
   const sources = sourcesOf({
     own,
     catalogue: [
       ...famous,
-      ...filmsOf('War', 25, { fame: 4 }),
-      comedy('Obscure', { fame: 1 }),
+      ...filmsOf('War', 25, { popularity: 8 }),
+      comedy('Obscure', { popularity: 2 }),
     ],
   });
   expect(titles(listFor(sources, 'content'))).toEqual(

@@ -19,7 +19,7 @@ test('no two films share an id', async () => {
 });
 
 test('every line is one that the script would write', async () => {
-  const shards = await Promise.all(SHARDS.map(shard => shard.open()));
+  const shards = await Promise.all(Object.values(SHARDS).map(open => open()));
   expect((await source.all()).map(rowOf)).toEqual(
     shards.flatMap(shard => shard.default),
   );
@@ -47,8 +47,8 @@ test('a film is found by its id', async () => {
 });
 
 test('a shard is opened once, and only when asked for', async () => {
-  const open = jest.fn(SHARDS[0].open);
-  const lazy = createBundledSource([{ open }]);
+  const open = jest.fn(SHARDS[1870]);
+  const lazy = createBundledSource([open]);
   expect(open).not.toHaveBeenCalled();
   await Promise.all([lazy.all(), lazy.search('m'), lazy.get('tt0022100')]);
   expect(open).toHaveBeenCalledTimes(1);

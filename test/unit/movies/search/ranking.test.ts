@@ -145,7 +145,7 @@ test('starters are famous, wanted, and unlike their neighbours', async () => {
     'seed',
   );
   expect(
-    starters.filter(movie => movie.fame < 4 || movie.year === 1999),
+    starters.filter(movie => movie.popularity < 8 || movie.year === 1999),
   ).toEqual([]);
   const firstScreen = starters.slice(0, 4);
   expect(new Set(firstScreen.map(movie => movie.genres[0])).size).toBe(4);

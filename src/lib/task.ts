@@ -1,3 +1,5 @@
+import { unstable_LowPriority, unstable_scheduleCallback } from 'scheduler';
+
 /**
  * Long work, written as a generator that yields wherever it may be paused. It
  * can yield how far along it is, from 0 to 1.
@@ -7,6 +9,15 @@ export type Task<Result> = Generator<number | void, Result, void>;
 const SLICE_MS = 10;
 /** A report redraws the screen, which can cost more than a slice of work. */
 const REPORT_EVERY_MS = 150;
+
+/**
+ * Resumes behind any waiting events and renders. On a phone a timer would idle
+ * until the next frame, and on Android until the owner came back to the app.
+ */
+const yieldThread = () =>
+  new Promise<void>(resume =>
+    unstable_scheduleCallback(unstable_LowPriority, () => resume()),
+  );
 
 /**
  * Runs a task on the JavaScript thread, handing the thread back about every
@@ -31,7 +42,7 @@ export async function runInSlices<Result>(
       nextReport = sliceStart + REPORT_EVERY_MS;
       options.onProgress?.(progress);
     }
-    await new Promise<void>(resume => setTimeout(resume, 0));
+    await yieldThread();
   }
   throw new Error('Cancelled');
 }

@@ -30,3 +30,13 @@ test('a task that would never end can be cancelled', async () => {
     ),
   ).rejects.toThrow('Cancelled');
 });
+
+test('a task of many slices ends while timers are paused', async () => {
+  jest.useFakeTimers({ doNotFake: ['performance'] });
+  const end = performance.now() + 50;
+  const running = runInSlices(busyUntil(() => performance.now() > end));
+  const timers = jest.getTimerCount();
+  jest.useRealTimers();
+  expect(timers).toBe(0);
+  expect(await running).toBe('finished');
+});

@@ -3,7 +3,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { ChannelError } from './channel/channelError';
 import { sealedLength } from './channel/records';
 import type { SecureChannel } from './channel/secureChannel';
-import { MAX_BYTES_ON_AIR } from './channel/wire';
+import { MAX_MESSAGE_BYTES } from '../ports/PeerLink';
 
 /** Each phone sends each kind once, in this order. */
 const KINDS = { hello: 1, accept: 2, payload: 3, receipt: 4 };
@@ -24,4 +24,4 @@ export async function hear(channel: SecureChannel, kind: Kind) {
 }
 
 export const fitsOnAir = (body: Uint8Array) =>
-  sealedLength(1 + body.length) <= MAX_BYTES_ON_AIR;
+  sealedLength(1 + body.length) <= MAX_MESSAGE_BYTES;

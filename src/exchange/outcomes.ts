@@ -41,7 +41,7 @@ export const FAILURES: Record<FailureReason, Explanation> = {
     'Timed out',
     'Keep Foyer open on both phones, and accept within a minute.',
   ),
-  hungUp: failed(
+  closed: failed(
     'They stopped the exchange',
     'None of their ratings were saved.',
   ),

@@ -42,7 +42,7 @@ export async function runExchange(
 ): Promise<Outcome> {
   const watchdog = startWatchdog(() => wire.close('timedOut'));
   // There is no message for "no": a phone declines by hanging up.
-  let meaningOfHangUp: Outcome = 'hungUp';
+  let meaningOfHangUp: Outcome = 'closed';
 
   async function introduce(channel: SecureChannel): Promise<Introduction> {
     const { peerId, code } = channel;
@@ -63,7 +63,7 @@ export async function runExchange(
       ),
       hear(channel, 'accept'),
     ]);
-    meaningOfHangUp = 'hungUp';
+    meaningOfHangUp = 'closed';
   }
 
   async function give(channel: SecureChannel) {
@@ -105,13 +105,13 @@ export async function runExchange(
     await confirm(channel);
     return 'done';
   } catch (error) {
-    if (reasonOf(error) !== 'hungUp') {
+    if (reasonOf(error) !== 'closed') {
       return reasonOf(error);
     }
     // Both phones count the same minute, and the first to finish hangs up.
     return watchdog.isNearTimeout() ? 'timedOut' : meaningOfHangUp;
   } finally {
     watchdog.stop();
-    wire.close('hungUp');
+    wire.close('closed');
   }
 }

@@ -3,9 +3,13 @@ import { createLink } from '../exchange/bluetooth/link';
 import type { PeerLink } from '../ports/PeerLink';
 import { createCentral } from './adapters/central';
 import { createPeripheral } from './adapters/peripheral';
+import { foreground } from './foreground';
 import NativeFoyerPeripheral from './specs/NativeFoyerPeripheral';
 
-export function createBluetoothLink(): PeerLink {
-  const peripheral = createPeripheral(NativeFoyerPeripheral, Platform.OS);
-  return createLink(createCentral(), peripheral, Math.random);
-}
+export const createBluetoothLink = (): PeerLink =>
+  createLink({
+    central: createCentral(),
+    peripheral: createPeripheral(NativeFoyerPeripheral, Platform.OS),
+    foreground,
+    random: Math.random,
+  });

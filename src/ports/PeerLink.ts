@@ -1,6 +1,9 @@
+/** A longer message ends its connection as `garbled`. */
+export const MAX_MESSAGE_BYTES = 1024 * 1024;
+
 export type RadioState =
   | 'on'
-  /** This phone can find and call others, but cannot be found. */
+  /** This phone can find others and connect to them, but cannot be found. */
   | 'unseen'
   | 'off'
   /** Android 11 and older cannot scan while location services are off. */
@@ -16,22 +19,22 @@ export interface NearbyPhone {
 }
 
 export interface Connection {
-  /** Exactly one end is the caller, even if both tapped Connect. */
-  role: 'caller' | 'callee';
+  /** Exactly one end is the central, even if both tapped Connect. */
+  role: 'central' | 'peripheral';
   /** The other phone, which discovery may not have listed. */
   handle: string;
 }
 
-/** `stopped`: this phone hung up, stopped or lost its radio while dialling. */
-export type DialOutcome = 'connected' | 'busy' | 'notFound' | 'stopped';
+/** `stopped`: this phone disconnected, stopped or lost its radio while connecting. */
+export type ConnectOutcome = 'connected' | 'busy' | 'notFound' | 'stopped';
 
 export type DropReason =
   /** The other phone called `disconnect` or `stop`. */
-  | 'hungUp'
+  | 'closed'
   | 'lost'
   /** This phone's Bluetooth was switched off. */
   | 'radioOff'
-  /** A message over 1 MB, a failed checksum or a frame that makes no sense. */
+  /** A message over the limit, a failed checksum or a frame that makes no sense. */
   | 'garbled';
 
 /** How much of the message now on the air has crossed. */
@@ -41,12 +44,44 @@ export interface LinkProgress {
   total: number;
 }
 
+export interface ConnectionStats {
+  /** The MTU less 3, as this end saw it. */
+  ownFrameLimit: number;
+  /** In bytes: the lower of the two ends' limits, or 20 before the handshake. */
+  frameSize: number;
+  /** Of the longest message, one way. Null if none was long enough to time. */
+  bytesPerSecond: number | null;
+  refusedWrites: number;
+  stalledWrites: number;
+}
+
+/** A failure or a finished connection. It holds no address, tag or alias. */
+export interface LinkReport {
+  /** How far it got. */
+  step:
+    | 'advertise'
+    | 'scan'
+    | 'connect'
+    | 'discovery'
+    | 'mtu'
+    | 'handshake'
+    | 'transfer';
+  /** The last error, such as "ble-plx 201, Android 133" or "timeout". */
+  errorCode: string | null;
+  /** From the handshake on. */
+  connection?: ConnectionStats & {
+    role: Connection['role'];
+    ending: DropReason;
+  };
+}
+
 type Unsubscribe = () => void;
 
 /**
  * Carries whole messages, in order, to one nearby phone at a time. While it has
- * a connection it answers other callers "busy". No method throws or rejects,
+ * a connection it answers other phones "busy". No method throws or rejects,
  * and the radio is left alone until one of the two `start` methods is called.
+ * Leaving the app closes the connection.
  */
 export interface PeerLink {
   /** Stays findable until `stop`, resuming whenever the radio comes back. */
@@ -54,19 +89,21 @@ export interface PeerLink {
   /** Reports everyone in range, whenever that changes, until `stop`. */
   startDiscovery(onNearby: (phones: NearbyPhone[]) => void): void;
   /** On success `onConnected` has already fired. */
-  connect(handle: string): Promise<DialOutcome>;
+  connect(handle: string): Promise<ConnectOutcome>;
   /**
    * Queues a message. True once every byte has gone out, which does not prove
    * that it arrived; false if the connection ended first.
    */
   send(message: Uint8Array): Promise<boolean>;
   /**
-   * Ends the connection or the dial, with no `onDrop` at this end. Messages
+   * Ends the connection or the attempt, with no `onDrop` at this end. Messages
    * whose `send` has resolved still get a moment to arrive.
    */
   disconnect(): void;
   /** Disconnects, and releases the radio. Listeners stay subscribed. */
   stop(): void;
+  /** The latest report of a connection, or of an attempt at one, since launch. */
+  lastConnection(): LinkReport | null;
 
   /** Fires after a start, and again at each change. */
   onRadio(listener: (state: RadioState) => void): Unsubscribe;
@@ -76,4 +113,6 @@ export interface PeerLink {
   onProgress(listener: (progress: LinkProgress) => void): Unsubscribe;
   /** Fires at most once a connection, after its last message. */
   onDrop(listener: (reason: DropReason) => void): Unsubscribe;
+  /** A connection is reported once it has closed, which can be after `stop`. */
+  onReport(listener: (report: LinkReport) => void): Unsubscribe;
 }

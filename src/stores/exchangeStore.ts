@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit/function';
 import { createStore } from 'zustand/vanilla';
+import { describeReport } from '../exchange/bluetooth/reports';
 import { isUnderWay, type Encounter } from '../exchange/encounters';
 import { withRow, type Rows } from '../lib/rows';
 import type { Connection, NearbyPhone, RadioState } from '../ports/PeerLink';
@@ -158,6 +159,10 @@ export function createExchangeStore(core: Core) {
     stop();
   }
 
+  const stopLogging = link.onReport(report =>
+    core.log.note(describeReport(report)),
+  );
+  lifetime.addEventListener('abort', stopLogging);
   lifetime.addEventListener('abort', switchOff);
 
   return {

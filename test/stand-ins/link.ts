@@ -82,18 +82,20 @@ export function standInRadio(ether: Ether) {
     connect: async handle =>
       spell && isPowered() ? calls.connect(handle) : 'stopped',
     send: calls.send,
-    disconnect: () => calls.hangUp('hungUp'),
+    disconnect: () => calls.hangUp('closed'),
     stop() {
       link.disconnect();
       say({ type: 'gone' });
       spell = undefined;
       nearby.clear();
     },
+    lastConnection: () => null,
     onRadio: listener => events.on('radio', listener),
     onConnected: listener => events.on('connected', listener),
     onPayload: listener => events.on('payload', listener),
     onProgress: listener => events.on('progress', listener),
     onDrop: listener => events.on('drop', listener),
+    onReport: listener => events.on('report', listener),
   };
 
   return {

@@ -2,7 +2,7 @@ import { v4 as uuid } from 'uuid';
 import type { LinkEvents } from '../../src/exchange/bluetooth/events';
 import type {
   Connection,
-  DialOutcome,
+  ConnectOutcome,
   DropReason,
 } from '../../src/ports/PeerLink';
 import type { CallWord, Ether, Word } from './linkEther';
@@ -21,7 +21,7 @@ interface Call {
   id: string;
   handle: string;
   isConnected?: boolean;
-  answer?: (outcome: DialOutcome) => void;
+  answer?: (outcome: ConnectOutcome) => void;
   onEnd?: () => void;
 }
 
@@ -46,7 +46,7 @@ export function createCalls(
     events.emit('connected', { role, handle: call.handle });
   }
 
-  function end(outcome: DialOutcome, reason?: DropReason) {
+  function end(outcome: ConnectOutcome, reason?: DropReason) {
     const call = current;
     current = undefined;
     call?.answer?.(outcome);
@@ -69,7 +69,7 @@ export function createCalls(
     } else if (!current || call.id < current.id) {
       // Of two crossed dials, the one with the lower id stands.
       tell(call, { type: 'welcome' });
-      establish(call, 'callee');
+      establish(call, 'peripheral');
     }
   }
 
@@ -85,7 +85,7 @@ export function createCalls(
     } else if (word.type === 'busy') {
       end('busy');
     } else {
-      establish(call, 'caller');
+      establish(call, 'central');
     }
   }
 
@@ -122,12 +122,12 @@ export function createCalls(
       }
     },
 
-    async connect(handle: string): Promise<DialOutcome> {
+    async connect(handle: string): Promise<ConnectOutcome> {
       if (current) {
         return 'busy';
       }
       const timer = setTimeout(() => end('notFound'), DIAL_MS);
-      return new Promise<DialOutcome>(answer => {
+      return new Promise<ConnectOutcome>(answer => {
         current = { id: uuid(), handle, answer };
         tell(current, { type: 'dial' });
       }).finally(() => clearTimeout(timer));

@@ -1,37 +1,37 @@
-import type { Peripheral, Pipe } from './pipes';
+import type { Peripheral, Pipe, RadioError } from './pipes';
 
 const RETRY_MS = 5000;
 
-/** Keeps the peripheral open, trying again for as long as it refuses. */
+/** Keeps advertising, trying again for as long as the platform refuses. */
 export function createAdvertiser(
   peripheral: Peripheral,
-  onCaller: (pipe: Pipe) => void,
-  onFindable: (isFindable: boolean) => void,
+  onSubscribe: (pipe: Pipe) => void,
+  onResult: (error: RadioError | null) => void,
 ) {
-  /** Replaced at each attempt, so that the answer to an old one is ignored. */
+  /** Replaced at each attempt, so that the result of an old one is ignored. */
   let current: { retry?: ReturnType<typeof setTimeout> } | undefined;
 
-  async function open(advert: string) {
+  async function advertise(advert: string) {
     const attempt: typeof current = (current = {});
-    const isFindable = await peripheral.open(advert, onCaller).then(
-      () => true,
-      () => false,
+    const error = await peripheral.startAdvertising(advert, onSubscribe).then(
+      () => null,
+      (refusal: RadioError) => refusal,
     );
     if (attempt === current) {
-      if (!isFindable) {
-        attempt.retry = setTimeout(() => open(advert), RETRY_MS);
+      if (error) {
+        attempt.retry = setTimeout(() => advertise(advert), RETRY_MS);
       }
-      onFindable(isFindable);
+      onResult(error);
     }
   }
 
   return {
-    show(advert: string) {
+    start(advert: string) {
       if (!current) {
-        open(advert);
+        advertise(advert);
       }
     },
-    hide() {
+    stop() {
       if (current) {
         clearTimeout(current.retry);
         current = undefined;

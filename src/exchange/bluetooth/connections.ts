@@ -1,162 +1,187 @@
-import type { Connection, DialOutcome } from '../../ports/PeerLink';
-import { createCall, isRinging, type Call } from './call';
-import { dial } from './dial';
-import type { LinkEvents } from './events';
-import { giveVerdict, greetCaller, leaveRinging, type Badge } from './greeting';
-import { openConnection, type ReliableConnection } from './reliableConnection';
-import type { Central, Pipe } from './pipes';
+import type { Foreground } from '../../ports/device';
+import type { Connection, ConnectOutcome } from '../../ports/PeerLink';
+import { createActivePeer, isConnecting, type ActivePeer } from './activePeer';
 import type { DiscoveredDevices } from './discoveredDevices';
+import type { LinkEvents } from './events';
+import {
+  handshakeAsPeripheral,
+  sendAnswer,
+  withholdAnswer,
+  type Hello,
+} from './handshake';
+import { initiate } from './initiator';
+import type { Central, Pipe } from './pipes';
+import { openConnection, type ReliableConnection } from './reliableConnection';
+import { connectionReport } from './reports';
 
 /** More than a phone's radio can hold, so only a flood meets it. */
-const LINE_LIMIT = 16;
+const MAX_CONNECTIONS = 16;
 
-interface Wiring {
+type Role = Connection['role'];
+
+interface Dependencies {
   central: Central;
+  foreground: Pick<Foreground, 'onLeave'>;
   devices: DiscoveredDevices;
-  me: Badge;
+  hello: Hello;
   random: () => number;
   events: LinkEvents;
-  /** Resolves when whoever had the radio before has let go of it. */
+  /** Resolves when the connections from before the last stop have closed. */
   radioFree: Promise<unknown>;
-  onEngagedChange: () => void;
+  onBusyChange: () => void;
 }
 
-/** Holds one call at a time, and decides who gets it. */
-export function createConnections(wiring: Wiring) {
-  const { devices, me, events, onEngagedChange } = wiring;
+/** Keeps one active peer at a time, and decides which phone that is. */
+export function createConnections(dependencies: Dependencies) {
+  const { foreground, devices, hello, events, onBusyChange } = dependencies;
   const open = new Set<ReliableConnection>();
-  let current: Call | undefined;
+  const accepted = new WeakSet<ReliableConnection>();
+  let active: ActivePeer | undefined;
   let isClosed = false;
-  /** Dials queue up: closing an old pipe would cut a new one to that phone. */
-  let dials = wiring.radioFree;
+  /** Attempts queue up: closing an old pipe would cut a new one to that phone. */
+  let attempts = dependencies.radioFree;
 
-  function track(pipe: Pipe): ReliableConnection {
+  function track(pipe: Pipe, role: Role): ReliableConnection {
     const connection = openConnection(pipe);
+    // Android pauses timers outside the app, so no wait would ever run out.
+    const stopWatching = foreground.onLeave(connection.closeWithoutLinger);
     open.add(connection);
-    connection.released.then(() => open.delete(connection));
+    connection.released.then(() => {
+      stopWatching();
+      open.delete(connection);
+      const report = connectionReport(
+        connection,
+        role,
+        accepted.has(connection),
+      );
+      if (report) {
+        events.emit('report', report);
+      }
+    });
     return connection;
   }
 
-  function end(outcome: Exclude<DialOutcome, 'connected'> = 'stopped') {
-    const call = current;
-    if (call) {
-      current = undefined;
-      call.outcome.resolve(outcome);
-      call.life.abort();
-      call.attempt?.connection.hangUp();
-      call.connection?.hangUp();
-      onEngagedChange();
+  function end(outcome: Exclude<ConnectOutcome, 'connected'> = 'stopped') {
+    const peer = active;
+    if (peer) {
+      active = undefined;
+      peer.outcome.resolve(outcome);
+      peer.lifetime.abort();
+      peer.attempt?.connection.close();
+      peer.connection?.close();
+      onBusyChange();
     }
   }
 
   async function deliverMessages(
-    call: Call,
+    peer: ActivePeer,
     connection: ReliableConnection,
-    role: Connection['role'],
+    role: Role,
   ) {
-    current = call;
-    call.connection = connection;
-    call.attempt?.connection.hangUp();
-    call.outcome.resolve('connected');
-    onEngagedChange();
+    active = peer;
+    accepted.add(connection);
+    peer.connection = connection;
+    peer.attempt?.connection.close();
+    peer.outcome.resolve('connected');
+    onBusyChange();
     connection.watchProgress(progress => events.emit('progress', progress));
-    events.emit('connected', { role, handle: call.handle });
+    events.emit('connected', { role, handle: peer.handle });
 
     let message = await connection.read();
-    while (message && call === current) {
+    while (message && peer === active) {
       events.emit('payload', message);
       message = await connection.read();
     }
-    if (call === current) {
+    if (peer === active) {
       end();
       events.emit('drop', connection.endReason());
     }
   }
 
-  function judge(caller: Badge) {
-    if (!current) {
-      return 'welcome';
+  function chooseAnswer(theirs: Hello) {
+    if (!active) {
+      return 'accepted';
     }
-    if (current.connection) {
+    if (active.connection) {
       return 'busy';
     }
-    const asked = current.attempt?.calleeNonce;
-    if (asked === undefined) {
-      // Our dial has asked nobody yet, so a call from that phone can replace it.
-      return devices.find(current.handle)?.tag === caller.tag
-        ? 'welcome'
+    const awaited = active.attempt?.peerNonce;
+    if (awaited === undefined) {
+      // We have sent no hello yet, so that phone's attempt can replace ours.
+      return devices.find(active.handle)?.tag === theirs.tag
+        ? 'accepted'
         : 'busy';
     }
-    if (asked !== caller.nonce) {
+    if (awaited !== theirs.nonce) {
       return 'busy';
     }
-    return caller.nonce < me.nonce ? 'welcome' : 'oursStands';
+    return theirs.nonce < hello.nonce ? 'accepted' : 'none';
   }
 
-  async function answer(connection: ReliableConnection) {
-    const caller = await greetCaller(connection, me);
-    if (caller && !isClosed) {
-      const verdict = judge(caller);
-      if (verdict === 'welcome') {
-        giveVerdict(connection, verdict);
-        const call = current ?? createCall(devices.handleOf(caller.tag));
-        await deliverMessages(call, connection, 'callee');
-      } else if (verdict === 'busy') {
-        await giveVerdict(connection, verdict);
+  async function respond(connection: ReliableConnection) {
+    const theirs = await handshakeAsPeripheral(connection, hello);
+    if (theirs && !isClosed) {
+      const answer = chooseAnswer(theirs);
+      if (answer === 'accepted') {
+        sendAnswer(connection, answer);
+        const peer = active ?? createActivePeer(devices.handleOf(theirs.tag));
+        await deliverMessages(peer, connection, 'peripheral');
+      } else if (answer === 'busy') {
+        await sendAnswer(connection, answer);
       } else {
-        await leaveRinging(connection);
+        await withholdAnswer(connection);
       }
     }
-    connection.hangUp();
+    connection.close();
   }
 
-  async function place(call: Call) {
-    await dial(call, {
-      ...wiring,
-      openConnection: track,
-      onVerdict: (verdict, connection) =>
-        verdict === 'welcome'
-          ? deliverMessages(call, connection, 'caller')
+  async function connectTo(peer: ActivePeer) {
+    await initiate(peer, {
+      ...dependencies,
+      openConnection: pipe => track(pipe, 'central'),
+      onAnswer: (answer, connection) =>
+        answer === 'accepted'
+          ? deliverMessages(peer, connection, 'central')
           : end('busy'),
     });
-    if (isRinging(call)) {
+    if (isConnecting(peer)) {
       end('notFound');
     }
   }
 
   return {
-    /** Dialling or connected. */
-    isEngaged: () => current !== undefined,
+    /** Connecting or connected. */
+    isBusy: () => active !== undefined,
 
-    async connect(handle: string): Promise<DialOutcome> {
-      if (current) {
-        return current.handle === handle ? current.outcome.promise : 'busy';
+    async connect(handle: string): Promise<ConnectOutcome> {
+      if (active) {
+        return active.handle === handle ? active.outcome.promise : 'busy';
       }
-      const call = (current = createCall(handle));
-      onEngagedChange();
-      dials = dials.then(() => place(call));
-      return call.outcome.promise;
+      const peer = (active = createActivePeer(handle));
+      onBusyChange();
+      attempts = attempts.then(() => connectTo(peer));
+      return peer.outcome.promise;
     },
 
     admit(pipe: Pipe) {
-      if (isClosed || open.size >= LINE_LIMIT) {
+      if (isClosed || open.size >= MAX_CONNECTIONS) {
         pipe.close();
         return;
       }
-      const connection = track(pipe);
+      const connection = track(pipe, 'peripheral');
       connection.released.then(pipe.close);
-      answer(connection);
+      respond(connection);
     },
 
     send: async (message: Uint8Array) =>
-      current?.connection?.send(message) ?? false,
+      active?.connection?.send(message) ?? false,
 
     disconnect: () => end(),
 
     loseRadio() {
-      open.forEach(connection => connection.cut('radioOff'));
+      open.forEach(connection => connection.terminate('radioOff'));
       // A connection ends itself, once its last message has been read.
-      if (!current?.connection) {
+      if (!active?.connection) {
         end();
       }
     },
@@ -165,9 +190,9 @@ export function createConnections(wiring: Wiring) {
     close(): Promise<unknown> {
       isClosed = true;
       end();
-      open.forEach(connection => connection.hangUp());
+      open.forEach(connection => connection.close());
       return Promise.all([
-        dials,
+        attempts,
         ...Array.from(open, connection => connection.released),
       ]);
     },

@@ -1,15 +1,15 @@
 import { maxBy, minBy, remove } from 'es-toolkit/array';
 import type { NearbyPhone } from '../../ports/PeerLink';
 import { readAdvert, type Advert } from './advert';
-import type { Sighting } from './pipes';
+import type { ScanResult } from './pipes';
 
 const DEPARTED_MS = 10_000;
 export const MAX_DEVICES = 100;
 
 interface Entry extends NearbyPhone {
-  /** Null until its advert or its hello has been heard. */
+  /** Null until its advert or its hello has arrived. */
   tag: string | null;
-  /** Its newest address. Null for a caller that no scan has seen. */
+  /** Its newest address. Null for a central that no scan has seen. */
   address: string | null;
   unseenMs: number;
 }
@@ -17,7 +17,7 @@ interface Entry extends NearbyPhone {
 export type DiscoveredDevices = ReturnType<typeof createDiscoveredDevices>;
 
 /**
- * Turns sightings of ever-changing addresses into a steady list of phones. A
+ * Turns scan results from ever-changing addresses into a steady list of phones. A
  * departed phone is remembered, so that it returns under the same handle.
  */
 export function createDiscoveredDevices(
@@ -69,15 +69,15 @@ export function createDiscoveredDevices(
     find: (handle: string): Readonly<Entry> | undefined =>
       entries.find(entry => entry.handle === handle),
 
-    /** A caller's address need not be the one scanned, so its tag names it. */
+    /** A central's address need not be the one scanned, so its tag names it. */
     handleOf(tag: string): string {
-      const namesakes = entries.filter(entry => entry.tag === tag);
-      return (minBy(namesakes, ({ unseenMs }) => unseenMs) ?? add(tag)).handle;
+      const sameTag = entries.filter(entry => entry.tag === tag);
+      return (minBy(sameTag, ({ unseenMs }) => unseenMs) ?? add(tag)).handle;
     },
 
-    see(sighting: Sighting) {
-      const { address } = sighting;
-      const advert = readAdvert(sighting.advert);
+    see(result: ScanResult) {
+      const { address } = result;
+      const advert = readAdvert(result.advert);
       const atAddress = entries.find(entry => entry.address === address);
       const phone = advert
         ? identify(advert, atAddress)

@@ -3,6 +3,7 @@ import type {
   Connection,
   DropReason,
   LinkProgress,
+  LinkReport,
   RadioState,
 } from '../../ports/PeerLink';
 
@@ -12,4 +13,5 @@ export type LinkEvents = Emitter<{
   payload: (message: Uint8Array) => void;
   progress: (progress: LinkProgress) => void;
   drop: (reason: DropReason) => void;
+  report: (report: LinkReport) => void;
 }>;

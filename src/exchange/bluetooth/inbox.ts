@@ -1,4 +1,4 @@
-import { MAX_BYTES_ON_AIR } from '../channel/wire';
+import { MAX_MESSAGE_BYTES } from '../../ports/PeerLink';
 import { GarbledError, LENGTH_BYTES, readUint32, type Frame } from './frames';
 
 /** Joins frames that are already in order into messages, for one reader. */
@@ -14,7 +14,7 @@ export function createInbox(
     if (partial) {
       throw new GarbledError('A message is shorter than it said');
     }
-    if (length > MAX_BYTES_ON_AIR) {
+    if (length > MAX_MESSAGE_BYTES) {
       throw new GarbledError('A message is over the limit');
     }
     partial = { bytes: new Uint8Array(length), filled: 0 };

@@ -3,7 +3,6 @@ import type { DropReason, LinkProgress } from '../../ports/PeerLink';
 import { deferred } from '../../lib/deferred';
 import {
   decodeFrame,
-  encodeFrame,
   FRAME_OVERHEAD,
   GarbledError,
   LARGEST_FRAME_LIMIT,
@@ -11,11 +10,13 @@ import {
   SMALLEST_FRAME_LIMIT,
   type Frame,
 } from './frames';
+import { createFrameWriter } from './frameWriter';
 import { createInbox } from './inbox';
 import { createOutbox } from './outbox';
 import type { Pipe } from './pipes';
 import { createReceiveWindow } from './receiveWindow';
 import { createSendWindow } from './sendWindow';
+import { createSpeedMeter, newStats, type Stats } from './stats';
 
 // Time is counted in ticks, so a blocked thread is not taken for a silent peer.
 const TICK_MS = 250;
@@ -35,14 +36,15 @@ export interface ReliableConnection {
   endReason(): DropReason;
   /** Leaves out the messages that are already queued. */
   watchProgress(listener: (progress: LinkProgress) => void): void;
-  /** The pipe's own limit, to state to the other end. */
-  frameLimit: number;
+  stats: Readonly<Stats>;
   /** Frames stay at the smallest size until the other end states its limit. */
-  widen(theirFrameLimit: number): void;
-  /** Says goodbye, and gives what has gone out a moment to arrive. */
-  hangUp(): void;
-  /** Ends at once, without a word. */
-  cut(reason: DropReason): void;
+  setPeerFrameLimit(limit: number): void;
+  /** Sends goodbye, and lingers to repeat what has not been acknowledged. */
+  close(errorCode?: string): void;
+  /** Sends goodbye, and waits for neither an acknowledgement nor a timer. */
+  closeWithoutLinger(): void;
+  /** Ends at once, and sends nothing. */
+  terminate(reason: DropReason): void;
   /** Resolves when the connection has no more use for its pipe. */
   released: Promise<void>;
 }
@@ -50,54 +52,63 @@ export interface ReliableConnection {
 export function openConnection(pipe: Pipe): ReliableConnection {
   let ending: DropReason | undefined;
   /** The only frame left to write, once the other end is no longer listened to. */
-  let lastWord: Frame | undefined;
+  let finalFrame: Frame | undefined;
   let goodbyeDue = false;
   let ackDue = false;
+  let mayLinger = true;
   let isReleased = false;
-  let isWriting = false;
-  let frameLimit = SMALLEST_FRAME_LIMIT;
   let onProgress: ((progress: LinkProgress) => void) | undefined;
-  const msSince = { heard: 0, wrote: 0, ended: 0 };
+  const msSince = { received: 0, wrote: 0, ended: 0 };
   const released = deferred<void>();
+  const stats = newStats(pipe.frameLimit);
+  const measureSpeed = createSpeedMeter(stats);
 
   const report =
     (direction: LinkProgress['direction']) => (bytes: number, total: number) =>
       ending || onProgress?.({ direction, bytes, total });
   const inbox = createInbox(report('in'));
   const outbox = createOutbox();
+  const writer = createFrameWriter(pipe, stats);
   const sent = createSendWindow();
   const received = createReceiveWindow(frame => {
     if (frame.kind === 'goodbye') {
-      end('hungUp');
-      lastWord = received.takeAck();
+      end('closed');
+      finalFrame = received.takeAck();
     } else if (!ending) {
       inbox.add(frame);
     }
   });
   const ticker = setInterval(tick, TICK_MS);
 
-  function end(reason: DropReason) {
+  function end(reason: DropReason, errorCode?: string) {
     ending ??= reason;
+    stats.errorCode = errorCode ?? stats.errorCode;
     outbox.abandon();
     inbox.end();
   }
 
-  function cut(reason: DropReason = 'lost') {
-    end(reason);
+  function close(errorCode?: string) {
+    goodbyeDue ||= !ending;
+    end('closed', errorCode);
+    flush();
+  }
+
+  function terminate(reason: DropReason = 'lost', errorCode?: string) {
+    end(reason, errorCode);
     isReleased = true;
     clearInterval(ticker);
     released.resolve();
   }
 
-  function hear(bytes: Uint8Array) {
-    if (isReleased || lastWord) {
+  function receive(bytes: Uint8Array) {
+    if (isReleased || finalFrame) {
       return;
     }
-    msSince.heard = 0;
+    msSince.received = 0;
     try {
       const frame = decodeFrame(bytes);
       if (frame.kind === 'abort') {
-        cut();
+        terminate();
       } else if (frame.kind === 'ack') {
         sent.acknowledge(frame);
       } else {
@@ -107,30 +118,32 @@ export function openConnection(pipe: Pipe): ReliableConnection {
       if (!(error instanceof GarbledError)) {
         throw error;
       }
-      end('garbled');
-      lastWord = ABORT;
+      end('garbled', error.message);
+      finalFrame = ABORT;
     }
     flush();
   }
 
   function tick() {
-    msSince.heard += TICK_MS;
-    msSince.wrote += isWriting ? 0 : TICK_MS;
+    msSince.received += TICK_MS;
+    msSince.wrote += writer.isBusy() ? 0 : TICK_MS;
     msSince.ended += ending ? TICK_MS : 0;
-    if (msSince.heard >= SILENCE_MS || msSince.ended >= LINGER_MS) {
-      cut();
+    if (msSince.received >= SILENCE_MS || msSince.ended >= LINGER_MS) {
+      stats.errorCode ??= ending ? null : 'timeout';
+      terminate();
       return;
     }
     const isQuiet = msSince.wrote >= KEEP_ALIVE_MS;
     ackDue ||= isQuiet || received.unacknowledged() > 0;
     sent.age(TICK_MS);
+    writer.age(TICK_MS);
     flush();
   }
 
   /** The most urgent frame, and what follows from having written it. */
   function nextWrite(): { frame: Frame; onSent?: () => void } | undefined {
-    if (lastWord) {
-      return { frame: lastWord, onSent: cut };
+    if (finalFrame) {
+      return { frame: finalFrame, onSent: terminate };
     }
     if (ackDue || received.unacknowledged() >= FRAMES_PER_ACK) {
       ackDue = false;
@@ -144,34 +157,29 @@ export function openConnection(pipe: Pipe): ReliableConnection {
       goodbyeDue = false;
       return { frame: sent.add('goodbye', NO_BYTES) };
     }
-    const piece = outbox.takePiece(frameLimit - FRAME_OVERHEAD);
+    const piece = outbox.takePiece(stats.frameSize - FRAME_OVERHEAD);
     return (
       piece && { frame: sent.add(piece.kind, piece.body), onSent: piece.onSent }
     );
   }
 
   function flush() {
-    if (isWriting || isReleased) {
+    if (writer.isBusy() || isReleased) {
       return;
     }
     const next = nextWrite();
     if (next) {
-      isWriting = true;
-      pipe.write(encodeFrame(next.frame)).then(
-        () => {
-          next.onSent?.();
-          isWriting = false;
-          msSince.wrote = 0;
-          flush();
-        },
-        () => cut(),
-      );
-    } else if (ending && sent.isEmpty()) {
-      cut();
+      writer.write(next.frame, () => {
+        next.onSent?.();
+        msSince.wrote = 0;
+        flush();
+      });
+    } else if (ending && (sent.isEmpty() || !mayLinger)) {
+      terminate();
     }
   }
 
-  pipe.listen(hear, () => cut());
+  pipe.listen(receive, errorCode => terminate('lost', errorCode));
 
   return {
     async send(message) {
@@ -185,19 +193,26 @@ export function openConnection(pipe: Pipe): ReliableConnection {
     read: inbox.read,
     endReason: () => ending ?? 'lost',
     watchProgress(listener) {
-      onProgress = listener;
+      onProgress = progress => {
+        measureSpeed(progress);
+        listener(progress);
+      };
     },
-    frameLimit: pipe.frameLimit,
-    widen(theirFrameLimit) {
-      const shared = Math.min(pipe.frameLimit, theirFrameLimit);
-      frameLimit = clamp(shared, SMALLEST_FRAME_LIMIT, LARGEST_FRAME_LIMIT);
+    stats,
+    setPeerFrameLimit(limit) {
+      const shared = Math.min(pipe.frameLimit, limit);
+      stats.frameSize = clamp(
+        shared,
+        SMALLEST_FRAME_LIMIT,
+        LARGEST_FRAME_LIMIT,
+      );
     },
-    hangUp() {
-      goodbyeDue ||= !ending;
-      end('hungUp');
-      flush();
+    close,
+    closeWithoutLinger() {
+      mayLinger = false;
+      close();
     },
-    cut,
+    terminate,
     released: released.promise,
   };
 }

@@ -1,24 +1,26 @@
-import type { Central, ScanFailure } from './pipes';
+import type { Central, RadioError, ScanBlocker } from './pipes';
 import type { DiscoveredDevices } from './discoveredDevices';
 
 const TICK_MS = 1000;
 /** Android weakens a long scan, and reports location off only at a start. */
 const RENEW_MS = 30_000;
 /** Android refuses a sixth start within 30 s. */
-const RATION = { starts: 5, ms: 31_000 };
+const QUOTA = { starts: 5, ms: 31_000 };
 
-/** A reason for not scanning that the owner can do something about. */
-export type Obstacle = Exclude<ScanFailure, 'other'>;
+interface Listener {
+  onError(error: RadioError): void;
+  onBlocker(blocker: ScanBlocker | undefined): void;
+}
 
-export type ScanRation = ReturnType<typeof createScanRation>;
+export type ScanQuota = ReturnType<typeof createScanQuota>;
 
-export function createScanRation() {
+export function createScanQuota() {
   let starts: number[] = [];
   return {
     take(): boolean {
       const now = performance.now();
-      starts = starts.filter(start => now - start < RATION.ms);
-      const isGranted = starts.length < RATION.starts;
+      starts = starts.filter(start => now - start < QUOTA.ms);
+      const isGranted = starts.length < QUOTA.starts;
       if (isGranted) {
         starts.push(now);
       }
@@ -33,9 +35,9 @@ export function createScanRation() {
 /** Keeps one scan running, and the discovered devices fresh, for as long as it is wanted. */
 export function createScanner(
   central: Central,
-  ration: ScanRation,
+  quota: ScanQuota,
   devices: DiscoveredDevices,
-  onObstacle: (obstacle: Obstacle | undefined) => void,
+  { onError, onBlocker }: Listener,
 ) {
   let ticker: ReturnType<typeof setInterval> | undefined;
   let scan: { stop: () => void; ageMs: number } | undefined;
@@ -46,19 +48,20 @@ export function createScanner(
   }
 
   function beginScan() {
-    if (ration.take()) {
+    if (quota.take()) {
       endScan();
       scan = { stop: central.scan(devices.see, fail), ageMs: 0 };
     }
   }
 
-  function fail(failure: ScanFailure) {
+  function fail(error: RadioError, blocker?: ScanBlocker) {
     endScan();
-    if (failure !== 'other') {
+    onError(error);
+    if (blocker) {
       // It was turned down before it reached the system's scanner.
-      ration.giveBack();
+      quota.giveBack();
       devices.expireAll();
-      onObstacle(failure);
+      onBlocker(blocker);
     }
   }
 
@@ -71,7 +74,7 @@ export function createScanner(
     // Only time spent listening says that a phone has left.
     devices.age(TICK_MS);
     // Nothing confirms a scan, so one that has lasted a tick is taken to work.
-    onObstacle(undefined);
+    onBlocker(undefined);
   }
 
   return {

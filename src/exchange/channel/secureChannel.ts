@@ -43,12 +43,15 @@ export async function secure(
     throw new ChannelError('unknownVersion');
   }
   const handshake = startHandshake({
-    isInitiator: role === 'caller',
+    isInitiator: role === 'central',
     prologue: PREAMBLE,
     staticSecret: hexToBytes(identity.secretKey),
     ephemeralSecret: x25519.utils.randomSecretKey(),
   });
-  const nonces = await (role === 'caller' ? call : answer)(wire, handshake);
+  const nonces = await (role === 'central' ? initiate : respond)(
+    wire,
+    handshake,
+  );
   const { sending, receiving, hash, remoteKey } = handshake.finish();
   const digest = createView(sha256(concatBytes(hash, ...nonces)));
 
@@ -60,10 +63,11 @@ export async function secure(
   };
 }
 
-// The callee commits to its nonce, and reveals it only after the caller's last
-// word. So neither end can try out keys until the code is one that it wants.
+// The peripheral commits to its nonce, and reveals it only after the central's
+// last word. So neither end can try out keys until the code is one that it
+// wants.
 
-async function call(wire: Wire, handshake: Handshake) {
+async function initiate(wire: Wire, handshake: Handshake) {
   const ours = randomBytes(NONCE_BYTES);
   await wire.send(handshake.write(new Uint8Array()));
   const commitment = handshake.read(await wire.receive());
@@ -75,7 +79,7 @@ async function call(wire: Wire, handshake: Handshake) {
   return [ours, theirs];
 }
 
-async function answer(wire: Wire, handshake: Handshake) {
+async function respond(wire: Wire, handshake: Handshake) {
   const ours = randomBytes(NONCE_BYTES);
   handshake.read(await wire.receive());
   await wire.send(handshake.write(sha256(ours)));

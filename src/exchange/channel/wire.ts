@@ -1,8 +1,6 @@
 import { noop } from 'es-toolkit/function';
-import type { PeerLink } from '../../ports/PeerLink';
+import { MAX_MESSAGE_BYTES, type PeerLink } from '../../ports/PeerLink';
 import { ChannelError, type ChannelErrorReason } from './channelError';
-
-export const MAX_BYTES_ON_AIR = 1024 * 1024;
 
 /** An honest phone waits for an answer before it is this far ahead. */
 const MAX_UNREAD = 4;
@@ -21,7 +19,7 @@ export function openWire(link: PeerLink) {
   const subscriptions = [link.onPayload(hear), link.onDrop(end)];
 
   function hear(message: Uint8Array) {
-    if (message.length > MAX_BYTES_ON_AIR || unread.length >= MAX_UNREAD) {
+    if (message.length > MAX_MESSAGE_BYTES || unread.length >= MAX_UNREAD) {
       close('garbled');
     } else {
       unread.push(message);
@@ -37,7 +35,7 @@ export function openWire(link: PeerLink) {
 
   function close(reason: ChannelErrorReason) {
     unread.length = 0;
-    // After a drop, the link may already belong to the next caller.
+    // After a drop, the link may already belong to the next peer.
     if (!ending) {
       end(reason);
       link.disconnect();
@@ -48,7 +46,7 @@ export function openWire(link: PeerLink) {
     /** Rejects once the connection has ended, at either end. */
     broken,
     ending: () => ending,
-    /** Hangs up. Whoever is waiting on the wire fails for this reason. */
+    /** Disconnects. Whoever is waiting on the wire fails for this reason. */
     close,
     onProgress: link.onProgress,
 

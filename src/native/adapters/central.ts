@@ -1,32 +1,22 @@
-import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { noop, once } from 'es-toolkit/function';
-import { delay } from 'es-toolkit/promise';
 import {
   BleErrorCode,
   BleManager,
-  ConnectionPriority,
   ScanMode,
   State,
+  type BleError,
   type Device,
-  type Subscription,
 } from 'react-native-ble-plx';
+import { SERVICE_UUID } from '../../exchange/bluetooth/gatt';
 import {
-  NOTIFY_UUID,
-  SERVICE_UUID,
-  WRITE_UUID,
-} from '../../exchange/bluetooth/gatt';
-import type {
-  Central,
-  Pipe,
-  Power,
-  ScanFailure,
+  RadioError,
+  type Central,
+  type Power,
+  type ScanBlocker,
 } from '../../exchange/bluetooth/pipes';
-
-/** For connecting, discovery and the MTU together. Any of them can hang. */
-const DIAL_MS = 12_000;
-const LARGEST_MTU = 517;
-const ATTRIBUTE_HEADER = 3;
+import { errorCodeOf, openPipe } from './gattClient';
 
 const POWERS: Record<State, Power | undefined> = {
   // iOS starts here, and soon says more.
@@ -38,7 +28,7 @@ const POWERS: Record<State, Power | undefined> = {
   [State.Unsupported]: 'unsupported',
 };
 
-const SCAN_FAILURES: Partial<Record<BleErrorCode, ScanFailure>> = {
+const SCAN_BLOCKERS: Partial<Record<BleErrorCode, ScanBlocker>> = {
   [BleErrorCode.BluetoothUnauthorized]: 'unauthorized',
   [BleErrorCode.LocationServicesDisabled]: 'locationOff',
 };
@@ -48,63 +38,6 @@ function advertOf({ serviceData, localName }: Device): string | null {
   // Android 7 shortens the UUID, so the key cannot be relied on.
   const [data] = Object.values(serviceData ?? {});
   return data ? utf8toStringLoose(fromBase64(data)) : localName;
-}
-
-/** Resolves with the MTU. */
-async function connect(manager: BleManager, address: string): Promise<number> {
-  // The service is rebuilt at each start, which outdates Android's cache of it.
-  await manager.connectToDevice(address, { refreshGatt: 'OnConnected' });
-  const device =
-    await manager.discoverAllServicesAndCharacteristicsForDevice(address);
-  // A refusal of either request only makes the pipe slower.
-  const { mtu } = await manager
-    .requestMTUForDevice(address, LARGEST_MTU)
-    .catch(() => device);
-  await manager
-    .requestConnectionPriorityForDevice(address, ConnectionPriority.High)
-    .catch(noop);
-  return mtu;
-}
-
-function disconnect(manager: BleManager, address: string) {
-  // It rejects if the connection has already gone.
-  manager.cancelDeviceConnection(address).catch(noop);
-}
-
-function pipeTo(manager: BleManager, address: string, mtu: number): Pipe {
-  let subscriptions: Subscription[] = [];
-  return {
-    frameLimit: mtu - ATTRIBUTE_HEADER,
-    listen(onFrame, onClose) {
-      subscriptions = [
-        manager.onDeviceDisconnected(address, () => onClose()),
-        manager.monitorCharacteristicForDevice(
-          address,
-          SERVICE_UUID,
-          NOTIFY_UUID,
-          (error, characteristic) => {
-            if (!error) {
-              onFrame(fromBase64(characteristic?.value ?? ''));
-            } else if (error.errorCode !== BleErrorCode.OperationCancelled) {
-              onClose();
-            }
-          },
-        ),
-      ];
-    },
-    async write(frame) {
-      await manager.writeCharacteristicWithoutResponseForDevice(
-        address,
-        SERVICE_UUID,
-        WRITE_UUID,
-        toBase64(frame),
-      );
-    },
-    close() {
-      subscriptions.forEach(subscription => subscription.remove());
-      disconnect(manager, address);
-    },
-  };
 }
 
 export function createCentral(newManager = () => new BleManager()): Central {
@@ -122,37 +55,28 @@ export function createCentral(newManager = () => new BleManager()): Central {
       return () => subscription.remove();
     },
 
-    scan(onSighting, onFailure) {
+    scan(onResult, onFailure) {
+      const fail = (error: BleError) =>
+        onFailure(
+          new RadioError('scan', errorCodeOf(error)),
+          SCAN_BLOCKERS[error.errorCode],
+        );
       manager()
         .startDeviceScan(
           [SERVICE_UUID],
           { allowDuplicates: true, scanMode: ScanMode.LowLatency },
           (error, device) => {
             if (error) {
-              onFailure(SCAN_FAILURES[error.errorCode] ?? 'other');
+              fail(error);
             } else if (device) {
-              onSighting({ address: device.id, advert: advertOf(device) });
+              onResult({ address: device.id, advert: advertOf(device) });
             }
           },
         )
-        .catch(() => onFailure('other'));
+        .catch(fail);
       return () => manager().stopDeviceScan().catch(noop);
     },
 
-    async dial(address, signal) {
-      const connecting = connect(manager(), address);
-      const deadline = delay(DIAL_MS, { signal }).then(() => {
-        throw new Error('The dial timed out');
-      });
-      try {
-        const mtu = await Promise.race([connecting, deadline]);
-        return pipeTo(manager(), address, mtu);
-      } catch (error) {
-        disconnect(manager(), address);
-        // On Android, the cancellation can overtake the request to connect.
-        connecting.then(() => disconnect(manager(), address), noop);
-        throw error;
-      }
-    },
+    connect: (address, signal) => openPipe(manager(), address, signal),
   };
 }

@@ -4,31 +4,36 @@ import {
   type TurboModule,
 } from 'react-native';
 
-/** An advertiser and a GATT server. Frames cross as base64. */
+/**
+ * An advertiser and a GATT server. Frames cross as base64. The `code` of a
+ * rejection never holds an address.
+ */
 export interface Spec extends TurboModule {
-  /** Publishes the service afresh, and resolves once it is advertised. */
-  open(
+  /**
+   * Registers the service first, unless it already is. It then stays until
+   * Bluetooth is switched off, because other phones cache its handles.
+   */
+  startAdvertising(
     serviceUuid: string,
     writeUuid: string,
     notifyUuid: string,
     advert: string,
   ): Promise<void>;
   stopAdvertising(): void;
-  /** Forgets every caller, with no `onUnsubscribe`. */
-  close(): void;
-  /** Resolves on hand-off to the radio, and rejects if the caller has gone. */
-  send(caller: string, frame: string): Promise<void>;
+  /** Resolves on hand-off to the radio, and rejects if this frame was not sent. */
+  send(central: string, frame: string): Promise<void>;
 
+  /** `frameLimit` is 512 if the MTU is unknown, so that the central's limit wins. */
   readonly onSubscribe: CodegenTypes.EventEmitter<{
-    caller: string;
+    central: string;
     frameLimit: number;
   }>;
-  /** Only from a subscribed caller, and never over 512 bytes. */
+  /** Only from a subscribed central, and never over 512 bytes. */
   readonly onFrame: CodegenTypes.EventEmitter<{
-    caller: string;
+    central: string;
     frame: string;
   }>;
-  readonly onUnsubscribe: CodegenTypes.EventEmitter<{ caller: string }>;
+  readonly onUnsubscribe: CodegenTypes.EventEmitter<{ central: string }>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('FoyerPeripheral');

@@ -5,8 +5,14 @@ export interface Faults {
   loss?: number;
   duplication?: number;
   reordering?: number;
-  /** A dial fails as Android's status 133 does. */
-  dialFailure?: number;
+  /** A write rejects, and the connection lives on. */
+  refusedWrite?: number;
+  /** A write neither goes out nor settles. */
+  unsettledWrite?: number;
+  /** A peripheral is not told the MTU. */
+  missedMtu?: number;
+  /** An attempt to connect fails, as with Android's status 133. */
+  connectFailure?: number;
 }
 
 export interface RadioOptions {
@@ -29,7 +35,7 @@ type Tamper = (bytes: Uint8Array) => Uint8Array | 'cut';
 
 export type Air = ReturnType<typeof createAir>;
 
-/** What all phones share: the conditions, the dice and a record of every frame. */
+/** What all phones share: the conditions, the random numbers and a record of every frame. */
 export function createAir({
   mtu = 185,
   bytesPerSecond = 5000,
@@ -43,6 +49,7 @@ export function createAir({
     random,
     frames: [] as AirFrame[],
     tampering: new Map<number, Tamper>(),
-    suffers: (fault: keyof Faults) => random() < (faults[fault] ?? 0),
+    suffers: (fault: keyof Faults) =>
+      !!faults[fault] && random() < faults[fault],
   };
 }

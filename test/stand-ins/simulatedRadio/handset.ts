@@ -22,21 +22,23 @@ export function createHandset(
     isInRange: true,
     /** False while others hear its advert but miss its scan response. */
     isLabelAudible: true,
-    dialsToFail: 0,
-    dials: 0,
+    attemptsToFail: 0,
+    attempts: 0,
     scans: 0,
     scansRefused: 0,
+    /** Aborted once the app is left, where Android runs no timers. */
+    timers: new AbortController(),
     advert: null as string | null,
-    onCaller: null as ((pipe: Pipe) => void) | null,
+    onSubscribe: null as ((pipe: Pipe) => void) | null,
     powerListeners: new Set<(power: Power) => void>(),
-    wires: new Set<Wire>(),
+    connections: new Set<RadioConnection>(),
   };
 }
 
 /** One central's connection to one peripheral, by their names. */
-export interface Wire {
-  caller: string;
-  callee: string;
+export interface RadioConnection {
+  central: string;
+  peripheral: string;
   /** Only an `announced` end reaches the two pipes' listeners. */
   sever(how: 'announced' | 'silent'): void;
 }

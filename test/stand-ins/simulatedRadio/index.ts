@@ -8,6 +8,7 @@
  *     await jest.advanceTimersByTimeAsync(1000);
  */
 import { sumBy } from 'es-toolkit/math';
+import { createNanoEvents } from 'nanoevents';
 import { createLink } from '../../../src/exchange/bluetooth/link';
 import type { Power } from '../../../src/exchange/bluetooth/pipes';
 import { createAir, type AirFrame, type RadioOptions } from './air';
@@ -40,13 +41,19 @@ export function createSimulatedRadio(options: RadioOptions = {}) {
     addPhone(name: string, handsetOptions: HandsetOptions = {}) {
       const handset = createHandset(name, handsetOptions);
       const central = centralOf(air, handset, handsets);
+      const app = createNanoEvents<{ leave(): void }>();
       handsets.push(handset);
 
       return {
-        link: createLink(central, peripheralOf(handset), air.random),
-        /** For dialling without the link, as a client of another make would. */
+        link: createLink({
+          central,
+          peripheral: peripheralOf(handset),
+          foreground: { onLeave: listener => app.on('leave', listener) },
+          random: air.random,
+        }),
+        /** For connecting without the link, as a client of another make would. */
         central,
-        /** Set its fields to walk away, switch location off or fail dials. */
+        /** Set its fields to walk away, switch location off or fail attempts. */
         handset,
 
         bytesSent: () =>
@@ -56,18 +63,31 @@ export function createSimulatedRadio(options: RadioOptions = {}) {
 
         isRadioInUse: () =>
           handset.scans > 0 ||
-          handset.onCaller !== null ||
+          handset.onSubscribe !== null ||
           handset.powerListeners.size > 0 ||
-          [...handset.wires].some(wire => wire.caller === name),
+          [...handset.connections].some(
+            connection => connection.central === name,
+          ),
 
         /** Connections and the advert die with the power, with no callback. */
         setPower(power: Power) {
           handset.power = power;
           if (power !== 'on') {
-            handset.advert = handset.onCaller = null;
-            handset.wires.forEach(wire => wire.sever('silent'));
+            handset.advert = handset.onSubscribe = null;
+            handset.connections.forEach(connection =>
+              connection.sever('silent'),
+            );
           }
           handset.powerListeners.forEach(listener => listener(power));
+        },
+
+        /**
+         * From now on its writes take no time, so a test can pause every timer
+         * by holding the clock still, while the radio works on.
+         */
+        leaveApp() {
+          handset.timers.abort();
+          app.emit('leave');
         },
 
         rotateAddress() {

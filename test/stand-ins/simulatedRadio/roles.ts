@@ -1,30 +1,30 @@
 import { delay } from 'es-toolkit/promise';
-import type {
-  Central,
-  Peripheral,
-  ScanFailure,
+import {
+  RadioError,
+  type Central,
+  type Peripheral,
 } from '../../../src/exchange/bluetooth/pipes';
 import type { Air } from './air';
 import { canHear, type Handset } from './handset';
-import { connect } from './wire';
+import { connect } from './connection';
 
 const ADVERT_INTERVAL_MS = 400;
-const DIAL_MS = 200;
-const DIAL_TIMEOUT_MS = 8000;
+const CONNECT_MS = 200;
+const CONNECT_TIMEOUT_MS = 8000;
 
 export function centralOf(air: Air, me: Handset, all: Handset[]): Central {
   const scanStarts: number[] = [];
   const audible = () =>
     all.filter(other => other.advert !== null && canHear(me, other));
 
-  function startScan(): ScanFailure | undefined {
+  function startScan() {
     const now = performance.now();
     if (!me.hasLocationServices) {
       return 'locationOff';
     }
     if (scanStarts.filter(start => now - start < 30_000).length >= 5) {
       me.scansRefused++;
-      return 'other';
+      return 'throttled';
     }
     scanStarts.push(now);
     return undefined;
@@ -39,16 +39,23 @@ export function centralOf(air: Air, me: Handset, all: Handset[]): Central {
       return () => me.powerListeners.delete(listener);
     },
 
-    scan(onSighting, onFailure) {
+    scan(onResult, onFailure) {
       const listen = () =>
         audible()
           .filter(() => me.hasLocationServices)
           .forEach(({ address, advert, isLabelAudible }) =>
-            onSighting({ address, advert: isLabelAudible ? advert : null }),
+            onResult({ address, advert: isLabelAudible ? advert : null }),
           );
       const failure = startScan();
       const timer = failure
-        ? setInterval(() => onFailure(failure), 1)
+        ? setInterval(
+            () =>
+              onFailure(
+                new RadioError('scan', failure),
+                failure === 'locationOff' ? failure : undefined,
+              ),
+            1,
+          )
         : setInterval(listen, ADVERT_INTERVAL_MS);
       me.scans++;
       return () => {
@@ -57,18 +64,22 @@ export function centralOf(air: Air, me: Handset, all: Handset[]): Central {
       };
     },
 
-    async dial(address, signal) {
-      me.dials++;
-      await delay(DIAL_MS * (1 + air.random()), { signal });
-      if (me.dialsToFail-- > 0 || me.scans > 0 || air.suffers('dialFailure')) {
-        throw new Error('GATT status 133');
+    async connect(address, signal) {
+      me.attempts++;
+      await delay(CONNECT_MS * (1 + air.random()), { signal });
+      if (
+        me.attemptsToFail-- > 0 ||
+        me.scans > 0 ||
+        air.suffers('connectFailure')
+      ) {
+        throw new RadioError('connect', 'Android 133');
       }
-      const callee = audible().find(other => other.address === address);
-      if (!callee) {
-        await delay(DIAL_TIMEOUT_MS, { signal });
-        throw new Error('The dial timed out');
+      const peripheral = audible().find(other => other.address === address);
+      if (!peripheral) {
+        await delay(CONNECT_TIMEOUT_MS, { signal });
+        throw new RadioError('connect', 'timeout');
       }
-      return connect(air, me, callee);
+      return connect(air, me, peripheral);
     },
   };
 }
@@ -76,20 +87,23 @@ export function centralOf(air: Air, me: Handset, all: Handset[]): Central {
 export function peripheralOf(me: Handset): Peripheral {
   return {
     advertLimit: me.platform === 'ios' ? 8 : 13,
-    async open(advert, onCaller) {
+    async startAdvertising(advert, onSubscribe) {
       const fits = new TextEncoder().encode(advert).length <= this.advertLimit;
       if (!me.canAdvertise || me.power !== 'on' || !fits) {
-        throw new Error('Advertising failed');
+        throw new RadioError('advertise', 'refused');
       }
       me.advert = advert;
-      me.onCaller = onCaller;
+      me.onSubscribe = onSubscribe;
     },
     stopAdvertising() {
       me.advert = null;
     },
-    close() {
-      me.advert = me.onCaller = null;
-      me.wires.forEach(wire => wire.callee === me.name && wire.sever('silent'));
+    closePipes() {
+      me.onSubscribe = null;
+      me.connections.forEach(
+        connection =>
+          connection.peripheral === me.name && connection.sever('silent'),
+      );
     },
   };
 }

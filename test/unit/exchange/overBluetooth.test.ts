@@ -219,3 +219,31 @@ test.each([
       expect(minutes).toBeLessThan(most);
     }),
 );
+
+test.each([1, 2, 3])(
+  'refused and unsettled writes cost no exchange, and are logged (seed %i)',
+  seed =>
+    inFakeTime(async () => {
+      const faults = {
+        refusedWrite: 0.1,
+        unsettledWrite: 0.02,
+        missedMtu: 0.5,
+      };
+      const { ana, bo } = await club({ seed, faults }, 300);
+      await ana.data.change(({ profile }) => ({
+        profile: { ...profile, diagnosticsOptIn: true },
+      }));
+      await swap(ana, bo);
+      await pass(4000);
+
+      expectAllOf(ana, bo);
+      expectAllOf(bo, ana);
+      expect(
+        [...ana.data.get().log.values()].map(({ text }) => text),
+      ).toContainEqual(
+        expect.stringMatching(
+          /^Bluetooth transfer as central .* refused [1-9]/,
+        ),
+      );
+    }),
+);

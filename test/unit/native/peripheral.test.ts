@@ -5,66 +5,73 @@ async function openPeripheral() {
   const events = createNanoEvents();
   const emitter = name => handler => ({ remove: events.on(name, handler) });
   const native = {
-    open: jest.fn().mockResolvedValue(undefined),
+    startAdvertising: jest.fn().mockResolvedValue(undefined),
     send: jest.fn().mockResolvedValue(undefined),
-    close: jest.fn(),
     onSubscribe: emitter('subscribe'),
     onFrame: emitter('frame'),
     onUnsubscribe: emitter('unsubscribe'),
   };
-  const callers = [];
+  const centrals = [];
   const peripheral = createPeripheral(native, 'android');
   const open = () =>
-    peripheral.open('##Ada', pipe => {
+    peripheral.startAdvertising('##Ada', pipe => {
       const heard = [];
-      callers.push({ pipe, heard });
+      centrals.push({ pipe, heard });
       pipe.listen(
         frame => heard.push([...frame]),
         () => heard.push('closed'),
       );
     });
   await open();
-  const emit = (name, caller, frame?) =>
-    events.emit(name, { caller, frame, frameLimit: 182 });
-  const heard = () => callers.map(caller => caller.heard);
-  return { peripheral, native, callers, open, emit, heard };
+  const emit = (name, central, frame?) =>
+    events.emit(name, { central, frame, frameLimit: 182 });
+  const heard = () => centrals.map(central => central.heard);
+  return { peripheral, native, centrals, open, emit, heard };
 }
 
-test('each caller has a pipe of its own', async () => {
-  const { native, callers, emit, heard } = await openPeripheral();
+test('each central has a pipe of its own', async () => {
+  const { native, centrals, emit, heard } = await openPeripheral();
   emit('subscribe', 'A');
   emit('subscribe', 'B');
   emit('frame', 'B', 'AQI=');
   emit('unsubscribe', 'A');
-  await callers[1].pipe.write(Uint8Array.of(255));
+  await centrals[1].pipe.write(Uint8Array.of(255));
 
   expect(heard()).toEqual([['closed'], [[1, 2]]]);
   expect(native.send.mock.calls).toEqual([['B', '/w==']]);
 });
 
-test('frames that follow a hang-up are ignored', async () => {
-  const { callers, emit, heard } = await openPeripheral();
+test('frames that follow a close are ignored', async () => {
+  const { centrals, emit, heard } = await openPeripheral();
   emit('subscribe', 'A');
-  callers[0].pipe.close();
+  centrals[0].pipe.close();
   emit('frame', 'A', 'AQI=');
   expect(heard()).toEqual([[]]);
 });
 
-test('a caller that subscribes again gets a new pipe, which outlives the old', async () => {
-  const { callers, emit, heard } = await openPeripheral();
+test('a central that subscribes again gets a new pipe, which outlives the old', async () => {
+  const { centrals, emit, heard } = await openPeripheral();
   emit('subscribe', 'A');
   emit('subscribe', 'A');
-  callers[0].pipe.close();
+  centrals[0].pipe.close();
   emit('frame', 'A', 'AQI=');
   expect(heard()).toEqual([['closed'], [[1, 2]]]);
 });
 
-test('opening twice announces a caller once, and closing not at all', async () => {
-  const { peripheral, native, open, emit, heard } = await openPeripheral();
+test('opening twice announces a central once, and closing not at all', async () => {
+  const { peripheral, open, emit, heard } = await openPeripheral();
   await open();
   emit('subscribe', 'A');
-  peripheral.close();
+  peripheral.closePipes();
   emit('subscribe', 'B');
   expect(heard()).toEqual([['closed']]);
-  expect(native.close).toHaveBeenCalledTimes(1);
+});
+
+test("a refusal keeps native code's error code, and not its message", async () => {
+  const { native, open } = await openPeripheral();
+  native.startAdvertising.mockRejectedValue({
+    code: 'advertise 2',
+    message: 'AA:BB',
+  });
+  await expect(open()).rejects.toThrow(/^advertise: advertise 2$/);
 });

@@ -127,13 +127,13 @@ test('location services off is reported, and scanning resumes with them', async 
   expect(cy.states.at(-1)).toBe('locationOff');
 });
 
-test('a phone that cannot advertise says so, can still call, and keeps trying', async () => {
+test('a phone that cannot advertise says so, can still connect, and keeps trying', async () => {
   const { radio, ada, bo } = await room();
   const cy = addPhone(radio, 'Cy', { canAdvertise: false });
   cy.start();
   await pass(500);
   expect(cy.states.at(-1)).toBe('unseen');
-  expect(await settled(cy.call('Ada'))).toBe('connected');
+  expect(await settled(cy.connectTo('Ada'))).toBe('connected');
   expect(ada.labels()).toEqual(['Bo']);
 
   cy.link.disconnect();
@@ -144,7 +144,7 @@ test('a phone that cannot advertise says so, can still call, and keeps trying', 
   await expectCleanStop(ada, bo, cy);
 });
 
-test("restless tapping stays within Android's ration of scans", async () => {
+test("restless tapping stays within Android's quota of scans", async () => {
   const { ada } = await room();
   for (let taps = 0; taps < 12; taps++) {
     ada.link.stop();
@@ -157,12 +157,12 @@ test("restless tapping stays within Android's ration of scans", async () => {
   expect(ada.labels()).toEqual(['Bo']);
 });
 
-test('neither end scans during a call, and both keep their lists', async () => {
+test('neither end scans while connected, and both keep their lists', async () => {
   const { radio, ada, bo } = await room();
   const cy = addPhone(radio, 'Cy');
   cy.start();
   await pass(500);
-  await settled(ada.call('Bo'));
+  await settled(ada.connectTo('Bo'));
   cy.link.stop();
   addPhone(radio, 'Di').start();
   await pass(60_000);
@@ -176,13 +176,13 @@ test('neither end scans during a call, and both keep their lists', async () => {
   expect(bo.labels()).toEqual(['Ada', 'Di']);
 });
 
-test('calls straight after one another connect, within the ration of scans', async () => {
+test('connections straight after one another work, within the quota of scans', async () => {
   const { radio, ada, bo } = await room();
-  for (let calls = 1; calls <= 8; calls++) {
-    const outcome = calls % 3 ? ada.call('Bo') : bo.call('Ada');
+  for (let round = 1; round <= 8; round++) {
+    const outcome = round % 3 ? ada.connectTo('Bo') : bo.connectTo('Ada');
     expect(await settled(outcome)).toBe('connected');
     ada.link.disconnect();
-    await until(() => bo.drops.length === calls);
+    await until(() => bo.drops.length === round);
   }
   addPhone(radio, 'Cy').start();
   await pass(32_000);

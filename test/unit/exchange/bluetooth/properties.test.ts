@@ -78,7 +78,7 @@ const noTwist = fc.constant(null);
 test('on a poor radio, messages arrive whole, in order and once', () =>
   fc.assert(
     meetings(conditions(), noTwist, async ({ ada, bo, toAda, toBo }) => {
-      ada.call('Bo');
+      ada.connectTo('Bo');
       await expectDelivery(ada, toAda);
       await expectDelivery(bo, toBo);
     }),
@@ -92,7 +92,7 @@ test('on a dreadful radio, they do or the link drops once', () =>
         story.length === 0 ||
         story.at(-1) === 'drop' ||
         story.length - story.lastIndexOf('connected') > sent.length;
-      await settled(ada.call('Bo'));
+      await settled(ada.connectTo('Bo'));
       await until(() => isAtRest(ada, toAda) && isAtRest(bo, toBo), 3_600_000);
       expectAllOrADrop(ada, toAda);
       expectAllOrADrop(bo, toBo);
@@ -122,7 +122,7 @@ test('a damaged frame ends its connection cleanly, and is never delivered', () =
           wasConnected = ada.connections.length > 0;
           return mutate(bytes);
         });
-        ada.call('Bo');
+        ada.connectTo('Bo');
         await until(() => wasConnected !== undefined);
         await pass(25_000);
         expectAllOrADrop(ada, toAda);
@@ -147,7 +147,7 @@ test('a cut at any frame leaves whole messages only', () =>
       fc.nat(40),
       async ({ radio, ada, bo, toAda, toBo }, index) => {
         radio.cutAt(index);
-        ada.call('Bo');
+        ada.connectTo('Bo');
         await pass(30_000);
         expectAllOrADrop(ada, toAda);
         expectAllOrADrop(bo, toBo);
@@ -156,15 +156,17 @@ test('a cut at any frame leaves whole messages only', () =>
     { numRuns: 25 },
   ));
 
-test('when both tap Connect, there is one connection with one caller', () =>
+test('when both tap Connect, there is one connection with one central', () =>
   fc.assert(
     meetings(
       conditions(),
       fc.nat(400),
       async ({ ada, bo, toAda, toBo }, gapMs) => {
-        const first = ada.call('Bo');
+        const first = ada.connectTo('Bo');
         await pass(gapMs);
-        const outcomes = await settled(Promise.all([first, bo.call('Ada')]));
+        const outcomes = await settled(
+          Promise.all([first, bo.connectTo('Ada')]),
+        );
         await pass(20_000);
 
         expect(outcomes).toEqual(['connected', 'connected']);
@@ -181,10 +183,10 @@ test('a third phone is told "busy", and disturbs nothing', () =>
     meetings(conditions(), noTwist, async ({ radio, ada, bo, toAda, toBo }) => {
       const cy = addPhone(radio, 'Cy');
       cy.start();
-      await settled(ada.call('Bo'));
+      await settled(ada.connectTo('Bo'));
 
-      expect(await settled(cy.call('Bo'))).toBe('busy');
-      expect(await settled(cy.call('Ada'))).toBe('busy');
+      expect(await settled(cy.connectTo('Bo'))).toBe('busy');
+      expect(await settled(cy.connectTo('Ada'))).toBe('busy');
       expect(cy.story).toEqual([]);
       await expectDelivery(ada, toAda);
       await expectDelivery(bo, toBo);
@@ -196,7 +198,7 @@ test('a third phone is told "busy", and disturbs nothing', () =>
 test('a phone that stops at any moment hears nothing more, and keeps no timer', () =>
   fc.assert(
     meetings(conditions(), fc.nat(2000), async ({ ada, bo }, ms) => {
-      const outcomes = Promise.all([ada.call('Bo'), bo.call('Ada')]);
+      const outcomes = Promise.all([ada.connectTo('Bo'), bo.connectTo('Ada')]);
       const heard = () => [ada.story, ada.progress, ada.states].flat().length;
       await pass(ms);
       ada.link.stop();

@@ -39,13 +39,14 @@ export function addPhone(radio, alias, options?) {
     messages: [],
     progress: [],
     drops: [],
+    reports: [],
     story: [],
     start(name = alias) {
       link.startAdvertising(name);
       link.startDiscovery(phones => (phone.nearby = phones));
     },
     labels: () => phone.nearby.map(({ label }) => label),
-    call: label =>
+    connectTo: label =>
       link.connect(phone.nearby.find(other => other.label === label).handle),
   };
   const note = (list, word) => value => {
@@ -54,6 +55,7 @@ export function addPhone(radio, alias, options?) {
   };
   link.onRadio(state => phone.states.push(state));
   link.onProgress(progress => phone.progress.push(progress));
+  link.onReport(report => phone.reports.push(report));
   link.onConnected(note(phone.connections, 'connected'));
   link.onPayload(note(phone.messages, 'message'));
   link.onDrop(note(phone.drops, 'drop'));
@@ -71,10 +73,10 @@ export async function room(options = {}) {
   return { radio, ada, bo };
 }
 
-/** Ada has called Bo. */
+/** Ada has connected to Bo. */
 export async function connectedRoom(options = {}) {
   const found = await room(options);
-  expect(await settled(found.ada.call('Bo'))).toBe('connected');
+  expect(await settled(found.ada.connectTo('Bo'))).toBe('connected');
   return found;
 }
 

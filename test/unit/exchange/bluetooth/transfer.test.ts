@@ -1,4 +1,4 @@
-import { MAX_BYTES_ON_AIR } from '../../../../src/exchange/channel/wire';
+import { MAX_MESSAGE_BYTES } from '../../../../src/ports/PeerLink';
 import {
   connectedRoom,
   expectCleanStop,
@@ -63,15 +63,15 @@ test('a message of 1 MB arrives, and one byte more is refused at its first frame
     mtu: 517,
     bytesPerSecond: 500_000,
   });
-  await settled(ada.link.send(new Uint8Array(MAX_BYTES_ON_AIR)));
+  await settled(ada.link.send(new Uint8Array(MAX_MESSAGE_BYTES)));
   const framesBefore = radio.frames.length;
 
   const sent = await settled(
-    ada.link.send(new Uint8Array(MAX_BYTES_ON_AIR + 1)),
+    ada.link.send(new Uint8Array(MAX_MESSAGE_BYTES + 1)),
   );
 
   expect(sent).toBe(false);
-  expect(bo.messages.map(({ length }) => length)).toEqual([MAX_BYTES_ON_AIR]);
+  expect(bo.messages.map(({ length }) => length)).toEqual([MAX_MESSAGE_BYTES]);
   expect([ada.drops, bo.drops]).toEqual([['lost'], ['garbled']]);
   expect(radio.frames.length - framesBefore).toBeLessThan(5);
 });
@@ -109,12 +109,12 @@ test('Bluetooth switched off mid-transfer is a drop, though no pipe says so', as
 });
 
 describe.each(['disconnect', 'stop'])('%s', leave => {
-  test.each(['caller', 'callee'])(
+  test.each(['central', 'peripheral'])(
     'by the %s lets a sent message arrive, even if it must be sent again',
     async role => {
       const faults = { loss: 0 };
       const { ada, bo } = await connectedRoom({ faults });
-      const [leaver, stayer] = role === 'caller' ? [ada, bo] : [bo, ada];
+      const [leaver, stayer] = role === 'central' ? [ada, bo] : [bo, ada];
       faults.loss = 1;
       await settled(leaver.link.send(noise(300)));
       faults.loss = 0;
@@ -125,7 +125,7 @@ describe.each(['disconnect', 'stop'])('%s', leave => {
 
       expect(await unfinished).toBe(false);
       expect(stayer.story).toEqual(['connected', 'message', 'drop']);
-      expect([leaver.drops, stayer.drops]).toEqual([[], ['hungUp']]);
+      expect([leaver.drops, stayer.drops]).toEqual([[], ['closed']]);
     },
   );
 });

@@ -28,8 +28,8 @@ async function wires(tamper = message => message) {
 async function channels(caller, callee, tamper?) {
   const [near, far] = await wires(tamper);
   return Promise.all([
-    secure(near, 'caller', caller),
-    secure(far, 'callee', callee),
+    secure(near, 'central', caller),
+    secure(far, 'peripheral', callee),
   ]);
 }
 
@@ -120,5 +120,5 @@ test('a flood of messages that nobody asked for ends the connection', async () =
   }
 
   expect(await far.broken.catch(reasonOf)).toBe('garbled');
-  expect(await near.broken.catch(reasonOf)).toBe('hungUp');
+  expect(await near.broken.catch(reasonOf)).toBe('closed');
 });

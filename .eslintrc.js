@@ -1,18 +1,17 @@
-const { readdirSync } = require('node:fs');
+const base = ['ports', 'model', 'lib'];
 
-const roles = [
-  'navigation',
-  'screens',
-  'stores',
-  'components',
-  'theme',
-  'native',
-  'ports',
-  'lib',
-];
-const topics = readdirSync(`${__dirname}/src`).filter(
-  name => !roles.includes(name),
-);
+/** What each topic may import. It names only topics above it, so there is no cycle. */
+const topicImports = {
+  movies: base,
+  storage: ['movies/movieId.ts', ...base],
+  library: ['movies', ...base],
+  people: ['library', 'movies', ...base],
+  map: ['people', ...base],
+  recommend: ['people', 'library', 'movies', ...base],
+  exchange: ['people', 'library', 'movies', ...base],
+  files: ['exchange', 'people', 'library', 'storage', 'movies', ...base],
+};
+const topics = Object.keys(topicImports);
 
 /** What each folder of src/ may import, besides itself. */
 const mayImport = {
@@ -23,17 +22,17 @@ const mayImport = {
     'components',
     'theme',
     ...topics,
-    'ports',
-    'lib',
+    ...base,
   ],
-  stores: [...topics, 'ports', 'lib'],
+  stores: [...topics, ...base],
   components: ['theme', 'model', 'lib'],
   theme: [],
-  native: ['exchange/bluetooth', 'theme', 'ports', 'model', 'lib'],
-  ...Object.fromEntries(
-    topics.map(name => [name, [...topics, 'ports', 'lib']]),
-  ),
+  native: ['exchange/bluetooth', 'theme', ...base],
+  ...topicImports,
+  'exchange/bluetooth': ['ports', 'lib'],
+  'exchange/channel': ['people/identity.ts', ...base],
   ports: ['model', 'lib'],
+  model: ['lib'],
   lib: [],
 };
 
@@ -45,6 +44,8 @@ module.exports = {
   plugins: ['import'],
   ignorePatterns: ['dist/', '!.eslintrc.js'],
   settings: {
+    'import/ignore': ['node_modules'],
+    'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
     'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } },
   },
   rules: {
@@ -57,11 +58,17 @@ module.exports = {
       plugins: ['@typescript-eslint'],
       rules: {
         '@typescript-eslint/no-explicit-any': 'error',
+        'import/no-cycle': [
+          'error',
+          { ignoreExternal: true, disableScc: true },
+        ],
         'import/no-restricted-paths': [
           'error',
           {
             zones: [
               { target: '.', from: ['test', 'dev', 'bench', 'scripts'] },
+              { target: 'src/files/import', from: 'src/files/backup' },
+              { target: 'src/files/backup', from: 'src/files/import' },
               { target: 'App.tsx', from: 'src/native' },
               ...Object.entries(mayImport).map(([name, allowed]) => ({
                 target: `src/${name}`,
@@ -123,7 +130,7 @@ module.exports = {
       },
     },
     {
-      files: ['lib', ...topics].map(name => `src/${name}/**`),
+      files: ['lib', 'model', ...topics].map(name => `src/${name}/**`),
       rules: {
         'no-restricted-syntax': [
           'error',

@@ -2,7 +2,7 @@
 import { sortBy } from 'es-toolkit/array';
 import { clamp, meanBy } from 'es-toolkit/math';
 import type { Data } from '../src/model/data';
-import type { Movie } from '../src/model/schemas';
+import type { Movie } from '../src/model/movie';
 import { seededRandom } from '../src/lib/random';
 import { addToWatchlist } from '../src/library/changes';
 import {

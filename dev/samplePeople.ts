@@ -1,5 +1,5 @@
 import { createBundledSource } from '../src/movies/catalogue/bundledSource';
-import type { Movie } from '../src/model/schemas';
+import type { Movie } from '../src/model/movie';
 import {
   peerIdFor,
   sampleIdentities,

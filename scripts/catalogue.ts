@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { createBundledSource } from '../src/movies/catalogue/bundledSource';
-import type { Movie } from '../src/model/schemas';
+import type { Movie } from '../src/model/movie';
 import { addFilms } from './catalogue/add';
 import { CATALOGUE_FOLDER } from './catalogue/shardFiles';
 

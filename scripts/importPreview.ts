@@ -51,7 +51,7 @@ async function preview(path: string, answers: Answers) {
   const empty = { ...newOwner(now), ...nothingCollected };
   const catalogue = rowsBy(await createBundledSource().all(), 'id');
   const prepared = await runInSlices(
-    prepare(opened.file.rows, empty, catalogue),
+    prepare(opened.file.rows, empty, catalogue, now),
   );
   return reportOf(await runInSlices(planImport(prepared, new Map(), now)));
 }

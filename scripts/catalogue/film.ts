@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Row } from '../../src/movies/catalogue/row';
 import { isBundledPoster } from '../../src/components/poster/bundledPath';
 import { AUDIENCES, MOODS, POPULARITIES, THEMES } from '../../src/model/labels';
-import type { Movie } from '../../src/model/schemas';
+import type { Movie } from '../../src/model/movie';
 import { GENRES, MOVIE_LIMITS } from '../../src/movies/movie';
 import { deriveId, isImdbId } from '../../src/movies/movieId';
 

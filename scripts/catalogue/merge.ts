@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 import { pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
+import { finish } from '../finish';
 import {
   isGarbled,
   plainNumber,
@@ -9,11 +10,11 @@ import {
 import { quoted } from '../../src/files/fileError';
 import { readGenres } from '../../src/files/import/vocabulary';
 import type { Labels } from '../../src/model/labels';
-import type { Movie } from '../../src/model/schemas';
-import { copyOf, listOf, rowsBy } from '../../src/lib/rows';
+import type { Movie } from '../../src/model/movie';
+import { copyOf, listOf, rowsBy, type Rows } from '../../src/lib/rows';
 import { partialMovie } from '../../src/movies/movie';
 import { deriveId, isImdbId, titleKey } from '../../src/movies/movieId';
-import { createResolver, type MovieResolver } from '../../src/movies/resolver';
+import { namesakes } from '../../src/movies/titleIndex';
 import { filmSchema } from './film';
 import type { Cells, SheetRow } from './sheet';
 
@@ -66,13 +67,13 @@ function factsIn(cells: Cells) {
 
 type Facts = ReturnType<typeof factsIn>;
 
-function filmsMeantBy({ id, title, year }: Facts, index: MovieResolver) {
-  const byId = index.get(id);
+function filmsMeantBy({ id, title, year }: Facts, films: Rows<Movie>) {
+  const byId = films.get(id);
   return byId
     ? [byId]
-    : index
-        .named(title, year)
-        .filter(film => !isImdbId(id) || !isImdbId(film.id));
+    : finish(namesakes(films, title, year)).filter(
+        film => !isImdbId(id) || !isImdbId(film.id),
+      );
 }
 
 function faultsOf(film: Movie, cells: Cells): string[] {
@@ -109,16 +110,12 @@ function doubtsAbout(facts: Facts, [known, ...others]: Movie[]): string[] {
 /** A row updates the film with its id, or else with its title and year, or else is new. */
 export function mergeRows(catalogue: Movie[], rows: SheetRow[]) {
   const before = rowsBy(catalogue, 'id');
-  const index = createResolver(before, {
-    movies: new Map(),
-    peerMovies: new Map(),
-  });
   const after = copyOf(before);
   const firstLines = new Map<string, number>();
 
   function merge({ line, cells }: SheetRow): string[] {
     const facts = factsIn(cells);
-    const meant = filmsMeantBy(facts, index);
+    const meant = filmsMeantBy(facts, before);
     const key = meant[0]?.id ?? facts.id;
     const film = {
       ...partialMovie(facts),

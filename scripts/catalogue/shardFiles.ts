@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit/array';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Movie } from '../../src/model/schemas';
+import type { Movie } from '../../src/model/movie';
 import { CatalogueMovie, type Row } from '../../src/movies/catalogue/row';
 import { SHARDS } from '../../src/movies/catalogue/shards';
 import { rowOf } from './film';

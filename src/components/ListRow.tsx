@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Movie } from '../model/schemas';
+import type { Movie } from '../model/movie';
 import { dotted } from '../lib/text';
 import { palette, space } from '../theme';
 import { AppText } from './AppText';

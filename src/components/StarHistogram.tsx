@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { STAR_STEPS } from '../model/schemas';
+import { STAR_STEPS } from '../model/values';
 import { spokenStars } from '../lib/text';
 import { palette } from '../theme';
 import { AppText } from './AppText';

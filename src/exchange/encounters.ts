@@ -1,4 +1,4 @@
-import type { ExchangeSession, Peer } from '../model/schemas';
+import type { ExchangeSession, Peer } from '../model/people';
 import { listOf, type Rows } from '../lib/rows';
 import { fold } from '../lib/text';
 import type { NearbyPhone } from '../ports/PeerLink';

@@ -1,20 +1,29 @@
-import type { Data } from '../model/data';
-import type { ExchangeSession, Movie } from '../model/schemas';
-import { copyOf, withRow, type Rows } from '../lib/rows';
+import { sumBy } from 'es-toolkit/math';
+import { draftOf, listOf, withRow, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
-import { partialMovie } from '../movies/movie';
-import { createResolver } from '../movies/resolver';
-import { reconcile } from '../movies/reconcile';
+import type { Data } from '../model/data';
+import type { Movie } from '../model/movie';
+import type { ExchangeSession, PeerRating } from '../model/people';
+import { hasSameSentFacts, partialMovie } from '../movies/movie';
+import {
+  joinPeerMovies,
+  placed,
+  placeOf,
+  sentIdOf,
+} from '../people/peerMovies';
 import { ratingsOf } from '../people/ratingsOf';
-import type { ReceivedRating, Sender } from './payload';
+import { ChannelError } from './channel/channelError';
+import type { Received, Sender } from './payload';
 import { withSession } from './session';
 
 /** How far from ours an honest clock may be. */
 const CLOCK_SKEW_MS = 10 * 60_000;
 
-export interface Delivery {
+/** What one person may have stored here. `chars` counts their movies outside the catalogue. */
+export const PEER_LIMITS = { ratings: 50_000, chars: 2_000_000 };
+
+export interface Delivery extends Received {
   peer: Sender;
-  ratings: readonly ReceivedRating[];
   session: ExchangeSession;
   now: number;
 }
@@ -27,22 +36,24 @@ export function* merge(
 ): Task<Data> {
   const { peer, session, now } = delivery;
   const { peerId, alias } = peer;
-  const { peerMovies, ratings } = yield* adoptMovies(
-    before,
-    catalogue,
-    delivery.ratings,
-  );
+  const adopted = {
+    ...before,
+    peerMovies: yield* adoptMovies(before, catalogue, delivery),
+  };
   // Movies are joined first, so that a rating meets its older self under any id.
-  const data = yield* reconcile({ ...before, peerMovies }, catalogue);
-  const { held, ...counts } = yield* upsert(data, catalogue, {
-    ...delivery,
-    ratings,
-  });
-  const firstSeen = Math.min(data.peers.get(peerId)?.firstSeen ?? now, now);
+  const data =
+    adopted.peerMovies === before.peerMovies
+      ? before
+      : { ...adopted, ...(yield* joinPeerMovies(adopted, catalogue)) };
+  const { held, ...counts } = yield* upsert(data, delivery);
+  yield* checkLimits(held, data.peerMovies, catalogue);
+  const known = data.peers.get(peerId);
+  const firstSeen = Math.min(known?.firstSeen ?? now, now);
 
-  return {
+  const merged = {
     ...data,
     peers: withRow(data.peers, peerId, {
+      ...known,
       peerId,
       alias,
       firstSeen,
@@ -55,48 +66,70 @@ export function* merge(
       peerId,
       state: 'done',
       endedAt: now,
-      receivedCount: ratings.length,
+      receivedCount: delivery.ratings.length,
     }),
   };
+  const peerMovies = draftOf(merged.peerMovies);
+  delivery.formerIds
+    .filter(id => !isRatedAs(merged, id))
+    .forEach(peerMovies.delete);
+  return { ...merged, peerMovies: peerMovies.rows() };
 }
 
-/** A peer's facts are used only for movies that this phone has never heard of. */
+function ratingSentAs(
+  data: Data,
+  held: Pick<Rows<PeerRating>, 'get'>,
+  id: string,
+) {
+  const rating = held.get(placeOf(data.peerMovieAliases, id));
+  return rating && sentIdOf(rating) === id ? rating : undefined;
+}
+
+const isRatedAs = (data: Data, id: string, apartFrom?: Rows<PeerRating>) =>
+  listOf(data.peerRatings).some(
+    held => held !== apartFrom && ratingSentAs(data, held, id),
+  );
+
+/** A peer may correct the facts of a movie that nobody else has sent. */
 function* adoptMovies(
   data: Data,
   catalogue: Rows<Movie>,
-  received: readonly ReceivedRating[],
+  { peer, ratings }: Delivery,
 ) {
-  const index = createResolver(catalogue, data);
   const movies = draftOf(data.peerMovies);
-  const ratings: ReceivedRating[] = [];
-  yield* eachInSteps(received, ({ movie, stars, updatedAt }) => {
-    const id = index.canonicalId(movie);
-    const { title, year, genres } = index.get(id) ?? movie;
+  const theirs = ratingsOf(data, peer.peerId);
+  yield* eachInSteps(ratings, ({ movie }) => {
+    const { id, title, year, genres } = catalogue.get(movie.id) ?? movie;
     const facts = { id, title, year, genres };
-    if (!movies.rows().has(id)) {
+    const held = movies.get(id);
+    if (
+      !held ||
+      (!hasSameSentFacts(held, facts) && !isRatedAs(data, id, theirs))
+    ) {
       movies.set(id, partialMovie(facts));
     }
-    ratings.push({ movie: facts, stars, updatedAt });
   });
-  return { peerMovies: movies.rows(), ratings };
+  return movies.rows();
 }
 
-/** The newer rating wins. Those missing from the delivery are kept. */
+/** The newer rating wins. Those missing from the delivery are kept, unless they have a new id. */
 function* upsert(
   data: Data,
-  catalogue: Rows<Movie>,
-  { peer, ratings, session, now }: Delivery,
+  { peer, ratings, formerIds, session, now }: Delivery,
 ) {
-  const index = createResolver(catalogue, data);
   const before = ratingsOf(data, peer.peerId);
   const held = draftOf(before);
   const updated = new Set<string>();
   // Such a time would outrank every later change, so only the stars can tell.
   const isFarAhead = (time: number) => time > now + CLOCK_SKEW_MS;
 
+  formerIds
+    .flatMap(id => ratingSentAs(data, before, id) ?? [])
+    .forEach(({ movieId }) => held.delete(movieId));
+
   yield* eachInSteps(ratings, ({ movie, stars, updatedAt }) => {
-    const movieId = index.canonicalId(movie);
-    const old = held.rows().get(movieId);
+    const movieId = placeOf(data.peerMovieAliases, movie.id);
+    const old = held.get(movieId);
     if (
       old &&
       (isFarAhead(updatedAt) || isFarAhead(old.peerUpdatedAt)
@@ -105,12 +138,12 @@ function* upsert(
     ) {
       return;
     }
-    held.set(movieId, {
-      movieId,
+    const rating = {
       stars,
       peerUpdatedAt: isFarAhead(updatedAt) ? now - CLOCK_SKEW_MS : updatedAt,
       receivedSessionId: session.id,
-    });
+    };
+    held.set(movieId, placed(rating, data.peerMovieAliases, movie.id));
     if ((before.get(movieId)?.stars ?? stars) !== stars) {
       updated.add(movieId);
     } else {
@@ -120,16 +153,25 @@ function* upsert(
   });
   return {
     held: held.rows(),
-    newCount: held.rows().size - before.size,
+    newCount: Math.max(0, held.rows().size - before.size),
     updatedCount: updated.size,
   };
 }
 
-/** Copies at the first change, so that a repeated exchange rewrites nothing. */
-function draftOf<Row>(original: Rows<Row>) {
-  let copy: Map<string, Row> | undefined;
-  return {
-    rows: (): Rows<Row> => copy ?? original,
-    set: (key: string, row: Row) => (copy ??= copyOf(original)).set(key, row),
-  };
+function* checkLimits(
+  held: Rows<PeerRating>,
+  peerMovies: Data['peerMovies'],
+  catalogue: Rows<Movie>,
+) {
+  let chars = 0;
+  yield* eachInSteps(listOf(held), rating => {
+    const id = sentIdOf(rating);
+    const movie = !catalogue.has(id) && peerMovies.get(id);
+    if (movie) {
+      chars += sumBy(movie.genres.concat(id, movie.title), text => text.length);
+    }
+  });
+  if (held.size > PEER_LIMITS.ratings || chars > PEER_LIMITS.chars) {
+    throw new ChannelError('overLimit');
+  }
 }

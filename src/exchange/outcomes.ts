@@ -58,6 +58,10 @@ export const FAILURES: Record<FailureReason, Explanation> = {
     INCOMPATIBLE,
     'Your versions of Foyer differ. Update both phones and try again.',
   ),
+  overLimit: failed(
+    'Too many ratings from one person',
+    'Nothing was saved. Forget them to start afresh.',
+  ),
   notSaved: failed(
     'Could not save their ratings',
     'Free some space on your phone and try again.',

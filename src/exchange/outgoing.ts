@@ -1,5 +1,6 @@
 /** What leaves the phone. The payload and its preview are both made from these. */
-import type { Movie, MyRating } from '../model/schemas';
+import type { MyRating } from '../model/library';
+import type { Movie } from '../model/movie';
 import { memoizeWeak } from '../lib/memoize';
 import { listOf, type Rows } from '../lib/rows';
 import { codePoints } from '../lib/text';
@@ -10,7 +11,7 @@ import { MAX_RATINGS, tidy, type PayloadRow } from './payload';
 export const outgoingRatings = memoizeWeak((ratings: Rows<MyRating>) =>
   listOf(ratings)
     .filter(({ shared, movieId }) => shared && canTravel(movieId))
-    .sort((a, b) => b.updatedAt - a.updatedAt)
+    .sort((a, b) => b.updatedAt - a.updatedAt || b.revision - a.revision)
     .slice(0, MAX_RATINGS),
 );
 
@@ -19,6 +20,12 @@ export const tallyOutgoing = memoizeWeak((ratings: Rows<MyRating>) => {
   const kept = listOf(ratings).filter(({ shared }) => !shared).length;
   return { sent, kept, leftOut: ratings.size - sent - kept };
 });
+
+/** The ids that these ratings were once shared under, unless another shared rating has one now. */
+export const formerIdsOf = (sent: MyRating[], ratings: Rows<MyRating>) =>
+  sent
+    .flatMap(({ sharedAs = [] }) => sharedAs)
+    .filter(id => !ratings.get(id)?.shared && canTravel(id));
 
 /** Cut to the limits, since one overlong title would spoil the whole payload. */
 export function outgoingRow(

@@ -3,12 +3,17 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { chunk } from 'es-toolkit/array';
 import { deflate, MAX_BYTES_INFLATED } from './channel/compression';
 import type { OwnData } from '../model/data';
-import type { MyRating } from '../model/schemas';
+import type { MyRating } from '../model/library';
 import { runInSlices, type Task } from '../lib/task';
 import type { Clock } from '../ports/device';
 import { fitsOnAir } from './messages';
-import { outgoingRatings, outgoingRow } from './outgoing';
-import { PAYLOAD_VERSION, type Payload, type Sender } from './payload';
+import { formerIdsOf, outgoingRatings, outgoingRow } from './outgoing';
+import {
+  PAYLOAD_VERSION,
+  TRAILER_MARK,
+  type Payload,
+  type Sender,
+} from './payload';
 
 const ROWS_A_STEP = 200;
 
@@ -52,7 +57,7 @@ export function* pack(
   const empty = { v: PAYLOAD_VERSION, peerId, alias, sentAt, ratings: [] };
   let sent = outgoingRatings(ratings);
   for (;;) {
-    const json = yield* writeJson(empty, sent, movies);
+    const json = yield* writeJson(empty, sent, { ratings, movies });
     const bytes = json.length <= MAX_BYTES_INFLATED && (yield* deflate(json));
     if (bytes && fitsOnAir(bytes)) {
       return { bytes, count: sent.length };
@@ -65,16 +70,24 @@ export function* pack(
 /** Fills the list that ends an empty payload, a few rows at a time. */
 function* writeJson(
   empty: Payload,
-  ratings: MyRating[],
-  movies: Library['movies'],
+  sent: MyRating[],
+  { ratings, movies }: Library,
 ): Task<Uint8Array> {
   const envelope = utf8fromString(JSON.stringify(empty));
   const pieces: Uint8Array[] = [];
-  for (const batch of chunk(ratings, ROWS_A_STEP)) {
+  for (const batch of chunk(sent, ROWS_A_STEP)) {
     yield;
     const list = JSON.stringify(batch.map(one => outgoingRow(one, movies)));
     const comma = pieces.length > 0 ? ',' : '';
     pieces.push(utf8fromString(comma + list.slice(1, -1)));
   }
-  return concatBytes(envelope.slice(0, -2), ...pieces, envelope.slice(-2));
+  const formerIds = formerIdsOf(sent, ratings);
+  const trailer =
+    formerIds.length > 0 ? TRAILER_MARK + JSON.stringify({ formerIds }) : '';
+  return concatBytes(
+    envelope.slice(0, -2),
+    ...pieces,
+    envelope.slice(-2),
+    utf8fromString(trailer),
+  );
 }

@@ -6,10 +6,12 @@ import { ChannelError } from './channel/channelError';
 import { inflate } from './channel/compression';
 import { MAX_ALIAS_LENGTH } from '../people/alias';
 import { parseJson } from '../lib/json';
-import { starsSchema, type Movie } from '../model/schemas';
+import type { Movie } from '../model/movie';
+import { starsSchema } from '../model/values';
 import { eachInSteps, type Task } from '../lib/task';
 import { cleanText } from '../lib/text';
 import { isMovieYear, MOVIE_LIMITS } from '../movies/movie';
+import { idAgreeingWithName } from '../movies/movieId';
 
 export const PAYLOAD_VERSION = 1;
 export const MAX_RATINGS = 5000;
@@ -40,24 +42,41 @@ const envelopeSchema = versionSchema.extend({
   ),
 });
 
+/** What the payload has no field for follows it, after a character that no JSON holds. */
+export const TRAILER_MARK = '\x1e';
+const trailerSchema = z.object({
+  formerIds: z
+    .array(rowSchema.shape.movieId)
+    .max(4 * MAX_RATINGS)
+    .default([]),
+});
+
 export type PayloadRow = z.infer<typeof rowSchema>;
 export type Payload = Omit<z.infer<typeof envelopeSchema>, 'ratings'> & {
   ratings: PayloadRow[];
 };
 export type Sender = Pick<Payload, 'peerId' | 'alias'>;
 
-export interface ReceivedRating {
+interface ReceivedRating {
   movie: Pick<Movie, 'id' | 'title' | 'year' | 'genres'>;
   stars: number;
   updatedAt: number;
+}
+
+export interface Received {
+  ratings: ReceivedRating[];
+  /** Ids that the sender has since corrected or joined. Their ratings come under new ones. */
+  formerIds: string[];
 }
 
 /** Throws at the first thing wrong, so a payload is taken whole or not at all. */
 export function* unpack(
   packed: Uint8Array,
   provedPeerId: string,
-): Task<ReceivedRating[]> {
-  const text = utf8toString(yield* inflate(packed));
+): Task<Received> {
+  const [text = '', trailer = '{}'] = utf8toString(
+    yield* inflate(packed),
+  ).split(TRAILER_MARK, 2);
   yield;
   const json = parseJson(text);
   if (check(versionSchema, json).v !== PAYLOAD_VERSION) {
@@ -69,14 +88,19 @@ export function* unpack(
   }
   yield;
 
+  const { formerIds } = check(trailerSchema, parseJson(trailer));
   const received: ReceivedRating[] = [];
   const ids = new Set<string>();
   yield* eachInSteps(ratings, value => {
     const rating = readRow(value);
-    received.push(rating);
     ids.add(rating.movie.id);
+    // The title is what the sender saw, so it decides.
+    rating.movie.id = idAgreeingWithName(rating.movie);
+    received.push(rating);
   });
-  return ids.size === received.length ? received : refuse();
+  return ids.size === received.length
+    ? { ratings: received, formerIds }
+    : refuse();
 }
 
 export const readAlias = (bytes: Uint8Array) =>

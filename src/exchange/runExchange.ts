@@ -3,13 +3,13 @@ import { noop } from 'es-toolkit/function';
 import { ChannelError, reasonOf } from './channel/channelError';
 import { secure, type SecureChannel } from './channel/secureChannel';
 import type { Wire } from './channel/wire';
-import type { Identity } from '../model/schemas';
+import type { Identity } from '../model/owner';
 import { runInSlices } from '../lib/task';
 import type { Connection, LinkProgress } from '../ports/PeerLink';
 import { hear, say } from './messages';
 import type { Outcome } from './outcomes';
 import type { EncodedPayload } from './pack';
-import { readAlias, unpack, type ReceivedRating, type Sender } from './payload';
+import { readAlias, unpack, type Received, type Sender } from './payload';
 import { startWatchdog } from './watchdog';
 
 /** Long enough for a slow phone to store a full payload. */
@@ -29,7 +29,7 @@ export interface Speaker extends Sender {
   onProgress(progress: LinkProgress): void;
   onSent(count: number): void;
   /** False if the ratings could not be stored. */
-  keep(peer: Sender, ratings: ReceivedRating[]): Promise<boolean>;
+  keep(peer: Sender, received: Received): Promise<boolean>;
   /** The other phone has stored ours. */
   onReceipt(): Promise<unknown>;
 }

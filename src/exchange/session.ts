@@ -1,6 +1,6 @@
 import { v4 as uuid } from 'uuid';
 import type { Data } from '../model/data';
-import type { ExchangeSession } from '../model/schemas';
+import type { ExchangeSession } from '../model/people';
 import { withRow } from '../lib/rows';
 import { FAILURES, type FailureReason } from './outcomes';
 

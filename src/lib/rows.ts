@@ -24,17 +24,68 @@ export function rowsBy<Row>(
   return rows;
 }
 
+/** By the rows after, then the rows before: the keys that a draft changed. */
+const drafted = new WeakMap<object, WeakMap<object, Set<string>>>();
+
+/** Edits a copy, which is made at the first real change. */
+export function draftOf<Row>(original: Rows<Row>) {
+  const keys = new Set<string>();
+  let copy: Map<string, Row> | undefined;
+  const rows = (): Rows<Row> => copy ?? original;
+
+  /** Undefined deletes the row. */
+  function put(key: string, row: Row | undefined) {
+    if (rows().get(key) === row) {
+      return;
+    }
+    if (!copy) {
+      copy = copyOf(original);
+      drafted.set(copy, new WeakMap([[original, keys]]));
+    }
+    keys.add(key);
+    if (row === undefined) {
+      copy.delete(key);
+    } else {
+      copy.set(key, row);
+    }
+  }
+
+  return {
+    rows,
+    put,
+    get: (key: string) => rows().get(key),
+    set: put as (key: string, row: Row) => void,
+    delete: (key: string) => put(key, undefined),
+  };
+}
+
+/** The keys whose rows were added, replaced or removed. */
+export function changedKeys<Row>(before: Rows<Row>, after: Rows<Row>) {
+  const changed: string[] = [];
+  const known = drafted.get(after)?.get(before);
+  if (known) {
+    known.forEach(
+      key => before.get(key) === after.get(key) || changed.push(key),
+    );
+  } else if (before !== after) {
+    after.forEach((row, key) => before.get(key) === row || changed.push(key));
+    before.forEach((_, key) => after.has(key) || changed.push(key));
+  }
+  return changed;
+}
+
 export function withRow<Row>(
   rows: Rows<Row>,
   key: string,
-  row: Row,
-): Rows<Row> {
-  return copyOf(rows).set(key, row);
+  row: Row | undefined,
+) {
+  const draft = draftOf(rows);
+  draft.put(key, row);
+  return draft.rows();
 }
 
-export function withoutRow<Row>(rows: Rows<Row>, key: string): Rows<Row> {
-  return rows.has(key) ? rowsWhere(rows, (_, other) => other !== key) : rows;
-}
+export const withoutRow = <Row>(rows: Rows<Row>, key: string) =>
+  withRow(rows, key, undefined);
 
 export function rowsWhere<Row>(
   rows: Rows<Row>,
@@ -42,5 +93,14 @@ export function rowsWhere<Row>(
 ): Rows<Row> {
   const kept = new Map<string, Row>();
   rows.forEach((row, key) => keep(row, key) && kept.set(key, row));
-  return kept;
+  return kept.size === rows.size ? rows : kept;
+}
+
+export function mapRows<Row, Mapped>(
+  rows: Rows<Row>,
+  map: (row: Row) => Mapped,
+): Rows<Mapped> {
+  const mapped = new Map<string, Mapped>();
+  rows.forEach((row, key) => mapped.set(key, map(row)));
+  return mapped;
 }

@@ -1,16 +1,13 @@
 /** Narrowing and ordering the owner's lists. */
 import { instantOf } from '../lib/dates';
-import {
-  STAR_STEPS,
-  type Movie,
-  type MyRating,
-  type WatchlistItem,
-} from '../model/schemas';
+import type { MyRating, WatchlistItem } from '../model/library';
+import type { Movie } from '../model/movie';
+import { STAR_STEPS } from '../model/values';
 import { memoizeWeak } from '../lib/memoize';
 import type { Rows } from '../lib/rows';
 import { fold } from '../lib/text';
-import { lostMovie } from '../movies/movie';
 import { titleKey } from '../movies/movieId';
+import type { MovieResolver } from '../movies/resolver';
 
 export interface Order<Row> {
   label: string;
@@ -62,14 +59,14 @@ export const watchlistOrders = {
 /** The rows whose title, director or year holds `query`, each with its movie. */
 export function sortAndFilter<Row extends { movieId: string }>(
   rows: Rows<Row>,
-  movies: Rows<Movie>,
+  movies: MovieResolver,
   query: string,
   order: Order<Row>,
 ) {
   const wanted = titleKey(query);
   const entries: Entry<Row>[] = [];
   rows.forEach(row => {
-    const movie = movies.get(row.movieId) ?? lostMovie(row.movieId);
+    const movie = movies.get(row.movieId);
     if (wanted === '' || searchText(movie).includes(wanted)) {
       entries.push({ row, movie, rank: order.rank(row, movie) });
     }

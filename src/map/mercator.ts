@@ -1,6 +1,6 @@
 /** Web Mercator, which the street maps use too, scaled to a world 1 wide and 1 high. */
 import { clamp } from 'es-toolkit/math';
-import type { Spot } from '../model/schemas';
+import type { Spot } from '../model/values';
 import { RADIANS } from './places/distance';
 
 export interface Point {

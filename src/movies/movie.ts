@@ -1,4 +1,5 @@
-import type { Movie } from '../model/schemas';
+import { fold } from '../lib/text';
+import type { Movie, SavedMovie } from '../model/movie';
 
 export const GENRES = [
   'Action',
@@ -42,8 +43,13 @@ export const isMovieYear = (year: number) =>
 
 export type MovieName = Pick<Movie, 'id' | 'title' | 'year'>;
 
-/** A movie of which only some facts are known. */
-export const partialMovie = (facts: MovieName & Partial<Movie>): Movie => ({
+export const titleAndYear = ({ title, year }: MovieName) =>
+  year ? `${title} (${year})` : title;
+
+/** A movie as it is saved, from whichever of its facts are known. */
+export const partialMovie = (
+  facts: MovieName & Partial<Movie>,
+): SavedMovie => ({
   id: facts.id,
   title: facts.title,
   year: facts.year,
@@ -60,3 +66,42 @@ export const partialMovie = (facts: MovieName & Partial<Movie>): Movie => ({
 /** Keeps a rating in view when a damaged store has lost its movie's facts. */
 export const lostMovie = (id: string) =>
   partialMovie({ id, title: id, year: null });
+
+/** `movie`, with whatever facts only `other` has. */
+export const withFactsOf = (other: Movie, movie: Movie): SavedMovie => ({
+  ...partialMovie(movie),
+  genres: movie.genres.length > 0 ? movie.genres : other.genres,
+  director: movie.director || other.director,
+  actors: movie.actors.length > 0 ? movie.actors : other.actors,
+  plot: movie.plot || other.plot,
+});
+
+type SentFacts = Pick<Movie, 'title' | 'year' | 'genres'>;
+
+export const hasSameSentFacts = (a: SentFacts, b: SentFacts) =>
+  a.title === b.title &&
+  a.year === b.year &&
+  a.genres.join() === b.genres.join();
+
+export const hasSameFacts = (a: Movie, b: Movie) =>
+  hasSameSentFacts(a, b) &&
+  a.director === b.director &&
+  a.actors.join() === b.actors.join() &&
+  a.plot === b.plot &&
+  a.originalTitle === b.originalTitle &&
+  a.language === b.language &&
+  a.posterUrl === b.posterUrl &&
+  (a.fetchedAt === null) === (b.fetchedAt === null);
+
+type Directed = Pick<Movie, 'director'>;
+
+const hasSurnameOf = (a: Directed, b: Directed) =>
+  b.director
+    .split(',')
+    .some(name =>
+      fold(a.director).includes(fold(name.trim().split(' ').pop()!)),
+    );
+
+/** A surname in common is enough, and an unknown director agrees with anyone. */
+export const directorsAgree = (a: Directed, b: Directed) =>
+  hasSurnameOf(a, b) || hasSurnameOf(b, a);

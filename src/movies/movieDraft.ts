@@ -1,11 +1,14 @@
 /** The rules for a movie that the owner adds or corrects. */
 import { z } from 'zod';
-import type { Movie } from '../model/schemas';
+import type { Movie } from '../model/movie';
 import { hashOf } from '../lib/random';
+import type { Rows } from '../lib/rows';
+import type { Task } from '../lib/task';
 import { cleanText, fold } from '../lib/text';
 import { isMovieYear, MOVIE_LIMITS } from './movie';
 import { deriveId, idApartFromNamesakes } from './movieId';
-import type { MovieResolver } from './resolver';
+import { createResolver, type SavedMovies } from './resolver';
+import { namesakes } from './titleIndex';
 
 const { titleChars, firstYear, lastYear, genres } = MOVIE_LIMITS;
 const DIRECTOR_CHARS = 200;
@@ -39,30 +42,32 @@ export const draftOf = (movie: Partial<Movie>): MovieDraft => ({
   genres: movie.genres ?? [],
 });
 
-/** The one known movie that the facts must mean. Another director leaves a doubt. */
-export function certainMatch(facts: DraftFacts, namesakes: Movie[]) {
-  const [only] = namesakes;
-  if (!only || namesakes.length > 1) {
-    return undefined;
-  }
-  const [known, typed] = [fold(only.director), fold(facts.director)];
-  return known.includes(typed) || typed.includes(known) ? only : undefined;
+/** The catalogue's and the owner's movies that go by that title and year. */
+export function* knownAs(
+  { title, year }: DraftFacts,
+  catalogue: Rows<Movie>,
+  { movies, movieAliases }: SavedMovies,
+): Task<Movie[]> {
+  const own = createResolver(catalogue, { movies, movieAliases });
+  return own.resolveAll(
+    (yield* namesakes(catalogue, title, year)).concat(
+      yield* namesakes(movies, title, year),
+      own.find(deriveId(title, year)) ?? [],
+    ),
+  );
 }
 
-/**
- * The derived id, so that phones agree. It is marked where that would join the
- * movie to a namesake, or to a corrected movie that still holds the id.
- */
+/** The derived id, so that phones agree. It is marked where a namesake would take it. */
 export function idForNewMovie(
   { title, year, director }: DraftFacts,
-  index: MovieResolver,
+  others: Movie[],
 ) {
   const derived = deriveId(title, year);
   const marked = (salt: string) =>
     idApartFromNamesakes(derived, hashOf(salt).toString(36));
-  let id =
-    index.named(title, year).length > 0 ? marked(fold(director)) : derived;
-  while (index.get(id)) {
+  const taken = others.map(movie => movie.id);
+  let id = others.length > 0 ? marked(fold(director)) : derived;
+  while (taken.includes(id)) {
     id = marked(id);
   }
   return id;

@@ -1,5 +1,6 @@
 import { hashOf } from '../lib/random';
 import { fold } from '../lib/text';
+import type { MovieName } from './movie';
 
 export const isImdbId = (id: string) => /^tt\d{7,}$/.test(id);
 
@@ -18,5 +19,10 @@ export function deriveId(title: string, year: number | null): string {
 export const idApartFromNamesakes = (derivedId: string, mark: string) =>
   `${derivedId}~${mark}`;
 
-/** Whether the movie could turn out to be one known under another id. */
-export const mayBeAlias = (id: string) => !isImdbId(id) && !/~\w+$/.test(id);
+const markIn = (id: string) => /~\w+$/.exec(id)?.[0] ?? '';
+
+export const isKeptApart = (id: string) => markIn(id) !== '';
+
+/** A derived id follows its movie's title and year. */
+export const idAgreeingWithName = ({ id, title, year }: MovieName) =>
+  isImdbId(id) ? id : deriveId(title, year) + markIn(id);

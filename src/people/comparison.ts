@@ -1,6 +1,7 @@
 import { countBy } from 'es-toolkit/array';
+import { seenMovies } from '../library/diary';
 import type { Data } from '../model/data';
-import { STAR_STEPS } from '../model/schemas';
+import { STAR_STEPS } from '../model/values';
 import { pairUp, type Pair, type StarsByMovie } from './tasteMatch';
 
 /** A movie that a peer rated, with the owner's stars if there are any. */
@@ -21,7 +22,7 @@ const gap = ({ mine, theirs }: Pair) => Math.abs(mine - theirs);
 
 /** What two people have to talk about. Among equals, better-known movies come first. */
 export function compareTastes(
-  { ratings, hidden }: Pick<Data, 'ratings' | 'hidden'>,
+  { ratings, hidden, diary }: Pick<Data, 'ratings' | 'hidden' | 'diary'>,
   theirs: StarsByMovie,
   popularityOf: (movieId: string) => number,
 ) {
@@ -45,9 +46,10 @@ export function compareTastes(
       .map(({ row }) => row);
 
   const pairs = pairUp(ratings, theirs);
+  const known = [ratings, hidden, seenMovies(diary)];
   const unseen: Opinions[] = [];
   theirs.forEach(({ stars }, movieId) => {
-    if (stars >= LOVED && !ratings.has(movieId) && !hidden.has(movieId)) {
+    if (stars >= LOVED && !known.some(list => list.has(movieId))) {
       unseen.push({ movieId, theirs: stars });
     }
   });

@@ -1,5 +1,6 @@
 import type { CollectedData } from '../model/data';
 import { rowsWhere, withoutRow } from '../lib/rows';
+import { sentIdOf } from './peerMovies';
 
 /**
  * Deletes a peer's ratings and whatever would still betray them: the movies
@@ -10,11 +11,11 @@ export function forgetPeer(
   data: CollectedData,
   peerId: string,
   { meetingsToo }: { meetingsToo: boolean },
-): CollectedData {
+): Partial<CollectedData> {
   const peerRatings = withoutRow(data.peerRatings, peerId);
   const stillRated = new Set<string>();
   peerRatings.forEach(ratings =>
-    ratings.forEach((_, movieId) => stillRated.add(movieId)),
+    ratings.forEach(rating => stillRated.add(sentIdOf(rating))),
   );
   return {
     peerRatings,

@@ -2,7 +2,7 @@ import { x25519 } from '@noble/curves/ed25519.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { v4 as uuid } from 'uuid';
-import type { Identity } from '../model/schemas';
+import type { Identity } from '../model/owner';
 
 export const newIdentity = (): Identity => ({
   secretKey: bytesToHex(x25519.utils.randomSecretKey()),

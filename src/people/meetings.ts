@@ -1,5 +1,5 @@
 import type { Data } from '../model/data';
-import type { ExchangeSession, Peer } from '../model/schemas';
+import type { ExchangeSession, Peer } from '../model/people';
 import { listOf } from '../lib/rows';
 
 /** An exchange that got to its end. */

@@ -1,4 +1,6 @@
-import type { OwnData } from '../model/data';
+import { v4 as uuid } from 'uuid';
+import { listOf } from '../lib/rows';
+import { emptyLibrary, type OwnData } from '../model/data';
 import { newIdentity, peerIdOf } from './identity';
 
 /** A new owner's data, built around whatever was `saved` of a damaged store. */
@@ -6,13 +8,13 @@ export function newOwner(now: number, saved?: Partial<OwnData>): OwnData {
   const identity = saved?.identity ?? newIdentity();
   // Settings that were lost may have been the discreet ones.
   const isFresh = !saved;
+  const highest = (field: 'updatedAt' | 'revision') =>
+    listOf(saved?.ratings ?? emptyLibrary.ratings).reduce(
+      (most, rating) => Math.max(most, rating[field]),
+      0,
+    );
   return {
-    ratings: new Map(),
-    watchlist: new Map(),
-    hidden: new Map(),
-    movies: new Map(),
-    importMatches: new Map(),
-    log: new Map(),
+    ...emptyLibrary,
     ...saved,
     identity,
     profile: {
@@ -22,9 +24,11 @@ export function newOwner(now: number, saved?: Partial<OwnData>): OwnData {
       // The one algorithm that works before anyone has been met.
       algorithm: 'content',
       diagnosticsOptIn: false,
-      mapStyle: isFresh ? 'street' : 'offline',
+      mapStyle: null,
       createdAt: now,
-      lastUpdatedAt: 0,
+      lastUpdatedAt: highest('updatedAt'),
+      lastRevision: highest('revision'),
+      epoch: uuid(),
       ...saved?.profile,
       peerId: peerIdOf(identity),
     },

@@ -1,5 +1,5 @@
 import type { Data } from '../model/data';
-import type { PeerRating } from '../model/schemas';
+import type { PeerRating } from '../model/people';
 import type { Rows } from '../lib/rows';
 
 const NONE: Rows<PeerRating> = new Map();

@@ -1,4 +1,4 @@
-import type { Movie } from '../model/schemas';
+import type { Movie } from '../model/movie';
 
 /** Where movie facts come from. Any rejection counts as "unreachable". */
 export interface MovieSource {

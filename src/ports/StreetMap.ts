@@ -1,5 +1,5 @@
 import type { ComponentType, ReactNode, Ref } from 'react';
-import type { Spot } from '../model/schemas';
+import type { Spot } from '../model/values';
 
 /** In degrees. East and west are a middle and a span, which can cross the date line. */
 export interface Area {

@@ -1,4 +1,4 @@
-import type { Spot } from '../model/schemas';
+import type { Spot } from '../model/values';
 
 export interface Clock {
   /** Milliseconds since 1970. The owner can set it back. */

@@ -1,33 +1,34 @@
 import type { Task } from '../lib/task';
-import { isImdbId, mayBeAlias } from '../movies/movieId';
+import { isImdbId, isKeptApart } from '../movies/movieId';
+import { namesakes } from '../movies/titleIndex';
 import { eachColumn, mapColumns } from './columns';
-import type { Corpus } from './corpus';
+import type { Corpus, Sources } from './corpus';
 
 /**
- * Which movies may be suggested: each movie once, and none that `isRuledOut`
- * under any id. A movie that could be either of two namesakes rules out both.
+ * Which movies may be suggested: none that `isRuledOut`. A movie that could be
+ * either of two namesakes is never suggested, and its rating rules out both.
  */
 export function* openMovies(
   corpus: Corpus,
+  { catalogue, peerMovies }: Sources,
   isRuledOut: (movieId: string) => boolean,
 ): Task<(column: number) => boolean> {
-  const { movies, index } = corpus;
-  const sketched: number[] = [];
+  const { movies } = corpus;
+  const derived: number[] = [];
   yield* eachColumn(
     corpus,
-    column => mayBeAlias(movies[column]!.id) && sketched.push(column),
+    column => isImdbId(movies[column]!.id) || derived.push(column),
   );
 
   const closed = new Set<string>();
-  for (const movie of sketched.map(column => movies[column]!)) {
-    const namesakes = index
-      .named(movie.title, movie.year)
-      .map(({ id }) => id)
-      .filter(id => isImdbId(id) || mayBeAlias(id));
-    if (isRuledOut(movie.id)) {
-      namesakes.forEach(id => closed.add(id));
-    } else if (namesakes.some(id => isImdbId(id) || id < movie.id)) {
-      closed.add(movie.id);
+  for (const { id, title, year } of derived.map(column => movies[column]!)) {
+    for (const known of isKeptApart(id) ? [] : [catalogue, peerMovies]) {
+      (yield* namesakes(known, title, year))
+        .filter(
+          other =>
+            isImdbId(other.id) && corpus.index.canonicalId(other.id) !== id,
+        )
+        .forEach(other => closed.add(isRuledOut(id) ? other.id : id));
     }
     yield;
   }

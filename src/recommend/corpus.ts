@@ -1,8 +1,7 @@
 import type { Data } from '../model/data';
-import type { Movie } from '../model/schemas';
+import type { Movie } from '../model/movie';
 import { listOf, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
-import { lostMovie } from '../movies/movie';
 import { createResolver, type MovieResolver } from '../movies/resolver';
 import { tabulate, type PeerRater, type RatingTable } from './ratingTable';
 import { tabulateTraits, type TraitTable } from './traits';
@@ -10,7 +9,15 @@ import { tabulateTraits, type TraitTable } from './traits';
 /** All that recommendations are made from. */
 export type Sources = Pick<
   Data,
-  'ratings' | 'hidden' | 'movies' | 'peers' | 'peerRatings' | 'peerMovies'
+  | 'ratings'
+  | 'hidden'
+  | 'diary'
+  | 'movies'
+  | 'movieAliases'
+  | 'peerMovieAliases'
+  | 'peers'
+  | 'peerRatings'
+  | 'peerMovies'
 > & { catalogue: Rows<Movie> };
 
 /** The sources, in the form that the algorithms compute on. */
@@ -30,9 +37,7 @@ export function* gather(sources: Sources): Task<Corpus> {
   const table = yield* tabulate(sources);
   const index = createResolver(sources.catalogue, sources);
   const movies: Movie[] = [];
-  yield* eachInSteps(table.movieIds, id =>
-    movies.push(index.get(id) ?? lostMovie(id)),
-  );
+  yield* eachInSteps(table.movieIds, id => movies.push(index.get(id)));
   for (const known of [sources.catalogue, sources.movies]) {
     yield* eachInSteps(listOf(known), movie => {
       if (!table.columnOf.has(movie.id) && index.get(movie.id) === movie) {

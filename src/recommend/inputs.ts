@@ -10,8 +10,12 @@ import type { Sources } from './corpus';
 export function* digestInputs({
   ratings,
   hidden,
+  diary,
   peerRatings,
-}: Pick<Sources, 'ratings' | 'hidden' | 'peerRatings'>): Task<string> {
+}: Pick<
+  Sources,
+  'ratings' | 'hidden' | 'diary' | 'peerRatings'
+>): Task<string> {
   let sum = 0;
   const add = (value: number) => (sum = (sum + (value >>> 0)) >>> 0);
 
@@ -19,6 +23,7 @@ export function* digestInputs({
     add(hashOf(`${stars} ${movieId}`)),
   );
   yield* eachInSteps(listOf(hidden), ({ movieId }) => add(hashOf(movieId)));
+  yield* eachInSteps(listOf(diary), ({ movieId }) => add(hashOf(movieId)));
   for (const [peerId, theirs] of peerRatings) {
     add(hashOf(`${versionOf(theirs)} ${peerId}`));
     yield;

@@ -1,4 +1,4 @@
-import type { Algorithm } from '../model/schemas';
+import type { Algorithm } from '../model/runs';
 import { listOf } from '../lib/rows';
 import type { Sources } from './corpus';
 

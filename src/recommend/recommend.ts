@@ -1,5 +1,6 @@
-import type { Algorithm, RecommendationRun } from '../model/schemas';
+import type { Algorithm, RecommendationRun } from '../model/runs';
 import type { Task } from '../lib/task';
+import { seenMovies } from '../library/diary';
 import { openMovies } from './candidates';
 import { bestColumns, type ByColumn } from './columns';
 import { content } from './content';
@@ -32,9 +33,11 @@ export function* recommend(
   const corpus = yield* gather(sources);
   const prediction = yield* predict(corpus, corpus.table.owner);
   const { score, lift } = prediction;
+  const seen = seenMovies(sources.diary);
   const isOpen = yield* openMovies(
     corpus,
-    id => sources.ratings.has(id) || sources.hidden.has(id),
+    sources,
+    id => sources.ratings.has(id) || sources.hidden.has(id) || seen.has(id),
   );
   const evidence = yield* weighEvidence(corpus, isOpen);
 

@@ -1,7 +1,7 @@
 /** The saved lists: the latest for each algorithm and choice of candidates. */
 import { maxBy } from 'es-toolkit/array';
 import type { Data } from '../model/data';
-import type { RecommendationRun } from '../model/schemas';
+import type { RecommendationRun } from '../model/runs';
 import { listOf, rowsWhere, withRow } from '../lib/rows';
 import type { Request } from './recommend';
 

@@ -8,8 +8,9 @@
  * is not always the least happy. One that cannot score the movie counts as 0.
  */
 import { clamp } from 'es-toolkit/math';
-import type { Movie } from '../model/schemas';
+import type { Movie } from '../model/movie';
 import type { Task } from '../lib/task';
+import { seenMovies } from '../library/diary';
 import { openMovies } from './candidates';
 import { eachColumn, mapColumns, starsByColumn } from './columns';
 import { content } from './content';
@@ -55,9 +56,13 @@ export function* watchTogether(
 ): Task<GroupPick[]> {
   const corpus = yield* gather(sources);
   const { owner, peers } = corpus.table;
+  const seen = seenMovies(sources.diary);
   const isOpen = yield* openMovies(
     corpus,
-    id => sources.hidden.has(id) || (!rewatch && sources.ratings.has(id)),
+    sources,
+    id =>
+      sources.hidden.has(id) ||
+      (!rewatch && (sources.ratings.has(id) || seen.has(id))),
   );
 
   const members = [yield* memberOf(corpus, owner)];

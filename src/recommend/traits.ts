@@ -1,4 +1,4 @@
-import type { Movie } from '../model/schemas';
+import type { Movie } from '../model/movie';
 import { eachInSteps, type Task } from '../lib/task';
 
 interface Trait {

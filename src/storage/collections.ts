@@ -1,7 +1,25 @@
 import { once } from 'es-toolkit/function';
 import { z } from 'zod';
 import type { CollectedData, Data, OwnData } from '../model/data';
-import * as model from '../model/schemas';
+import { logEntrySchema } from '../model/diagnosticsLog';
+import {
+  hiddenMovieSchema,
+  importMatchSchema,
+  myRatingSchema,
+  tombstoneSchema,
+  viewingSchema,
+  watchlistItemSchema,
+} from '../model/library';
+import { movieAliasSchema, movieSchema } from '../model/movie';
+import { identitySchema, profileSchema } from '../model/owner';
+import {
+  clubSchema,
+  peerRatingSchema,
+  peerSchema,
+  sessionSchema,
+  type PeerRating,
+} from '../model/people';
+import { runSchema } from '../model/runs';
 import type { Rows } from '../lib/rows';
 
 export type Row = Record<string, unknown>;
@@ -31,14 +49,22 @@ function rowKind<Record extends Row>(
 ): RowKind {
   // Compiled, a schema checks rows twelve times faster on Hermes.
   const compiled = once(() => z.compile(schema));
+  const fields = Object.keys(schema.shape);
+  const optional = fields.filter(
+    field => schema.shape[field] instanceof z.ZodOptional,
+  );
   return {
-    fields: Object.keys(schema.shape),
+    fields,
     keyOf,
-    parse: value => compiled().safeParse(value).data,
+    parse(value) {
+      // A JSON array has only null for a missing value.
+      optional.forEach(field => value[field] === null && delete value[field]);
+      return compiled().safeParse(value).data;
+    },
   };
 }
 
-const single = <Record extends Row>(
+export const single = <Record extends Row>(
   schema: Schema<Record>,
 ): Collection<Record> => ({
   ...rowKind(schema, () => ONLY),
@@ -46,7 +72,7 @@ const single = <Record extends Row>(
   join: parts => parts.get(ONLY)?.get(ONLY) as Record | undefined,
 });
 
-const keyed = <Record extends Row>(
+export const keyed = <Record extends Row>(
   schema: Schema<Record>,
   keyOf: (row: Record) => string,
 ): Collection<Rows<Record>> => ({
@@ -58,23 +84,28 @@ const keyed = <Record extends Row>(
 type Collections<Of> = { [Name in keyof Of]: Collection<Of[Name]> };
 
 const own: Collections<OwnData> = {
-  identity: single(model.identitySchema),
-  profile: single(model.profileSchema),
-  ratings: keyed(model.myRatingSchema, row => row.movieId),
-  watchlist: keyed(model.watchlistItemSchema, row => row.movieId),
-  hidden: keyed(model.hiddenMovieSchema, row => row.movieId),
-  movies: keyed(model.movieSchema, row => row.id),
-  importMatches: keyed(model.importMatchSchema, match => match.row),
-  log: keyed(model.logEntrySchema, row => String(row.serial)),
+  identity: single(identitySchema),
+  profile: single(profileSchema),
+  ratings: keyed(myRatingSchema, row => row.movieId),
+  tombstones: keyed(tombstoneSchema, row => row.movieId),
+  watchlist: keyed(watchlistItemSchema, row => row.movieId),
+  hidden: keyed(hiddenMovieSchema, row => row.movieId),
+  diary: keyed(viewingSchema, row => row.id),
+  movies: keyed(movieSchema, row => row.id),
+  movieAliases: keyed(movieAliasSchema, row => row.id),
+  importMatches: keyed(importMatchSchema, match => match.row),
+  log: keyed(logEntrySchema, row => String(row.serial)),
 };
 
 const collected: Collections<CollectedData> = {
-  peers: keyed(model.peerSchema, row => row.peerId),
-  sessions: keyed(model.sessionSchema, row => row.id),
-  runs: keyed(model.runSchema, row => row.id),
-  peerMovies: keyed(model.movieSchema, row => row.id),
+  peers: keyed(peerSchema, row => row.peerId),
+  sessions: keyed(sessionSchema, row => row.id),
+  clubs: keyed(clubSchema, row => row.id),
+  runs: keyed(runSchema, row => row.id),
+  peerMovies: keyed(movieSchema, row => row.id),
+  peerMovieAliases: keyed(movieAliasSchema, row => row.id),
   peerRatings: {
-    ...rowKind(model.peerRatingSchema, (row: model.PeerRating) => row.movieId),
+    ...rowKind(peerRatingSchema, (row: PeerRating) => row.movieId),
     split: byPeer => byPeer,
     join: parts => parts as CollectedData['peerRatings'],
   },

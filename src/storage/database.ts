@@ -1,10 +1,13 @@
 import { chunk } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
+import { omit } from 'es-toolkit/object';
 import type { Data } from '../model/data';
 import { hashOf } from '../lib/random';
+import { mapRows } from '../lib/rows';
 import { runInSlices, type Task } from '../lib/task';
 import type { KeyValueStore } from '../ports/KeyValueStore';
 import { collections } from './collections';
+import { collectionsV1, upgradeFromV1 } from './format1';
 import {
   indexTextOf,
   MAX_KEYS_A_CALL,
@@ -12,7 +15,7 @@ import {
   parsePageKey,
   type Layout,
 } from './layout';
-import { readLayout } from './readLayout';
+import { formatOf, readLayout } from './readLayout';
 import { repage, type Rewrite } from './repage';
 
 type Name = keyof Data;
@@ -25,23 +28,33 @@ type Entry = [key: string, value: string];
 export function openDatabase(store: KeyValueStore) {
   const layouts = new Map<string, Layout>();
 
+  /** What was read in an older format. It goes out whole with the next write. */
+  let upgraded: Partial<Data> = {};
+
   async function read<Wanted extends Name>(names: Wanted[]) {
     const indexTexts = await store.getMany(names);
-    const found = await Promise.all(
+    const isV1 = formatOf(Object.values(indexTexts)) === 1;
+    const found: Partial<Record<Name, unknown>> = {};
+    await Promise.all(
       names.map(async name => {
-        const layout = await readLayout(store, name, indexTexts[name] ?? null);
+        const kind = isV1 ? collectionsV1[name] : collections[name];
+        const layout: Layout = kind
+          ? await readLayout(store, name, kind, indexTexts[name] ?? null)
+          : { parts: new Map(), indexText: null, damage: new Map() };
         layouts.set(name, layout);
         const value = collections[name].join(
-          new Map([...layout.parts].map(([part, { rows }]) => [part, rows])),
+          mapRows(layout.parts, ({ rows }) => rows),
         );
-        return { name, value, whole: !!value && layout.damage.size === 0 };
+        Object.assign(found, value ? { [name]: value } : {});
       }),
     );
+    const data = isV1 ? upgradeFromV1(found) : (found as Partial<Data>);
+    upgraded = isV1 ? { ...upgraded, ...data } : upgraded;
     return {
-      data: Object.fromEntries(
-        found.flatMap(({ name, value }) => (value ? [[name, value]] : [])),
-      ) as Partial<Pick<Data, Wanted>>,
-      whole: found.every(({ whole }) => whole),
+      data: data as Partial<Pick<Data, Wanted>>,
+      whole: names.every(
+        name => data[name] && layouts.get(name)?.damage.size === 0,
+      ),
     };
   }
 
@@ -75,7 +88,9 @@ export function openDatabase(store: KeyValueStore) {
   }
 
   async function write(change: Partial<Data>) {
-    const { next, rewrites } = await runInSlices(plan(change));
+    const { next, rewrites } = await runInSlices(
+      plan({ ...upgraded, ...change }),
+    );
     const pages = () =>
       rewrites.map(({ name, partName, number, page, text }): Entry => [
         pageKey(name, partName, number, page.slot),
@@ -98,6 +113,7 @@ export function openDatabase(store: KeyValueStore) {
       await setAll([...next].map(([name, { indexText }]) => [name, indexText]));
     }
     next.forEach((layout, name) => layouts.set(name, layout));
+    upgraded = omit(upgraded, [...next.keys()]);
     if (indexes.length > 0 || rewrites.length > MAX_KEYS_A_CALL) {
       await sweep();
     }
@@ -124,21 +140,25 @@ export function openDatabase(store: KeyValueStore) {
     );
   }
 
-  /** Removes pages that no index lists. If that fails, the next sweep will. */
-  async function sweep() {
-    const removeUnlisted = async () => {
-      const unlisted = (await store.getAllKeys()).filter(isUnlisted);
-      for (const batch of chunk(unlisted, MAX_KEYS_A_CALL)) {
-        await store.removeMany(batch);
-      }
-    };
-    await removeUnlisted().catch(noop);
+  async function removeWhere(isUnwanted: (key: string) => boolean) {
+    const keys = (await store.getAllKeys()).filter(isUnwanted);
+    for (const batch of chunk(keys, MAX_KEYS_A_CALL)) {
+      await store.removeMany(batch);
+    }
   }
+
+  /** Removes pages that no index lists. If that fails, the next sweep will. */
+  const sweep = () => removeWhere(isUnlisted).catch(noop);
 
   return {
     isEmpty: async () => (await store.getAllKeys()).length === 0,
     read,
     write,
     sweep,
+    /** Removes the copies that were set aside of these collections' damage. */
+    discardDamage: (names: string[]) =>
+      removeWhere(key =>
+        names.includes(/^damaged:\d+:(\w+)/.exec(key)?.[1] ?? ''),
+      ),
   };
 }

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import type { Rows } from '../lib/rows';
 import type { Row } from './collections';
 
-export const FORMAT = 1;
+export const FORMAT = 2;
 export const MAX_KEYS_A_CALL = 500;
 
 export interface StoredPage {
@@ -29,9 +29,9 @@ export interface Layout {
   damage: Map<string, string | null>;
 }
 
-/** `{"format":1,"parts":{"all":"aab"}}`: three pages, the last in slot b. */
+/** `{"format":2,"parts":{"all":"aab"}}`: three pages, the last in slot b. */
 export const indexSchema = z.object({
-  format: z.literal(FORMAT),
+  format: z.literal([1, FORMAT]),
   parts: z.record(z.string(), z.string().regex(/^[ab]*$/)),
 });
 

@@ -1,10 +1,9 @@
 import { chunk } from 'es-toolkit/array';
 import { z } from 'zod';
-import type { Data } from '../model/data';
 import { parseJson } from '../lib/json';
 import { eachInSteps, runInSlices } from '../lib/task';
 import type { KeyValueStore } from '../ports/KeyValueStore';
-import { collections, type Row } from './collections';
+import type { Row, RowKind } from './collections';
 import {
   FORMAT,
   indexSchema,
@@ -19,21 +18,31 @@ const PAGES_A_READ = 100;
 
 export class NewerFormatError extends Error {}
 
-const newerIndex = z.object({ format: z.number().gt(FORMAT) });
+const anyIndex = z.object({ format: z.number() });
+
+/** The format of collections that were written together. */
+export function formatOf(indexTexts: (string | null)[]) {
+  const formats = indexTexts.flatMap(
+    text => anyIndex.safeParse(parseJson(text)).data?.format ?? [],
+  );
+  const format = formats.length > 0 ? Math.max(...formats) : FORMAT;
+  if (format > FORMAT) {
+    throw new NewerFormatError();
+  }
+  return format;
+}
 
 /** Reads all that can be read of a collection, and notes the rest as damage. */
 export async function readLayout(
   store: KeyValueStore,
-  name: keyof Data,
+  name: string,
+  kind: RowKind,
   indexText: string | null,
 ): Promise<Layout> {
-  const index = parseJson(indexText);
+  const index = indexSchema.safeParse(parseJson(indexText)).data;
   const damage: Layout['damage'] = new Map();
-  let slotsByPart = indexSchema.safeParse(index).data?.parts;
+  let slotsByPart = index?.parts;
   if (!slotsByPart) {
-    if (newerIndex.safeParse(index).success) {
-      throw new NewerFormatError();
-    }
     damage.set(name, indexText);
     slotsByPart = rebuildIndex(name, await store.getAllKeys());
   }
@@ -49,7 +58,6 @@ export async function readLayout(
     }));
   });
 
-  const kind = collections[name];
   for (const batch of chunk(wanted, PAGES_A_READ)) {
     const texts = await store.getMany(batch.map(({ key }) => key));
     const readOne = ({ key, part, slot }: (typeof batch)[number]) => {

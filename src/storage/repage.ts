@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit/array';
-import type { Rows } from '../lib/rows';
+import { changedKeys, type Rows } from '../lib/rows';
 import type { Task } from '../lib/task';
 import type { Row, RowKind } from './collections';
 import type { StoredPage, StoredPart } from './layout';
@@ -25,14 +25,22 @@ export function* repage(
   }
   const current = (row: Row) => rows.get(kind.keyOf(row));
   const homeless: Row[] = [];
-  rows.forEach((row, key) => stored.rows.has(key) || homeless.push(row));
+  const outdated = new Set<Row>();
+  changedKeys(stored.rows, rows).forEach(key => {
+    const old = stored.rows.get(key);
+    return old ? outdated.add(old) : homeless.push(rows.get(key)!);
+  });
   homeless.reverse();
   yield;
 
+  // `includes` is native, so for a few rows it beats a look-up for each of the page's.
+  const few = outdated.size < 10 && Array.from(outdated);
   const canStay = (page: StoredPage) =>
     !page.damaged &&
     (homeless.length === 0 || page.chars > FULL_PAGE_CHARS) &&
-    page.rows.every(row => current(row) === row);
+    !(few
+      ? few.some(row => page.rows.includes(row))
+      : page.rows.some(row => outdated.has(row)));
 
   const pages: StoredPage[] = [];
   const rewrites: Rewrite[] = [];

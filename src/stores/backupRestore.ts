@@ -40,17 +40,17 @@ export function createRestore(
       from('restorable', async (step, watch) => {
         const { snapshot } = step;
         await movies.loadCatalogue();
-        const { onProgress } = watch('Restoring…');
-        const saved = await save(async all => {
-          const { catalogue } = movies.state.getState();
-          const replaced = await runInSlices(
-            restored(all, snapshot, catalogue, clock.now()),
-          );
-          onProgress(0.2);
-          const joined = await movies.reconciled(replaced);
-          onProgress(0.5);
-          return joined;
-        });
+        const restoring = watch('Restoring…');
+        const saved = await save(all =>
+          runInSlices(
+            scaleProgress(
+              0,
+              0.5,
+              restored(all, snapshot, movies.catalogue(), clock.now()),
+            ),
+            restoring,
+          ),
+        );
         if (!saved) {
           return step;
         }

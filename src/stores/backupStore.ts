@@ -8,9 +8,11 @@ import { writeExport } from '../files/backup/writeExport';
 import { messageOf, FileError } from '../files/fileError';
 import type { Data } from '../model/data';
 import { dayOf } from '../lib/dates';
+import { rowsWhere } from '../lib/rows';
 import { runInSlices } from '../lib/task';
+import { digestInputs } from '../recommend/inputs';
 import type { Core } from './core';
-import { createJobs, type Progress, type Watch } from './job';
+import { createJob, type Progress, type Watch } from './job';
 
 const MIME_TYPES = { json: 'application/json', csv: 'text/csv' };
 const TOO_LARGE =
@@ -22,20 +24,27 @@ const NOT_MADE =
 export function createBackupStore(core: Core) {
   const { ports, data, notices, log } = core;
   const state = createStore(() => ({ progress: null as Progress | null }));
-  const jobs = createJobs(core.lifetime, progress =>
+  const job = createJob(core.lifetime, progress =>
     state.setState({ progress }),
   );
+
+  /** An outdated list is left out, since its reasons can name a deleted rating. */
+  async function exportable() {
+    const all = data.get();
+    const inputs = await runInSlices(digestInputs(all));
+    return { ...all, runs: rowsWhere(all.runs, run => run.inputs === inputs) };
+  }
 
   const handOver = (
     kind: string,
     extension: keyof typeof MIME_TYPES,
     write: (all: Data, watch: Watch) => Promise<string[]>,
   ) =>
-    jobs.run(
+    job.start(
       async watch => {
         watch('Gathering your data…');
         await data.opened();
-        const pieces = await write(data.get(), watch);
+        const pieces = await write(await exportable(), watch);
         const length = sumBy(pieces, piece => piece.length);
         if (length > MAX_BACKUP_CHARS) {
           throw new FileError(TOO_LARGE);
@@ -56,7 +65,7 @@ export function createBackupStore(core: Core) {
 
   return {
     state,
-    cancel: jobs.cancel,
+    cancel: job.cancel,
 
     exportJson: () =>
       handOver('export', 'json', (all, watch) =>

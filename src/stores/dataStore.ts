@@ -1,12 +1,18 @@
+import { noop } from 'es-toolkit/function';
 import { pickBy } from 'es-toolkit/object';
 import { Mutex } from 'es-toolkit/promise';
 import { createStore } from 'zustand/vanilla';
 import { newOwner } from '../people/newOwner';
 import { nothingCollected, type Data, type OwnData } from '../model/data';
+import type { Rows } from '../lib/rows';
+import { runInSlices } from '../lib/task';
+import { undo, type Receipt } from '../library/undo';
+import type { Movie } from '../model/movie';
 import type { Ports } from '../ports';
 import { COLLECTED, OWN } from '../storage/collections';
 import { openDatabase } from '../storage/database';
 import { NewerFormatError } from '../storage/readLayout';
+import { normalize } from './normalize';
 import type { NoticeStore } from './noticeStore';
 
 export type Trouble = 'unreadable' | 'damaged' | 'newerFormat';
@@ -19,6 +25,11 @@ interface DataState {
   /** While there is any, nothing is written. */
   trouble: Trouble | null;
 }
+
+type Edit<Part> = (data: Part) => Partial<Part> | Promise<Partial<Part>>;
+
+/** A change to one of these makes the Undo on show out of date. */
+const LISTS = ['ratings', 'watchlist', 'hidden', 'diary'] as const;
 
 const SAVE_FAILED =
   'That could not be saved, so nothing has changed. Free some space on your phone and try again.';
@@ -34,6 +45,7 @@ export function createDataStore(
     collectedReady: false,
     trouble: null,
   }));
+  let catalogue = { movies: new Map() as Rows<Movie>, isNew: false };
   let opening = open();
 
   async function open() {
@@ -71,7 +83,13 @@ export function createDataStore(
       collectedReady: true,
       trouble: own.whole && collected.whole ? null : 'damaged',
     });
-    await inTurn(database.sweep);
+    await inTurn(async () => {
+      if (!state.getState().trouble) {
+        // Writes a store of an older format anew. If that fails, the next write will.
+        await database.write({}).catch(noop);
+      }
+      await database.sweep();
+    });
   }
 
   function get(): Data {
@@ -89,30 +107,51 @@ export function createDataStore(
 
   /** Screens see a change only once it is stored. */
   async function save(change: Partial<Data>) {
+    // The log is written behind the owner's back, so it neither raises nor ends a notice.
+    const isOwners = Object.keys(change).some(name => name !== 'log');
     try {
       await database.write(change);
     } catch {
-      notices.fail(SAVE_FAILED);
+      if (isOwners) {
+        notices.fail(SAVE_FAILED);
+      }
       return false;
     }
     state.setState({ data: { ...get(), ...change } });
+    if (isOwners) {
+      notices.dismissIf(
+        ({ text, undo: offered }) =>
+          text === SAVE_FAILED ||
+          (!!offered && LISTS.some(name => change[name])),
+      );
+    }
     return true;
   }
 
-  type Edit = (data: Data) => Partial<Data> | Promise<Partial<Data>>;
-
-  const apply = (edit: Edit) =>
-    inTurn(async () => {
+  const commit = (edit: Edit<Data>) =>
+    inTurn(async (): Promise<Receipt | null> => {
       if (state.getState().trouble) {
-        return false;
+        return null;
       }
       const before = get();
-      const change = pickBy(
-        await edit(before),
-        (value, name) => value !== before[name],
+      const edited = { ...before, ...(await edit(before)) };
+      const applied = catalogue;
+      const after = await runInSlices(
+        normalize(before, edited, applied, clock.now()),
       );
-      return Object.keys(change).length === 0 || save(change);
+      const change = pickBy(after, (value, name) => value !== before[name]);
+      const isEmpty = Object.keys(change).length === 0;
+      if (!isEmpty && !(await save(change))) {
+        return null;
+      }
+      applied.isNew = false;
+      return { before, after: get() };
     });
+
+  const changeAll = (edit: Edit<Data>) => opening.then(() => commit(edit));
+
+  const takeBack = (receipt: Receipt) =>
+    changeAll(all => runInSlices(undo(all, receipt, clock.now())));
 
   return {
     state,
@@ -121,13 +160,35 @@ export function createDataStore(
     opened: () => opening,
 
     /**
-     * Changes the owner's data in one write. False if that failed, which the
-     * owner has then been told.
+     * Changes the owner's data in one write. Other changes wait while `edit`
+     * runs. Null if the write failed, which the owner has then been told.
      */
-    change: (edit: (data: OwnData) => Partial<OwnData>) => apply(edit),
+    change: (edit: Edit<OwnData>) => commit(edit),
+    /** The same for any of the data, once all of it has been read. */
+    changeAll,
+    undo: takeBack,
 
-    /** The same for any of the data. Other changes wait while `edit` runs. */
-    changeAll: (edit: Edit) => opening.then(() => apply(edit)),
+    /** Says what a change did, if it did anything, and offers to take it back. */
+    offerUndo(receipt: Receipt | null, text: string) {
+      if (receipt && receipt.before !== receipt.after) {
+        notices.show({ text, undo: () => takeBack(receipt) });
+      }
+    },
+
+    /** Changes what was collected, and leaves no damaged copy of it behind. */
+    async erase(edit: Edit<Data>) {
+      const receipt = await changeAll(edit);
+      await (receipt &&
+        inTurn(() => database.discardDamage(COLLECTED)).catch(noop));
+      return receipt;
+    },
+
+    /** Joins the stored movies to the catalogue's, now and at every later change. */
+    adoptCatalogue: (movies: Rows<Movie>) =>
+      changeAll(() => {
+        catalogue = { movies, isNew: true };
+        return {};
+      }),
 
     reopen: () =>
       (opening = opening.then(() =>

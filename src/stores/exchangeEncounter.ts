@@ -26,7 +26,11 @@ export function beginEncounter(
   const { identity, profile } = data.get();
   const sender = { peerId: profile.peerId, alias: profile.alias };
   // Behind the queued changes, since one of them may make a rating private.
-  const library = () => data.change(() => ({})).then(data.get);
+  const library = () =>
+    core.movies
+      .loadCatalogue()
+      .then(() => data.change(() => ({})))
+      .then(data.get);
   const currentPayload = createPacker(library, sender, ports.clock);
   const record = openRecord(core);
   const wire = openWire(ports.link);

@@ -1,13 +1,13 @@
 import { merge } from '../exchange/merge';
 import type { Outcome } from '../exchange/outcomes';
-import type { ReceivedRating, Sender } from '../exchange/payload';
+import type { Received, Sender } from '../exchange/payload';
 import {
   amendSession,
   endedBy,
   newSession,
   withSession,
 } from '../exchange/session';
-import type { ExchangeSession } from '../model/schemas';
+import type { ExchangeSession } from '../model/people';
 import { runInSlices } from '../lib/task';
 import { placeLabel } from '../map/places/placeLabel';
 import type { Core } from './core';
@@ -36,13 +36,13 @@ export function openRecord({ ports, data, movies, log }: Core) {
       }
     },
 
-    async keep(peer: Sender, ratings: ReceivedRating[]) {
+    async keep(peer: Sender, received: Received) {
       await movies.loadCatalogue();
-      return data.changeAll(all => {
-        const { catalogue } = movies.state.getState();
-        const delivery = { peer, ratings, session, now: clock.now() };
-        return runInSlices(merge(all, catalogue, delivery));
+      const receipt = await data.changeAll(all => {
+        const delivery = { ...received, peer, session, now: clock.now() };
+        return runInSlices(merge(all, movies.catalogue(), delivery));
       });
+      return receipt !== null;
     },
 
     async close(outcome: Outcome) {

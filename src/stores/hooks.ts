@@ -1,8 +1,11 @@
-import { createContext, useContext, useMemo } from 'react';
+import { pick } from 'es-toolkit/object';
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { Data } from '../model/data';
 import { createResolver } from '../movies/resolver';
 import type { Foyer } from './foyer';
+import { createJob } from './job';
 
 export const FoyerContext = createContext<Foyer | null>(null);
 
@@ -26,10 +29,40 @@ export const useCollectedReady = () =>
 
 export function useResolver() {
   const catalogue = useStore(useFoyer().movies.state, state => state.catalogue);
-  const movies = useData(data => data.movies);
-  const peerMovies = useData(data => data.peerMovies);
-  return useMemo(
-    () => createResolver(catalogue, { movies, peerMovies }),
-    [catalogue, movies, peerMovies],
+  const saved = useData(
+    useShallow(data =>
+      pick(data, ['movies', 'movieAliases', 'peerMovies', 'peerMovieAliases']),
+    ),
   );
+  return useMemo(() => createResolver(catalogue, saved), [catalogue, saved]);
+}
+
+type Work<Result> = (signal: AbortSignal) => Promise<Result>;
+
+/**
+ * Runs `work` whenever it changes, so memoize it. The last result stays, with
+ * `isCurrent` false, until the next one is ready.
+ */
+export function useJob<Result>(work: Work<Result>) {
+  const [last, setLast] = useState<{
+    work: Work<Result>;
+    result?: Result;
+    failed?: boolean;
+  }>();
+  useEffect(() => {
+    const mounted = new AbortController();
+    createJob(mounted.signal).start(
+      async (_, signal) => {
+        const result = await work(signal);
+        return signal.aborted || setLast({ work, result });
+      },
+      () => setLast({ work, failed: true }),
+    );
+    return () => mounted.abort();
+  }, [work]);
+  return {
+    result: last?.result,
+    failed: !!last?.failed,
+    isCurrent: last?.work === work,
+  };
 }

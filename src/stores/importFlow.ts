@@ -7,11 +7,11 @@ import type { Choice, Plan } from '../files/import/plan';
 import type { Prepared } from '../files/import/prepare';
 import type { Answers, Question } from '../files/import/question';
 import { messageOf } from '../files/fileError';
-import type { Receipt } from '../files/import/undo';
+import type { Receipt } from '../library/undo';
 import type { Data } from '../model/data';
 import type { Rows } from '../lib/rows';
 import type { Core } from './core';
-import { createJobs, type Progress, type Watch } from './job';
+import { createJob, type Progress, type Watch } from './job';
 
 export type Step =
   | { name: 'start'; problem?: string }
@@ -61,7 +61,7 @@ export function createImportFlow({ lifetime, data, log }: Core) {
     saving: false,
     receipt: null,
   }));
-  const jobs = createJobs(lifetime, progress => state.setState({ progress }));
+  const job = createJob(lifetime, progress => state.setState({ progress }));
 
   /** Works out the next step, provided that the flow is at step `name` and stays there. */
   async function from<Name extends Step['name']>(
@@ -72,7 +72,7 @@ export function createImportFlow({ lifetime, data, log }: Core) {
     if (step.name !== name) {
       return;
     }
-    await jobs.run(
+    await job.start(
       async watch => {
         const following = await next(step as StepNamed<Name>, watch);
         if (state.getState().step === step) {
@@ -91,7 +91,7 @@ export function createImportFlow({ lifetime, data, log }: Core) {
   /** A new step object, so that whatever was under way finds that the flow has moved. */
   function interrupt(step: Step) {
     if (!state.getState().saving) {
-      jobs.cancel();
+      job.cancel();
       state.setState({ step: { ...step } });
     }
   }
@@ -102,7 +102,7 @@ export function createImportFlow({ lifetime, data, log }: Core) {
     cancel: () => interrupt(state.getState().step),
     reset: () => interrupt({ name: 'start' }),
 
-    /** One write. False if it failed, which the owner has then been told. */
+    /** One write. Null if it failed, which the owner has then been told. */
     save(edit: (all: Data) => Promise<Partial<Data>>) {
       state.setState({ saving: true });
       return data

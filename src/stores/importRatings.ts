@@ -2,7 +2,7 @@ import { applyPlan } from '../files/import/apply';
 import type { ImportFile } from '../files/import/fileRow';
 import { planImport, type Choice, type Plan } from '../files/import/plan';
 import { prepare } from '../files/import/prepare';
-import { undoImport, type Receipt } from '../files/import/undo';
+import { undo as undoChange } from '../library/undo';
 import type { Data } from '../model/data';
 import { copyOf, type Rows } from '../lib/rows';
 import { runInSlices, scaleProgress } from '../lib/task';
@@ -16,8 +16,12 @@ export function createRatingsImport(
   { state, from, save }: ImportFlow,
 ) {
   function* weigh(file: ImportFile, against: Data, choices: Rows<Choice>) {
-    const { catalogue } = movies.state.getState();
-    const prepared = yield* prepare(file.rows, against, catalogue);
+    const prepared = yield* prepare(
+      file.rows,
+      against,
+      movies.catalogue(),
+      clock.now(),
+    );
     return {
       against,
       prepared,
@@ -54,8 +58,7 @@ export function createRatingsImport(
       const { file, choices, share } = step;
       const saving = watch('Saving…');
       let { prepared, plan } = step;
-      let receipt: Receipt | null = null;
-      const saved = await save(async all => {
+      const receipt = await save(async all => {
         // An exchange can end while the preview is open.
         if (all !== step.against) {
           ({ prepared, plan } = await runInSlices(weigh(file, all, choices)));
@@ -65,17 +68,15 @@ export function createRatingsImport(
           share,
           now: clock.now(),
         });
-        const after = await movies.reconciled(
-          await runInSlices(scaleProgress(0, 0.3, applying), saving),
-        );
-        saving.onProgress(0.6);
-        receipt = { before: { ...prepared.base, movies: all.movies }, after };
-        return after;
+        return runInSlices(scaleProgress(0, 0.5, applying), saving);
       });
-      if (!saved) {
+      if (!receipt) {
         return step;
       }
-      state.setState({ receipt });
+      // One that changed nothing leaves the last import to be undone.
+      if (plan.new.length + plan.changed.length > 0) {
+        state.setState({ receipt });
+      }
       const counts = Object.entries(plan).map(
         ([outcome, { length }]) => `${length} ${outcome}`,
       );
@@ -90,7 +91,7 @@ export function createRatingsImport(
       if (
         !receipt ||
         !(await save(all =>
-          runInSlices(undoImport(all, receipt, clock.now()), undoing),
+          runInSlices(undoChange(all, receipt, clock.now()), undoing),
         ))
       ) {
         return step;

@@ -8,51 +8,51 @@ export interface Progress {
  * Names the next stage of a job, and gives the options to run that stage with.
  * It throws if the job has been cancelled.
  */
-export type Watch = (label: string) => {
+export type Watch = (label?: string) => {
   signal: AbortSignal;
   onProgress: (done: number) => void;
 };
 
-/** Long work on a file: one job at a time, so that a double tap is harmless. */
-export function createJobs(
+/** Long work that can be cancelled, one run at a time. A cancelled run reports nothing. */
+export function createJob(
   lifetime: AbortSignal,
-  show: (progress: Progress | null) => void,
+  show?: (progress: Progress | null) => void,
 ) {
   let current: AbortController | null = null;
 
   function cancel() {
     current?.abort();
     current = null;
-    show(null);
+    show?.(null);
   }
   lifetime.addEventListener('abort', cancel);
 
-  async function run(
-    job: (watch: Watch) => Promise<void>,
+  /** Cancels the run under way, if there is one. */
+  async function restart(
+    work: (watch: Watch, signal: AbortSignal) => Promise<unknown>,
     onFailure: (error: unknown) => void,
   ) {
-    if (current) {
-      return;
-    }
+    current?.abort();
     const { signal } = (current = new AbortController());
-    try {
-      await job(label => {
-        if (signal.aborted) {
-          throw new Error('Cancelled');
-        }
-        show({ label, done: 0 });
-        return { signal, onProgress: done => show({ label, done }) };
-      });
-    } catch (error) {
-      if (!signal.aborted) {
-        onFailure(error);
+    const watch: Watch = (label = '') => {
+      if (signal.aborted) {
+        throw new Error('Cancelled');
       }
-    }
+      show?.({ label, done: 0 });
+      return { signal, onProgress: done => show?.({ label, done }) };
+    };
+    await work(watch, signal).catch(
+      error => signal.aborted || onFailure(error),
+    );
     if (!signal.aborted) {
       current = null;
-      show(null);
+      show?.(null);
     }
   }
 
-  return { run, cancel };
+  /** Does nothing while a run is under way, so that a double tap is harmless. */
+  const start: typeof restart = async (work, onFailure) =>
+    current ? undefined : restart(work, onFailure);
+
+  return { start, restart, cancel };
 }

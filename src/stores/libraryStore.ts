@@ -1,10 +1,17 @@
 import { createStore } from 'zustand/vanilla';
-import type { HiddenMovie, Movie } from '../model/schemas';
-import { lostMovie } from '../movies/movie';
+import { changedKeys } from '../lib/rows';
+import { runInSlices } from '../lib/task';
+import { counted, spokenStars } from '../lib/text';
 import * as changes from '../library/changes';
+import { editRatings, type RatingEdit } from '../library/editRatings';
+import type { Receipt } from '../library/undo';
+import type { OwnData } from '../model/data';
+import type { Movie } from '../model/movie';
 import type { Core } from './core';
 
-export const PEERS_KEEP_THEIR_COPY = 'Peers you already met keep their copy.';
+export const PEERS_KEEP_THEIR_COPY = 'People you already met keep their copy.';
+
+type Change = Partial<OwnData>;
 
 /** Rating, saving and hiding movies, from whichever screen. */
 export function createLibraryStore({
@@ -17,25 +24,47 @@ export function createLibraryStore({
   const state = createStore(() => ({ watched: null as Movie | null }));
   const keptOnWatchlist = new Set<string>();
 
-  /** A change can wait its turn while an exchange joins its movie to another id. */
-  function settled(movie: Movie) {
-    const index = movies.index();
-    const id = index.canonicalId(movie);
-    return id === movie.id || data.get().movies.has(movie.id)
-      ? movie
-      : index.get(id)!;
-  }
-  const movieOf = (id: string) => data.get().movies.get(id) ?? lostMovie(id);
-
-  async function rate(movie: Movie, stars: number, shareIfNew?: boolean) {
-    const saved = await data.change(own =>
-      changes.rate(own, settled(movie), stars, clock.now(), shareIfNew),
+  /** A change can wait its turn while its movie is joined to another id. */
+  const change = (
+    movie: Movie,
+    edit: (own: OwnData, movie: Movie, now: number) => Change | Promise<Change>,
+  ) =>
+    data.change(own =>
+      edit(own, movies.resolver().resolve(movie), clock.now()),
     );
-    if (
-      saved &&
-      data.get().watchlist.has(movie.id) &&
-      !keptOnWatchlist.has(movie.id)
-    ) {
+
+  const edit = (own: OwnData, edits: RatingEdit[]) =>
+    runInSlices(editRatings(own, edits, clock.now()));
+
+  /** Said only where a rating that stopped being shared can have reached someone. */
+  function copiesNote({ before, after }: Receipt) {
+    const { collectedReady } = data.state.getState();
+    const wasShared = changedKeys(before.ratings, after.ratings).some(
+      id => before.ratings.get(id)?.shared,
+    );
+    return wasShared && (!collectedReady || data.get().sessions.size > 0)
+      ? ` ${PEERS_KEEP_THEIR_COPY}`
+      : '';
+  }
+
+  /** `shareIfNew` is the owner's choice for this movie, where they made one. */
+  async function rate(movie: Movie, stars: number, shareIfNew?: boolean) {
+    const receipt = await change(movie, async (own, known, ratedAt) => {
+      const sharing = !own.ratings.has(known.id) && {
+        shared: shareIfNew ?? own.profile.defaultShare,
+        ownersChoice: shareIfNew !== undefined,
+      };
+      return {
+        ...changes.saveMovie(own, known),
+        ...changes.unhide(own, known),
+        ...(await edit(own, [
+          { movieId: known.id, stars, ratedAt, ...sharing },
+        ])),
+      };
+    });
+    data.offerUndo(receipt, `Gave ${movie.title} ${spokenStars(stars)}.`);
+    const id = movies.resolver().canonicalId(movie.id);
+    if (receipt?.after.watchlist.has(id) && !keptOnWatchlist.has(id)) {
       state.setState({ watched: movie });
     }
   }
@@ -44,76 +73,66 @@ export function createLibraryStore({
     const { watched } = state.getState();
     state.setState({ watched: null });
     if (watched && answer === 'remove') {
-      await data.change(own => changes.removeFromWatchlist(own, watched.id));
+      await change(watched, changes.removeFromWatchlist);
     } else if (watched) {
       keptOnWatchlist.add(watched.id);
     }
   }
 
-  async function setShared(movieIds: readonly string[], shared: boolean) {
-    const chosen = movieIds.map(movieOf);
-    const saved = await data.change(own =>
-      changes.setShared(
+  const chooseSharing = (
+    movieIds: readonly string[],
+    shared: boolean,
+    isWanted: (own: OwnData, id: string) => boolean = () => true,
+  ) =>
+    data.change(own =>
+      edit(
         own,
-        chosen.map(movie => settled(movie).id),
-        shared,
+        movieIds
+          .map(movies.resolver().canonicalId)
+          .filter(id => isWanted(own, id))
+          .map(movieId => ({ movieId, shared, ownersChoice: true })),
       ),
     );
-    if (saved && !shared) {
-      notices.show({ text: `Private from now on. ${PEERS_KEEP_THEIR_COPY}` });
-    }
-  }
 
-  async function deleteRating(movieId: string) {
-    const rating = data.get().ratings.get(movieId);
-    const movie = movieOf(movieId);
-    if (
-      rating &&
-      (await data.change(own => changes.deleteRating(own, movieId)))
-    ) {
+  async function setShared(movieIds: readonly string[], shared: boolean) {
+    const receipt = await chooseSharing(movieIds, shared);
+    const ids = receipt
+      ? changedKeys(receipt.before.ratings, receipt.after.ratings)
+      : [];
+    if (receipt && ids.length > 0) {
+      const subject =
+        ids.length === 1
+          ? `${movies.resolver().get(ids[0]!).title} is`
+          : `${counted(ids.length, 'rating')} are`;
       notices.show({
-        text: `Rating deleted. ${PEERS_KEEP_THEIR_COPY}`,
+        text: `${subject} ${shared ? 'shared' : 'private'} now.${copiesNote(receipt)}`,
+        // The one Undo that can share: it takes back this very choice, and no later one.
         undo: () =>
-          data.change(own =>
-            changes.restoreRating(own, {
-              ...rating,
-              movieId: settled(movie).id,
-            }),
+          chooseSharing(
+            ids,
+            !shared,
+            (own, id) =>
+              shared || own.ratings.get(id) === receipt.after.ratings.get(id),
           ),
       });
     }
   }
 
-  const addToWatchlist = (movie: Movie) =>
-    data.change(own => changes.addToWatchlist(own, movie, clock.now()));
-
-  async function removeFromWatchlist(movie: Movie) {
-    const item = data.get().watchlist.get(movie.id);
-    if (
-      item &&
-      (await data.change(own => changes.removeFromWatchlist(own, movie.id)))
-    ) {
-      notices.show({
-        text: `Removed ${movie.title} from your watchlist.`,
-        undo: () =>
-          data.change(own => changes.addToWatchlist(own, movie, item.addedAt)),
-      });
-    }
+  async function deleteRating(movieId: string) {
+    const movie = movies.resolver().get(movieId);
+    const receipt = await change(movie, (own, { id }) =>
+      edit(own, [{ movieId: id, remove: 'deleted' }]),
+    );
+    data.offerUndo(
+      receipt,
+      `Deleted your rating of ${movie.title}.${receipt && copiesNote(receipt)}`,
+    );
   }
 
-  const unhide = (movieId: string) =>
-    data.change(own => changes.unhide(own, movieId));
-
-  async function hide(movie: Movie, reason: HiddenMovie['reason']) {
-    if (
-      await data.change(own => changes.hide(own, movie, reason, clock.now()))
-    ) {
-      notices.show({
-        text: `${movie.title} won't be recommended.`,
-        undo: () => unhide(movie.id),
-      });
-    }
-  }
+  const undoable =
+    (apply: Parameters<typeof change>[1], outcome: string) =>
+    async (movie: Movie) =>
+      data.offerUndo(await change(movie, apply), `${movie.title} ${outcome}.`);
 
   return {
     state,
@@ -121,9 +140,13 @@ export function createLibraryStore({
     answerWatched,
     setShared,
     deleteRating,
-    addToWatchlist,
-    removeFromWatchlist,
-    hide,
-    unhide,
+    addToWatchlist: (movie: Movie) => change(movie, changes.addToWatchlist),
+    removeFromWatchlist: undoable(
+      changes.removeFromWatchlist,
+      'is off your watchlist',
+    ),
+    hide: undoable(changes.hide, "won't be recommended"),
+    unhide: undoable(changes.unhide, 'can be recommended again'),
+    markSeen: undoable(changes.markSeen, 'is marked as seen'),
   };
 }

@@ -14,7 +14,11 @@ export function createLogStore(
      * counts and times: never a title, stars, an alias, a place or a key.
      */
     note: (text: string) =>
-      data.change(own => addToLog(own, text, clock.now())),
+      data.change(({ profile, log }) =>
+        profile.diagnosticsOptIn
+          ? { log: addToLog(log, text, clock.now()) }
+          : {},
+      ),
 
     share: () =>
       files

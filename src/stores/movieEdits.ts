@@ -1,13 +1,13 @@
-import type { Data } from '../model/data';
-import type { Movie } from '../model/schemas';
-import { withRow } from '../lib/rows';
-import { partialMovie } from '../movies/movie';
-import {
-  certainMatch,
-  idForNewMovie,
-  type DraftFacts,
-} from '../movies/movieDraft';
-import { settled } from '../movies/search/settled';
+import { rowsWhere, withoutRow, withRow } from '../lib/rows';
+import { runInSlices } from '../lib/task';
+import { saveMovie } from '../library/changes';
+import { editRatings } from '../library/editRatings';
+import { moveMovies } from '../library/moveMovies';
+import type { OwnData } from '../model/data';
+import type { Movie } from '../model/movie';
+import { directorsAgree, partialMovie, titleAndYear } from '../movies/movie';
+import { idForNewMovie, knownAs, type DraftFacts } from '../movies/movieDraft';
+import { deriveId, isImdbId } from '../movies/movieId';
 import type { Core } from './core';
 
 export type EditOutcome =
@@ -15,49 +15,120 @@ export type EditOutcome =
   | { kind: 'ask'; namesakes: Movie[] }
   | { kind: 'failed' };
 
-/** Adding a movie that search did not find, and correcting it later. */
-export function createMovieEdits({ data, movies, notices }: Core) {
-  async function keep(make: (all: Data) => Movie): Promise<EditOutcome> {
-    let movieId = '';
-    const saved = await data.changeAll(all => {
-      const movie = make(all);
-      const next = { ...all, movies: withRow(all.movies, movie.id, movie) };
-      movieId = movies.index(next).canonicalId(movie);
-      return movies.reconciled(next);
-    });
-    return saved ? { kind: 'open', movieId } : { kind: 'failed' };
+/** Adding a movie that the catalogue lacks, and correcting, joining or deleting it later. */
+export function createMovieEdits({ ports, data, movies, notices }: Core) {
+  async function lookUp(facts: DraftFacts) {
+    await Promise.all([data.opened(), movies.loadCatalogue()]);
+    return runInSlices(knownAs(facts, movies.catalogue(), data.get()));
   }
+
+  const outcomeOf = (saved: unknown, id: string): EditOutcome =>
+    saved
+      ? { kind: 'open', movieId: movies.resolver().canonicalId(id) }
+      : { kind: 'failed' };
 
   /** Adds the movie even if others have its title and year. */
-  const addAnother = (facts: DraftFacts) =>
-    keep(all =>
-      partialMovie({ ...facts, id: idForNewMovie(facts, movies.index(all)) }),
-    );
+  async function addAnother(facts: DraftFacts) {
+    const id = idForNewMovie(facts, await lookUp(facts));
+    const movie = partialMovie({ ...facts, id });
+    return outcomeOf(await data.changeAll(all => saveMovie(all, movie)), id);
+  }
 
   async function addMovie(facts: DraftFacts): Promise<EditOutcome> {
-    await Promise.all([data.opened(), movies.loadCatalogue()]);
-    const index = movies.index();
-    const namesakes = settled(index, index.named(facts.title, facts.year));
-    const known = certainMatch(facts, namesakes);
-    if (known) {
+    const namesakes = await lookUp(facts);
+    const [first] = namesakes;
+    if (first && namesakes.length === 1 && directorsAgree(first, facts)) {
       notices.show({ text: 'Foyer already knows this movie.' });
-      return { kind: 'open', movieId: known.id };
+      return { kind: 'open', movieId: first.id };
     }
+    return first ? { kind: 'ask', namesakes } : addAnother(facts);
+  }
+
+  async function move(
+    movie: Movie,
+    to: Movie,
+    keepsAlias: boolean,
+    text: string,
+  ) {
+    const receipt = await data.changeAll(all => {
+      const from = movies.resolver().canonicalId(movie.id);
+      // A peer's movie keeps its old id too, or their ratings would stay behind.
+      const moves = new Map([
+        [from, { to, keepsAlias: keepsAlias || !all.movies.has(from) }],
+      ]);
+      const saved: OwnData = movies.catalogue().has(to.id)
+        ? all
+        : { ...all, movies: withRow(all.movies, to.id, partialMovie(to)) };
+      return from === to.id || movies.catalogue().has(from)
+        ? saved
+        : runInSlices(moveMovies(saved, moves, ports.clock.now()));
+    });
+    data.offerUndo(receipt, text);
+    return outcomeOf(receipt, to.id);
+  }
+
+  const hasNewName = (movie: Movie, { title, year }: DraftFacts) =>
+    deriveId(title, year) !== deriveId(movie.title, movie.year);
+
+  /** Corrects the movie even if others have its new title and year. */
+  async function correctApart(movie: Movie, facts: DraftFacts) {
+    const id =
+      hasNewName(movie, facts) && !isImdbId(movie.id)
+        ? idForNewMovie(facts, await lookUp(facts))
+        : movie.id;
+    const corrected = { ...partialMovie(movie), ...facts, id };
+    return move(movie, corrected, false, `Corrected ${facts.title}.`);
+  }
+
+  async function correctMovie(
+    movie: Movie,
+    facts: DraftFacts,
+  ): Promise<EditOutcome> {
+    const others = hasNewName(movie, facts) ? await lookUp(facts) : [];
+    const namesakes = others.filter(({ id }) => id !== movie.id);
     return namesakes.length > 0
       ? { kind: 'ask', namesakes }
-      : addAnother(facts);
+      : correctApart(movie, facts);
   }
 
-  async function correctMovie(movie: Movie, facts: DraftFacts) {
-    await movies.loadCatalogue();
-    const outcome = await keep(() => ({ ...movie, ...facts }));
-    if (outcome.kind === 'open' && outcome.movieId !== movie.id) {
-      notices.show({
-        text: 'Foyer already knew this movie, so the two are now one.',
-      });
-    }
-    return outcome;
+  /** A correction frees the old name. Otherwise it goes on meaning `target`. */
+  const joinMovies = (
+    movie: Movie,
+    target: Movie,
+    { isCorrection = false } = {},
+  ) =>
+    move(
+      movie,
+      target,
+      !isCorrection,
+      `${titleAndYear(movie)} is now ${titleAndYear(target)}.`,
+    );
+
+  /** With the owner's rating and viewings of it. Peers' ratings stay. */
+  async function deleteMovie({ id, title }: Movie) {
+    const receipt = await data.changeAll(async all => ({
+      ...(await runInSlices(
+        editRatings(
+          all,
+          [{ movieId: id, remove: 'deleted' }],
+          ports.clock.now(),
+        ),
+      )),
+      watchlist: withoutRow(all.watchlist, id),
+      hidden: withoutRow(all.hidden, id),
+      diary: rowsWhere(all.diary, ({ movieId }) => movieId !== id),
+      movies: withoutRow(all.movies, id),
+    }));
+    data.offerUndo(receipt, `Deleted ${title}.`);
+    return receipt !== null;
   }
 
-  return { addMovie, addAnother, correctMovie };
+  return {
+    addMovie,
+    addAnother,
+    correctMovie,
+    correctApart,
+    joinMovies,
+    deleteMovie,
+  };
 }

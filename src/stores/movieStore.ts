@@ -1,10 +1,8 @@
 import { createStore } from 'zustand/vanilla';
-import type { Data } from '../model/data';
-import type { Movie } from '../model/schemas';
-import { rowsBy, withRow, type Rows } from '../lib/rows';
-import { runInSlices } from '../lib/task';
+import { copyOf, withRow, type Rows } from '../lib/rows';
+import { eachInSteps, runInSlices } from '../lib/task';
+import type { Movie } from '../model/movie';
 import { createResolver } from '../movies/resolver';
-import { reconcile } from '../movies/reconcile';
 import type { Ports } from '../ports';
 import type { DataStore } from './dataStore';
 
@@ -12,36 +10,37 @@ import type { DataStore } from './dataStore';
 export function createMovieStore({ movieSource }: Ports, data: DataStore) {
   const state = createStore(() => ({ catalogue: new Map() as Rows<Movie> }));
   const catalogue = () => state.getState().catalogue;
-  const reconciled = (all: Data) => runInSlices(reconcile(all, catalogue()));
   let loading: Promise<boolean> | null = null;
 
-  async function learn(movies: Rows<Movie>) {
+  function learn(movies: Rows<Movie>) {
     state.setState({ catalogue: movies });
-    await data.changeAll(reconciled);
+    return data.adoptCatalogue(movies);
   }
 
   async function load() {
-    const movies = await movieSource.all().catch(() => null);
-    if (movies) {
-      await learn(rowsBy(movies, 'id'));
-    } else {
+    const listed = await movieSource.all().catch(() => null);
+    const movies = copyOf(catalogue());
+    await runInSlices(
+      eachInSteps(listed ?? [], movie => movies.set(movie.id, movie)),
+    );
+    await learn(movies);
+    if (!listed) {
       loading = null;
     }
-    return movies !== null;
+    return listed !== null;
   }
 
   return {
     state,
+    catalogue,
     /**
      * False if the source is unreachable; the next call then tries again. It
      * makes a change of its own, so await it before a change, not inside one.
      */
     loadCatalogue: () => (loading ??= load()),
-    index: (of = data.get()) => createResolver(catalogue(), of),
-    /** Pass any data that has gained movies through this before it is saved. */
-    reconciled,
+    resolver: () => createResolver(catalogue(), data.get()),
 
-    /** Asks the source for the facts of a movie that is only sketched. */
+    /** Asks the source for the facts of a movie that is only partly known. */
     async enrich(id: string) {
       const movie = await movieSource.get(id).catch(() => null);
       if (movie && !catalogue().has(id)) {

@@ -19,6 +19,10 @@ export function createNoticeStore() {
     state,
     show,
     fail: (text: string) => show({ text, isError: true }),
+    dismissIf: (isOutdated: (notice: Notice) => boolean) =>
+      state.setState(now =>
+        now.notice && isOutdated(now.notice) ? { notice: null } : now,
+      ),
     dismiss: () => state.setState({ notice: null }),
   };
 }

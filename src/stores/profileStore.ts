@@ -1,5 +1,5 @@
 import { nothingCollected } from '../model/data';
-import type { Profile } from '../model/schemas';
+import type { Profile } from '../model/owner';
 import { cleanText } from '../lib/text';
 import type { Core } from './core';
 
@@ -25,7 +25,7 @@ export function createProfileStore({ data, notices }: Core) {
       })),
 
     async clearCollected() {
-      if (await data.changeAll(() => nothingCollected)) {
+      if (await data.erase(() => nothingCollected)) {
         notices.show({ text: 'Collected data cleared.' });
       }
     },

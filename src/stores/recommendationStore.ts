@@ -5,6 +5,7 @@ import { shortfallOf } from '../recommend/needs';
 import { recommend, type Request } from '../recommend/recommend';
 import { keepRun, latestRun } from '../recommend/runs';
 import type { Core } from './core';
+import { createJob, type Watch } from './job';
 
 interface RecommendationState extends Request {
   computing: boolean;
@@ -26,40 +27,28 @@ export function createRecommendationStore({
     computing: false,
     progress: null,
   }));
-  let work = new AbortController();
-
-  function cancel() {
-    work.abort();
-    state.setState({ computing: false, progress: null });
-  }
+  const job = createJob(lifetime, progress =>
+    state.setState({ computing: !!progress, progress: progress?.done || null }),
+  );
 
   function choose(change: Partial<Request>) {
     const before = state.getState();
     const { algorithm, candidates } = { ...before, ...change };
     if (algorithm !== before.algorithm || candidates !== before.candidates) {
-      cancel();
+      job.cancel();
       state.setState({ algorithm, candidates });
     }
   }
 
-  async function compute() {
-    const { computing, algorithm, candidates } = state.getState();
-    if (computing) {
-      return;
-    }
-    const { signal } = (work = new AbortController());
-    state.setState({ computing: true });
-    await computeAndSave({ algorithm, candidates }, signal).catch(
-      () =>
-        signal.aborted ||
-        notices.fail('The list could not be computed. Try again.'),
+  const compute = () =>
+    job.start(computeAndSave, () =>
+      notices.fail('The list could not be computed. Try again.'),
     );
-    if (!signal.aborted) {
-      state.setState({ computing: false, progress: null });
-    }
-  }
 
-  async function computeAndSave(request: Request, signal: AbortSignal) {
+  async function computeAndSave(watch: Watch, signal: AbortSignal) {
+    const { algorithm, candidates } = state.getState();
+    const request = { algorithm, candidates };
+    const computing = watch();
     // Without the catalogue, the movies saved on the phone will do.
     await Promise.all([data.opened(), movies.loadCatalogue()]);
     if (shortfallOf(data.get(), request.algorithm)) {
@@ -68,7 +57,7 @@ export function createRecommendationStore({
     const startedAt = clock.now();
     const list = await runInSlices(
       recommend({ ...data.get(), ...movies.state.getState() }, request),
-      { signal, onProgress: progress => state.setState({ progress }) },
+      computing,
     );
     const run = { id: uuid(), computedAt: clock.now(), ...request, ...list };
     await data.changeAll(all => (signal.aborted ? {} : keepRun(all, run)));
@@ -88,10 +77,7 @@ export function createRecommendationStore({
       choose(latestRun(data.get().runs, { algorithm }) ?? {});
     }
   });
-  lifetime.addEventListener('abort', () => {
-    stopFollowing();
-    cancel();
-  });
+  lifetime.addEventListener('abort', stopFollowing);
 
-  return { state, choose, compute, cancel };
+  return { state, choose, compute, cancel: job.cancel };
 }

@@ -1,10 +1,12 @@
+import { delay } from 'es-toolkit/promise';
 import { createStore } from 'zustand/vanilla';
-import type { Movie } from '../model/schemas';
+import type { Movie } from '../model/movie';
+import { deferred } from '../lib/deferred';
 import { runInSlices } from '../lib/task';
 import { createSavedSearch } from '../movies/search/savedSearch';
-import { settled } from '../movies/search/settled';
 import { pickStarters } from '../movies/search/starters';
 import type { Core } from './core';
+import { createJob } from './job';
 import { createMovieEdits } from './movieEdits';
 
 const DEBOUNCE_MS = 400;
@@ -30,20 +32,11 @@ const BLANK: SearchState = {
 };
 
 export function createSearchStore(core: Core) {
-  const { ports, data, movies, log, lifetime } = core;
+  const { ports, data, movies, notices, log, lifetime } = core;
   const state = createStore(() => BLANK);
   const searchSaved = createSavedSearch();
-  let latest = new AbortController();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-
-  /** Ends whatever is waiting or running, so that it can never show. */
-  function supersede() {
-    clearTimeout(timer);
-    latest.abort();
-    latest = new AbortController();
-    return latest.signal;
-  }
-  lifetime.addEventListener('abort', supersede);
+  const job = createJob(lifetime);
+  const onFailure = () => notices.fail('The search failed. Try again.');
 
   async function askSource(query: string) {
     // Movie Detail looks a result up in the loaded catalogue.
@@ -54,46 +47,34 @@ export function createSearchStore(core: Core) {
     return loaded ? answer : null;
   }
 
-  async function show(
-    query: string,
-    answer: Movie[] | null,
-    source: SourceState,
-    signal: AbortSignal,
-  ) {
-    await data.opened();
-    try {
+  async function search(query: string, signal: AbortSignal) {
+    async function show(answer: Movie[] | null, source: SourceState) {
+      if (!answer) {
+        log.note(`Search: the movie source is ${source}`);
+      }
+      await data.opened();
       const found = await runInSlices(
-        searchSaved(query, data.get(), movies.index(), answer),
+        searchSaved(query, data.get(), movies.resolver(), answer),
         { signal },
       );
       if (!signal.aborted) {
         state.setState({ found: { query, movies: found }, source });
       }
-    } catch (error) {
-      if (!signal.aborted) {
-        throw error;
-      }
     }
+
+    const asking = askSource(query);
+    const slow = deferred<'slow'>();
+    const timer = setTimeout(() => slow.resolve('slow'), SLOW_SOURCE_MS);
+    const first = await Promise.race([asking, slow.promise]);
+    clearTimeout(timer);
+    if (first === 'slow') {
+      await show(null, 'slow');
+    }
+    const answer = await asking;
+    await show(answer, answer ? 'answered' : 'unreachable');
   }
 
-  async function search(query: string) {
-    const signal = supersede();
-    timer = setTimeout(() => {
-      log.note('Search: the movie source is slow');
-      show(query, null, 'slow', signal);
-    }, SLOW_SOURCE_MS);
-    const answer = await askSource(query);
-    if (signal.aborted) {
-      return;
-    }
-    if (!answer) {
-      log.note('Search: the movie source is unreachable');
-    }
-    await show(query, answer, answer ? 'answered' : 'unreachable', supersede());
-  }
-
-  async function offerStarters() {
-    const signal = supersede();
+  async function offerStarters(signal: AbortSignal) {
     const loaded = await movies.loadCatalogue();
     if (!signal.aborted) {
       state.setState(({ starters }) => ({
@@ -105,41 +86,49 @@ export function createSearchStore(core: Core) {
 
   function freshStarters() {
     const { ratings, hidden, watchlist } = data.get();
-    const known = movies.index();
+    const known = movies.resolver();
     const isNew = (movie: Movie) => {
-      const id = known.canonicalId(movie);
+      const id = known.canonicalId(movie.id);
       return !ratings.has(id) && !hidden.has(id) && !watchlist.has(id);
     };
     // People who start on the same day get the same list, and so movies in common.
     const today = new Date(ports.clock.now()).toDateString();
-    return settled(
-      known,
+    return known.resolveAll(
       pickStarters(movies.state.getState().catalogue, isNew, today),
     );
   }
 
-  /** Searches for what is typed without waiting. */
-  function refresh() {
-    const query = state.getState().typed.trim();
-    return query === '' ? offerStarters() : search(query);
-  }
+  /** Searches for what is typed. Whatever was waiting or running can no longer show. */
+  const refresh = (waitMs = 0) =>
+    job.restart(async (_, signal) => {
+      const query = state.getState().typed.trim();
+      if (waitMs > 0) {
+        await delay(waitMs, { signal });
+      }
+      await (query === '' ? offerStarters(signal) : search(query, signal));
+    }, onFailure);
 
   function type(typed: string) {
     const before = state.getState().typed;
     state.setState({ typed });
     if (typed.trim() === '') {
       state.setState({ found: null });
-      offerStarters();
+      refresh();
     } else if (typed.trim() !== before.trim()) {
-      supersede();
-      timer = setTimeout(refresh, DEBOUNCE_MS);
+      refresh(DEBOUNCE_MS);
     }
   }
 
   function leave() {
-    supersede();
+    job.cancel();
     state.setState(BLANK);
   }
 
-  return { state, type, refresh, leave, ...createMovieEdits(core) };
+  return {
+    state,
+    type,
+    refresh: () => refresh(),
+    leave,
+    ...createMovieEdits(core),
+  };
 }

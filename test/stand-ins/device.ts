@@ -1,6 +1,6 @@
 import { delay } from 'es-toolkit/promise';
 import { createNanoEvents } from 'nanoevents';
-import type { Spot } from '../../src/model/schemas';
+import type { Spot } from '../../src/model/values';
 import type { Ports } from '../../src/ports';
 import type { MovieSource } from '../../src/ports/MovieSource';
 

@@ -1,4 +1,4 @@
-import type { Movie } from '../../src/model/schemas';
+import type { Movie } from '../../src/model/movie';
 import { fold } from '../../src/lib/text';
 import { partialMovie } from '../../src/movies/movie';
 import type { MovieSource } from '../../src/ports/MovieSource';

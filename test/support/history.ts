@@ -2,7 +2,9 @@
 import { v4 as uuid, v5 as uuidOfName } from 'uuid';
 import { peerIdOf } from '../../src/people/identity';
 import type { Data } from '../../src/model/data';
-import type { ExchangeSession, Identity, Movie } from '../../src/model/schemas';
+import type { ExchangeSession } from '../../src/model/people';
+import type { Identity } from '../../src/model/owner';
+import type { Movie } from '../../src/model/movie';
 import { copyOf, withRow } from '../../src/lib/rows';
 import { partialMovie } from '../../src/movies/movie';
 
@@ -28,17 +30,20 @@ export function peerIdFor(alias: string) {
 export function withRatings(data: Data, opinions: Opinion[]): Data {
   const ratings = copyOf(data.ratings);
   const movies = copyOf(data.movies);
+  const profile = { ...data.profile };
   opinions.forEach(({ movie, stars, shared = true, at = Date.now() }) => {
     movies.set(movie.id, partialMovie(movie));
+    profile.lastUpdatedAt = Math.max(profile.lastUpdatedAt, at);
     ratings.set(movie.id, {
       movieId: movie.id,
       stars,
+      revision: ++profile.lastRevision,
       ratedAt: at,
       updatedAt: at,
       shared,
     });
   });
-  return { ...data, ratings, movies };
+  return { ...data, ratings, movies, profile };
 }
 
 export interface Meeting extends Partial<ExchangeSession> {

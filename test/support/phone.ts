@@ -20,6 +20,7 @@ export interface PhoneOptions {
   source?: MovieSource;
   conditions?: Partial<Conditions>;
   failReads?: boolean;
+  writesLeft?: number;
 }
 
 /** The whole app but its screens, on stand-ins, once it has finished starting. */
@@ -31,6 +32,7 @@ export async function startPhone(options: PhoneOptions = {}) {
   } = options;
   const storage = androidLike(memoryStore(disk));
   storage.failReads = options.failReads ?? false;
+  storage.writesLeft = options.writesLeft ?? Infinity;
   const files = standInFiles();
   const { ports, ...device } = standInDevice(options.source ?? fixedSource(), {
     ...usualConditions(),

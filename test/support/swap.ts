@@ -70,3 +70,10 @@ export async function swap(caller: Exchanger, callee: Exchanger) {
   phones.forEach(phone => phone.exchange.stop());
   return sessions;
 }
+
+/** Two phones in a room, with nothing rated. */
+export async function anaAndBo(ofAna: PhoneOptions = {}) {
+  const room = createRoom();
+  const ana = await room.startPhone({ alias: 'Ana', ...ofAna });
+  return { room, ana, bo: await room.startPhone({ alias: 'Bo' }) };
+}

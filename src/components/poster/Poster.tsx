@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Image, Platform, StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import { corners, fonts, palette } from '../../theme';
 import { isBundledPoster } from './bundledPath';
 import { designPoster } from './design';

@@ -1,4 +1,4 @@
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import { ANY_GENRE, GENRE_STYLES } from './genreStyles';
 import { inksFor, MOODS } from './inks';
 import { diceFor } from './layers';

@@ -4,6 +4,7 @@ export type ChannelErrorReason =
   | DropReason
   | 'busy'
   | 'notFound'
+  | 'overLimit'
   | 'unknownVersion'
   | 'timedOut'
   | 'cancelled';

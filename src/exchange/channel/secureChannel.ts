@@ -9,7 +9,7 @@ import {
   randomBytes,
 } from '@noble/hashes/utils.js';
 import { peerIdOfKey } from '../../people/identity';
-import type { Identity } from '../../model/schemas';
+import type { Identity } from '../../model/owner';
 import { runInSlices } from '../../lib/task';
 import type { Connection } from '../../ports/PeerLink';
 import { ChannelError } from './channelError';

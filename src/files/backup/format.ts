@@ -3,7 +3,7 @@ import { collections } from '../../storage/collections';
 
 export const EXPORT_FORMAT = 'foyer-export';
 export const BACKUP_FORMAT = 'foyer-backup';
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const MAX_BACKUP_CHARS = 200_000_000;
 /** A character takes at most three bytes, so whatever is written can be read. */
@@ -14,12 +14,16 @@ export const LISTS = [
   'ratings',
   'watchlist',
   'hidden',
+  'diary',
   'movies',
+  'movieAliases',
   'importMatches',
   'peers',
   'sessions',
+  'clubs',
   'runs',
   'peerMovies',
+  'peerMovieAliases',
   'peerRatings',
 ] as const;
 export type ListName = (typeof LISTS)[number];

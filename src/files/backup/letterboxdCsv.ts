@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { NEEDS_GUARD } from '../formulaGuard';
 import type { OwnData } from '../../model/data';
 import { dayOf } from '../../lib/dates';
-import type { MyRating } from '../../model/schemas';
+import type { MyRating } from '../../model/library';
 import { listOf } from '../../lib/rows';
 import { type Task, mapInSteps } from '../../lib/task';
 import { lostMovie } from '../../movies/movie';

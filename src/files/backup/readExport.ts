@@ -1,10 +1,12 @@
 import { sumBy } from 'es-toolkit/math';
 import { isPlainObject } from 'es-toolkit/predicate';
 import { FileError } from '../fileError';
-import { identitySchema, peerSchema } from '../../model/schemas';
+import { peerSchema } from '../../model/people';
+import { identitySchema } from '../../model/owner';
 import { type Task, mapInSteps, scaleProgress } from '../../lib/task';
 import { formatCount } from '../../lib/text';
-import { collections, type Row } from '../../storage/collections';
+import { collections, type Row, type RowKind } from '../../storage/collections';
+import { collectionsV1, upgradeFromV1 } from '../../storage/format1';
 import {
   BACKUP_FORMAT,
   EXPORT_FORMAT,
@@ -30,7 +32,7 @@ export const isOwnFile = (json: unknown): json is Row =>
   isPlainObject(json) && [EXPORT_FORMAT, BACKUP_FORMAT].includes(json.format);
 
 export function* readOwnFile(json: Row): Task<OwnFile> {
-  if (json.version !== FORMAT_VERSION) {
+  if (json.version !== FORMAT_VERSION && json.version !== 1) {
     throw Number(json.version) > FORMAT_VERSION
       ? new FileError(
           'This file was made by a newer version of Foyer. Update the app, then try again.',
@@ -59,7 +61,7 @@ export function* readDecrypted(json: unknown): Task<Snapshot> {
 }
 
 /** Undefined for a record that the phone could not have stored. */
-function recordReader(name: 'profile' | ListName) {
+function recordReader(name: 'profile' | ListName, kind: RowKind) {
   const fields = timeFields(name);
   return (value: unknown) => {
     const record: Row = Object.assign({}, value as Row);
@@ -69,16 +71,16 @@ function recordReader(name: 'profile' | ListName) {
         record[field] = Date.parse(time);
       }
     });
-    return collections[name].parse(record);
+    return kind.parse(record);
   };
 }
 
 function* readList(
   name: ListName,
+  kind: RowKind,
   records: unknown[],
 ): Task<Map<string, unknown>> {
-  const read = recordReader(name);
-  const { keyOf } = collections[name];
+  const read = recordReader(name, kind);
   const rows = new Map<string, Row>();
   const byPeer = new Map<string, typeof rows>();
 
@@ -97,19 +99,20 @@ function* readList(
     if (!into) {
       throw damaged(`record ${formatCount(at + 1)} of “${name}”`);
     }
-    into.set(keyOf(row), row);
+    into.set(kind.keyOf(row), row);
   });
   return name === 'peerRatings' ? byPeer : rows;
 }
 
 function* readSnapshot(json: Row): Task<Snapshot> {
-  const profile = recordReader('profile')(json.profile);
+  const kinds = json.version === 1 ? collectionsV1 : collections;
+  const profile = recordReader('profile', kinds.profile!)(json.profile);
   const exportedAt = Date.parse(String(json.exportedAt));
   if (!profile || Number.isNaN(exportedAt)) {
     throw damaged(profile ? 'its date' : 'its profile');
   }
   const lists = LISTS.map(name => {
-    const records = json[name];
+    const records = kinds[name] ? json[name] : [];
     if (!Array.isArray(records)) {
       throw damaged(`“${name}”`);
     }
@@ -125,9 +128,11 @@ function* readSnapshot(json: Row): Task<Snapshot> {
     snapshot[name] = yield* scaleProgress(
       from,
       done / total,
-      readList(name, records),
+      readList(name, kinds[name] ?? collections[name], records),
     );
   }
   // Each part has passed the schema that its type comes from.
-  return snapshot as unknown as Snapshot;
+  return (json.version === 1
+    ? upgradeFromV1(snapshot)
+    : snapshot) as unknown as Snapshot;
 }

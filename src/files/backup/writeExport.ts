@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { Data } from '../../model/data';
-import type { Identity } from '../../model/schemas';
+import type { Identity } from '../../model/owner';
 import { listOf } from '../../lib/rows';
 import type { Task } from '../../lib/task';
 import { collections, type Row } from '../../storage/collections';

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
-import type { Moment } from '../../model/schemas';
+import type { Moment } from '../../lib/dates';
 import { Question } from './question';
 import { quoted } from '../fileError';
 

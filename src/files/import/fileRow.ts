@@ -1,4 +1,5 @@
-import type { Moment, Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
+import type { Moment } from '../../lib/dates';
 
 /** One record of any format, still as the file spells it. */
 export interface RawRow {

@@ -1,6 +1,6 @@
 /** Which movie a row is about, and how sure that is. */
 import { uniqBy } from 'es-toolkit/array';
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import type { FileRow } from './fileRow';
 
 export interface Match {

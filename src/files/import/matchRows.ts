@@ -1,9 +1,10 @@
-import type { Data } from '../../model/data';
-import type { Movie } from '../../model/schemas';
-import type { Rows } from '../../lib/rows';
-import { eachInSteps, type Task, mapInSteps } from '../../lib/task';
+import type { OwnData } from '../../model/data';
+import type { Movie } from '../../model/movie';
+import { listOf, type Rows } from '../../lib/rows';
+import { eachInSteps, type Task } from '../../lib/task';
 import { isImdbId } from '../../movies/movieId';
 import { createResolver } from '../../movies/resolver';
+import { namesakes } from '../../movies/titleIndex';
 import { hasOwnLink, type FileRow } from './fileRow';
 import { indexLooseTitles } from './looseTitles';
 import { certain, doubtful, sentences, type Match } from './match';
@@ -53,10 +54,11 @@ function* withoutRuledOutGuesses(matches: Match[]): Task<Match[]> {
 
 export function* matchRows(
   rows: FileRow[],
-  data: Data,
+  data: OwnData,
   catalogue: Rows<Movie>,
 ): Task<Match[]> {
-  const index = createResolver(catalogue, data);
+  const { movies, movieAliases } = data;
+  const index = createResolver(catalogue, { movies, movieAliases });
   const twins = yield* contested(
     rows,
     row => row.movie.id,
@@ -66,13 +68,29 @@ export function* matchRows(
     ({ movie, garbled }) =>
       (movie.year === null || garbled) && !isImdbId(movie.id),
   );
-  const loose = yield* indexLooseTitles(needsLoose ? index.all() : []);
-  const lookups = { index, loose, rewordingsOf: indexRewordings(catalogue) };
+  const loose = yield* indexLooseTitles(
+    needsLoose
+      ? index.resolveAll(listOf(catalogue).concat(listOf(movies)))
+      : [],
+  );
+  function* named(title: string, year: number | null) {
+    return index.resolveAll(
+      (yield* namesakes(catalogue, title, year)).concat(
+        yield* namesakes(movies, title, year),
+      ),
+    );
+  }
+  const lookups = {
+    index,
+    named,
+    loose,
+    rewordingsOf: indexRewordings(catalogue),
+  };
 
-  function matchMovie(row: FileRow): Match {
+  function* matchMovie(row: FileRow): Task<Match> {
     const { movie } = row;
     const hasId = isImdbId(movie.id);
-    const known = hasId && index.get(movie.id);
+    const known = hasId && index.find(movie.id);
     if (known) {
       return certain(row, known);
     }
@@ -86,16 +104,16 @@ export function* matchRows(
     }
     return hasId
       ? certain(row, movie)
-      : matchByTitle(row, lookups, twins.has(movie.id));
+      : yield* matchByTitle(row, lookups, twins.has(movie.id));
   }
 
-  function matchRow(row: FileRow): Match {
+  function* matchRow(row: FileRow): Task<Match> {
     const answer = data.importMatches.get(row.key);
-    const settled = row.flaw ? row.movie : answer && index.get(answer.movieId);
+    const settled = row.flaw ? row.movie : answer && index.find(answer.movieId);
     if (settled) {
       return certain(row, settled);
     }
-    const match = matchMovie(row);
+    const match = yield* matchMovie(row);
     return row.caution && !match.row.flaw
       ? doubtful(
           row,
@@ -106,10 +124,11 @@ export function* matchRows(
       : match;
   }
 
-  // Few rows a step, since the first of each year has that year's titles folded.
-  const matches = yield* withoutRuledOutGuesses(
-    yield* mapInSteps(rows, matchRow, 5),
-  );
+  const guesses: Match[] = [];
+  for (const row of rows) {
+    yield guesses.push(yield* matchRow(row)) / rows.length;
+  }
+  const matches = yield* withoutRuledOutGuesses(guesses);
   const shared = yield* contested(
     matches,
     ({ movie }) => movie.id,

@@ -1,9 +1,10 @@
 /** Matches a row that has no IMDb id. */
 import { uniqBy } from 'es-toolkit/array';
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import { hashOf } from '../../lib/random';
+import type { Task } from '../../lib/task';
 import { fold } from '../../lib/text';
-import { idApartFromNamesakes, titleKey } from '../../movies/movieId';
+import { idApartFromNamesakes } from '../../movies/movieId';
 import type { MovieResolver } from '../../movies/resolver';
 import { hasOwnLink, type FileRow } from './fileRow';
 import type { LooseTitles } from './looseTitles';
@@ -15,6 +16,7 @@ const NO_YEAR = 'The file gives no year.';
 
 interface Lookups {
   index: MovieResolver;
+  named(title: string, year: number | null): Task<Movie[]>;
   loose: LooseTitles;
   rewordingsOf(title: string, year: number): Rewordings;
 }
@@ -63,22 +65,22 @@ function matchReworded(row: FileRow, { probable, possible }: Rewordings) {
     : certain(row, row.movie);
 }
 
-export function matchByTitle(
+export function* matchByTitle(
   row: FileRow,
-  { index, loose, rewordingsOf }: Lookups,
+  lookups: Lookups,
   hasTwin: boolean,
-): Match {
+): Task<Match> {
+  const { index, loose, rewordingsOf } = lookups;
   const { title, year } = row.movie;
-  const names = namesOf(row.movie).map(titleKey);
-  const named = (inYear: number | null) =>
-    names.length === 1
-      ? index.named(names[0]!, inYear)
-      : uniqBy(
-          names.flatMap(name => index.named(name, inYear)),
-          ({ id }) => id,
-        );
+  function* named(inYear: number | null) {
+    const found: Movie[] = [];
+    for (const name of namesOf(row.movie)) {
+      found.push(...(yield* lookups.named(name, inYear)));
+    }
+    return uniqBy(found, ({ id }) => id);
+  }
 
-  const exact = named(year);
+  const exact = yield* named(year);
   if (hasTwin || exact.length > 1) {
     return doubtful(
       row,
@@ -90,13 +92,13 @@ export function matchByTitle(
   if (year === null) {
     return matchWithoutYear(row, loose);
   }
-  // The id outlives a title that the owner has corrected.
-  const known = exact[0] ?? index.get(row.movie.id);
+  // The owner may have said which movie this name means.
+  const known = exact[0] ?? index.find(row.movie.id);
   if (known) {
     return certain(row, known);
   }
   // Sites disagree about years: one counts the festival, another the release.
-  const near = named(year - 1).concat(named(year + 1));
+  const near = (yield* named(year - 1)).concat(yield* named(year + 1));
   if (near.length > 1) {
     return doubtful(
       row,

@@ -1,4 +1,4 @@
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import { partialMovie } from '../../movies/movie';
 import { deriveId } from '../../movies/movieId';
 import type { RawRow } from './fileRow';

@@ -1,10 +1,12 @@
 /** What importing each row would do. Nothing here changes any data. */
 import type { OwnData } from '../../model/data';
-import { dayOf } from '../../lib/dates';
-import type { Moment, Movie, MyRating } from '../../model/schemas';
+import { compareMoments, type Moment } from '../../lib/dates';
+import type { MyRating } from '../../model/library';
+import type { Movie } from '../../model/movie';
 import type { Rows } from '../../lib/rows';
 import { eachInSteps, type Task } from '../../lib/task';
 import { spokenStars } from '../../lib/text';
+import { seenMovies } from '../../library/diary';
 import { sentences, type Match } from './match';
 import type { Prepared } from './prepare';
 
@@ -33,13 +35,8 @@ export interface Entry {
 export type Plan = Record<Outcome, Entry[]>;
 
 /** Above zero if `a` is later. Zero if either is unknown, or a day holds both. */
-function lead(a: Moment | null, b: Moment | null) {
-  if (a === null || b === null) {
-    return 0;
-  }
-  const [first, second] = typeof a === typeof b ? [a, b] : [dayOf(a), dayOf(b)];
-  return Number(first > second) - Number(first < second);
-}
+const lead = (a: Moment | null, b: Moment | null) =>
+  a === null || b === null ? 0 : compareMoments(a, b);
 
 function settle(match: Match, choice?: Choice): Match {
   if (choice?.movie === undefined) {
@@ -118,8 +115,9 @@ function* findSpeakers(matches: Match[]) {
   return speakers;
 }
 
-function markSeen(match: Match, { ratings, hidden }: OwnData): Entry {
-  const marksSeen = !ratings.has(match.movie.id) && !hidden.has(match.movie.id);
+function markSeen(match: Match, { ratings, diary }: OwnData): Entry {
+  const marksSeen =
+    !ratings.has(match.movie.id) && !seenMovies(diary).has(match.movie.id);
   return {
     match,
     outcome: marksSeen ? 'new' : 'unchanged',

@@ -1,16 +1,16 @@
-import type { Data } from '../../model/data';
-import type { Movie } from '../../model/schemas';
+import type { OwnData } from '../../model/data';
+import type { Movie } from '../../model/movie';
 import { copyOf, type Rows } from '../../lib/rows';
 import { eachInSteps, type Task } from '../../lib/task';
 import { isImdbId } from '../../movies/movieId';
-import { reconcile } from '../../movies/reconcile';
+import { joinOwnMovies } from '../../library/normalize';
 import type { FileRow } from './fileRow';
 import type { Match } from './match';
 import { matchRows } from './matchRows';
 
 export interface Prepared {
   /** The phone's data, once it knows the movies that the file has IMDb ids for. */
-  base: Data;
+  base: OwnData;
   matches: Match[];
 }
 
@@ -21,8 +21,9 @@ export interface Prepared {
  */
 export function* prepare(
   rows: FileRow[],
-  data: Data,
+  data: OwnData,
   catalogue: Rows<Movie>,
+  now: number,
 ): Task<Prepared> {
   const movies = copyOf(data.movies);
   yield* eachInSteps(rows, ({ movie, flaw, caution, garbled }) => {
@@ -38,7 +39,7 @@ export function* prepare(
   });
   const base =
     movies.size > data.movies.size
-      ? yield* reconcile({ ...data, movies }, catalogue)
+      ? yield* joinOwnMovies({ ...data, movies }, catalogue, now)
       : data;
   return { base, matches: yield* matchRows(rows, base, catalogue) };
 }

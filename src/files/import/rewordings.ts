@@ -1,7 +1,7 @@
 /** Finds the catalogue's movie where a file words its title another way. */
 import { groupBy } from 'es-toolkit/array';
 import { memoize, once } from 'es-toolkit/function';
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import { listOf, type Rows } from '../../lib/rows';
 import { formsOf, isArticle, plainWords } from '../../movies/search/words';
 

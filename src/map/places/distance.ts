@@ -1,4 +1,4 @@
-import type { Spot } from '../../model/schemas';
+import type { Spot } from '../../model/values';
 
 export const KM_PER_DEGREE = 111.195;
 export const RADIANS = Math.PI / 180;

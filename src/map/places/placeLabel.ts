@@ -1,5 +1,6 @@
 import { minBy } from 'es-toolkit/array';
-import type { ExchangeSession, Spot } from '../../model/schemas';
+import type { ExchangeSession } from '../../model/people';
+import type { Spot } from '../../model/values';
 import { distanceKm, KM_PER_DEGREE } from './distance';
 import { loadTowns, radiusKm } from './towns';
 

@@ -1,5 +1,5 @@
 import { once } from 'es-toolkit/function';
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import { eachInSteps, runInSlices } from '../../lib/task';
 import type { MovieSource } from '../../ports/MovieSource';
 import { findMovies } from '../search/findMovies';

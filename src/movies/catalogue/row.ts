@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit/function';
 import type { Labels } from '../../model/labels';
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 
 /** One film in a shard. Lists are joined by `|`. What is unknown is empty, or 0. */
 export type Row = [

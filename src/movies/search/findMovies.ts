@@ -1,5 +1,5 @@
 import { maxBy, uniq, uniqBy } from 'es-toolkit/array';
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import type { Task } from '../../lib/task';
 import {
   readingsOf,

@@ -1,11 +1,10 @@
 import type { Data } from '../../model/data';
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import { listOf, type Rows } from '../../lib/rows';
 import type { Task } from '../../lib/task';
 import type { MovieResolver } from '../resolver';
 import { findMovies } from './findMovies';
 import { createSearchIndex } from './searchIndex';
-import { settled } from './settled';
 
 type Saved = Pick<Data, 'movies' | 'peerMovies'>;
 
@@ -45,7 +44,7 @@ export function createSavedSearch() {
     const answered = new Set(answer);
     const bestRecord = (id: string) =>
       answer
-        ? known.get(id)
+        ? known.find(id)
         : (saved.movies.get(id) ?? saved.peerMovies.get(id));
     const ranked = yield* findMovies(
       [answerIndex, savedIndex],
@@ -53,6 +52,6 @@ export function createSavedSearch() {
       movie => answered.has(movie) || bestRecord(movie.id) === movie,
     );
     // A source may have reasons for a match that cannot be seen from here.
-    return settled(known, ranked.concat(answer ?? []));
+    return known.resolveAll(ranked.concat(answer ?? []));
   };
 }

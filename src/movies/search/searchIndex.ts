@@ -1,4 +1,4 @@
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import { memoizeWeak } from '../../lib/memoize';
 import type { Task } from '../../lib/task';
 import { plainWords, withoutSpaces } from './words';

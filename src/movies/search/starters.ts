@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import { seededRandom } from '../../lib/random';
 import { rowsWhere, listOf, type Rows } from '../../lib/rows';
 

@@ -2,7 +2,7 @@ import type Geolocation from '@react-native-community/geolocation';
 import type { GeolocationResponse } from '@react-native-community/geolocation';
 import { delay } from 'es-toolkit/promise';
 import type { PlatformOSType } from 'react-native';
-import type { Spot } from '../../model/schemas';
+import type { Spot } from '../../model/values';
 import type { Locator } from '../../ports/device';
 
 const TIMEOUT_MS = 10_000;

@@ -7,7 +7,7 @@ import { Poster } from '../../components/poster/Poster';
 import { Inline, Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { Tappable } from '../../components/Tappable';
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import { dotted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData } from '../../stores/hooks';

@@ -1,7 +1,7 @@
 import Svg, { Rect } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Inline } from '../../components/Stack';
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import { counted } from '../../lib/text';
 import { palette } from '../../theme';
 

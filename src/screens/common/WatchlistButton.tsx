@@ -1,7 +1,7 @@
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { IconButton } from '../../components/IconButton';
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import { useData, useFoyer } from '../../stores/hooks';
 
 export function WatchlistButton({ movie }: { movie: Movie }) {

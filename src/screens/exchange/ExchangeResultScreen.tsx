@@ -12,7 +12,7 @@ import { PixelAvatar } from '../../components/PixelAvatar';
 import { Inline, Stack } from '../../components/Stack';
 import { StatusDot } from '../../components/StatusDot';
 import { formatDayAndTime } from '../../lib/dates';
-import type { ExchangeSession, Peer } from '../../model/schemas';
+import type { ExchangeSession, Peer } from '../../model/people';
 import { counted } from '../../lib/text';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { describePlace } from '../../map/places/placeLabel';

@@ -11,7 +11,7 @@ import { Stars } from '../../components/Stars';
 import { outgoingRatings, outgoingRow } from '../../exchange/outgoing';
 import { MAX_RATINGS } from '../../exchange/payload';
 import { formatDay } from '../../lib/dates';
-import type { MyRating } from '../../model/schemas';
+import type { MyRating } from '../../model/library';
 import { dotted, formatCount } from '../../lib/text';
 import { lostMovie } from '../../movies/movie';
 import { useData, useFoyer } from '../../stores/hooks';

@@ -48,9 +48,9 @@ export function ChoiceDialog({
           .map(movie => (
             <PressRow
               key={movie.id}
-              label={index.get(movie.id) ? movie.title : 'Keep as written'}
+              label={index.find(movie.id) ? movie.title : 'Keep as written'}
               detail={
-                index.get(movie.id)
+                index.find(movie.id)
                   ? dotted(movie.year, movie.director)
                   : 'Adds it as a new movie'
               }

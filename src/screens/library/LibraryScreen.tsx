@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Inline, Stack } from '../../components/Stack';
 import { StarHistogram } from '../../components/StarHistogram';
-import type { MyRating } from '../../model/schemas';
+import type { MyRating } from '../../model/library';
 import { counted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import {

@@ -9,8 +9,9 @@ import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { MovieRow } from '../../components/ListRow';
 import { SwipeToRemove } from '../../components/SwipeToRemove';
-import { formatDay } from '../../lib/dates';
-import type { Moment, Movie, WatchlistItem } from '../../model/schemas';
+import { formatDay, type Moment } from '../../lib/dates';
+import type { WatchlistItem } from '../../model/library';
+import type { Movie } from '../../model/movie';
 import { useAppNavigation } from '../../navigation/routes';
 import {
   keyOfEntry,

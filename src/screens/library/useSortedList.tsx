@@ -8,7 +8,7 @@ import { Inline, Stack } from '../../components/Stack';
 import { QueryField } from '../../components/TextField';
 import type { Rows } from '../../lib/rows';
 import { sortAndFilter, type Order } from '../../library/sortAndFilter';
-import { useData } from '../../stores/hooks';
+import { useResolver } from '../../stores/hooks';
 import { useLagging } from '../common/useLagging';
 
 /** A list's entries, with the controls that filter and sort them. */
@@ -20,7 +20,7 @@ export function useSortedList<
   orders: Record<Name | 'recent', Order<NoInfer<Row>>>,
   filterLabel: string,
 ) {
-  const movies = useData(data => data.movies);
+  const movies = useResolver();
   const [typed, setTyped] = useState('');
   const [sort, setSort] = useState<Name | 'recent'>('recent');
   const [choosing, setChoosing] = useState(false);

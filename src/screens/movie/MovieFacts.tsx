@@ -4,7 +4,7 @@ import { Poster } from '../../components/poster/Poster';
 import { Inline, Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { useLargeText } from '../../components/useLargeText';
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import { dotted } from '../../lib/text';
 
 const LONG_TITLE = 45;

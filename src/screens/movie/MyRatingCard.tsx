@@ -5,19 +5,17 @@ import { RowCard, Section } from '../../components/Card';
 import { PressRow, SwitchRow } from '../../components/CardRows';
 import { Stack } from '../../components/Stack';
 import { StarPicker } from '../../components/StarPicker';
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import { formatDay } from '../../lib/dates';
 import { dotted, spokenStars } from '../../lib/text';
 import { useData, useFoyer } from '../../stores/hooks';
 import { space } from '../../theme';
-import { useState } from 'react';
+import { useShareChoice } from '../common/useShareChoice';
 
 export function MyRatingCard({ movie }: { movie: Movie }) {
   const { library } = useFoyer();
   const rating = useData(data => data.ratings.get(movie.id));
-  const [willShare, setWillShare] = useState(
-    useData(data => data.profile.defaultShare),
-  );
+  const { willShare, choice, choose } = useShareChoice(movie.id);
   const shared = rating?.shared ?? willShare;
   return (
     <Section title="Your rating">
@@ -26,7 +24,7 @@ export function MyRatingCard({ movie }: { movie: Movie }) {
           <StarPicker
             label="Your rating"
             stars={rating?.stars}
-            onPick={stars => library.rate(movie, stars, willShare)}
+            onPick={stars => library.rate(movie, stars, choice)}
           />
           <AppText variant="small" tone="soft" centered>
             {rating
@@ -42,7 +40,7 @@ export function MyRatingCard({ movie }: { movie: Movie }) {
           detail={shared ? 'Sent when you exchange' : 'Never leaves this phone'}
           on={shared}
           onChange={on =>
-            rating ? library.setShared([movie.id], on) : setWillShare(on)
+            rating ? library.setShared([movie.id], on) : choose(on)
           }
         />
         {rating && (

@@ -1,16 +1,15 @@
-import { useEffect, useMemo } from 'react';
-import { lostMovie } from '../../movies/movie';
+import { useEffect, useState } from 'react';
 import { useFoyer, useResolver } from '../../stores/hooks';
 
-/** The best facts there are, followed if the movie turns out to have another id. */
+/** The best facts there are. The last ones stay if the movie leaves the phone while it is open. */
 export function useMovie(movieId: string) {
   const { movies } = useFoyer();
-  const index = useResolver();
-  const opened = useMemo(
-    () => movies.index().get(movieId) ?? lostMovie(movieId),
-    [movies, movieId],
-  );
-  const movie = index.settled(opened);
+  const resolver = useResolver();
+  const [last, setLast] = useState(() => resolver.get(movieId));
+  const movie = resolver.find(movieId) ?? last;
+  if (movie !== last) {
+    setLast(movie);
+  }
 
   useEffect(() => {
     if (movie.fetchedAt === null) {

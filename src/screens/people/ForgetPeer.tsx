@@ -4,7 +4,7 @@ import { RowCard, Section } from '../../components/Card';
 import { PressRow } from '../../components/CardRows';
 import { Dialog } from '../../components/Dialog';
 import { TickBox } from '../../components/TickBox';
-import type { Peer } from '../../model/schemas';
+import type { Peer } from '../../model/people';
 import { counted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { ratingsOf } from '../../people/ratingsOf';

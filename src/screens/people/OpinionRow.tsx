@@ -4,7 +4,6 @@ import { MovieRow } from '../../components/ListRow';
 import { Inline } from '../../components/Stack';
 import { Stars } from '../../components/Stars';
 import { spokenStars } from '../../lib/text';
-import { lostMovie } from '../../movies/movie';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Opinions } from '../../people/comparison';
 import { useResolver } from '../../stores/hooks';
@@ -16,7 +15,7 @@ export const OpinionRow = memo(function OpinionRowOf({
   mine,
 }: Opinions) {
   const navigation = useAppNavigation();
-  const movie = useResolver().get(movieId) ?? lostMovie(movieId);
+  const movie = useResolver().get(movieId);
   return (
     <MovieRow
       movie={movie}

@@ -2,7 +2,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useMemo, useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Segments } from '../../components/Segments';
-import type { Peer } from '../../model/schemas';
+import type { Peer } from '../../model/people';
 import type { ScreenProps } from '../../navigation/routes';
 import { sessionsWith } from '../../people/meetings';
 import { useData } from '../../stores/hooks';

@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Stack } from '../../components/Stack';
 import { QueryField } from '../../components/TextField';
-import type { PeerRating } from '../../model/schemas';
+import type { PeerRating } from '../../model/people';
 import { counted } from '../../lib/text';
 import { ratingsOf } from '../../people/ratingsOf';
 import {
@@ -15,7 +15,7 @@ import {
   libraryOrders,
   type Order,
 } from '../../library/sortAndFilter';
-import { useData } from '../../stores/hooks';
+import { useData, useResolver } from '../../stores/hooks';
 import { palette, space } from '../../theme';
 import { useLagging } from '../common/useLagging';
 import { NoMatches } from '../common/NoMatches';
@@ -31,7 +31,7 @@ const ORDERS = {
 export function PeerRatings({ peerId }: { peerId: string }) {
   const theirs = useData(data => ratingsOf(data, peerId));
   const mine = useData(data => data.ratings);
-  const movies = useData(data => data.peerMovies);
+  const movies = useResolver();
   const [typed, setTyped] = useState('');
   const [order, setOrder] = useState<keyof typeof ORDERS>('best');
   const query = useLagging(typed);

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { formatDayAndTime } from '../../lib/dates';
-import type { ExchangeSession } from '../../model/schemas';
+import type { ExchangeSession } from '../../model/people';
 import { dotted, formatCount } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { describePlace, spotOf } from '../../map/places/placeLabel';

@@ -2,7 +2,7 @@ import { AppText } from '../../components/AppText';
 import { PixelAvatar } from '../../components/PixelAvatar';
 import { Inline, Stack } from '../../components/Stack';
 import { formatDay } from '../../lib/dates';
-import type { ExchangeSession, Peer } from '../../model/schemas';
+import type { ExchangeSession, Peer } from '../../model/people';
 import { counted, dotted } from '../../lib/text';
 import { ratingsOf } from '../../people/ratingsOf';
 import { useData } from '../../stores/hooks';

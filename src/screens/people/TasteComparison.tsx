@@ -12,16 +12,17 @@ import { StarPlot } from './StarPlot';
 export function TasteComparison({ peerId }: { peerId: string }) {
   const index = useResolver();
   const ratings = useData(data => data.ratings);
+  const diary = useData(data => data.diary);
   const hidden = useData(data => data.hidden);
   const theirs = useData(data => ratingsOf(data, peerId));
   const { tallies, favourites, disagreements, unseen } = useMemo(
     () =>
       compareTastes(
-        { ratings, hidden },
+        { ratings, hidden, diary },
         theirs,
-        id => index.get(id)?.popularity ?? 0,
+        id => index.get(id).popularity ?? 0,
       ),
-    [ratings, hidden, theirs, index],
+    [ratings, hidden, diary, theirs, index],
   );
 
   return theirs.size === 0 ? (

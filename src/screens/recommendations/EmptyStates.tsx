@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import type { Algorithm } from '../../model/schemas';
+import type { Algorithm } from '../../model/runs';
 import { counted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { MIN_RATINGS, type Shortfall } from '../../recommend/needs';

@@ -1,17 +1,14 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useMemo } from 'react';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { MovieRow } from '../../components/ListRow';
-import type { HiddenMovie } from '../../model/schemas';
+import type { HiddenMovie } from '../../model/library';
 import { listOf } from '../../lib/rows';
-import { lostMovie } from '../../movies/movie';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData, useFoyer, useResolver } from '../../stores/hooks';
 import { PushedScreen } from '../common/Screen';
-import { HIDING_REASONS } from './wording';
 
 export function HiddenMoviesScreen() {
   const hidden = useData(data => data.hidden);
@@ -25,7 +22,7 @@ export function HiddenMoviesScreen() {
         <EmptyState
           icon={EyeOff}
           title="Nothing hidden"
-          text="Hide a pick that you have seen or don't want, and it stays out of your lists. You can bring it back here."
+          text="Hide a pick that you don't want, and it stays out of your lists. You can bring it back here."
         />
       ) : (
         <List
@@ -38,14 +35,13 @@ export function HiddenMoviesScreen() {
   );
 }
 
-function HiddenRow({ movieId, reason }: HiddenMovie) {
+function HiddenRow({ movieId }: HiddenMovie) {
   const navigation = useAppNavigation();
   const { library } = useFoyer();
-  const movie = useResolver().get(movieId) ?? lostMovie(movieId);
+  const movie = useResolver().get(movieId);
   return (
     <MovieRow
       movie={movie}
-      spoken={HIDING_REASONS[reason]}
       onPress={() => navigation.navigate('MovieDetail', { movieId })}
       trailing={
         <Button
@@ -53,13 +49,9 @@ function HiddenRow({ movieId, reason }: HiddenMovie) {
           spoken={`Unhide ${movie.title}`}
           variant="plain"
           compact
-          onPress={() => library.unhide(movieId)}
+          onPress={() => library.unhide(movie)}
         />
       }
-    >
-      <AppText variant="small" tone="quiet">
-        {HIDING_REASONS[reason]}
-      </AppText>
-    </MovieRow>
+    />
   );
 }

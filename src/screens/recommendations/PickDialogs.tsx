@@ -6,9 +6,9 @@ import { PressRow } from '../../components/CardRows';
 import { Dialog } from '../../components/Dialog';
 import { StarPicker } from '../../components/StarPicker';
 import { TickBox } from '../../components/TickBox';
-import type { HiddenMovie, Movie } from '../../model/schemas';
-import { useData, useFoyer } from '../../stores/hooks';
-import { HIDING_REASONS } from './wording';
+import type { Movie } from '../../model/movie';
+import { useFoyer } from '../../stores/hooks';
+import { useShareChoice } from '../common/useShareChoice';
 
 interface Props {
   movie: Movie;
@@ -19,13 +19,11 @@ interface Props {
 export function RateDialog({ movie, onClose }: Props) {
   const { library } = useFoyer();
   const [stars, setStars] = useState(0);
-  const [shared, setShared] = useState(
-    useData(data => data.profile.defaultShare),
-  );
+  const { willShare, choice, choose } = useShareChoice(movie.id);
 
   function save() {
     onClose();
-    library.rate(movie, stars, shared);
+    library.rate(movie, stars, choice);
   }
 
   return (
@@ -35,7 +33,7 @@ export function RateDialog({ movie, onClose }: Props) {
       onDismiss={onClose}
     >
       <StarPicker label="Your rating" stars={stars} onPick={setStars} />
-      <TickBox label="Share with peers" ticked={shared} onChange={setShared} />
+      <TickBox label="Share with peers" ticked={willShare} onChange={choose} />
     </Dialog>
   );
 }
@@ -43,9 +41,9 @@ export function RateDialog({ movie, onClose }: Props) {
 export function HideDialog({ movie, onClose }: Props) {
   const { library } = useFoyer();
 
-  function hide(reason: HiddenMovie['reason']) {
+  function choose(action: (movie: Movie) => void) {
     onClose();
-    library.hide(movie, reason);
+    action(movie);
   }
 
   return (
@@ -58,13 +56,13 @@ export function HideDialog({ movie, onClose }: Props) {
       <RowCard>
         <PressRow
           icon={Eye}
-          label={HIDING_REASONS.seen}
-          onPress={() => hide('seen')}
+          label="Seen it"
+          onPress={() => choose(library.markSeen)}
         />
         <PressRow
           icon={ThumbsDown}
-          label={HIDING_REASONS.uninterested}
-          onPress={() => hide('uninterested')}
+          label="Not interested"
+          onPress={() => choose(library.hide)}
         />
       </RowCard>
     </Dialog>

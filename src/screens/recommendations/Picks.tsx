@@ -6,7 +6,8 @@ import { Section } from '../../components/Card';
 import { Loading } from '../../components/Loading';
 import { Stack } from '../../components/Stack';
 import { formatDayAndTime } from '../../lib/dates';
-import type { Movie, RecommendationRun } from '../../model/schemas';
+import type { RecommendationRun } from '../../model/runs';
+import type { Movie } from '../../model/movie';
 import { counted, dotted } from '../../lib/text';
 import { ratesAllAlike } from '../../recommend/needs';
 import { useData, useResolver } from '../../stores/hooks';
@@ -16,6 +17,7 @@ import {
 } from '../../stores/recommendationHooks';
 import { palette, space } from '../../theme';
 import { NothingToSuggest } from './EmptyStates';
+import { seenMovies } from '../../library/diary';
 import { HideDialog, RateDialog } from './PickDialogs';
 import { PickRow } from './PickRow';
 
@@ -24,17 +26,21 @@ export function Picks({ run }: { run: RecommendationRun }) {
   const index = useResolver();
   const settled = useCatalogueSettled();
   const ratings = useData(data => data.ratings);
+  const seen = useData(data => seenMovies(data.diary));
   const hidden = useData(data => data.hidden);
   const [rating, setRating] = useState<Movie | null>(null);
   const [hiding, setHiding] = useState<Movie | null>(null);
 
-  if (!settled && run.items.some(({ movieId }) => !index.get(movieId))) {
+  if (!settled && run.items.some(({ movieId }) => !index.find(movieId))) {
     return <Loading text="Opening your last list…" />;
   }
 
   const picks = run.items.flatMap(item => {
-    const movie = index.get(item.movieId);
-    return movie && !ratings.has(movie.id) && !hidden.has(movie.id)
+    const movie = index.find(item.movieId);
+    return movie &&
+      !ratings.has(movie.id) &&
+      !hidden.has(movie.id) &&
+      !seen.has(movie.id)
       ? [{ item, movie }]
       : [];
   });

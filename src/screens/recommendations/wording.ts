@@ -3,11 +3,6 @@ export const CANDIDATE_NAMES = {
   longShots: 'Long shots',
 };
 
-export const HIDING_REASONS = {
-  seen: 'Seen it',
-  uninterested: 'Not interested',
-};
-
 export const ALGORITHM_SUMMARIES = {
   ucf: 'Finds the people who rate most like you, and predicts your stars from theirs.',
   content:

@@ -1,24 +1,33 @@
 import { View } from 'react-native';
 import { Dialog } from '../../components/Dialog';
 import { MovieRow } from '../../components/ListRow';
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 
 export function NamesakeDialog({
   namesakes,
+  correcting,
   onChoose,
-  onAddAnother,
+  onKeepApart,
   onDismiss,
 }: {
   namesakes: Movie[];
-  onChoose: (movieId: string) => void;
-  onAddAnother: () => void;
+  correcting: boolean;
+  onChoose: (movie: Movie) => void;
+  onKeepApart: () => void;
   onDismiss: () => void;
 }) {
   return (
     <Dialog
       title={namesakes.length > 1 ? 'Is it one of these?' : 'Is it this one?'}
-      text="Foyer already knows that title and year. Tap the movie you mean, or add yours as a different one."
-      confirm={{ label: 'Add mine', onPress: onAddAnother }}
+      text={
+        correcting
+          ? 'Tap it to make the two one movie. If you rated both, your later stars stay, and private stays private.'
+          : 'Tap the movie you mean, or add yours as a different one.'
+      }
+      confirm={{
+        label: correcting ? 'Keep apart' : 'Add mine',
+        onPress: onKeepApart,
+      }}
       onDismiss={onDismiss}
       insistent
     >
@@ -27,7 +36,7 @@ export function NamesakeDialog({
           <MovieRow
             key={movie.id}
             movie={movie}
-            onPress={() => onChoose(movie.id)}
+            onPress={() => onChoose(movie)}
           />
         ))}
       </View>

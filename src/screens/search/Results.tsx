@@ -11,7 +11,7 @@ import { Loading } from '../../components/Loading';
 import { Inline, Stack } from '../../components/Stack';
 import { Stars } from '../../components/Stars';
 import { Tag } from '../../components/Tag';
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import { spokenStars } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { MAX_RESULTS } from '../../movies/search/findMovies';

@@ -9,7 +9,7 @@ import { Poster } from '../../components/poster/Poster';
 import { Stack } from '../../components/Stack';
 import { StarPicker } from '../../components/StarPicker';
 import { Tappable } from '../../components/Tappable';
-import type { Movie } from '../../model/schemas';
+import type { Movie } from '../../model/movie';
 import { dotted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';

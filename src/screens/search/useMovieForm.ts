@@ -5,6 +5,7 @@ import {
 import { isEqual } from 'es-toolkit/predicate';
 import { useEffect, useRef, useState } from 'react';
 import { z } from 'zod';
+import type { Movie } from '../../model/movie';
 import {
   draftOf,
   draftSchema,
@@ -20,7 +21,7 @@ export function useMovieForm(start: AppRoutes['MovieForm']) {
   const navigation = useAppNavigation();
   const { search, movies } = useFoyer();
   const [original] = useState(() =>
-    'movieId' in start ? movies.index().get(start.movieId) : undefined,
+    'movieId' in start ? movies.resolver().get(start.movieId) : undefined,
   );
   const untouched = draftOf(original ?? ('title' in start ? start : {}));
   const [draft, setDraft] = useState(untouched);
@@ -67,8 +68,19 @@ export function useMovieForm(start: AppRoutes['MovieForm']) {
       ),
     namesakeQuestion: outcome?.kind === 'ask' && {
       namesakes: outcome.namesakes,
-      onChoose: (id: string) => setOutcome({ kind: 'open', movieId: id }),
-      onAddAnother: () => submit(search.addAnother),
+      correcting: original !== undefined,
+      onChoose: (movie: Movie) =>
+        original
+          ? submit(() =>
+              search.joinMovies(original, movie, { isCorrection: true }),
+            )
+          : setOutcome({ kind: 'open', movieId: movie.id }),
+      onKeepApart: () =>
+        submit(facts =>
+          original
+            ? search.correctApart(original, facts)
+            : search.addAnother(facts),
+        ),
       onDismiss: () => setOutcome(null),
     },
     discardQuestion: wayOut && {

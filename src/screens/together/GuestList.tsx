@@ -10,7 +10,7 @@ import { PixelAvatar } from '../../components/PixelAvatar';
 import { Stack } from '../../components/Stack';
 import { QueryField } from '../../components/TextField';
 import { TickBox } from '../../components/TickBox';
-import type { Peer } from '../../model/schemas';
+import type { Peer } from '../../model/people';
 import { listOf } from '../../lib/rows';
 import { counted, fold } from '../../lib/text';
 import { useCollectedReady, useData, useFoyer } from '../../stores/hooks';

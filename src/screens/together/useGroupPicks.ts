@@ -1,7 +1,9 @@
-import { useEffect, useState } from 'react';
+import { pick } from 'es-toolkit/object';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
-import type { Evening, GroupPick } from '../../recommend/together';
-import { useData, useFoyer } from '../../stores/hooks';
+import { useShallow } from 'zustand/react/shallow';
+import type { GroupPick } from '../../recommend/together';
+import { useData, useFoyer, useJob } from '../../stores/hooks';
 
 export type Outcome = GroupPick[] | 'computing' | 'failed';
 
@@ -9,18 +11,23 @@ export type Outcome = GroupPick[] | 'computing' | 'failed';
 export function useGroupPicks(): Outcome {
   const { together } = useFoyer();
   const evening = useStore(together.state);
-  const ratings = useData(data => data.ratings);
-  const hidden = useData(data => data.hidden);
-  const peerRatings = useData(data => data.peerRatings);
-  const [found, setFound] = useState<{ evening: Evening; outcome: Outcome }>();
-
-  useEffect(() => {
-    const work = new AbortController();
-    const settle = (outcome: Outcome) =>
-      work.signal.aborted || setFound({ evening, outcome });
-    together.findMovies(work.signal).then(settle, () => settle('failed'));
-    return () => work.abort();
-  }, [together, evening, ratings, hidden, peerRatings]);
-
-  return found?.evening === evening ? found.outcome : 'computing';
+  const inputs = useData(
+    useShallow(data =>
+      pick(data, ['ratings', 'hidden', 'diary', 'peerRatings']),
+    ),
+  );
+  const { result, failed } = useJob(
+    useCallback(
+      async signal => ({
+        evening,
+        inputs,
+        picks: await together.findMovies(signal),
+      }),
+      [together, evening, inputs],
+    ),
+  );
+  if (failed) {
+    return 'failed';
+  }
+  return result?.evening === evening ? result.picks : 'computing';
 }

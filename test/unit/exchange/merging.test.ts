@@ -94,11 +94,10 @@ test.each([
       [ana, bo, 5, 3],
       [bo, ana, 3, 5],
     ]) {
-      expect(
-        phone.movies.index().named('De Noorderlingen', 1992),
-      ).toMatchObject([{ id: ofBo.id }]);
-      expect(phone.data.get().ratings.get(ofBo.id).stars).toBe(mine);
-      expect(starsFrom(phone, idOf(other))[ofBo.id]).toBe(theirs);
+      const { id } = phone.movies.resolver().get('denoorderlingen-1992');
+      expect(phone.movies.resolver().get(ofBo.id).id).toBe(id);
+      expect(phone.data.get().ratings.get(id).stars).toBe(mine);
+      expect(starsFrom(phone, idOf(other))[id]).toBe(theirs);
     }
     const unchanged = { receivedCount: 2, newCount: 0, updatedCount: 0 };
     expect(again).toMatchObject([unchanged, unchanged]);
@@ -145,7 +144,7 @@ test("the catalogue's facts beat a peer's, and no URL is taken", async () => {
 test('a movie received while the source was offline is enriched later', async () => {
   const { ana, bo } = await pair({ conditions: { sourceOffline: true } });
   await swap(ana, bo);
-  expect(ana.movies.index().get(alien.id)).toMatchObject({
+  expect(ana.movies.resolver().get(alien.id)).toMatchObject({
     title: 'Alien',
     genres: alien.genres,
     director: '',
@@ -153,7 +152,7 @@ test('a movie received while the source was offline is enriched later', async ()
 
   ana.conditions.sourceOffline = false;
   await ana.movies.enrich(alien.id);
-  expect(ana.movies.index().get(alien.id).director).toBe('Ridley Scott');
+  expect(ana.movies.resolver().get(alien.id).director).toBe('Ridley Scott');
 });
 
 test('ratings, movies, peer and session need only one write', async () => {

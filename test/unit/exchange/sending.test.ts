@@ -24,7 +24,7 @@ async function roundTrip(opinions) {
   const parcel = await runInSlices(pack(libraryOf(opinions), sender, 0));
   return {
     ...parcel,
-    rows: await runInSlices(unpack(parcel.bytes, sender.peerId)),
+    rows: (await runInSlices(unpack(parcel.bytes, sender.peerId))).ratings,
   };
 }
 
@@ -47,7 +47,7 @@ test('before encryption, what is sent is an alias, an ID and the shared ratings,
         ...those('shared').map(movie => ana.library.rate(movie, 4, true)),
         ...those('private').map(movie => ana.library.rate(movie, 1, false)),
         ...those('saved').map(movie => ana.library.addToWatchlist(movie)),
-        ...those('hidden').map(movie => ana.library.hide(movie, 'seen')),
+        ...those('hidden').map(movie => ana.library.hide(movie)),
       ]);
       const opinions = those('collected').map(movie => ({ movie, stars: 2 }));
       await ana.data.changeAll(data =>

@@ -46,7 +46,7 @@ test('a derived id and the one IMDb id of that title and year become one movie e
   const phone = await startPhone({ conditions: { sourceOffline: true } });
   const sketch = typed('amelie', 2001);
   await phone.library.addToWatchlist(sketch);
-  await phone.library.hide(sketch, 'seen');
+  await phone.library.hide(sketch);
   await phone.data.changeAll(data =>
     withMeetings(
       withRatings(data, [
@@ -76,7 +76,6 @@ test('a derived id and the one IMDb id of that title and year become one movie e
     data.watchlist,
     data.hidden,
     data.movies,
-    data.peerMovies,
     bens,
   ]) {
     expect([...rows.keys()]).toEqual([amelie.id]);
@@ -88,7 +87,7 @@ test('a derived id and the one IMDb id of that title and year become one movie e
   expect(bens.get(amelie.id).stars).toBe(4);
 });
 
-test('ratings under an original title and a title both reach the IMDb id', async () => {
+test('ratings under an original title and a title both reach the catalogue’s film', async () => {
   const original = typed('De Noorderlingen', 1992);
   const listed = {
     ...typed('The Northerners', 1992),
@@ -99,10 +98,9 @@ test('ratings under an original title and a title both reach the IMDb id', async
   await phone.library.rate(original, 5, false);
   await phone.library.rate(listed, 5, true);
   await phone.library.addToWatchlist(identified);
-  await phone.data.changeAll(phone.movies.reconciled);
 
   expect([...phone.data.get().ratings.values()]).toMatchObject([
-    { movieId: identified.id, shared: false },
+    { movieId: listed.id, shared: false },
   ]);
 });
 
@@ -111,18 +109,19 @@ test('a title that two IMDb movies share that year is joined to neither', async 
     source: fixedSource([amelie, { ...amelie, id: 'tt7654321' }]),
   });
   const sketch = typed('Amélie', 2001);
-  expect(phone.movies.index().canonicalId(sketch)).toBe(sketch.id);
+  await phone.library.rate(sketch, 4);
+  expect([...phone.data.get().ratings.keys()]).toEqual([sketch.id]);
 });
 
 test('an original title finds its movie, and a namesake kept apart stays apart', async () => {
   const originalTitle = "Le Fabuleux Destin d'Amélie Poulain";
-  const index = (
-    await startPhone({ source: fixedSource([{ ...amelie, originalTitle }]) })
-  ).movies.index();
+  const phone = await startPhone({
+    source: fixedSource([{ ...amelie, originalTitle }]),
+  });
   const id = idApartFromNamesakes(deriveId('Amélie', 2001), '2');
-
-  expect(index.canonicalId(typed(originalTitle, 2001))).toBe(amelie.id);
-  expect(index.canonicalId({ id, title: 'Amélie', year: 2001 })).toBe(id);
+  await phone.library.rate(typed(originalTitle, 2001), 4);
+  await phone.library.rate({ ...typed('Amélie', 2001), id }, 4);
+  expect([...phone.data.get().ratings.keys()]).toEqual([amelie.id, id]);
 });
 
 test("a sketched movie gains the source's facts once it can be reached", async () => {

@@ -10,6 +10,6 @@ test('settings lost to damage come back as the ones that reveal least', async ()
     peerId: data.get().profile.peerId,
     defaultShare: false,
     captureLocation: false,
-    mapStyle: 'offline',
+    mapStyle: null,
   });
 });

@@ -43,7 +43,7 @@ test('a comparison finds favourites, quarrels and what to see next', () => {
   const ratings = rated(4, 5, 5, 1, 3, 3);
   const theirs = rated(4, 4.5, 3.5, 5, 4, 4, 4, 5, 5, 5, 3.5);
   const found = compareTastes(
-    { ratings, hidden: new Map([['m9', {}]]) },
+    { ratings, diary: new Map(), hidden: new Map([['m9', {}]]) },
     theirs,
     id => (id === 'm8' ? 4 : 1),
   );

@@ -1,4 +1,4 @@
-import { finish } from '../../../bench/recommend/finish';
+import { finish } from '../../../scripts/finish';
 import { newOwner } from '../../../src/people/newOwner';
 import { nothingCollected } from '../../../src/model/data';
 import { seededRandom } from '../../../src/lib/random';

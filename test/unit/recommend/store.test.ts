@@ -122,7 +122,7 @@ test('a list goes out of date with ratings and hidden movies, not the watchlist'
 
   await phone.library.rate(club.own[0].movie, 0.5);
   digests.push(digest());
-  await phone.library.hide(film('Seen'), 'seen');
+  await phone.library.hide(film('Seen'));
   digests.push(digest());
   const peers = { 'Peer 0': [{ ...club.peers['Peer 0'][0], stars: 1, at: 2 }] };
   await phone.data.changeAll(data => withClub(data, { own: [], peers }));

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit/math';
-import { STAR_STEPS } from '../../../src/model/schemas';
+import { STAR_STEPS } from '../../../src/model/values';
 import { manyFilms } from '../../stand-ins/movies';
 import { withMeetings, withRatings } from '../../support/history';
 

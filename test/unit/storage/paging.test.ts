@@ -1,9 +1,10 @@
 import fc from '../../support/fastCheck';
-import { STAR_STEPS } from '../../../src/model/schemas';
+import { STAR_STEPS } from '../../../src/model/values';
 import { rowsWhere } from '../../../src/lib/rows';
 import { films, manyFilms } from '../../stand-ins/movies';
 import { withRatings } from '../../support/history';
 import { startPhone } from '../../support/phone';
+import { addAndRate, facts } from '../library/owner';
 import { digest, lifeOf } from './lifeOf';
 
 test('a fresh install has no movies, and keeps its peer ID', async () => {
@@ -92,4 +93,14 @@ test('any run of additions, changes and removals reads back the same', async () 
     },
   );
   await fc.assert(property, { numRuns: 25 });
+});
+
+test('an optional field that a row lacks reads back as missing', async () => {
+  const phone = await startPhone();
+  await addAndRate(phone, facts('Abel', 1986), 4);
+  await phone.library.rate(manyFilms(1)[0], 3);
+  const restarted = await startPhone({ disk: phone.disk });
+  expect(phone.disk.get('ratings/all/0a')).toContain('null]');
+  expect(restarted.data.state.getState().trouble).toBeNull();
+  expect(digest(restarted)).toBe(digest(phone));
 });

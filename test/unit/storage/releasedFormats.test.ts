@@ -2,8 +2,31 @@ import { listOf } from '../../../src/lib/rows';
 import format1 from '../../fixtures/stores/format-1.json';
 import { startPhone } from '../../support/phone';
 
-test('a store of format 1 opens whole', async () => {
-  const phone = await startPhone({ disk: new Map(Object.entries(format1)) });
+const formatsOn = disk =>
+  new Set([...disk.values()].flatMap(text => JSON.parse(text).format ?? []));
+
+test.each([0, 1, 2, Infinity])(
+  'a store of format 1 opens whole, though the app is killed after %d writes',
+  async writesLeft => {
+    const disk = new Map(Object.entries(format1));
+    expectWhole(await startPhone({ disk, writesLeft }));
+    expect(formatsOn(disk).size).toBe(1);
+    expectWhole(await startPhone({ disk }));
+    expect(formatsOn(disk)).toEqual(new Set([2]));
+    expectWhole(await startPhone({ disk }));
+  },
+);
+
+test('an upgrade that could not be written goes out with the next change', async () => {
+  const disk = new Map(Object.entries(format1));
+  const phone = await startPhone({ disk, writesLeft: 0 });
+  phone.storage.writesLeft = 1;
+  await phone.profile.prefer({ defaultShare: false });
+  expect(formatsOn(disk)).toEqual(new Set([2]));
+  expectWhole(await startPhone({ disk }));
+});
+
+function expectWhole(phone) {
   const data = phone.data.get();
   const [ben] = listOf(data.peers);
 
@@ -11,6 +34,7 @@ test('a store of format 1 opens whole', async () => {
   expect(data.profile).toMatchObject({
     alias: 'Ana 🎬',
     diagnosticsOptIn: true,
+    mapStyle: null,
   });
   expect(
     listOf(data.ratings).map(({ movieId, stars, shared }) => [
@@ -34,10 +58,10 @@ test('a store of format 1 opens whole', async () => {
   expect(listOf(data.sessions)).toMatchObject([
     { state: 'done', placeLabel: 'Berlin', sentCount: 4 },
   ]);
-  const { watchlist, hidden, importMatches, peerMovies, runs, log } = data;
+  const { watchlist, diary, importMatches, peerMovies, runs, log } = data;
   expect(
-    [watchlist, hidden, importMatches, peerMovies, runs, log].map(
+    [watchlist, diary, importMatches, peerMovies, runs, log].map(
       rows => rows.size,
     ),
   ).toEqual([1, 1, 1, 8, 1, 3]);
-});
+}

@@ -1,5 +1,5 @@
 import fc from '../../../support/fastCheck';
-import { STAR_STEPS } from '../../../../src/model/schemas';
+import { STAR_STEPS } from '../../../../src/model/values';
 import { rowsBy } from '../../../../src/lib/rows';
 import { cleanText } from '../../../../src/lib/text';
 import { partialMovie } from '../../../../src/movies/movie';
@@ -42,6 +42,7 @@ export const anyCollections = record({
     record({
       movieId,
       stars,
+      revision: fc.nat(),
       ratedAt: fc.option(moment),
       updatedAt: instant,
       shared: fc.boolean(),
@@ -53,7 +54,25 @@ export const anyCollections = record({
     record({
       movieId,
       hiddenAt: instant,
-      reason: fc.constantFrom('seen', 'uninterested'),
+    }),
+  ),
+  diary: rows(
+    'id',
+    record({
+      id: uuid,
+      movieId,
+      watchedOn: fc.option(fc.constant('2019-03-01')),
+      note: text,
+      rewatch: fc.boolean(),
+    }),
+  ),
+  clubs: rows(
+    'id',
+    record({
+      id: uuid,
+      name: text,
+      memberIds: fc.array(uuid, { maxLength: 2 }),
+      createdAt: instant,
     }),
   ),
   movies: rows('id', movie),

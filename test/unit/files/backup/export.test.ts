@@ -39,6 +39,7 @@ test('the export is JSON with plain records and ISO dates, and no secret key', a
       movieId: films.matrix.id,
       stars: 4.5,
       shared: false,
+      revision: 1,
       ratedAt: time,
       updatedAt: time,
     },

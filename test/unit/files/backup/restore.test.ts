@@ -1,19 +1,19 @@
 import fc from '../../../support/fastCheck';
+import { omit } from 'es-toolkit/object';
+import { mapRows } from '../../../../src/lib/rows';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { films, manyFilms } from '../../../stand-ins/movies';
 import { peerIdFor, withMeetings } from '../../../support/history';
 import { startPhone } from '../../../support/phone';
-import { pick, stepOf } from '../import/reading';
+import { stepOf } from '../import/reading';
+import { lastFile, PASSPHRASE, restore } from '../../library/owner';
 import { anyCollections, anyPreferences } from './anyData';
 
-const PASSPHRASE = 'café after the late show';
 const released = name =>
   readFileSync(join(__dirname, '../../../fixtures/backups', name), 'utf8');
 const plain = released('export-v1.txt');
 const encrypted = released('backup-v1.txt');
-
-const lastFile = phone => phone.files.shared.at(-1).pieces.join('');
 
 function edited(file, edit) {
   const json = JSON.parse(file);
@@ -21,12 +21,12 @@ function edited(file, edit) {
   return JSON.stringify(json, null, 2);
 }
 
-async function restore(phone, file, passphrase = PASSPHRASE) {
-  await pick(phone, file);
-  await phone.imports.unlock(passphrase);
-  await phone.imports.restore();
-  return stepOf(phone);
-}
+/** A restore gives out versions of its own, and leaves outdated lists behind. */
+const contentOf = ({ profile, ratings, runs: _, ...rest }) => ({
+  ...rest,
+  profile: omit(profile, ['epoch', 'lastUpdatedAt', 'lastRevision']),
+  ratings: mapRows(ratings, rating => omit(rating, ['updatedAt', 'revision'])),
+});
 
 test("export then restore returns the same data, under the new phone's own peer ID", () =>
   fc.assert(
@@ -46,11 +46,13 @@ test("export then restore returns the same data, under the new phone's own peer 
           name: 'restored',
           withIdentity: false,
         });
-        expect(fresh.data.get()).toEqual({
-          ...old.data.get(),
-          identity,
-          profile: { ...old.data.get().profile, peerId: profile.peerId },
-        });
+        expect(contentOf(fresh.data.get())).toEqual(
+          contentOf({
+            ...old.data.get(),
+            identity,
+            profile: { ...old.data.get().profile, peerId: profile.peerId },
+          }),
+        );
       },
     ),
     { numRuns: 25 },
@@ -76,9 +78,9 @@ test('an encrypted backup shows nothing, and moves everything with the identity 
   const { writes } = fresh.storage;
   await restore(fresh, lastFile(old), `${PASSPHRASE.normalize('NFD')} `);
   expect(fresh.storage.writes).toBe(writes + 1);
-  expect((await startPhone({ disk: fresh.disk })).data.get()).toEqual(
-    old.data.get(),
-  );
+  expect(
+    contentOf((await startPhone({ disk: fresh.disk })).data.get()),
+  ).toEqual(contentOf(old.data.get()));
 });
 
 test.each([
@@ -111,10 +113,10 @@ test.each([
   expect([...data.sessions.values()]).toMatchObject([
     { placeLabel: 'Lyon', lat: 45.76 },
   ]);
-  const { watchlist, hidden, importMatches, peers, peerMovies, runs, movies } =
+  const { watchlist, diary, importMatches, peers, peerMovies, runs, movies } =
     data;
   expect(
-    [watchlist, hidden, importMatches, peers, peerMovies, runs, movies].map(
+    [watchlist, diary, importMatches, peers, peerMovies, runs, movies].map(
       rows => rows.size,
     ),
   ).toEqual([1, 1, 1, 1, 1, 1, 4]);
@@ -125,12 +127,12 @@ test.each([
   ['a cut-off backup', encrypted.slice(0, -40), 'cut off'],
   [
     'a newer export',
-    edited(plain, json => json.version++),
+    edited(plain, json => (json.version = 3)),
     'newer version of Foyer',
   ],
   [
     'a newer backup',
-    edited(encrypted, json => json.version++),
+    edited(encrypted, json => (json.version = 3)),
     'newer version of Foyer',
   ],
   [

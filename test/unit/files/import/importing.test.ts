@@ -44,12 +44,13 @@ test('the preview writes nothing, and the import is one write, private unless ch
   await Promise.all([phone.imports.confirm(), phone.imports.confirm()]);
   expect(phone.storage.writes).toBe(writes + 1);
 
-  const { ratings, watchlist, hidden, movies, profile } = (
+  const { ratings, watchlist, diary, movies, profile } = (
     await startPhone({ disk: phone.disk })
   ).data.get();
   expect(ratings.get(up.id)).toEqual({
     movieId: up.id,
     stars: 3,
+    revision: 1,
     ratedAt: '2019-03-01',
     updatedAt: profile.lastUpdatedAt,
     shared: false,
@@ -57,8 +58,8 @@ test('the preview writes nothing, and the import is one write, private unless ch
   expect([...watchlist.values()]).toEqual([
     { movieId: alien.id, addedAt: '2021-06-01' },
   ]);
-  expect([...hidden.values()]).toMatchObject([
-    { movieId: jaws.id, reason: 'seen' },
+  expect([...diary.values()]).toMatchObject([
+    { movieId: jaws.id, watchedOn: null },
   ]);
   expect(movies.size).toBe(4);
 });
@@ -167,7 +168,7 @@ test('cancelling while a file is read leaves the picker as it was', async () => 
 describe('undo', () => {
   test('puts everything back, and dates the old stars after the imported ones', async () => {
     const phone = await phoneThatRatedHeat();
-    await phone.library.hide(up, 'seen');
+    await phone.library.hide(up);
     const before = phone.data.get();
     await importing(phone, account);
     const imported = ratingOf(phone, heat);
@@ -176,7 +177,11 @@ describe('undo', () => {
     const changing = ['profile', 'ratings'];
     expect(omit(phone.data.get(), changing)).toEqual(omit(before, changing));
     expect([...phone.data.get().ratings.values()]).toEqual([
-      { ...before.ratings.get(heat.id), updatedAt: expect.any(Number) },
+      {
+        ...before.ratings.get(heat.id),
+        updatedAt: expect.any(Number),
+        revision: 4,
+      },
     ]);
     expect(ratingOf(phone, heat).updatedAt).toBeGreaterThan(imported.updatedAt);
   });

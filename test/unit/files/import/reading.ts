@@ -27,7 +27,7 @@ export async function read(
     typeof content === 'string' ? strToU8(content) : new Uint8Array(content);
   const { file } = await runInSlices(openFile({ name, bytes }, answers));
   const prepared = await runInSlices(
-    prepare(file.rows, emptyPhone, rowsBy(catalogue, 'id')),
+    prepare(file.rows, emptyPhone, rowsBy(catalogue, 'id'), Date.now()),
   );
   return reportOf(
     await runInSlices(planImport(prepared, new Map(), Date.now())),

@@ -81,7 +81,7 @@ test('an unreachable source leaves only saved movies, until a retry works', asyn
   await phone.search.refresh();
   expect(phone.now().source).toBe('answered');
   expect(phone.titles()).toContain('Amélie');
-  expect(phone.movies.index().get(films.amelie.id)).toEqual(films.amelie);
+  expect(phone.movies.resolver().get(films.amelie.id)).toEqual(films.amelie);
 });
 
 test('peers’ movies are ranked among the source’s, each once', async () => {
@@ -97,9 +97,7 @@ test('peers’ movies are ranked among the source’s, each once', async () => {
   await phone.search.refresh();
   expect(phone.titles()).toEqual(['The Matrix', 'Matrix']);
   await phone.type('up');
-  expect(phone.now().found.movies.map(movie => movie.id)).toEqual([
-    films.up.id,
-  ]);
+  expect(phone.now().found.movies.map(movie => movie.id)).toEqual(['up-2009']);
 });
 
 test('a peer cannot give a catalogue movie another title', async () => {

@@ -1,4 +1,4 @@
-import type { Task } from '../../src/lib/task';
+import type { Task } from '../src/lib/task';
 
 /** Runs a task to its end without a pause. */
 export function finish<Result>(task: Task<Result>): Result {

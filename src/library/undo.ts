@@ -1,0 +1,89 @@
+import { isEqual } from 'es-toolkit/predicate';
+import { changedKeys, draftOf, type Rows } from '../lib/rows';
+import { mapInSteps, type Task } from '../lib/task';
+import type { OwnData } from '../model/data';
+import { editRatings, type RatingEdit } from './editRatings';
+
+/** The owner's data on either side of a change. */
+export interface Receipt {
+  before: OwnData;
+  after: OwnData;
+}
+
+const idIn = ({ movieAliases }: Pick<OwnData, 'movieAliases'>, id: string) =>
+  movieAliases.get(id)?.movieId ?? id;
+
+/** Takes a change back, and leaves alone whatever the owner has done since. */
+export function* undo(
+  data: OwnData,
+  { before, after }: Receipt,
+  now: number,
+): Task<Partial<OwnData>> {
+  const ratingIn = (state: OwnData, id: string) =>
+    state.ratings.get(idIn(state, id));
+  const hasSameStars = (id: string) =>
+    ratingIn(data, id)?.updatedAt === ratingIn(after, id)?.updatedAt;
+
+  const aliases = draftOf(data.movieAliases);
+  changedKeys(before.movieAliases, after.movieAliases)
+    .filter(hasSameStars)
+    .forEach(id => aliases.put(id, before.movieAliases.get(id)));
+  const movieAliases = aliases.rows();
+  const idNow = (id: string) => idIn({ movieAliases }, id);
+
+  const movies = draftOf(data.movies);
+  function bringBack<Row extends { movieId: string }>(row: Row): Row {
+    const movieId = idNow(row.movieId);
+    if (!movies.get(movieId)) {
+      movies.put(row.movieId, before.movies.get(row.movieId));
+    }
+    return movieId === row.movieId ? row : { ...row, movieId };
+  }
+
+  function reverted<Row extends { movieId: string }>(
+    listIn: (state: OwnData) => Rows<Row>,
+    keyNow = (key: string) => key,
+  ) {
+    const rows = draftOf(listIn(data));
+    changedKeys(listIn(before), listIn(after)).forEach(key => {
+      const [was, became] = [listIn(before).get(key), listIn(after).get(key)];
+      if (isSameRow(rows.get(keyNow(key)), became)) {
+        rows.put(keyNow(key), was && bringBack(was));
+      }
+    });
+    return rows.rows();
+  }
+
+  // A movie that the change added goes by itself, once it is on no list.
+  changedKeys(before.movies, after.movies)
+    .filter(id => before.movies.has(id) && hasSameStars(id))
+    .filter(id => data.movies.get(id) === after.movies.get(id))
+    .forEach(id => movies.put(id, before.movies.get(id)));
+  yield;
+
+  const edits = yield* mapInSteps(
+    changedKeys(before.ratings, after.ratings).filter(hasSameStars),
+    (id): RatingEdit => {
+      const was = before.ratings.get(id);
+      const madePrivate =
+        ratingIn(after, id)?.shared && !ratingIn(data, id)?.shared;
+      return was
+        ? bringBack(was)
+        : { movieId: idNow(id), remove: madePrivate ? 'deleted' : 'undone' };
+    },
+  );
+  return {
+    ...(yield* editRatings(data, edits, now)),
+    watchlist: reverted(state => state.watchlist, idNow),
+    hidden: reverted(state => state.hidden, idNow),
+    diary: reverted(state => state.diary),
+    importMatches: reverted(state => state.importMatches),
+    movies: movies.rows(),
+    movieAliases,
+  };
+}
+
+/** A join may have given the row another movie id since. */
+const isSameRow = (a?: object, b?: object) =>
+  a === b ||
+  (!!a && !!b && isEqual({ ...a, movieId: '' }, { ...b, movieId: '' }));

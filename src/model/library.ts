@@ -1,0 +1,77 @@
+import { v4 as uuid } from 'uuid';
+import { z } from 'zod';
+import { count, day, id, instant, moment, starsSchema } from './values';
+
+export const myRatingSchema = z.object({
+  movieId: id,
+  stars: starsSchema,
+  /** Rises with anything that a peer must learn: stars, sharing or the movie's facts. */
+  revision: count,
+  /** When the owner gave these stars. Null for an undated row of a file. */
+  ratedAt: moment.nullable(),
+  /** Moves when the stars do, and only forward, so peers can tell which are newer. */
+  updatedAt: instant,
+  shared: z.boolean(),
+  /** The derived ids under which peers may hold it. */
+  sharedAs: z.array(id).optional(),
+});
+export type MyRating = z.infer<typeof myRatingSchema>;
+
+/** By `updatedAt`, and within one import by the file's dates. */
+export const oldestFirst = <
+  Rating extends Pick<MyRating, 'updatedAt' | 'ratedAt'>,
+>(
+  ratings: Rating[],
+) =>
+  ratings
+    .map((rating, at) => ({
+      rating,
+      at,
+      given: new Date(rating.ratedAt ?? 0).getTime(),
+    }))
+    .sort(
+      (a, b) =>
+        a.rating.updatedAt - b.rating.updatedAt ||
+        a.given - b.given ||
+        a.at - b.at,
+    )
+    .map(({ rating }) => rating);
+
+/** What outlives a rating, so that a private one never comes back shared. */
+export const tombstoneSchema = myRatingSchema.pick({
+  movieId: true,
+  updatedAt: true,
+  shared: true,
+  sharedAs: true,
+});
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+
+export const watchlistItemSchema = z.object({ movieId: id, addedAt: moment });
+export type WatchlistItem = z.infer<typeof watchlistItemSchema>;
+
+/** A movie that the owner does not want recommended. */
+export const hiddenMovieSchema = z.object({ movieId: id, hiddenAt: instant });
+export type HiddenMovie = z.infer<typeof hiddenMovieSchema>;
+
+/** An entry of the diary. */
+export const viewingSchema = z.object({
+  id,
+  movieId: id,
+  /** Null where the movie is only marked as seen. */
+  watchedOn: day.nullable(),
+  note: z.string(),
+  rewatch: z.boolean(),
+});
+export type Viewing = z.infer<typeof viewingSchema>;
+
+export const seenMark = (movieId: string): Viewing => ({
+  id: uuid(),
+  movieId,
+  watchedOn: null,
+  note: '',
+  rewatch: false,
+});
+
+/** The owner's answer to "which movie is this row?", kept for the next import. */
+export const importMatchSchema = z.object({ row: id, movieId: id });
+export type ImportMatch = z.infer<typeof importMatchSchema>;

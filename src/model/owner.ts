@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { algorithmSchema } from './runs';
+import { count, id, instant } from './values';
+
+export const identitySchema = z.object({
+  /** The X25519 secret key, in hex. Only an encrypted backup may hold it. */
+  secretKey: z.hex().length(64),
+});
+export type Identity = z.infer<typeof identitySchema>;
+
+export const profileSchema = z.object({
+  peerId: z.uuid(),
+  /** Empty until onboarding ends. */
+  alias: z.string(),
+  defaultShare: z.boolean(),
+  captureLocation: z.boolean(),
+  algorithm: algorithmSchema,
+  diagnosticsOptIn: z.boolean(),
+  /** Null until the owner has been asked. */
+  mapStyle: z.enum(['street', 'offline']).nullable(),
+  createdAt: instant,
+  /** The highest `updatedAt` and `revision` given out, deleted ratings included. */
+  lastUpdatedAt: instant,
+  lastRevision: count,
+  /** Revisions compare only within an epoch. A restore starts a new one. */
+  epoch: id,
+});
+export type Profile = z.infer<typeof profileSchema>;

@@ -1,0 +1,81 @@
+/** Which of this phone's movies each of a peer's ids means. */
+import { changedKeys, draftOf, listOf, type Rows } from '../lib/rows';
+import { eachInSteps, type Task } from '../lib/task';
+import type { Data } from '../model/data';
+import type { Movie } from '../model/movie';
+import type { PeerRating } from '../model/people';
+import { findJoins } from '../movies/joins';
+import { createResolver } from '../movies/resolver';
+
+export const sentIdOf = (rating: PeerRating) => rating.sentAs ?? rating.movieId;
+
+export const placeOf = (aliases: Data['peerMovieAliases'], sentId: string) =>
+  aliases.get(sentId)?.movieId ?? sentId;
+
+/** The rating under the id that this phone has for the movie sent as `sentId`. */
+export function placed(
+  { stars, peerUpdatedAt, receivedSessionId }: Omit<PeerRating, 'movieId'>,
+  aliases: Data['peerMovieAliases'],
+  sentId: string,
+): PeerRating {
+  const movieId = placeOf(aliases, sentId);
+  const rating = { movieId, stars, peerUpdatedAt, receivedSessionId };
+  return movieId === sentId ? rating : { ...rating, sentAs: sentId };
+}
+
+/**
+ * Works the aliases out afresh, and moves peers' ratings to match. So a peer's
+ * word never changes the owner's movie, and a correction or a larger catalogue
+ * can part two ids again.
+ */
+export function* joinPeerMovies(
+  data: Data,
+  catalogue: Rows<Movie>,
+): Task<Pick<Data, 'peerMovieAliases' | 'peerRatings'>> {
+  const { movies, movieAliases } = data;
+  const own = createResolver(catalogue, { movies, movieAliases });
+  const targets = new Map<string, Movie>();
+  const unknown: Movie[] = [];
+  yield* eachInSteps(listOf(data.peerMovies), movie => {
+    const known = own.find(movie.id);
+    if (!known) {
+      unknown.push(movie);
+    } else if (known.id !== movie.id) {
+      targets.set(movie.id, known);
+    }
+  });
+  (yield* findJoins(unknown, [catalogue, movies])).forEach((to, id) =>
+    targets.set(id, to),
+  );
+
+  const before = data.peerMovieAliases;
+  const draft = draftOf(before);
+  before.forEach((_, id) => targets.has(id) || draft.delete(id));
+  targets.forEach(({ id: movieId }, id) => {
+    if (placeOf(before, id) !== movieId) {
+      draft.set(id, { id, movieId });
+    }
+  });
+  const aliases = draft.rows();
+  const movedIds = changedKeys(before, aliases);
+
+  const peerRatings = draftOf(data.peerRatings);
+  for (const [peerId, held] of movedIds.length > 0 ? data.peerRatings : []) {
+    const moving = movedIds.flatMap(id => {
+      const rating = held.get(placeOf(before, id));
+      return rating && sentIdOf(rating) === id ? rating : [];
+    });
+    const ratings = draftOf(held);
+    moving.forEach(({ movieId }) => ratings.delete(movieId));
+    moving.forEach(old => {
+      const rating = placed(old, aliases, sentIdOf(old));
+      const met = ratings.get(rating.movieId);
+      if (!met || met.peerUpdatedAt < rating.peerUpdatedAt) {
+        ratings.set(rating.movieId, rating);
+      }
+    });
+    peerRatings.set(peerId, ratings.rows());
+    yield;
+  }
+  return { peerMovieAliases: aliases, peerRatings: peerRatings.rows() };
+}

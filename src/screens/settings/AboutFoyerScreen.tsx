@@ -13,7 +13,7 @@ import { space } from '../../theme';
 import { Page, PushedScreen } from '../common/Screen';
 
 const CREDITS = [
-  'The movie catalogue is model-written. Its ids, years, directors and casts were checked by script against public listings, and errors can remain. Foyer draws the posters.',
+  'The movie catalogue is model-written and model-labelled. Its ids, years, runtimes, directors and casts were checked by script against public listings, and errors can remain. Foyer draws the posters.',
   'City names: GeoNames (CC BY 4.0). Coastlines and borders: Natural Earth.',
   'Type: JetBrains Mono (OFL). Icons: Lucide (ISC).',
   'Foyer is free software under the MIT licence.',

@@ -25,15 +25,23 @@ test('every line is one that the script would write', async () => {
   );
 });
 
+test('every film is labelled', async () => {
+  expect(
+    await titlesWhere(
+      ({ acclaim, axes, audiences, tags }) =>
+        !(acclaim && axes && audiences.length > 0 && tags.length >= 3),
+    ),
+  ).toEqual([]);
+});
+
 test('the catalogue is broad, recent and international', async () => {
   const films = await source.all();
-  expect(films.length).toBeGreaterThanOrEqual(4000);
-  expect(films.filter(film => film.year >= 2019).length).toBeGreaterThanOrEqual(
-    600,
-  );
+  const languages = countBy(films, film => film.language);
+  expect(films.length).toBeGreaterThan(20_000);
+  expect(films.filter(film => film.year >= 2024).length).toBeGreaterThan(1500);
   expect(
-    films.filter(film => film.language && film.language !== 'en').length,
-  ).toBeGreaterThanOrEqual(600);
+    ['hi', 'ta', 'te', 'ml', 'ko', 'fr'].filter(code => languages[code] < 150),
+  ).toEqual([]);
 });
 
 test('a film is found by its id', async () => {

@@ -79,6 +79,28 @@ export function* mapInSteps<Item, Result>(
   return results;
 }
 
+/** Lists each item under every one of its keys. */
+export function* groupInSteps<Item, Key>(
+  items: readonly Item[],
+  keysOf: (item: Item) => Key[],
+): Task<Map<Key, Item[]>> {
+  const groups = new Map<Key, Item[]>();
+  yield* eachInSteps(
+    items,
+    item =>
+      keysOf(item).forEach(key => {
+        const group = groups.get(key);
+        if (!group) {
+          groups.set(key, [item]);
+        } else if (group[group.length - 1] !== item) {
+          group.push(item);
+        }
+      }),
+    100,
+  );
+  return groups;
+}
+
 /** Runs a task as the part of a longer one between two points of progress. */
 export function* scaleProgress<Result>(
   from: number,

@@ -2,13 +2,9 @@
 import { z } from 'zod';
 import type { Movie } from '../model/movie';
 import { hashOf } from '../lib/random';
-import type { Rows } from '../lib/rows';
-import type { Task } from '../lib/task';
 import { cleanText, fold } from '../lib/text';
 import { isMovieYear, MOVIE_LIMITS } from './movie';
 import { deriveId, idApartFromNamesakes } from './movieId';
-import { createResolver, type SavedMovies } from './resolver';
-import { namesakes } from './titleIndex';
 
 const { titleChars, firstYear, lastYear, genres } = MOVIE_LIMITS;
 const DIRECTOR_CHARS = 200;
@@ -41,21 +37,6 @@ export const draftOf = (movie: Partial<Movie>): MovieDraft => ({
   director: movie.director ?? '',
   genres: movie.genres ?? [],
 });
-
-/** The catalogue's and the owner's movies that go by that title and year. */
-export function* knownAs(
-  { title, year }: DraftFacts,
-  catalogue: Rows<Movie>,
-  { movies, movieAliases }: SavedMovies,
-): Task<Movie[]> {
-  const own = createResolver(catalogue, { movies, movieAliases });
-  return own.resolveAll(
-    (yield* namesakes(catalogue, title, year)).concat(
-      yield* namesakes(movies, title, year),
-      own.find(deriveId(title, year)) ?? [],
-    ),
-  );
-}
 
 /** The derived id, so that phones agree. It is marked where a namesake would take it. */
 export function idForNewMovie(

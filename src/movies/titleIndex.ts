@@ -1,26 +1,11 @@
 import { memoizeWeakTask } from '../lib/memoize';
 import { listOf, type Rows } from '../lib/rows';
-import { eachInSteps, type Task } from '../lib/task';
+import { groupInSteps, type Task } from '../lib/task';
 import type { Movie } from '../model/movie';
 import { titleKey } from './movieId';
 
 export const titlesOf = (movie: Movie) =>
   [movie.title].concat(movie.originalTitle ?? [], movie.otherTitles ?? []);
-
-function* groupInSteps<Key>(movies: Movie[], keysOf: (movie: Movie) => Key[]) {
-  const groups = new Map<Key, Movie[]>();
-  yield* eachInSteps(movies, movie =>
-    keysOf(movie).forEach(key => {
-      const group = groups.get(key);
-      if (!group) {
-        groups.set(key, [movie]);
-      } else if (group[group.length - 1] !== movie) {
-        group.push(movie);
-      }
-    }),
-  );
-  return groups;
-}
 
 const byYear = memoizeWeakTask((movies: Rows<Movie>) =>
   groupInSteps(listOf(movies), ({ year }) => [year]),

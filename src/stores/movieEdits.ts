@@ -5,8 +5,9 @@ import { editRatings } from '../library/editRatings';
 import { moveMovies } from '../library/moveMovies';
 import type { OwnData } from '../model/data';
 import type { Movie } from '../model/movie';
-import { directorsAgree, partialMovie, titleAndYear } from '../movies/movie';
-import { idForNewMovie, knownAs, type DraftFacts } from '../movies/movieDraft';
+import { createMatcher } from '../movies/matcher/matcher';
+import { partialMovie, titleAndYear } from '../movies/movie';
+import { idForNewMovie, type DraftFacts } from '../movies/movieDraft';
 import { deriveId, isImdbId } from '../movies/movieId';
 import type { Core } from './core';
 
@@ -17,10 +18,16 @@ export type EditOutcome =
 
 /** Adding a movie that the catalogue lacks, and correcting, joining or deleting it later. */
 export function createMovieEdits({ ports, data, movies, notices }: Core) {
-  async function lookUp(facts: DraftFacts) {
+  async function matcher() {
     await Promise.all([data.opened(), movies.loadCatalogue()]);
-    return runInSlices(knownAs(facts, movies.catalogue(), data.get()));
+    return createMatcher(movies.catalogue(), data.get());
   }
+
+  const lookUp = async (facts: DraftFacts) =>
+    runInSlices((await matcher()).match(facts));
+
+  const unusedId = async (facts: DraftFacts) =>
+    idForNewMovie(facts, await runInSlices((await matcher()).named(facts)));
 
   const outcomeOf = (saved: unknown, id: string): EditOutcome =>
     saved
@@ -29,15 +36,15 @@ export function createMovieEdits({ ports, data, movies, notices }: Core) {
 
   /** Adds the movie even if others have its title and year. */
   async function addAnother(facts: DraftFacts) {
-    const id = idForNewMovie(facts, await lookUp(facts));
+    const id = await unusedId(facts);
     const movie = partialMovie({ ...facts, id });
     return outcomeOf(await data.changeAll(all => saveMovie(all, movie)), id);
   }
 
   async function addMovie(facts: DraftFacts): Promise<EditOutcome> {
-    const namesakes = await lookUp(facts);
+    const { movies: namesakes, confidence } = await lookUp(facts);
     const [first] = namesakes;
-    if (first && namesakes.length === 1 && directorsAgree(first, facts)) {
+    if (first && confidence === 'certain') {
       notices.show({ text: 'Foyer already knows this movie.' });
       return { kind: 'open', movieId: first.id };
     }
@@ -74,7 +81,7 @@ export function createMovieEdits({ ports, data, movies, notices }: Core) {
   async function correctApart(movie: Movie, facts: DraftFacts) {
     const id =
       hasNewName(movie, facts) && !isImdbId(movie.id)
-        ? idForNewMovie(facts, await lookUp(facts))
+        ? await unusedId(facts)
         : movie.id;
     const corrected = { ...partialMovie(movie), ...facts, id };
     return move(movie, corrected, false, `Corrected ${facts.title}.`);
@@ -84,7 +91,7 @@ export function createMovieEdits({ ports, data, movies, notices }: Core) {
     movie: Movie,
     facts: DraftFacts,
   ): Promise<EditOutcome> {
-    const others = hasNewName(movie, facts) ? await lookUp(facts) : [];
+    const others = hasNewName(movie, facts) ? (await lookUp(facts)).movies : [];
     const namesakes = others.filter(({ id }) => id !== movie.id);
     return namesakes.length > 0
       ? { kind: 'ask', namesakes }

@@ -1,15 +1,13 @@
 import type { OwnData } from '../../model/data';
 import type { Movie } from '../../model/movie';
-import { listOf, type Rows } from '../../lib/rows';
+import type { Rows } from '../../lib/rows';
 import { eachInSteps, type Task } from '../../lib/task';
+import { createMatcher } from '../../movies/matcher/matcher';
 import { isImdbId } from '../../movies/movieId';
 import { createResolver } from '../../movies/resolver';
-import { namesakes } from '../../movies/titleIndex';
 import { hasOwnLink, type FileRow } from './fileRow';
-import { indexLooseTitles } from './looseTitles';
 import { certain, doubtful, sentences, type Match } from './match';
 import { matchByTitle } from './matchTitle';
-import { indexRewordings } from './rewordings';
 
 /** Tells which ids are claimed by rows that the file itself holds apart. */
 function* contested<Item>(
@@ -64,28 +62,7 @@ export function* matchRows(
     row => row.movie.id,
     row => row,
   );
-  const needsLoose = rows.some(
-    ({ movie, garbled }) =>
-      (movie.year === null || garbled) && !isImdbId(movie.id),
-  );
-  const loose = yield* indexLooseTitles(
-    needsLoose
-      ? index.resolveAll(listOf(catalogue).concat(listOf(movies)))
-      : [],
-  );
-  function* named(title: string, year: number | null) {
-    return index.resolveAll(
-      (yield* namesakes(catalogue, title, year)).concat(
-        yield* namesakes(movies, title, year),
-      ),
-    );
-  }
-  const lookups = {
-    index,
-    named,
-    loose,
-    rewordingsOf: indexRewordings(catalogue),
-  };
+  const matcher = createMatcher(catalogue, data);
 
   function* matchMovie(row: FileRow): Task<Match> {
     const { movie } = row;
@@ -100,11 +77,15 @@ export function* matchRows(
     if (row.garbled) {
       const doubt =
         'Some characters of the title could not be read. Saving the file as UTF-8 mends that.';
-      return doubtful(row, doubt, hasId ? [] : loose.resembling(movie));
+      return doubtful(
+        row,
+        doubt,
+        hasId ? [] : (yield* matcher.match(movie)).movies,
+      );
     }
     return hasId
       ? certain(row, movie)
-      : yield* matchByTitle(row, lookups, twins.has(movie.id));
+      : matchByTitle(row, yield* matcher.match(movie), twins.has(movie.id));
   }
 
   function* matchRow(row: FileRow): Task<Match> {

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
-import { formsOf, isArticle, plainWords } from './words';
+import { formsOf, isArticle, plainWords } from '../words';
 
 export const MAX_QUERY_CHARS = 100;
 

@@ -1,7 +1,7 @@
 import { escapeRegExp } from 'es-toolkit/string';
 import { letterCount, type Reading, type Term } from './query';
 import { allWords, type Entry } from './searchIndex';
-import { isArticle, plainWords } from './words';
+import { isArticle, plainWords } from '../words';
 
 /** Popularity adds up to 27, which reorders neighbouring kinds of title match only. */
 const POINTS = {

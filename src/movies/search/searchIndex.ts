@@ -1,7 +1,7 @@
 import type { Movie } from '../../model/movie';
 import { memoizeWeak } from '../../lib/memoize';
 import type { Task } from '../../lib/task';
-import { plainWords, withoutSpaces } from './words';
+import { plainWords, withoutSpaces } from '../words';
 
 /** A movie's plain words. Each field has a space at both ends, or is empty. */
 export interface Entry {

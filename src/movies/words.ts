@@ -1,6 +1,7 @@
+/** When two spellings are the same words, for search, the filters and the matcher. */
 import uFuzzy from '@leeoniya/ufuzzy';
 import { memoize } from 'es-toolkit/function';
-import { fold } from '../../lib/text';
+import { fold } from '../lib/text';
 
 const SPELT_OUT: Partial<Record<string, string>> = {
   '&': ' and ',
@@ -69,6 +70,14 @@ const SAME_WORDS = [
   'st saint',
   'vol volume',
   'vs versus v',
+  'color colour',
+  'colors colours',
+  'favorite favourite',
+  'gray grey',
+  'harbor harbour',
+  'honor honour',
+  'neighbor neighbour',
+  'neighbors neighbours',
 ].map(forms => forms.split(' '));
 
 /** "I", "V" and "X" are left out, since they are seldom numbers. */
@@ -85,3 +94,42 @@ export const formsOf = (word: string) => FORMS.get(word) ?? [word];
 
 const ARTICLES = new Set('the a an le la les l el il der das'.split(' '));
 export const isArticle = (word: string) => ARTICLES.has(word);
+
+/** "The Matrix" for "Matrix, The". */
+export function articleFirst(title: string) {
+  const inverted = title.includes(', ') && /^(.+), (\w+)'?$/.exec(title);
+  return inverted && isArticle(inverted[2]!.toLowerCase())
+    ? `${inverted[2]} ${inverted[1]}`
+    : title;
+}
+
+/** The same for "The Godfather: Part II" and "godfather pt 2". */
+export function wordsKey(title: string) {
+  const words = plainWords(title).split(' ');
+  return words.reduce(
+    (key, word, at) =>
+      at === 0 && words.length > 1 && isArticle(word)
+        ? key
+        : key + (FORMS.get(word)?.[0] ?? word),
+    '',
+  );
+}
+
+/** One letter is wrong, missing, extra, or swapped with the next. */
+export function areOneSlipApart(a: string, b: string) {
+  if (a === b || Math.abs(a.length - b.length) > 1) {
+    return false;
+  }
+  let at = 0;
+  while (a[at] === b[at]) {
+    at++;
+  }
+  const agreeAfter = (inA: number, inB: number) =>
+    a.slice(at + inA) === b.slice(at + inB);
+  if (a.length !== b.length) {
+    return a.length > b.length ? agreeAfter(1, 0) : agreeAfter(0, 1);
+  }
+  return a[at] === b[at + 1] && a[at + 1] === b[at]
+    ? agreeAfter(2, 2)
+    : agreeAfter(1, 1);
+}

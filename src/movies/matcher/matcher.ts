@@ -1,0 +1,165 @@
+/** Which movie a title means, and how sure that is. */
+import type { Rows } from '../../lib/rows';
+import type { Task } from '../../lib/task';
+import type { Movie } from '../../model/movie';
+import { theOneMeant } from '../joins';
+import { directorsAgree } from '../movie';
+import { deriveId, titleKey } from '../movieId';
+import { createResolver, type SavedMovies } from '../resolver';
+import { namesakes, titlesOf } from '../titleIndex';
+import { articleFirst, isArticle, plainWords } from '../words';
+import { similarTitles, type Likeness } from './similarTitles';
+
+/** What a file or a form says of a movie. */
+export interface Written {
+  title: string;
+  year: number | null;
+  director?: string;
+  originalTitle?: string | null;
+}
+
+export type Doubt =
+  'namesakes' | 'director' | 'noYear' | 'year' | 'wording' | 'spelling';
+
+export interface TitleMatch {
+  /** The likeliest first. */
+  movies: Movie[];
+  /** A likely movie may be taken if the owner is told. A possible one is only offered. */
+  confidence: 'certain' | 'likely' | 'possible' | 'none';
+  /** Why it is only likely or possible. */
+  doubt?: Doubt;
+}
+
+const MAX_OFFERED = 8;
+
+interface Tier {
+  likeness: Likeness;
+  doubt: Doubt;
+  yearsApart: number;
+  /** Whether the only movie found is likely, where no director confirms it. */
+  suffices?(title: string, movie: Movie): boolean;
+}
+
+/** One word is too little to go by: 2020 has both Father and The Father. */
+const hasSeveralWords = (title: string) =>
+  plainWords(title)
+    .split(' ')
+    .filter(word => !isArticle(word)).length > 1;
+
+const isDistinct = (title: string, movie: Movie) =>
+  hasSeveralWords(title) ||
+  titlesOf(movie).map(titleKey).includes(titleKey(title));
+
+/** The first tier that finds anything answers. */
+// prettier-ignore
+const TIERS: Tier[] = [
+  { likeness: 'sameWords', doubt: 'wording', yearsApart: 0, suffices: isDistinct },
+  { likeness: 'longer', doubt: 'wording', yearsApart: 0, suffices: hasSeveralWords },
+  // One site counts the festival and another the release, but Whiplash 2013 is the short.
+  { likeness: 'sameWords', doubt: 'year', yearsApart: 1, suffices: hasSeveralWords },
+  { likeness: 'garbled', doubt: 'spelling', yearsApart: 0 },
+  // 2012 has both Tai Chi Zero and Tai Chi Hero.
+  { likeness: 'misspelt', doubt: 'spelling', yearsApart: 0 },
+  // "Steve Jobs: The Man in the Machine" is not Steve Jobs.
+  { likeness: 'shorter', doubt: 'wording', yearsApart: 0 },
+  { likeness: 'sameWords', doubt: 'year', yearsApart: 3 },
+];
+
+/** Another name, as in "City of God (Cidade de Deus)". */
+const BRACKETED = / \((?!\d{4}\)).*\)$/;
+
+const titlesIn = ({ title, originalTitle }: Written) =>
+  originalTitle ? [title, originalTitle] : [title];
+
+/** Matches against the catalogue and the owner's movies. A peer's word does not count. */
+export function createMatcher(
+  catalogue: Rows<Movie>,
+  { movies, movieAliases }: SavedMovies,
+) {
+  const own = createResolver(catalogue, { movies, movieAliases });
+  const similar = similarTitles([catalogue, movies]);
+
+  /** The movies of just that title and year, or that the owner said the name means. */
+  function* named(written: Written): Task<Movie[]> {
+    const { year } = written;
+    let found: Movie[] = [];
+    for (const title of titlesIn(written).map(articleFirst)) {
+      found = found.concat(
+        yield* namesakes(catalogue, title, year),
+        yield* namesakes(movies, title, year),
+      );
+    }
+    return own.resolveAll(
+      found.concat(own.find(deriveId(written.title, year)) ?? []),
+    );
+  }
+
+  function* foundBy(tier: Tier, written: Written): Task<TitleMatch | null> {
+    const { year, director = '' } = written;
+    for (const whole of titlesIn(written)) {
+      const title = articleFirst(whole.replace(BRACKETED, ''));
+      const near = (yield* similar[tier.likeness](title)).filter(
+        movie =>
+          year === null ||
+          Math.abs(year - (movie.year ?? year)) <= tier.yearsApart,
+      );
+      if (near.length > 0) {
+        return nearMatch(own.resolveAll(near), { title, year, director }, tier);
+      }
+    }
+    return null;
+  }
+
+  function* match(written: Written): Task<TitleMatch> {
+    const exact = written.year === null ? [] : yield* named(written);
+    if (exact.length > 0) {
+      return exactMatch(exact, written);
+    }
+    for (const tier of TIERS) {
+      const near = yield* foundBy(tier, written);
+      if (near) {
+        return near;
+      }
+    }
+    return { movies: [], confidence: 'none' };
+  }
+
+  return { match, named };
+}
+
+function exactMatch(
+  movies: Movie[],
+  { title, director = '' }: Written,
+): TitleMatch {
+  const meant = theOneMeant({ title, director }, movies);
+  return meant
+    ? { movies: [meant], confidence: 'certain' }
+    : {
+        movies,
+        confidence: 'possible',
+        doubt: movies.length > 1 ? 'namesakes' : 'director',
+      };
+}
+
+function nearMatch(
+  found: Movie[],
+  written: Written & { director: string },
+  { doubt, suffices }: Tier,
+): TitleMatch {
+  const agrees = (movie: Movie) => directorsAgree(movie, written);
+  const movies = found.sort(
+    (a, b) =>
+      Number(agrees(b)) - Number(agrees(a)) ||
+      (b.popularity ?? 0) - (a.popularity ?? 0),
+  );
+  const first = movies[0]!;
+  const isLikely =
+    movies.filter(agrees).length === 1 &&
+    ((written.director !== '' && first.director !== '') ||
+      suffices?.(written.title, first));
+  return {
+    movies: movies.slice(0, MAX_OFFERED),
+    confidence: isLikely ? 'likely' : 'possible',
+    doubt: written.year === null ? 'noYear' : doubt,
+  };
+}

@@ -27,3 +27,13 @@ export function memoizeWeakTask<Key extends object, Value>(
     return result;
   };
 }
+
+/** Shares one load between all callers, and loads again only after a rejection. */
+export function onceResolved<Value>(load: () => Promise<Value>) {
+  let loading: Promise<Value> | undefined;
+  return () =>
+    (loading ??= load().catch(error => {
+      loading = undefined;
+      throw error;
+    }));
+}

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit/function';
+import { onceResolved } from '../lib/memoize';
 import { loadTowns } from './places/towns';
 
 /** A square of the world, as SVG paths that need no work on the phone. */
@@ -38,7 +38,7 @@ function layer(detail: keyof typeof DETAIL, file: { default: unknown }) {
 }
 
 /** What the offline map is drawn from. Not read until it is first shown. */
-export const loadAtlas = once(async () => {
+export const loadAtlas = onceResolved(async () => {
   const [towns, countries, fine, medium, coarse] = await Promise.all([
     loadTowns(),
     import('../../assets/places/countries.json'),

@@ -1,5 +1,5 @@
-import { once } from 'es-toolkit/function';
 import type { Movie } from '../../model/movie';
+import { onceResolved } from '../../lib/memoize';
 import { eachInSteps, runInSlices } from '../../lib/task';
 import type { MovieSource } from '../../ports/MovieSource';
 import { findMovies } from '../search/findMovies';
@@ -11,7 +11,7 @@ import { SHARDS, type Shard } from './shards';
 export function createBundledSource(
   shards: Shard[] = Object.values(SHARDS),
 ): MovieSource {
-  const all = once(async () => {
+  const all = onceResolved(async () => {
     const movies: Movie[] = [];
     const fetchedAt = Date.now();
     for (const shard of shards) {
@@ -25,7 +25,7 @@ export function createBundledSource(
     return movies;
   });
 
-  const indexed = once(async () => {
+  const indexed = onceResolved(async () => {
     const index = createSearchIndex();
     await runInSlices(index.add(await all()));
     return index;

@@ -3,13 +3,18 @@ import {
   CachesDirectoryPath,
   copyFile,
   mkdir,
-  pickFile,
   read,
   stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { fromBase64 } from '@exodus/bytes/base64.js';
+import {
+  errorCodes,
+  isErrorWithCode,
+  pick,
+  releaseSecureAccess,
+} from '@react-native-documents/picker';
 import { noop } from 'es-toolkit/function';
 import Share from 'react-native-share';
 import { v4 as uuid } from 'uuid';
@@ -26,7 +31,8 @@ async function scratchPath(name: string) {
 }
 
 /** Bytes cross from native code as base64, so a large file comes in parts. */
-async function readInParts(path: string, size: number) {
+async function readInParts(path: string) {
+  const { size } = await stat(path);
   const bytes = new Uint8Array(size);
   for (let at = 0; at < size; at += BYTES_A_READ) {
     const length = Math.min(BYTES_A_READ, size - at);
@@ -36,23 +42,46 @@ async function readInParts(path: string, size: number) {
 }
 
 /**
- * The picker gives no name. Some Android addresses end in one; the rest, and
- * iOS bookmarks, leave it empty.
+ * Only a real file can be measured or read in parts. The picker's own
+ * `keepLocalCopy` will not do: on iOS it moves the owner's file.
  */
-const nameIn = (address: string) =>
-  /[^/:]+\.\w+$/.exec(decodeURIComponent(address))?.[0] ?? '';
+async function withCopy<Result>(
+  uri: string,
+  work: (path: string) => Promise<Result>,
+) {
+  const path = await scratchPath('picked');
+  try {
+    await copyFile(
+      uri.startsWith('file:') ? decodeURIComponent(uri) : uri,
+      path,
+    );
+    return await work(path);
+  } finally {
+    await unlink(path).catch(noop);
+  }
+}
+
+function ignoreCancel(error: unknown): [] {
+  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    return [];
+  }
+  throw error;
+}
 
 export const files: Files = {
   async pick() {
-    const [address] = await pickFile();
-    if (!address) {
+    // In its other mode, iOS copies the file before its size is known.
+    const [picked] = await pick({ mode: 'open' }).catch(ignoreCancel);
+    if (!picked) {
       return null;
     }
-    // Only a file with a real path can be measured.
-    const path = await scratchPath('picked');
-    await copyFile(address, path);
-    const { size } = await stat(path);
-    return { name: nameIn(address), size, read: () => readInParts(path, size) };
+    const { uri, name, size } = picked;
+    return {
+      name: name ?? '',
+      size: size ?? (await withCopy(uri, stat)).size,
+      read: () =>
+        withCopy(uri, readInParts).finally(() => releaseSecureAccess([uri])),
+    };
   },
 
   async share({ name, mimeType, pieces }) {
@@ -70,7 +99,7 @@ export const files: Files = {
 };
 
 /**
- * Deletes the copies of picked and shared files, if there are any. It waits for
- * the next launch because the app that was handed a file may read it late.
+ * Deletes the files that were shared, if there are any. It waits for the next
+ * launch because the app that was handed a file may read it late.
  */
 export const clearSharedFiles = () => unlink(SCRATCH).catch(noop);

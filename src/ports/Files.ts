@@ -2,6 +2,7 @@ export interface PickedFile {
   name: string;
   /** In bytes, so that a file can be refused without being read. */
   size: number;
+  /** Works once. */
   read(): Promise<Uint8Array>;
 }
 

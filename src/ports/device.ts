@@ -5,6 +5,9 @@ export interface Clock {
   now(): number;
 }
 
+/** Android 12, which parted Bluetooth's permissions from location's. */
+export const NEARBY_DEVICES_API = 31;
+
 export interface Permissions {
   /**
    * Asks for whatever an exchange needs on this system, and for location too
@@ -13,6 +16,7 @@ export interface Permissions {
   request(
     wantLocation: boolean,
   ): Promise<{ nearby: boolean; location: boolean }>;
+  /** iOS can open only `app`. */
   openSettings(page: 'app' | 'bluetooth' | 'location'): Promise<void>;
 }
 

@@ -1,7 +1,7 @@
 import type { Linking } from 'react-native';
 import type RNPermissions from 'react-native-permissions';
 import type { Permission } from 'react-native-permissions';
-import type { Permissions } from '../../ports/device';
+import { NEARBY_DEVICES_API, type Permissions } from '../../ports/device';
 
 type Library = Pick<
   typeof RNPermissions,
@@ -10,19 +10,18 @@ type Library = Pick<
 
 const NOTHING_GRANTED = { nearby: false, location: false };
 
-/** Android 12, which parted Bluetooth's permissions from location's. */
-const NEARBY_DEVICES_API = 31;
-
 const NEARBY_DEVICES: Permission[] = [
   'android.permission.BLUETOOTH_SCAN',
   'android.permission.BLUETOOTH_CONNECT',
   'android.permission.BLUETOOTH_ADVERTISE',
 ];
 
+const COARSE = 'android.permission.ACCESS_COARSE_LOCATION';
+
 /** Android may ignore a request for the precise one alone. */
 const LOCATION: Permission[] = [
   'android.permission.ACCESS_FINE_LOCATION',
-  'android.permission.ACCESS_COARSE_LOCATION',
+  COARSE,
 ];
 
 const SETTINGS_INTENTS = {
@@ -38,12 +37,15 @@ export function createAndroidPermissions(
   const needed = apiLevel >= NEARBY_DEVICES_API ? NEARBY_DEVICES : LOCATION;
 
   async function ask(wantLocation: boolean) {
-    const wanted = wantLocation ? LOCATION : [];
+    // The library would ask for the precise one again, at every start.
+    const hasLocation =
+      wantLocation && (await library.check(COARSE)) === 'granted';
+    const wanted = wantLocation && !hasLocation ? LOCATION : [];
     const statuses = await library.requestMultiple([...needed, ...wanted]);
     const isGranted = (name: Permission) => statuses[name] === 'granted';
     return {
       nearby: needed.every(isGranted),
-      location: wanted.some(isGranted),
+      location: hasLocation || wanted.some(isGranted),
     };
   }
 

@@ -2,11 +2,22 @@ import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { Platform } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { NEARBY_DEVICES_API } from '../../ports/device';
 import { useFoyer } from '../../stores/hooks';
 import { useExchange } from './useExchange';
+
+function permissionCure() {
+  if (Platform.OS !== 'android') {
+    return 'Allow Bluetooth, then start again.';
+  }
+  return Platform.Version >= NEARBY_DEVICES_API
+    ? 'Allow Nearby devices under Permissions, then start again.'
+    : 'Allow Location under Permissions, then start again. This version of Android needs it for Bluetooth.';
+}
 
 export function PermissionRefused() {
   const { permissions } = useFoyer().ports;
@@ -14,7 +25,7 @@ export function PermissionRefused() {
     <EmptyState
       icon={ShieldAlert}
       title="Foyer needs permission to find nearby phones"
-      text="Allow Nearby devices or Bluetooth, then start again. Android 11 and older call this permission Location."
+      text={permissionCure()}
     >
       <Button
         label="Open settings"
@@ -40,6 +51,12 @@ const RADIO_TROUBLE = {
     text: 'Bluetooth is off. Foyer needs it to find others.',
     page: 'bluetooth',
   },
+  // iOS lets no app open the page that holds the switch.
+  offOnIos: {
+    icon: BluetoothOff,
+    text: 'Bluetooth is off. Turn it on in Control Center to find others.',
+    page: undefined,
+  },
   locationOff: {
     icon: MapPinOff,
     text: 'Location services are off. This phone needs them to find others.',
@@ -58,7 +75,10 @@ export function RadioBanner() {
   if (radio === 'on') {
     return null;
   }
-  const { page, ...banner } = RADIO_TROUBLE[radio];
+  const { page, ...banner } =
+    RADIO_TROUBLE[
+      radio === 'off' && Platform.OS === 'ios' ? 'offOnIos' : radio
+    ];
 
   return (
     <Banner

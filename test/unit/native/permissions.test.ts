@@ -55,6 +55,21 @@ test.each`
 );
 
 test.each([
+  [30, LOCATION],
+  [36, BLUETOOTH],
+])(
+  'with approximate location granted, API %i asks only for what a scan needs',
+  async (api, asked) => {
+    const library = libraryThat(() => 'granted', 'granted');
+    const granted = await createAndroidPermissions(library, {}, api).request(
+      true,
+    );
+    expect(granted).toEqual({ nearby: true, location: true });
+    expect(library.asked()).toEqual(asked);
+  },
+);
+
+test.each([
   ['allowed', 'granted', undefined, true],
   ['refused', 'blocked', undefined, false],
   ['allowed, but off', 'unavailable', 'granted', true],

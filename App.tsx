@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { DialogHost } from './src/components/DialogHost';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { Notices } from './src/screens/common/Notices';
 import { WatchedDialog } from './src/screens/library/WatchedDialog';
@@ -28,9 +29,11 @@ export function App({ foyer }: { foyer: Foyer }) {
           <StatusBar barStyle="light-content" />
           <KeyboardAvoidingView behavior="padding" style={styles.page}>
             <PaperProvider theme={themeForPaper}>
-              <CrashGuard onCrash={onCrash}>
-                <Opened />
-              </CrashGuard>
+              <DialogHost>
+                <CrashGuard onCrash={onCrash}>
+                  <Opened />
+                </CrashGuard>
+              </DialogHost>
               <Notices />
             </PaperProvider>
           </KeyboardAvoidingView>

@@ -4,6 +4,7 @@ import { Modal, Portal } from 'react-native-paper';
 import { corners, palette, space } from '../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+import { Layer, useIsDialogCovered } from './DialogHost';
 import { Icon, type IconShape } from './Icon';
 import { Inline } from './Stack';
 
@@ -36,67 +37,70 @@ export function Dialog({
   // Paper fades in only when `visible` changes.
   const [visible, setVisible] = useState(false);
   useEffect(() => setVisible(true), []);
+  const isCovered = useIsDialogCovered();
 
   return (
     <Portal>
-      <Modal
-        visible={visible}
-        onDismiss={onDismiss}
-        dismissable={!insistent}
-        dismissableBackButton
-        overlayAccessibilityLabel="Dismiss"
-        style={styles.around}
-        contentContainerStyle={styles.frame}
-      >
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={[styles.card, danger && styles.danger]}
+      <Layer isCovered={isCovered}>
+        <Modal
+          visible={visible}
+          onDismiss={onDismiss}
+          dismissable={!insistent}
+          dismissableBackButton
+          overlayAccessibilityLabel="Dismiss"
+          style={styles.around}
+          contentContainerStyle={styles.frame}
         >
-          <ScrollView
-            tabIndex={0}
-            persistentScrollbar
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={[styles.card, danger && styles.danger]}
           >
-            <Inline gap="m">
-              {icon && (
-                <Icon
-                  shape={icon}
-                  tone={danger ? 'danger' : 'gold'}
-                  size={24}
+            <ScrollView
+              tabIndex={0}
+              persistentScrollbar
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+            >
+              <Inline gap="m">
+                {icon && (
+                  <Icon
+                    shape={icon}
+                    tone={danger ? 'danger' : 'gold'}
+                    size={24}
+                  />
+                )}
+                <AppText
+                  role="heading"
+                  variant="title"
+                  tone={danger ? 'danger' : 'text'}
+                  fill
+                >
+                  {title}
+                </AppText>
+              </Inline>
+              {!!text && <AppText tone="soft">{text}</AppText>}
+              {children}
+            </ScrollView>
+            <Inline wrap style={styles.actions}>
+              <Button
+                label={dismissLabel ?? (confirm ? 'Cancel' : 'Close')}
+                onPress={onDismiss}
+                variant="neutral"
+                grow
+              />
+              {confirm && (
+                <Button
+                  variant={danger ? 'danger' : 'filled'}
+                  grow
+                  {...confirm}
                 />
               )}
-              <AppText
-                role="heading"
-                variant="title"
-                tone={danger ? 'danger' : 'text'}
-                fill
-              >
-                {title}
-              </AppText>
             </Inline>
-            {!!text && <AppText tone="soft">{text}</AppText>}
-            {children}
-          </ScrollView>
-          <Inline wrap style={styles.actions}>
-            <Button
-              label={dismissLabel ?? (confirm ? 'Cancel' : 'Close')}
-              onPress={onDismiss}
-              variant="neutral"
-              grow
-            />
-            {confirm && (
-              <Button
-                variant={danger ? 'danger' : 'filled'}
-                grow
-                {...confirm}
-              />
-            )}
-          </Inline>
-        </View>
-      </Modal>
+          </View>
+        </Modal>
+      </Layer>
     </Portal>
   );
 }

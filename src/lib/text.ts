@@ -39,7 +39,9 @@ export function cleanText(text: string): string {
 
 export const codePoints = (text: string) => Array.from(text);
 
-export const formatCount = (count: number) => count.toLocaleString('en-US');
+/** "5,000". On Android, `toLocaleString` would call into Java for each row. */
+export const formatCount = (count: number) =>
+  String(count).replace(/\B(?=(\d{3})+\b)/g, ',');
 
 /** "1 rating", "5,000 ratings". */
 export const counted = (count: number, one: string, many = `${one}s`) =>

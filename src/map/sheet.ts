@@ -25,11 +25,19 @@ export interface Town extends Point {
 
 const MOST_TOWNS = 400;
 const DISTRICTS_FROM_ZOOM = 9.5;
+const MOST_PIXELS_PER_DP = 2;
 
 export const sheetSize = ({ width, height }: Size): Size => ({
   width: width * 2,
   height: height * 2,
 });
+
+/**
+ * How much the terrain is enlarged after it is drawn. A phone keeps it as one
+ * bitmap, which at 3.5 pixels to the dp would take three times the memory.
+ */
+export const terrainScale = (pixelsPerDp: number) =>
+  Math.max(1, pixelsPerDp / MOST_PIXELS_PER_DP);
 
 /** Whether a sheet drawn for one camera can stand in for another's. */
 export const serves = (drawn: Camera, camera: Camera, view: Size) =>

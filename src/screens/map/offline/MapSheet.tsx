@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   type SharedValue,
@@ -8,7 +8,7 @@ import type { Atlas } from '../../../map/atlas';
 import { offsetOf, type Camera, type Size } from '../../../map/camera';
 import { layOutLabels } from '../../../map/labels';
 import type { PinCluster } from '../../../map/pins';
-import { drawSheet, sheetSize } from '../../../map/sheet';
+import { drawSheet, sheetSize, terrainScale } from '../../../map/sheet';
 import { fonts, palette } from '../../../theme';
 import { Terrain } from './Terrain';
 
@@ -40,6 +40,12 @@ export const MapSheet = memo(function MapSheetFor({
     left: (view.width - size.width) / 2,
     top: (view.height - size.height) / 2,
   };
+  const enlargement = terrainScale(PixelRatio.get());
+  const enlarged = {
+    width: size.width / enlargement,
+    height: size.height / enlargement,
+    transform: [{ scale: enlargement }],
+  };
   const moved = useAnimatedStyle(() => {
     const { x, y } = offsetOf(camera, live.get());
     const scale = 2 ** (live.get().zoom - camera.zoom);
@@ -48,7 +54,9 @@ export const MapSheet = memo(function MapSheetFor({
 
   return (
     <Animated.View aria-hidden style={[styles.sheet, size, centred, moved]}>
-      <Terrain sheet={sheet} size={size} labels={labels} />
+      <View style={enlarged}>
+        <Terrain sheet={sheet} size={size} labels={labels} />
+      </View>
       {labels.map(({ kind, text, x, y, width, height }, index) => (
         <Text
           key={index}
@@ -73,7 +81,12 @@ export const MapSheet = memo(function MapSheetFor({
 });
 
 const styles = StyleSheet.create({
-  sheet: { position: 'absolute', pointerEvents: 'none' },
+  sheet: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   name: {
     position: 'absolute',
     textAlign: 'center',

@@ -51,8 +51,8 @@ export function Terrain({
 
   return (
     <Svg
-      width={width}
-      height={height}
+      width="100%"
+      height="100%"
       viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
       fill="none"
       strokeLinejoin="bevel"

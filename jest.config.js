@@ -1,6 +1,6 @@
 const shared = {
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify|@noble|@exodus|uuid|lucide-react-native|d3-[^/]*|internmap|nanoevents)/)',
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify|@noble|@exodus|uuid|lucide-react-native|d3-[^/]*|internmap|nanoevents|plist)/)',
   ],
 };
 

@@ -21,7 +21,7 @@ for (const platform of ['android', 'ios']) {
     'npx',
     `react-native bundle --platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${bundle} --sourcemap-output ${bundle}.map`,
   );
-  run(hermesc, `-O -w -emit-binary -out ${bundle}.hbc ${bundle}`);
+  run(hermesc, `-O -w -verify-ir -emit-binary -out ${bundle}.hbc ${bundle}`);
 
   const { sources }: { sources: string[] } = JSON.parse(
     readFileSync(`${bundle}.map`, 'utf8'),

@@ -4,11 +4,12 @@ import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { codegenConfig } from '../package.json';
 import { kotlinGaps, objectiveCGaps } from './native/conformance';
+import { iosProblems } from './native/iosProblems';
 import { syntaxErrors } from './native/syntax';
 
 const GENERATED = '.cache/codegen';
 
-const filesUnder = (folder: string, pattern: RegExp) =>
+const filesUnder = (folder: string, pattern = /./) =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' })
     .filter(path => pattern.test(path))
     .map(path => join(folder, path));
@@ -32,7 +33,6 @@ const texts = textsOf([
   ...filesUnder(`${GENERATED}/build`, new RegExp(`${codegenConfig.name}\\.h$`)),
   ...filesUnder('android/app/src', /\.kt$/),
   ...filesUnder('ios/Foyer', /\.(swift|mm)$/),
-  'ios/Foyer.xcodeproj/project.pbxproj',
   'package.json',
 ]);
 const read = (file: string) => texts.get(file) ?? '';
@@ -64,12 +64,16 @@ for (const [file, text] of texts) {
   if (/\.(kt|swift)$/.test(file)) {
     report(file, syntaxErrors(file.endsWith('.kt') ? 'kotlin' : 'swift', text));
   }
-  if (/\.(swift|mm)$/.test(file)) {
-    expectIn('project.pbxproj', `/* ${file} in Sources */,`);
-  }
 }
+
+const iosFiles = [...filesUnder('ios/Foyer'), ...filesUnder('assets/fonts')];
+report(
+  'iOS',
+  iosProblems(iosFiles, path => readFileSync(path, 'utf8')),
+);
 
 if (!process.exitCode) {
   console.log(`${modules.join(' and ')} match codegen and are registered.`);
+  console.log('The Xcode project, the plists and the Podfile agree.');
   console.log('The Kotlin and Swift parse. Nothing was compiled.');
 }

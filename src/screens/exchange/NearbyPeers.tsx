@@ -45,7 +45,7 @@ export function NearbyPeers() {
               <AppText variant="small" tone="soft" centered>
                 {isLooking
                   ? 'Ask them to open Foyer and tap Start exchange, a few steps from you.'
-                  : 'Tap Turn on above, and the search resumes by itself.'}
+                  : 'Turn it on, and the search resumes by itself.'}
               </AppText>
             </>
           )}

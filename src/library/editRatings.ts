@@ -6,9 +6,10 @@ import { draftOf } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
 import type { OwnData } from '../model/data';
 import { oldestFirst, type MyRating, type Tombstone } from '../model/library';
-import { isImdbId } from '../movies/movieId';
+import { lostMovie, type MovieName } from '../movies/movie';
+import { deriveId, isImdbId } from '../movies/movieId';
 
-type Ratings = Pick<OwnData, 'ratings' | 'tombstones'>;
+type Ratings = Pick<OwnData, 'ratings' | 'tombstones' | 'profile'>;
 
 /** What it leaves out stays as it is. */
 interface Update extends Partial<Omit<MyRating, 'revision'>> {
@@ -21,27 +22,33 @@ interface Update extends Partial<Omit<MyRating, 'revision'>> {
 
 export type RatingEdit =
   | Update
-  /** `undone` leaves no tombstone, as if the stars had never been given. */
+  /** `undone` also takes back the choice to keep it private. */
   | { movieId: string; remove: 'deleted' | 'undone' }
   | { movieId: string; moveTo: string };
 
+/** `data.movies` names the movies of the ratings that leave and of those that arrive. */
 export function* editRatings(
-  data: Ratings & Pick<OwnData, 'profile'>,
+  data: Ratings & Pick<OwnData, 'movies'>,
   edits: readonly RatingEdit[],
   now: number,
-): Task<typeof data> {
+): Task<Ratings> {
   const ratings = draftOf(data.ratings);
   const tombstones = draftOf(data.tombstones);
   const nextUpdatedAt = Math.max(now, data.profile.lastUpdatedAt + 1);
   const revised: MyRating[] = [];
+  const movieAt = (id: string) => data.movies.get(id) ?? lostMovie(id);
 
   // Ratings leave first, because one may take an id that another is leaving.
   yield* eachInSteps(edits, edit => {
-    const old = ratings.get(edit.movieId);
+    const { movieId } = edit;
+    const old = ratings.get(movieId);
     if (old && ('remove' in edit || 'moveTo' in edit)) {
-      ratings.delete(old.movieId);
-      if ('moveTo' in edit || edit.remove === 'deleted') {
-        tombstones.set(old.movieId, tombstoneOf(old));
+      ratings.delete(movieId);
+      if ('moveTo' in edit) {
+        tombstones.set(movieId, tombstoneOf(old));
+      } else if (edit.remove === 'deleted') {
+        const name = nameOf(movieAt(movieId));
+        tombstones.set(movieId, { ...tombstoneOf(old), name });
       }
     }
   });
@@ -50,41 +57,45 @@ export function* editRatings(
     tombstones: tombstones.rows(),
   });
 
-  function update(edit: Update, isNewVersion = false) {
+  function update(edit: Update, hasMoved = false) {
     const { movieId } = edit;
-    const old = ratings.get(movieId);
-    const past = old ?? tombstones.get(movieId);
+    // A rating that is removed and put straight back has not changed.
+    const [present, removed] = [
+      ratings.get(movieId),
+      data.ratings.get(movieId),
+    ];
+    const old =
+      present ??
+      (!hasMoved && removed?.updatedAt === edit.updatedAt
+        ? removed
+        : undefined);
     const stars = edit.stars ?? old?.stars;
     const mayShare =
-      edit.ownersChoice || (old ? old.shared : !staysPrivate(movieId));
+      edit.ownersChoice || (old ? old.shared : !staysPrivate(movieAt(movieId)));
     const shared = mayShare && (edit.shared ?? old?.shared ?? false);
-    // A rating put back just as it was removed is the version that peers hold.
-    const isSameVersion =
-      past &&
-      !isNewVersion &&
-      stars === ((old ?? data.ratings.get(movieId))?.stars ?? stars) &&
-      (old || past.updatedAt === edit.updatedAt);
-    if (
-      !stars ||
-      (isSameVersion && old?.shared === shared && !edit.factsChanged)
-    ) {
+    // Peers may hold other stars under a new id, and must see these as later.
+    const kept = !hasMoved && old?.stars === stars ? old : undefined;
+    if (!stars || (present && kept?.shared === shared && !edit.factsChanged)) {
       return;
     }
+    const past = old ?? tombstones.get(movieId);
     const ownId = shared && !isImdbId(movieId) ? [movieId] : undefined;
+    const givenAt = kept ? kept.givenAt : (edit.givenAt ?? edit.updatedAt);
     const rating = {
       movieId,
       stars,
       revision: 0,
-      ratedAt: (old && isSameVersion ? old : edit).ratedAt ?? null,
-      updatedAt: isSameVersion ? past.updatedAt : nextUpdatedAt,
+      ratedAt: (kept ?? edit).ratedAt ?? null,
+      updatedAt: kept?.updatedAt ?? nextUpdatedAt,
       shared,
       ...sharedAsAny(past?.sharedAs, edit.sharedAs, ownId),
+      ...(givenAt && { givenAt }),
     };
-    ratings.set(movieId, rating);
-    revised.push(rating);
-    if (!old && data.ratings.has(movieId)) {
+    if (removed && !present) {
       tombstones.delete(movieId);
     }
+    ratings.set(movieId, rating);
+    revised.push(rating);
   }
 
   /** Where two ratings meet, the later given wins and private wins. */
@@ -93,13 +104,16 @@ export function* editRatings(
     const buried = data.tombstones.get(from);
     const met = ratings.get(movieId);
     const past = met ?? tombstones.get(movieId);
-    if (moved && past) {
-      const { stars, ratedAt } = laterGiven(moved, met ?? moved);
-      // Peers may hold other stars under the new id, and must see these as later.
-      update({ ...moved, movieId, stars, ratedAt }, true);
-    } else if (moved) {
-      ratings.set(movieId, moved);
-      update({ movieId, factsChanged: true });
+    if (moved) {
+      update(
+        {
+          ...laterGiven(moved, met ?? moved),
+          movieId,
+          shared: moved.shared,
+          ...sharedAsAny(moved.sharedAs, isImdbId(from) ? [from] : undefined),
+        },
+        true,
+      );
     } else if (buried && met) {
       update({ movieId, sharedAs: buried.sharedAs, factsChanged: true });
     } else if (buried) {
@@ -129,33 +143,41 @@ export function* editRatings(
   return { ratings: ratings.rows(), tombstones: tombstones.rows(), profile };
 }
 
-/** Tells whether an unrated movie's last rating was private, under this id or a later one. */
-export function wasPrivate({ ratings, tombstones }: Ratings) {
-  const formerIds = once(() => {
-    const ids = new Set<string>();
-    const add = ({ shared, sharedAs }: Tombstone) =>
-      shared || sharedAs?.forEach(id => ids.add(id));
+/**
+ * Tells whether an unrated movie's last rating was private: under this id, under
+ * another id of the same `name`, or under the name that it was corrected to.
+ */
+export function wasPrivate({ ratings, tombstones }: Omit<Ratings, 'profile'>) {
+  const privateNames = once(() => {
+    const names = new Set<string>();
+    const add = ({ shared, sharedAs = [], name }: Tombstone) =>
+      shared || sharedAs.concat(name ?? []).forEach(id => names.add(id));
     ratings.forEach(add);
     tombstones.forEach((tombstone, id) => ratings.has(id) || add(tombstone));
-    return ids;
+    return names;
   });
-  return (movieId: string) =>
-    tombstones.get(movieId)?.shared === false ||
-    (!isImdbId(movieId) && formerIds().has(movieId));
+  return (movie: MovieName) =>
+    tombstones.get(movie.id)?.shared === false ||
+    (privateNames().size > 0 &&
+      [movie.id, nameOf(movie)].some(id => privateNames().has(id)));
 }
 
-/** Stars tapped here go by `updatedAt`, which no clock sets back. A file's go by its day. */
+const nameOf = ({ title, year }: MovieName) => deriveId(title, year);
+
+export const whenGiven = ({ givenAt, updatedAt }: MyRating) =>
+  givenAt ?? updatedAt;
+
+/** Stars tapped here go by `whenGiven`, which no clock sets back. A file's go by its day. */
 function laterGiven(a: MyRating, b: MyRating) {
   const bothTapped = [a, b].every(({ ratedAt }) => typeof ratedAt === 'number');
   const lead = bothTapped ? 0 : compareMoments(a.ratedAt ?? 0, b.ratedAt ?? 0);
-  return (lead || a.updatedAt - b.updatedAt || a.revision - b.revision) > 0
+  return (lead || whenGiven(a) - whenGiven(b) || a.revision - b.revision) > 0
     ? a
     : b;
 }
 
-const tombstoneOf = ({ movieId, updatedAt, shared, sharedAs }: MyRating) => ({
+const tombstoneOf = ({ movieId, shared, sharedAs }: MyRating) => ({
   movieId,
-  updatedAt,
   shared,
   ...sharedAsAny(sharedAs),
 });

@@ -3,6 +3,7 @@ import type { Task } from '../lib/task';
 import type { OwnData } from '../model/data';
 import type { Movie } from '../model/movie';
 import { withFactsOf } from '../movies/movie';
+import { deriveId, isImdbId } from '../movies/movieId';
 import { editRatings } from './editRatings';
 
 export interface Move {
@@ -43,9 +44,12 @@ export function* moveMovies(
 
   const aliases = draftOf(mapRows(data.movieAliases, moved));
   moves.forEach(({ to, keepsAlias }, id) => {
+    const old = data.movies.get(id);
     aliases.delete(to.id);
     if (keepsAlias) {
       aliases.set(id, { id, movieId: to.id });
+    } else if (old && isImdbId(id)) {
+      aliases.delete(deriveId(old.title, old.year));
     }
   });
   const edits = Array.from(moves, ([movieId, { to }]) => ({

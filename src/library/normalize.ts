@@ -26,9 +26,15 @@ export function* joinOwnMovies(
   const uncatalogued = ({ movies }: OwnData) =>
     listOf(movies).filter(({ id }) => !catalogue.has(id));
 
+  // A name means itself again once the catalogue has it, or once it is added with its target gone.
   const movieAliases = rowsWhere(
     data.movieAliases,
-    ({ id, movieId }) => !catalogue.has(id) && !data.movieAliases.has(movieId),
+    ({ id, movieId }) =>
+      !catalogue.has(id) &&
+      !data.movieAliases.has(movieId) &&
+      (!data.movies.has(id) ||
+        catalogue.has(movieId) ||
+        data.movies.has(movieId)),
   );
   const known = createResolver(catalogue, {
     movies: data.movies,

@@ -2,7 +2,9 @@ import { isEqual } from 'es-toolkit/predicate';
 import { changedKeys, draftOf, type Rows } from '../lib/rows';
 import { mapInSteps, type Task } from '../lib/task';
 import type { OwnData } from '../model/data';
-import { editRatings, type RatingEdit } from './editRatings';
+import type { MyRating } from '../model/library';
+import { directorsAgree } from '../movies/movie';
+import { editRatings, whenGiven, type RatingEdit } from './editRatings';
 
 /** The owner's data on either side of a change. */
 export interface Receipt {
@@ -13,6 +15,9 @@ export interface Receipt {
 const idIn = ({ movieAliases }: Pick<OwnData, 'movieAliases'>, id: string) =>
   movieAliases.get(id)?.movieId ?? id;
 
+const starsOf = (rating?: MyRating) =>
+  rating && `${rating.stars} ${whenGiven(rating)}`;
+
 /** Takes a change back, and leaves alone whatever the owner has done since. */
 export function* undo(
   data: OwnData,
@@ -22,7 +27,24 @@ export function* undo(
   const ratingIn = (state: OwnData, id: string) =>
     state.ratings.get(idIn(state, id));
   const hasSameStars = (id: string) =>
-    ratingIn(data, id)?.updatedAt === ratingIn(after, id)?.updatedAt;
+    starsOf(ratingIn(data, id)) === starsOf(ratingIn(after, id));
+
+  // A correction or a deletion goes back whole or not at all, and never onto a namesake.
+  const freed = changedKeys(before.movies, after.movies)
+    .filter(id => !after.movies.has(idIn(after, id)))
+    .map(id => before.movies.get(id)!);
+  const rated = changedKeys(before.ratings, after.ratings).filter(
+    id =>
+      before.ratings.get(id)?.updatedAt !== after.ratings.get(id)?.updatedAt,
+  );
+  if (
+    (freed.length > 0 && !rated.every(hasSameStars)) ||
+    freed.some(
+      old => !directorsAgree(old, data.movies.get(idIn(data, old.id)) ?? old),
+    )
+  ) {
+    return {};
+  }
 
   const aliases = draftOf(data.movieAliases);
   changedKeys(before.movieAliases, after.movieAliases)
@@ -62,7 +84,7 @@ export function* undo(
   yield;
 
   const edits = yield* mapInSteps(
-    changedKeys(before.ratings, after.ratings).filter(hasSameStars),
+    rated.filter(hasSameStars),
     (id): RatingEdit => {
       const was = before.ratings.get(id);
       const madePrivate =
@@ -73,7 +95,7 @@ export function* undo(
     },
   );
   return {
-    ...(yield* editRatings(data, edits, now)),
+    ...(yield* editRatings({ ...data, movies: movies.rows() }, edits, now)),
     watchlist: reverted(state => state.watchlist, idNow),
     hidden: reverted(state => state.hidden, idNow),
     diary: reverted(state => state.diary),

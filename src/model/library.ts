@@ -9,11 +9,13 @@ export const myRatingSchema = z.object({
   revision: count,
   /** When the owner gave these stars. Null for an undated row of a file. */
   ratedAt: moment.nullable(),
-  /** Moves when the stars do, and only forward, so peers can tell which are newer. */
+  /** Moves when the stars or the movie's id do, and only forward, so peers can tell which are newer. */
   updatedAt: instant,
   shared: z.boolean(),
-  /** The derived ids under which peers may hold it. */
+  /** The ids under which peers may hold it, apart from a present IMDb id. */
   sharedAs: z.array(id).optional(),
+  /** The first `updatedAt` of these stars, where a join, undo or restore has moved it since. */
+  givenAt: instant.optional(),
 });
 export type MyRating = z.infer<typeof myRatingSchema>;
 
@@ -38,12 +40,16 @@ export const oldestFirst = <
     .map(({ rating }) => rating);
 
 /** What outlives a rating, so that a private one never comes back shared. */
-export const tombstoneSchema = myRatingSchema.pick({
-  movieId: true,
-  updatedAt: true,
-  shared: true,
-  sharedAs: true,
-});
+export const tombstoneSchema = myRatingSchema
+  .pick({
+    movieId: true,
+    shared: true,
+    sharedAs: true,
+  })
+  .extend({
+    /** Its movie's derived id, since the movie may come back under another id. */
+    name: id.optional(),
+  });
 export type Tombstone = z.infer<typeof tombstoneSchema>;
 
 export const watchlistItemSchema = z.object({ movieId: id, addedAt: moment });

@@ -16,7 +16,11 @@ import { isImdbId } from '../movies/movieId';
 import { collections, keyed, single, type Collection } from './collections';
 
 const profileV1 = profileSchema.omit({ lastRevision: true, epoch: true });
-const ratingV1 = myRatingSchema.omit({ revision: true, sharedAs: true });
+const ratingV1 = myRatingSchema.omit({
+  revision: true,
+  sharedAs: true,
+  givenAt: true,
+});
 const hiddenV1 = hiddenMovieSchema.extend({
   reason: z.enum(['seen', 'uninterested']),
 });

@@ -54,10 +54,11 @@ export function createLibraryStore({
         shared: shareIfNew ?? own.profile.defaultShare,
         ownersChoice: shareIfNew !== undefined,
       };
+      const saved = { ...own, ...changes.saveMovie(own, known) };
       return {
-        ...changes.saveMovie(own, known),
+        ...saved,
         ...changes.unhide(own, known),
-        ...(await edit(own, [
+        ...(await edit(saved, [
           { movieId: known.id, stars, ratedAt, ...sharing },
         ])),
       };

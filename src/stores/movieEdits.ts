@@ -6,7 +6,7 @@ import { moveMovies } from '../library/moveMovies';
 import type { OwnData } from '../model/data';
 import type { Movie } from '../model/movie';
 import { createMatcher } from '../movies/matcher/matcher';
-import { partialMovie, titleAndYear } from '../movies/movie';
+import { directorsAgree, partialMovie, titleAndYear } from '../movies/movie';
 import { idForNewMovie, type DraftFacts } from '../movies/movieDraft';
 import { deriveId, isImdbId } from '../movies/movieId';
 import type { Core } from './core';
@@ -91,8 +91,11 @@ export function createMovieEdits({ ports, data, movies, notices }: Core) {
     movie: Movie,
     facts: DraftFacts,
   ): Promise<EditOutcome> {
-    const others = hasNewName(movie, facts) ? (await lookUp(facts)).movies : [];
-    const namesakes = others.filter(({ id }) => id !== movie.id);
+    const isNewRival = (other: Movie) =>
+      other.id !== movie.id &&
+      (hasNewName(movie, facts) ||
+        (directorsAgree(other, facts) && !directorsAgree(other, movie)));
+    const namesakes = (await lookUp(facts)).movies.filter(isNewRival);
     return namesakes.length > 0
       ? { kind: 'ask', namesakes }
       : correctApart(movie, facts);

@@ -37,10 +37,12 @@ export function* restored(
   const edits = listOf(data.ratings)
     .map(({ movieId }): RatingEdit => ({ movieId, remove: 'deleted' }))
     .concat(listOf(snapshot.ratings));
+  const movies = yield* safeMovies(snapshot.movies);
+  const named = rowsBy(listOf(movies).concat(listOf(data.movies)), 'id');
   return {
     ...pick(snapshot, LISTS),
-    ...(yield* editRatings({ ...data, profile }, edits, now)),
-    movies: yield* safeMovies(snapshot.movies),
+    ...(yield* editRatings({ ...data, profile, movies: named }, edits, now)),
+    movies,
     peerMovies: yield* safeMovies(snapshot.peerMovies),
     peers: mapRows(snapshot.peers, peer => ({
       ...peer,

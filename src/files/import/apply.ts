@@ -48,7 +48,7 @@ export function* applyPlan(
   });
   return {
     ...data,
-    ...(yield* editRatings(data, edits, now)),
+    ...(yield* editRatings({ ...data, movies: movies.rows() }, edits, now)),
     watchlist: watchlist.rows(),
     hidden: hidden.rows(),
     diary: diary.rows(),

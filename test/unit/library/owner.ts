@@ -20,15 +20,18 @@ export async function addAndRate(phone, movieFacts, stars, shared?) {
   return movie;
 }
 
-/** Each row is `Title,Year,Rating`. It is dated after any rating made so far. */
-export async function importRows(phone, rows, share = false) {
+/** Each row is `Title,Year,Rating`, then any `more` columns. It is dated after any rating made so far. */
+export async function importRows(phone, rows, share = false, more = []) {
   phone.conditions.clockShift += 5 * 86_400_000;
   const day = new Date(phone.ports.clock.now() - 2 * 86_400_000)
     .toISOString()
     .slice(0, 10);
   await pick(
     phone,
-    csv('Title,Year,Rating,Date', ...rows.map(row => `${row},${day}`)),
+    csv(
+      ['Title,Year,Rating', ...more, 'Date'].join(),
+      ...rows.map(row => `${row},${day}`),
+    ),
   );
   await phone.imports.setShare(share);
   await phone.imports.confirm();

@@ -25,7 +25,9 @@ function edited(file, edit) {
 const contentOf = ({ profile, ratings, runs: _, ...rest }) => ({
   ...rest,
   profile: omit(profile, ['epoch', 'lastUpdatedAt', 'lastRevision']),
-  ratings: mapRows(ratings, rating => omit(rating, ['updatedAt', 'revision'])),
+  ratings: mapRows(ratings, rating =>
+    omit(rating, ['updatedAt', 'givenAt', 'revision']),
+  ),
 });
 
 test("export then restore returns the same data, under the new phone's own peer ID", () =>

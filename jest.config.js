@@ -10,7 +10,7 @@ module.exports = {
     {
       ...shared,
       displayName: 'unit',
-      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/{unit,model}/**/*.test.ts'],
     },
     {
       ...shared,

@@ -1,0 +1,121 @@
+import assert from 'node:assert';
+import { isEqual } from 'es-toolkit/predicate';
+import { listOf } from '../../src/lib/rows';
+import { startPhone } from '../support/phone';
+import { reachable } from './expected';
+import { catalogue, filmOf, FILMS, inEdition, SMALL } from './films';
+
+/** The films under which `holder` may rightly show what a peer sent as `film`. */
+function readings(holder, film) {
+  const links = Object.entries(FILMS).flatMap(([key, { namesakeOf }]) =>
+    // Namesakes that a catalogue lacks can have one id on two phones.
+    namesakeOf && !FILMS[namesakeOf].editions[SMALL]
+      ? [
+          [key, namesakeOf],
+          [namesakeOf, key],
+        ]
+      : [[key, inEdition(key, holder.edition)]],
+  );
+  return reachable(film, links.concat(holder.calledSame));
+}
+
+export const sharedBy = owner =>
+  Object.entries(owner.expected.library.rating)
+    .filter(([, { shared }]) => shared)
+    .map(([film, rating]) => ({ film, ...rating }));
+
+/** Holds after every step. */
+export async function checkOwner(owner, others) {
+  owner.expected.settle(owner.shownLibrary(), owner.name);
+  assert(
+    owner.expected.sharesByDefault === owner.data.profile.defaultShare,
+    `${owner.name}'s default for sharing has changed.`,
+  );
+  if (owner.checked !== owner.data) {
+    owner.checked = owner.data;
+    holdsOnlyWhatWasShared(owner, others);
+    await reopensTheSame(owner);
+  }
+}
+
+function holdsOnlyWhatWasShared(holder, others) {
+  const offersOf = (other, film) =>
+    other.offered[holder.name].filter(offer =>
+      readings(holder, offer.film).includes(film),
+    );
+  for (const other of others) {
+    for (const { film, stars } of holder.heldFrom(other)) {
+      assert(
+        offersOf(other, film).some(offer => offer.stars === stars),
+        `${holder.name} holds ${stars} stars for ${film}, which ${other.name} never shared.`,
+      );
+    }
+  }
+  for (const film of listOf(holder.data.peerMovies).map(filmOf)) {
+    assert(
+      others.some(other => offersOf(other, film).length > 0),
+      `${holder.name} was told of ${film}, which nobody shared.`,
+    );
+  }
+}
+
+async function reopensTheSame({ name, phone, edition, data }) {
+  const again = await startPhone({
+    disk: new Map(phone.disk),
+    source: catalogue(edition),
+  });
+  again.dispose();
+  const reopened = again.data.get();
+  const differing = Object.keys(data).filter(
+    part => !isEqual(data[part], reopened[part]),
+  );
+  assert(!again.data.state.getState().trouble, `${name}'s store is damaged.`);
+  assert(
+    differing.length === 0,
+    `${name}'s store reopens with other ${differing.join(', ')}.`,
+  );
+}
+
+/** Holds once `holder` has had all that `sender` shares. */
+export function checkDelivered(sender, holder, count) {
+  const held = holder.heldFrom(sender);
+  const shared = sharedBy(sender);
+  const starsFor = film =>
+    held
+      .filter(one => readings(holder, film).includes(one.film))
+      .map(one => one.stars);
+  /** Other films that the sender has offered, and the holder may take for this one. */
+  const rivalsOf = film =>
+    sender.offered[holder.name].filter(
+      offer =>
+        offer.film !== film &&
+        readings(holder, offer.film).some(one =>
+          readings(holder, film).includes(one),
+        ),
+    );
+
+  for (const { film, stars, origins } of shared) {
+    const [found, rivals] = [starsFor(film), rivalsOf(film)];
+    assert(
+      rivals.length > 0
+        ? [{ stars }, ...rivals].some(one => found.includes(one.stars))
+        : isEqual(found, [stars]),
+      `${sender.name} shares ${stars} stars for ${film}, but ${holder.name} holds ${found.join(' and ') || 'none'}.`,
+    );
+    for (const old of Object.values(sender.delivered[holder.name] ?? {})) {
+      const since = sender.expected.moves.filter(move => move[2] > old.sentAt);
+      if (
+        old.origins.some(origin => origins.includes(origin)) &&
+        reachable(old.film, since).includes(film) &&
+        !shared.some(one => one.film === old.film) &&
+        rivalsOf(old.film).length === 0
+      ) {
+        count('a peer who held an old name is met again');
+        assert(
+          starsFor(old.film).length === 0,
+          `${holder.name} holds ${sender.name}'s rating of ${film} under ${old.film} too.`,
+        );
+      }
+    }
+  }
+}

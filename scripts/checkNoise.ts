@@ -1,9 +1,15 @@
-/** Replays Noise test vectors, in Cacophony's JSON format, through our handshake. */
+/** Replays Noise test vectors, in Cacophony's JSON format, through our handshakes. */
 import { equal } from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
-import { NOISE_PROTOCOL, startHandshake } from '../src/exchange/channel/noise';
+import {
+  PATTERNS,
+  protocolName,
+  startHandshake,
+  type Pattern,
+} from '../src/exchange/channel/noise';
+import { finish } from './finish';
 
 const bytes = z.hex().transform(hexToBytes);
 
@@ -13,24 +19,26 @@ const fileSchema = z.object({
 
 const vectorSchema = z.object({
   init_prologue: bytes,
-  init_static: bytes,
+  init_static: bytes.optional(),
+  init_remote_static: bytes.optional(),
   init_ephemeral: bytes,
   resp_prologue: bytes,
-  resp_static: bytes,
-  resp_ephemeral: bytes,
+  resp_static: bytes.optional(),
+  resp_ephemeral: bytes.optional(),
   handshake_hash: z.hex(),
   messages: z.array(z.object({ payload: z.hex(), ciphertext: z.hex() })).min(3),
 });
 
 type Step = (bytes: Uint8Array) => Uint8Array;
 
-function replay(vector: z.infer<typeof vectorSchema>) {
+function replay(pattern: Pattern, vector: z.infer<typeof vectorSchema>) {
   const party = (side: 'init' | 'resp') =>
-    startHandshake({
+    startHandshake(pattern, {
       isInitiator: side === 'init',
       prologue: vector[`${side}_prologue`],
       staticSecret: vector[`${side}_static`],
       ephemeralSecret: vector[`${side}_ephemeral`],
+      remoteKey: side === 'init' ? vector.init_remote_static : undefined,
     });
 
   function pass(turn: number, write: Step, read: Step) {
@@ -49,9 +57,17 @@ function replay(vector: z.infer<typeof vectorSchema>) {
   }
 
   const [initiator, responder] = [party('init'), party('resp')];
-  pass(0, initiator.write, responder.read);
-  pass(1, responder.write, initiator.read);
-  pass(2, initiator.write, responder.read);
+  let turn = 0;
+  for (; !initiator.isFinished(); turn++) {
+    const [from, to] = initiator.isOurTurn()
+      ? [initiator, responder]
+      : [responder, initiator];
+    pass(
+      turn,
+      payload => finish(from.write(payload)),
+      message => finish(to.read(message)),
+    );
+  }
 
   const ends = [initiator.finish(), responder.finish()];
   ends.forEach(({ hash }) =>
@@ -61,12 +77,13 @@ function replay(vector: z.infer<typeof vectorSchema>) {
       'The handshake hash differs.',
     ),
   );
-  for (let turn = 3; turn < vector.messages.length; turn++) {
-    const [from, to] = turn % 2 === 0 ? ends : ends.toReversed();
+  for (; turn < vector.messages.length; turn++) {
+    const [from, to] =
+      turn % 2 === 0 || pattern === 'X' ? ends : ends.toReversed();
     pass(turn, from!.sending.encrypt, to!.receiving.decrypt);
   }
   console.log(
-    `${NOISE_PROTOCOL}: ${vector.messages.length} messages and the handshake hash match.`,
+    `${protocolName(pattern)}: ${vector.messages.length} messages and the handshake hash match.`,
   );
 }
 
@@ -74,13 +91,15 @@ function check(path: string | undefined) {
   if (!path) {
     throw new Error('Usage: npm run check:noise -- VECTORS.json');
   }
-  const vectors = fileSchema
-    .parse(JSON.parse(readFileSync(path, 'utf8')))
-    .vectors.filter(vector => vector.protocol_name === NOISE_PROTOCOL);
-  if (vectors.length === 0) {
-    throw new Error(`${path} has no vector for ${NOISE_PROTOCOL}.`);
+  const { vectors } = fileSchema.parse(JSON.parse(readFileSync(path, 'utf8')));
+  for (const pattern of Object.keys(PATTERNS) as Pattern[]) {
+    const name = protocolName(pattern);
+    const ours = vectors.filter(vector => vector.protocol_name === name);
+    if (ours.length === 0) {
+      throw new Error(`${path} has no vector for ${name}.`);
+    }
+    ours.forEach(vector => replay(pattern, vectorSchema.parse(vector)));
   }
-  vectors.forEach(vector => replay(vectorSchema.parse(vector)));
 }
 
 try {

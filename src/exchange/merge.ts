@@ -1,9 +1,10 @@
 import { sumBy } from 'es-toolkit/math';
+import { omit } from 'es-toolkit/object';
 import { draftOf, listOf, withRow, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
 import type { Data } from '../model/data';
 import type { Movie } from '../model/movie';
-import type { ExchangeSession, PeerRating } from '../model/people';
+import type { ExchangeSession, Peer, PeerRating } from '../model/people';
 import { hasSameSentFacts, partialMovie } from '../movies/movie';
 import {
   joinPeerMovies,
@@ -12,18 +13,23 @@ import {
   sentIdOf,
 } from '../people/peerMovies';
 import { ratingsOf } from '../people/ratingsOf';
-import { ChannelError } from './channel/channelError';
-import type { Received, Sender } from './payload';
+import { fail } from './channel/channelError';
+import { countIntact, heldCursor } from './cursor';
+import type { ProvedPeer, Received } from './payload';
 import { withSession } from './session';
 
 /** How far from ours an honest clock may be. */
 const CLOCK_SKEW_MS = 10 * 60_000;
 
+/** Such a time would outrank every later one. */
+export const isFarAhead = (time: number, now: number) =>
+  time > now + CLOCK_SKEW_MS;
+
 /** What one person may have stored here. `chars` counts their movies outside the catalogue. */
 export const PEER_LIMITS = { ratings: 50_000, chars: 2_000_000 };
 
 export interface Delivery extends Received {
-  peer: Sender;
+  peer: ProvedPeer;
   session: ExchangeSession;
   now: number;
 }
@@ -35,7 +41,7 @@ export function* merge(
   delivery: Delivery,
 ): Task<Data> {
   const { peer, session, now } = delivery;
-  const { peerId, alias } = peer;
+  const { peerId } = peer;
   const adopted = {
     ...before,
     peerMovies: yield* adoptMovies(before, catalogue, delivery),
@@ -47,18 +53,9 @@ export function* merge(
       : { ...adopted, ...(yield* joinPeerMovies(adopted, catalogue)) };
   const { held, ...counts } = yield* upsert(data, delivery);
   yield* checkLimits(held, data.peerMovies, catalogue);
-  const known = data.peers.get(peerId);
-  const firstSeen = Math.min(known?.firstSeen ?? now, now);
 
   const merged = {
     ...data,
-    peers: withRow(data.peers, peerId, {
-      ...known,
-      peerId,
-      alias,
-      firstSeen,
-      lastSeen: now,
-    }),
     peerRatings: withRow(data.peerRatings, peerId, held),
     ...withSession(data, {
       ...session,
@@ -67,13 +64,36 @@ export function* merge(
       state: 'done',
       endedAt: now,
       receivedCount: delivery.ratings.length,
+      ...(delivery.remaining > 0 && { remainingCount: delivery.remaining }),
     }),
   };
   const peerMovies = draftOf(merged.peerMovies);
   delivery.formerIds
     .filter(id => !isRatedAs(merged, id))
     .forEach(peerMovies.delete);
-  return { ...merged, peerMovies: peerMovies.rows() };
+  const after = { ...merged, peerMovies: peerMovies.rows() };
+  const row = yield* updatedPeer(before, after, delivery);
+  return { ...after, peers: withRow(data.peers, peerId, row) };
+}
+
+function* updatedPeer(
+  before: Data,
+  after: Data,
+  { peer: { peerId, alias, publicKey }, cursor, sentAt, now }: Delivery,
+): Task<Peer> {
+  const known = before.peers.get(peerId);
+  const text = cursor ?? (yield* heldCursor(before, peerId));
+  const ratings = yield* countIntact(after, peerId);
+  return {
+    ...(known && omit(known, ['cursor'])),
+    ...(text && { cursor: { text, ratings } }),
+    peerId,
+    alias,
+    publicKey,
+    firstSeen: Math.min(known?.firstSeen ?? now, now),
+    lastSeen: now,
+    lastSentAt: sentAt,
+  };
 }
 
 function ratingSentAs(
@@ -120,8 +140,6 @@ function* upsert(
   const before = ratingsOf(data, peer.peerId);
   const held = draftOf(before);
   const updated = new Set<string>();
-  // Such a time would outrank every later change, so only the stars can tell.
-  const isFarAhead = (time: number) => time > now + CLOCK_SKEW_MS;
 
   formerIds
     .flatMap(id => ratingSentAs(data, before, id) ?? [])
@@ -130,21 +148,26 @@ function* upsert(
   yield* eachInSteps(ratings, ({ movie, stars, updatedAt }) => {
     const movieId = placeOf(data.peerMovieAliases, movie.id);
     const old = held.get(movieId);
+    const isUnsound = isFarAhead(updatedAt, now);
     if (
       old &&
-      (isFarAhead(updatedAt) || isFarAhead(old.peerUpdatedAt)
+      (isUnsound || isFarAhead(old.peerUpdatedAt, now)
         ? stars === old.stars
         : updatedAt <= old.peerUpdatedAt)
     ) {
       return;
     }
+    const previous = before.get(movieId);
     const rating = {
+      // The same stars with a later time are no news.
+      ...(previous?.stars === stars
+        ? previous
+        : { receivedSessionId: session.id, previousStars: previous?.stars }),
       stars,
-      peerUpdatedAt: isFarAhead(updatedAt) ? now - CLOCK_SKEW_MS : updatedAt,
-      receivedSessionId: session.id,
+      peerUpdatedAt: isUnsound ? now - CLOCK_SKEW_MS : updatedAt,
     };
     held.set(movieId, placed(rating, data.peerMovieAliases, movie.id));
-    if ((before.get(movieId)?.stars ?? stars) !== stars) {
+    if (previous && previous.stars !== stars) {
       updated.add(movieId);
     } else {
       // Two of their rows can be one movie here, and the second can undo the first.
@@ -172,6 +195,6 @@ function* checkLimits(
     }
   });
   if (held.size > PEER_LIMITS.ratings || chars > PEER_LIMITS.chars) {
-    throw new ChannelError('overLimit');
+    fail('overLimit');
   }
 }

@@ -1,7 +1,14 @@
-import type { ChannelErrorReason } from './channel/channelError';
+import { counted } from '../lib/text';
+import type { FailureReason } from './channel/channelError';
 
-export type FailureReason = ChannelErrorReason | 'declined' | 'notSaved';
 export type Outcome = 'done' | FailureReason;
+
+/** Our payload. `sent` means that every byte went out, and `confirmed` that they saved it. */
+export interface Outgoing {
+  state: 'sending' | 'sent' | 'confirmed';
+  count: number;
+  remaining: number;
+}
 
 interface Explanation {
   state: 'failed' | 'cancelled';
@@ -11,6 +18,7 @@ interface Explanation {
 }
 
 const INCOMPATIBLE = 'Incompatible data from peer';
+const INTERRUPTED = 'The exchange was interrupted';
 
 const failed = (message: string, advice: string): Explanation => ({
   state: 'failed',
@@ -42,8 +50,22 @@ export const FAILURES: Record<FailureReason, Explanation> = {
     'Keep Foyer open on both phones, and accept within a minute.',
   ),
   closed: failed(
-    'They stopped the exchange',
-    'None of their ratings were saved.',
+    INTERRUPTED,
+    'They stopped it or left Foyer. None of their ratings were saved.',
+  ),
+  interrupted: failed(
+    INTERRUPTED,
+    'Foyer has to stay open. None of their ratings were saved.',
+  ),
+  notInvited: failed('Not at this club night', 'Connect to them instead.'),
+  notReady: failed('They have not started yet', 'Try again in a moment.'),
+  sameIdentity: failed(
+    'That phone is a copy of yours',
+    'Both have one identity, from the same backup. Reinstall Foyer on one to make it a new person.',
+  ),
+  impostor: failed(
+    'They are not who they claimed to be',
+    'No ratings left your phone.',
   ),
   lost: failed(
     'Connection lost',
@@ -67,3 +89,20 @@ export const FAILURES: Record<FailureReason, Explanation> = {
     'Free some space on your phone and try again.',
   ),
 };
+
+/** A failure here does not call back what has gone out, so the advice says what has. */
+export function explain(
+  failure: FailureReason,
+  outgoing: Pick<Outgoing, 'state' | 'count'> | null,
+) {
+  const { message, advice } = FAILURES[failure];
+  if (!outgoing?.count) {
+    return { message, advice };
+  }
+  const yours = counted(outgoing.count, 'rating');
+  const fate =
+    outgoing.state === 'sending'
+      ? `Your ${yours} may have reached them.`
+      : `You had already sent ${yours}.`;
+  return { message, advice: `${advice} ${fate}` };
+}

@@ -7,18 +7,24 @@ import { codePoints } from '../lib/text';
 import { isMovieYear, lostMovie, MOVIE_LIMITS } from '../movies/movie';
 import { MAX_RATINGS, tidy, type PayloadRow } from './payload';
 
-/** The shared ratings, most recently updated first, up to the limit. */
+export const isOutgoing = ({ shared, movieId }: MyRating) =>
+  shared && canTravel(movieId);
+
+export const latestFirst = (a: MyRating, b: MyRating) =>
+  b.revision - a.revision;
+
+/** Every rating that can be sent, in the order that they go. */
 export const outgoingRatings = memoizeWeak((ratings: Rows<MyRating>) =>
-  listOf(ratings)
-    .filter(({ shared, movieId }) => shared && canTravel(movieId))
-    .sort((a, b) => b.updatedAt - a.updatedAt || b.revision - a.revision)
-    .slice(0, MAX_RATINGS),
+  listOf(ratings).filter(isOutgoing).sort(latestFirst),
 );
 
+/** For a first exchange with someone. `later` ones go in further exchanges. */
 export const tallyOutgoing = memoizeWeak((ratings: Rows<MyRating>) => {
-  const sent = outgoingRatings(ratings).length;
-  const kept = listOf(ratings).filter(({ shared }) => !shared).length;
-  return { sent, kept, leftOut: ratings.size - sent - kept };
+  const all = listOf(ratings);
+  const outgoing = all.filter(isOutgoing).length;
+  const sent = Math.min(outgoing, MAX_RATINGS);
+  const kept = all.filter(({ shared }) => !shared).length;
+  return { sent, kept, later: outgoing - sent };
 });
 
 /** The ids that these ratings were once shared under, unless another shared rating has one now. */

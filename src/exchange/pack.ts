@@ -1,79 +1,80 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { chunk } from 'es-toolkit/array';
-import { deflate, MAX_BYTES_INFLATED } from './channel/compression';
+import { listOf } from '../lib/rows';
+import { eachInSteps, type Task } from '../lib/task';
 import type { OwnData } from '../model/data';
 import type { MyRating } from '../model/library';
-import { runInSlices, type Task } from '../lib/task';
-import type { Clock } from '../ports/device';
+import { deflate, MAX_BYTES_INFLATED } from './channel/compression';
+import { covers, extend, readCursor, writeCursor, type Ranges } from './cursor';
 import { fitsOnAir } from './messages';
-import { formerIdsOf, outgoingRatings, outgoingRow } from './outgoing';
+import { formerIdsOf, isOutgoing, latestFirst, outgoingRow } from './outgoing';
 import {
+  MAX_RATINGS,
   PAYLOAD_VERSION,
   TRAILER_MARK,
-  type Payload,
-  type Sender,
+  type Trailer,
 } from './payload';
 
-const ROWS_A_STEP = 200;
+const ROWS_A_STEP = 100;
 
-type Library = Pick<OwnData, 'ratings' | 'movies'>;
+type Library = Pick<OwnData, 'identity' | 'profile' | 'ratings' | 'movies'>;
 
-/** A deflated payload, and how many ratings are in it. */
+/** A deflated payload. */
 export interface EncodedPayload {
   bytes: Uint8Array;
   count: number;
+  /** How many ratings must wait for another exchange. */
+  remaining: number;
 }
 
-/**
- * Returns how to get the library as a payload. A call made early saves time
- * later, yet no call resolves with anything but what is shared at that moment.
- */
-export function createPacker(
-  library: () => Promise<Library>,
-  sender: Sender,
-  clock: Clock,
-) {
-  let packing: (Library & { payload: Promise<EncodedPayload> }) | undefined;
-
-  return async function currentPayload(): Promise<EncodedPayload> {
-    const finished = packing;
-    await finished?.payload;
-    const { ratings, movies } = await library();
-    if (packing?.ratings !== ratings || packing.movies !== movies) {
-      const task = pack({ ratings, movies }, sender, clock.now());
-      packing = { ratings, movies, payload: runInSlices(task) };
-    }
-    return packing === finished ? packing.payload : currentPayload();
-  };
-}
-
+/** The shared ratings that the holder of `cursor` lacks, the latest first. */
 export function* pack(
-  { ratings, movies }: Library,
-  { peerId, alias }: Sender,
+  library: Library,
   now: number,
+  cursor?: string,
 ): Task<EncodedPayload> {
-  const sentAt = new Date(now).toISOString();
-  const empty = { v: PAYLOAD_VERSION, peerId, alias, sentAt, ratings: [] };
-  let sent = outgoingRatings(ratings);
+  const delivered = readCursor(library, cursor);
+  const due = yield* undelivered(library, delivered);
+  let sent = due.slice(0, MAX_RATINGS);
   for (;;) {
-    const json = yield* writeJson(empty, sent, { ratings, movies });
+    yield;
+    const remaining = due.length - sent.length;
+    const from = (due[sent.length]?.revision ?? -1) + 1;
+    const covered = extend(delivered, from, library.profile.lastRevision);
+    const json = yield* writeJson(library, sent, now, {
+      formerIds: formerIdsOf(sent, library.ratings),
+      cursor: writeCursor(library, covered),
+      remaining,
+    });
     const bytes = json.length <= MAX_BYTES_INFLATED && (yield* deflate(json));
     if (bytes && fitsOnAir(bytes)) {
-      return { bytes, count: sent.length };
+      return { bytes, count: sent.length, remaining };
     }
-    // Only thousands of very long titles get here. The oldest stay behind.
+    // Only thousands of very long titles get here.
     sent = sent.slice(0, Math.floor(sent.length * 0.75));
   }
 }
 
+function* undelivered({ ratings }: Library, delivered: Ranges) {
+  const due: MyRating[] = [];
+  yield* eachInSteps(listOf(ratings), rating => {
+    if (!covers(delivered, rating.revision) && isOutgoing(rating)) {
+      due.push(rating);
+    }
+  });
+  return due.sort(latestFirst);
+}
+
 /** Fills the list that ends an empty payload, a few rows at a time. */
 function* writeJson(
-  empty: Payload,
+  { profile: { peerId, alias }, movies }: Library,
   sent: MyRating[],
-  { ratings, movies }: Library,
+  now: number,
+  trailer: Trailer,
 ): Task<Uint8Array> {
-  const envelope = utf8fromString(JSON.stringify(empty));
+  const sentAt = new Date(now).toISOString();
+  const empty = { v: PAYLOAD_VERSION, peerId, alias, sentAt, ratings: [] };
   const pieces: Uint8Array[] = [];
   for (const batch of chunk(sent, ROWS_A_STEP)) {
     yield;
@@ -81,13 +82,9 @@ function* writeJson(
     const comma = pieces.length > 0 ? ',' : '';
     pieces.push(utf8fromString(comma + list.slice(1, -1)));
   }
-  const formerIds = formerIdsOf(sent, ratings);
-  const trailer =
-    formerIds.length > 0 ? TRAILER_MARK + JSON.stringify({ formerIds }) : '';
   return concatBytes(
-    envelope.slice(0, -2),
+    utf8fromString(JSON.stringify(empty).slice(0, -2)),
     ...pieces,
-    envelope.slice(-2),
-    utf8fromString(trailer),
+    utf8fromString(`]}${TRAILER_MARK}${JSON.stringify(trailer)}`),
   );
 }

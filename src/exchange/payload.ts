@@ -2,11 +2,12 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import { once } from 'es-toolkit/function';
 import { z } from 'zod';
-import { ChannelError } from './channel/channelError';
+import { fail } from './channel/channelError';
 import { inflate } from './channel/compression';
 import { MAX_ALIAS_LENGTH } from '../people/alias';
 import { parseJson } from '../lib/json';
 import type { Movie } from '../model/movie';
+import { cursorSchema } from '../model/people';
 import { starsSchema } from '../model/values';
 import { eachInSteps, type Task } from '../lib/task';
 import { cleanText } from '../lib/text';
@@ -16,7 +17,7 @@ import { idAgreeingWithName } from '../movies/movieId';
 export const PAYLOAD_VERSION = 1;
 export const MAX_RATINGS = 5000;
 
-const aliasSchema = z.string().max(MAX_ALIAS_LENGTH);
+export const aliasSchema = z.string().max(MAX_ALIAS_LENGTH);
 
 const rowSchema = z.object({
   movieId: z.string().max(MOVIE_LIMITS.idChars),
@@ -45,17 +46,27 @@ const envelopeSchema = versionSchema.extend({
 /** What the payload has no field for follows it, after a character that no JSON holds. */
 export const TRAILER_MARK = '\x1e';
 const trailerSchema = z.object({
+  /** Ids that the sender has since corrected or joined. Their ratings come under new ones. */
   formerIds: z
     .array(rowSchema.shape.movieId)
     .max(4 * MAX_RATINGS)
     .default([]),
+  cursor: cursorSchema.optional(),
+  /** How many more ratings the sender has for us. */
+  remaining: z.int().min(0).default(0),
 });
+export type Trailer = z.infer<typeof trailerSchema>;
 
 export type PayloadRow = z.infer<typeof rowSchema>;
-export type Payload = Omit<z.infer<typeof envelopeSchema>, 'ratings'> & {
-  ratings: PayloadRow[];
-};
-export type Sender = Pick<Payload, 'peerId' | 'alias'>;
+
+export interface Sender {
+  peerId: string;
+  alias: string;
+}
+
+export interface ProvedPeer extends Sender {
+  publicKey: string;
+}
 
 interface ReceivedRating {
   movie: Pick<Movie, 'id' | 'title' | 'year' | 'genres'>;
@@ -63,10 +74,10 @@ interface ReceivedRating {
   updatedAt: number;
 }
 
-export interface Received {
+export interface Received extends Trailer {
   ratings: ReceivedRating[];
-  /** Ids that the sender has since corrected or joined. Their ratings come under new ones. */
-  formerIds: string[];
+  /** By the sender's clock. */
+  sentAt: number;
 }
 
 /** Throws at the first thing wrong, so a payload is taken whole or not at all. */
@@ -80,15 +91,15 @@ export function* unpack(
   yield;
   const json = parseJson(text);
   if (check(versionSchema, json).v !== PAYLOAD_VERSION) {
-    throw new ChannelError('unknownVersion');
+    fail('unknownVersion');
   }
-  const { peerId, ratings } = check(envelopeSchema, json);
+  const { peerId, sentAt, ratings } = check(envelopeSchema, json);
   if (peerId !== provedPeerId) {
     refuse();
   }
   yield;
 
-  const { formerIds } = check(trailerSchema, parseJson(trailer));
+  const extras = check(trailerSchema, parseJson(trailer));
   const received: ReceivedRating[] = [];
   const ids = new Set<string>();
   yield* eachInSteps(ratings, value => {
@@ -99,12 +110,9 @@ export function* unpack(
     received.push(rating);
   });
   return ids.size === received.length
-    ? { ratings: received, formerIds }
+    ? { ...extras, ratings: received, sentAt: Date.parse(sentAt) }
     : refuse();
 }
-
-export const readAlias = (bytes: Uint8Array) =>
-  cleanText(check(aliasSchema, utf8toString(bytes))) || refuse();
 
 function readRow(value: unknown): ReceivedRating {
   const row = check(compiledRowSchema(), value);
@@ -127,6 +135,4 @@ export const tidy = (text: string) =>
 const check = <Value>(schema: z.ZodType<Value>, value: unknown) =>
   schema.safeParse(value).data ?? refuse();
 
-function refuse(): never {
-  throw new ChannelError('garbled');
-}
+const refuse = () => fail('garbled');

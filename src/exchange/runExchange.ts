@@ -1,115 +1,149 @@
-import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { noop } from 'es-toolkit/function';
-import { ChannelError, reasonOf } from './channel/channelError';
-import { secure, type SecureChannel } from './channel/secureChannel';
-import type { Wire } from './channel/wire';
-import type { Identity } from '../model/owner';
+import type { Rows } from '../lib/rows';
 import { runInSlices } from '../lib/task';
-import type { Connection, LinkProgress } from '../ports/PeerLink';
-import { hear, say } from './messages';
+import type { Identity } from '../model/owner';
+import type { Peer } from '../model/people';
+import { fail, reasonOf, type Refusal } from './channel/channelError';
+import {
+  secure,
+  type Origin,
+  type SecureChannel,
+} from './channel/secureChannel';
+import type { Wire } from './channel/wire';
+import type { SessionEvent } from './encounter';
+import {
+  readHello,
+  writeHello,
+  type Greeter,
+  type Introduction,
+} from './hello';
+import { hear, receiveBytes, say, sendBytes } from './messages';
 import type { Outcome } from './outcomes';
 import type { EncodedPayload } from './pack';
-import { readAlias, unpack, type Received, type Sender } from './payload';
+import { unpack, type ProvedPeer, type Received } from './payload';
+import { proveKeys } from './proof';
 import { startWatchdog } from './watchdog';
 
 /** Long enough for a slow phone to store a full payload. */
 const RECEIPT_MS = 20_000;
 
-export interface Introduction extends Sender {
-  code: string;
-}
+export type Verdict = 'accept' | Refusal;
 
-/** The phone that a conversation speaks for. */
-export interface Speaker extends Sender {
+/** The phone that an exchange is run for. Its methods fail with a `ChannelError`. */
+export interface Party extends Greeter {
   identity: Identity;
-  /** Resolves if the owner accepts. To decline, close the wire. */
-  ask(peer: Introduction): Promise<void>;
-  /** Called only once both owners have accepted. */
-  release(): Promise<EncodedPayload>;
-  onProgress(progress: LinkProgress): void;
-  onSent(count: number): void;
-  /** False if the ratings could not be stored. */
-  keep(peer: Sender, received: Received): Promise<boolean>;
-  /** The other phone has stored ours. */
-  onReceipt(): Promise<unknown>;
+  peers: Rows<Peer>;
+  /** Why to turn this call away before the hello, if at all. */
+  screen(isAutomatic: boolean): Refusal | null;
+  decide(peer: Introduction): Promise<Verdict>;
+  cursorOf(peer: ProvedPeer): Promise<string | undefined>;
+  /** Called only once both have accepted and proved their keys. */
+  release(theirCursor?: string): Promise<EncodedPayload>;
+  keep(peer: ProvedPeer, received: Received): Promise<unknown>;
 }
 
 /** One exchange, from the handshake to hanging up. It never rejects. */
 export async function runExchange(
   wire: Wire,
-  role: Connection['role'],
-  me: Speaker,
+  origin: Origin,
+  me: Party,
+  emit: (event: SessionEvent) => void,
 ): Promise<Outcome> {
   const watchdog = startWatchdog(() => wire.close('timedOut'));
-  // There is no message for "no": a phone declines by hanging up.
-  let meaningOfHangUp: Outcome = 'closed';
 
-  async function introduce(channel: SecureChannel): Promise<Introduction> {
-    const { peerId, code } = channel;
-    await say(channel, 'hello', utf8fromString(me.alias));
-    const alias = readAlias(await hear(channel, 'hello'));
-    if (peerId === me.peerId) {
-      throw new ChannelError('garbled');
-    }
-    return { peerId, alias, code };
+  async function refuse(channel: SecureChannel, reason: Refusal) {
+    await say(channel, 'refusal', { reason });
+    return fail(reason === 'declined' ? 'cancelled' : reason);
+  }
+
+  async function introduce(channel: SecureChannel) {
+    const isAutomatic = channel.code === null;
+    emit({ type: 'secured', isAutomatic });
+    const refusal = me.screen(isAutomatic);
+    await (refusal
+      ? refuse(channel, refusal)
+      : say(channel, 'hello', writeHello(channel, me)));
+    const hello = await hear(channel, 'hello');
+    return runInSlices(readHello(hello, channel, me, [...me.peers.keys()]));
   }
 
   async function agree(channel: SecureChannel, peer: Introduction) {
     watchdog.feed();
-    meaningOfHangUp = 'declined';
-    await Promise.all([
-      Promise.race([me.ask(peer), wire.broken]).then(() =>
-        say(channel, 'accept'),
-      ),
-      hear(channel, 'accept'),
+    emit({ type: 'introduced', peer });
+    const theirs = hear(channel, 'accept');
+    const verdict = await Promise.race([
+      theirs.then(() => wire.broken),
+      me.decide(peer),
     ]);
-    meaningOfHangUp = 'closed';
+    if (verdict !== 'accept') {
+      return refuse(channel, verdict);
+    }
+    emit({ type: 'accepted' });
+    const theirKey = me.peers.get(peer.peerId ?? '')?.publicKey;
+    await say(channel, 'accept', { hasYourKey: !!theirKey });
+    return { theirKey, theyHaveOurs: (await theirs).hasYourKey };
   }
 
-  async function give(channel: SecureChannel) {
-    const { bytes, count } = await me.release();
-    await say(channel, 'payload', bytes);
-    me.onSent(count);
-  }
-
-  async function take(channel: SecureChannel) {
-    return runInSlices(unpack(await hear(channel, 'payload'), channel.peerId));
-  }
-
-  async function transfer(channel: SecureChannel) {
+  async function identify(channel: SecureChannel): Promise<ProvedPeer> {
+    const claimed = await introduce(channel);
+    const keys = await agree(channel, claimed);
     watchdog.feed();
+    const proved = await proveKeys(channel, me.identity, keys);
+    const { peerId } = proved;
+    if (peerId === me.peerId || peerId !== (claimed.peerId ?? peerId)) {
+      fail('impostor');
+    }
+    emit({ type: 'proved', peerId });
+    return { ...proved, alias: claimed.alias };
+  }
+
+  async function give(channel: SecureChannel, theirCursor?: string) {
+    const { bytes, ...counts } = await me.release(theirCursor);
+    emit({ type: 'sending', ...counts });
+    await sendBytes(channel, 'payload', bytes);
+    emit({ type: 'sent' });
+  }
+
+  async function take(channel: SecureChannel, { peerId }: ProvedPeer) {
+    return runInSlices(unpack(await receiveBytes(channel, 'payload'), peerId));
+  }
+
+  async function transfer(channel: SecureChannel, peer: ProvedPeer) {
+    await say(channel, 'request', { cursor: await me.cursorOf(peer) });
+    const { cursor } = await hear(channel, 'request');
     const unsubscribe = wire.onProgress(progress => {
       watchdog.feed();
-      me.onProgress(progress);
+      emit({ type: 'progress', ...progress });
     });
-    const [ratings] = await Promise.all([take(channel), give(channel)]).finally(
-      unsubscribe,
-    );
+    const [received] = await Promise.all([
+      take(channel, peer),
+      give(channel, cursor),
+    ]).finally(unsubscribe);
     // A drop no longer matters, but the owner's word does.
-    return wire.ending() === 'cancelled' ? wire.broken : ratings;
+    return wire.ending() === 'cancelled' ? wire.broken : received;
   }
 
   async function confirm(channel: SecureChannel) {
     watchdog.feed(RECEIPT_MS);
-    await say(channel, 'receipt').catch(noop);
-    await hear(channel, 'receipt').then(me.onReceipt, noop);
+    await say(channel, 'receipt', {});
+    await hear(channel, 'receipt');
+    emit({ type: 'confirmed' });
   }
 
   try {
-    const channel = await secure(wire, role, me.identity);
-    const peer = await introduce(channel);
-    await agree(channel, peer);
-    if (!(await me.keep(peer, await transfer(channel)))) {
-      return 'notSaved';
-    }
-    await confirm(channel);
+    const channel = await secure(wire, origin);
+    const peer = await identify(channel);
+    const received = await transfer(channel, peer);
+    emit({ type: 'received' });
+    await me.keep(peer, received);
+    await confirm(channel).catch(noop);
     return 'done';
   } catch (error) {
-    if (reasonOf(error) !== 'closed') {
-      return reasonOf(error);
-    }
+    const reason = reasonOf(error);
     // Both phones count the same minute, and the first to finish hangs up.
-    return watchdog.isNearTimeout() ? 'timedOut' : meaningOfHangUp;
+    return reason === 'closed' && watchdog.isNearTimeout()
+      ? 'timedOut'
+      : reason;
   } finally {
     watchdog.stop();
     wire.close('closed');

@@ -1,8 +1,17 @@
+/** A session as it is stored. */
 import { v4 as uuid } from 'uuid';
+import { draftOf, withRow } from '../lib/rows';
 import type { Data } from '../model/data';
 import type { ExchangeSession } from '../model/people';
-import { withRow } from '../lib/rows';
-import { FAILURES, type FailureReason } from './outcomes';
+import { sessionsWith } from '../people/meetings';
+import type { FailureReason } from './channel/channelError';
+import { statusOf, type Encounter } from './encounter';
+import { FAILURES } from './outcomes';
+
+/** For each person, and for all strangers together. */
+export const MAX_FAILURES_KEPT = 20;
+
+type Sessions = Pick<Data, 'sessions'>;
 
 export const newSession = (startedAt: number): ExchangeSession => ({
   id: uuid(),
@@ -21,30 +30,46 @@ export const newSession = (startedAt: number): ExchangeSession => ({
   error: null,
 });
 
-export function endedBy(
-  failure: FailureReason,
-  session: ExchangeSession,
-  endedAt: number,
-): ExchangeSession {
-  const { state, message } = FAILURES[failure];
+export function sessionOf(encounter: Encounter): ExchangeSession {
+  const { sessionId, startedAt, peer, outgoing } = encounter;
   return {
-    ...session,
-    state,
-    endedAt,
-    error: state === 'failed' ? message : null,
+    ...newSession(startedAt),
+    id: sessionId,
+    peerId: peer?.peerId ?? null,
+    state: statusOf(encounter),
+    sentCount: outgoing && outgoing.state !== 'sending' ? outgoing.count : 0,
   };
 }
 
-export const withSession = ({ sessions }: Data, session: ExchangeSession) => ({
-  sessions: withRow(sessions, session.id, session),
-});
+export const withSession = (
+  { sessions }: Sessions,
+  session: ExchangeSession,
+) => ({ sessions: withRow(sessions, session.id, session) });
+
+/** The oldest failures make room, so that nobody can fill the phone by calling it. */
+export function withFailure(
+  data: Sessions,
+  session: ExchangeSession,
+  failure: FailureReason,
+  endedAt: number,
+): Sessions {
+  const { state, message } = FAILURES[failure];
+  const error = state === 'failed' ? message : null;
+  const sessions = draftOf(data.sessions);
+  sessionsWith(data.sessions, session.peerId)
+    .filter(other => other.state !== 'done' && other.id !== session.id)
+    .slice(MAX_FAILURES_KEPT - 1)
+    .forEach(({ id }) => sessions.delete(id));
+  sessions.set(session.id, { ...session, state, endedAt, error });
+  return { sessions: sessions.rows() };
+}
 
 /** Leaves alone a session that is not stored yet, or has been removed since. */
 export function amendSession(
-  data: Data,
+  data: Sessions,
   id: string,
   facts: Partial<ExchangeSession>,
-): Partial<Data> {
+): Partial<Sessions> {
   const session = data.sessions.get(id);
   return session ? withSession(data, { ...session, ...facts }) : {};
 }

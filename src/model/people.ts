@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { count, id, instant, starsSchema } from './values';
 
+/** Only the phone that issued it can read it. */
+export const cursorSchema = z.string().max(512);
+
 export const peerSchema = z.object({
   peerId: z.uuid(),
   alias: z.string(),
@@ -8,6 +11,12 @@ export const peerSchema = z.object({
   lastSeen: instant,
   /** In hex, once they have proved it in an exchange. */
   publicKey: z.hex().length(64).optional(),
+  /** The owner's own name for them, which is never sent. */
+  nickname: z.string().optional(),
+  /** What they last delivered, and how many of their ratings were then held. */
+  cursor: z.object({ text: cursorSchema, ratings: count }).optional(),
+  /** Their clock at that delivery. A file made before it is refused. */
+  lastSentAt: instant.optional(),
 });
 export type Peer = z.infer<typeof peerSchema>;
 
@@ -19,12 +28,14 @@ export const peerRatingSchema = z.object({
   receivedSessionId: id,
   /** The peer's own id for the movie, where ours differs. */
   sentAs: id.optional(),
+  /** What these stars replaced. */
+  previousStars: starsSchema.optional(),
 });
 export type PeerRating = z.infer<typeof peerRatingSchema>;
 
 export const sessionSchema = z.object({
   id,
-  /** Null if the session ended before the other phone proved who it is. */
+  /** Null if it ended before the other phone was recognised or proved its ID. */
   peerId: z.uuid().nullable(),
   startedAt: instant,
   endedAt: instant.nullable(),
@@ -46,6 +57,12 @@ export const sessionSchema = z.object({
   /** Whether the other phone acknowledged our ratings. */
   deliveryConfirmed: z.boolean(),
   error: z.string().nullable(),
+  /** How many of their ratings were over the limit of one exchange. */
+  remainingCount: count.optional(),
+  /** The club night that it was part of. */
+  evening: z.object({ id, clubId: id }).optional(),
+  /** The ratings came in a sealed file. */
+  byFile: z.literal(true).optional(),
 });
 export type ExchangeSession = z.infer<typeof sessionSchema>;
 

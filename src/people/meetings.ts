@@ -24,7 +24,10 @@ export const meetingsOf = ({
     });
 
 /** Failed and cancelled ones too, newest first. */
-export const sessionsWith = (sessions: Data['sessions'], peerId: string) =>
+export const sessionsWith = (
+  sessions: Data['sessions'],
+  peerId: string | null,
+) =>
   listOf(sessions)
     .filter(session => session.peerId === peerId)
     .sort(newestFirst);

@@ -14,13 +14,29 @@ export const placeOf = (aliases: Data['peerMovieAliases'], sentId: string) =>
 
 /** The rating under the id that this phone has for the movie sent as `sentId`. */
 export function placed(
-  { stars, peerUpdatedAt, receivedSessionId }: Omit<PeerRating, 'movieId'>,
+  {
+    stars,
+    peerUpdatedAt,
+    receivedSessionId,
+    previousStars,
+  }: Omit<PeerRating, 'movieId'>,
   aliases: Data['peerMovieAliases'],
   sentId: string,
 ): PeerRating {
   const movieId = placeOf(aliases, sentId);
-  const rating = { movieId, stars, peerUpdatedAt, receivedSessionId };
-  return movieId === sentId ? rating : { ...rating, sentAs: sentId };
+  const rating: PeerRating = {
+    movieId,
+    stars,
+    peerUpdatedAt,
+    receivedSessionId,
+  };
+  if (movieId !== sentId) {
+    rating.sentAs = sentId;
+  }
+  if (previousStars) {
+    rating.previousStars = previousStars;
+  }
+  return rating;
 }
 
 /**

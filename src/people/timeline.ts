@@ -5,7 +5,7 @@ export interface Day {
   /** Its first instant, in the phone's time zone. */
   start: number;
   meetings: Meeting[];
-  /** How many were received. */
+  /** How many were new. */
   ratings: number;
 }
 
@@ -14,7 +14,7 @@ export function byDay(meetings: readonly Meeting[]): Day[] {
   const days: Day[] = [];
   let day: Day | undefined;
   meetings.forEach(meeting => {
-    const { startedAt, receivedCount } = meeting.session;
+    const { startedAt, newCount } = meeting.session;
     if (!day || startedAt < day.start) {
       day = {
         start: startOfDay(startedAt).getTime(),
@@ -24,7 +24,7 @@ export function byDay(meetings: readonly Meeting[]): Day[] {
       days.push(day);
     }
     day.meetings.push(meeting);
-    day.ratings += receivedCount;
+    day.ratings += newCount;
   });
   return days;
 }

@@ -1,62 +1,97 @@
+import { fail } from '../exchange/channel/channelError';
+import type { Encounter } from '../exchange/encounter';
 import { merge } from '../exchange/merge';
-import type { Outcome } from '../exchange/outcomes';
-import type { Received, Sender } from '../exchange/payload';
+import { explain, type Outcome } from '../exchange/outcomes';
+import { pack, type EncodedPayload } from '../exchange/pack';
+import type { ProvedPeer, Received } from '../exchange/payload';
 import {
   amendSession,
-  endedBy,
-  newSession,
+  sessionOf,
+  withFailure,
   withSession,
 } from '../exchange/session';
-import type { ExchangeSession } from '../model/people';
+import { listOf } from '../lib/rows';
 import { runInSlices } from '../lib/task';
-import { placeLabel } from '../map/places/placeLabel';
+import type { Data } from '../model/data';
+import type { ExchangeSession } from '../model/people';
 import type { Core } from './core';
 
-/** One session's way into storage. Nothing is written until it has ended. */
-export function openRecord({ ports, data, movies, log }: Core) {
-  const { clock, locator } = ports;
-  let session = newSession(clock.now());
+/** One session's way into storage. */
+export function openRecord(
+  { ports: { clock }, data, movies, log }: Core,
+  encounter: () => Encounter,
+  evening: ExchangeSession['evening'],
+) {
+  const added: Partial<ExchangeSession> = evening ? { evening } : {};
+  const session = () => ({ ...sessionOf(encounter()), ...added });
 
-  /** Facts that come after the session was stored are added to it. */
-  function learn(facts: Partial<ExchangeSession>) {
-    session = { ...session, ...facts };
-    return data.changeAll(all => amendSession(all, session.id, facts));
+  async function save(edit: (all: Data) => Promise<Partial<Data>>) {
+    await movies.loadCatalogue();
+    return (await data.changeAll(edit)) ?? fail('notSaved');
+  }
+
+  /** Adds facts that may come before or after the session is stored. */
+  function amend(facts: Partial<ExchangeSession>) {
+    Object.assign(added, facts);
+    const { sessionId } = encounter();
+    return data.changeAll(all => amendSession(all, sessionId, facts));
   }
 
   return {
-    id: session.id,
-    learn,
+    amend,
 
-    async locate() {
-      const spot = await locator.locate();
-      if (spot) {
-        const { lat, lon } = spot;
-        const label = await placeLabel(spot).catch(() => null);
-        await learn({ lat, lon, placeLabel: label });
-      }
-    },
+    /** Leaves a trace for the next launch, in case the app is killed. */
+    begin: () => data.changeAll(all => withSession(all, session())),
 
-    async keep(peer: Sender, received: Received) {
-      await movies.loadCatalogue();
-      const receipt = await data.changeAll(all => {
-        const delivery = { ...received, peer, session, now: clock.now() };
-        return runInSlices(merge(all, movies.catalogue(), delivery));
+    /** Packs behind the queued changes, since one of them may make a rating private. */
+    async release(theirCursor?: string) {
+      let payload!: EncodedPayload;
+      await save(async all => {
+        payload = await runInSlices(pack(all, clock.now(), theirCursor));
+        return withSession(all, { ...session(), sentCount: payload.count });
       });
-      return receipt !== null;
+      return payload;
     },
+
+    keep: (peer: ProvedPeer, received: Received) =>
+      save(all => {
+        const now = clock.now();
+        const delivery = { ...received, peer, session: session(), now };
+        return runInSlices(merge(all, movies.catalogue(), delivery));
+      }),
 
     async close(outcome: Outcome) {
       const now = clock.now();
       if (outcome !== 'done') {
-        await data.changeAll(all =>
-          withSession(all, endedBy(outcome, session, now)),
-        );
+        await data.changeAll(all => withFailure(all, session(), outcome, now));
+      } else if (encounter().outgoing?.state === 'confirmed') {
+        await amend({ deliveryConfirmed: true });
       }
       const { startedAt, sentCount, receivedCount } =
-        data.get().sessions.get(session.id) ?? session;
+        data.get().sessions.get(encounter().sessionId) ?? session();
       log.note(
         `Exchange ${outcome} after ${now - startedAt} ms: ${sentCount} sent, ${receivedCount} received`,
       );
     },
   };
+}
+
+/** Fails the sessions that the app was killed in, and tells the owner. */
+export async function closeAbandoned({ data, notices }: Core) {
+  await data.opened();
+  const abandoned = data.state.getState().trouble
+    ? []
+    : listOf(data.get().sessions).filter(
+        ({ state }) => state === 'connecting' || state === 'transferring',
+      );
+  for (const session of abandoned) {
+    await data.changeAll(all =>
+      withFailure(all, session, 'interrupted', session.startedAt),
+    );
+    const { message, advice } = explain('interrupted', {
+      state: 'sending',
+      count: session.sentCount,
+    });
+    notices.fail(`${message}. ${advice}`);
+  }
 }

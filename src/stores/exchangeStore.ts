@@ -1,62 +1,76 @@
 import { noop } from 'es-toolkit/function';
 import { createStore } from 'zustand/vanilla';
 import { describeReport } from '../exchange/bluetooth/reports';
-import { isUnderWay, type Encounter } from '../exchange/encounters';
-import { withRow, type Rows } from '../lib/rows';
-import type { Connection, NearbyPhone, RadioState } from '../ports/PeerLink';
+import type { FailureReason } from '../exchange/channel/channelError';
+import { isUnderWay } from '../exchange/encounter';
+import type { RadioState } from '../ports/PeerLink';
 import type { Core } from './core';
-import { beginEncounter } from './exchangeEncounter';
+import { createCalls, type CallState } from './exchangeCalls';
+import { createLocate } from './exchangePlace';
+import { closeAbandoned } from './exchangeRecord';
 
-export interface ExchangeState {
+const UNATTENDED_MS = 5 * 60_000;
+
+export interface ExchangeState extends CallState {
   /** The radio runs, and the screen stays awake, only while this is `on`. */
   mode: 'idle' | 'starting' | 'on' | 'refused' | 'unsupported';
   radio: Exclude<RadioState, 'unauthorized' | 'unsupported'>;
-  nearby: NearbyPhone[];
-  /** The one under way, or else the last. */
-  encounter: Encounter | null;
-  /** How it last ended with each phone, by handle. */
-  earlier: Rows<Encounter>;
-  /** The session that is waiting for its location. */
-  locating: string | null;
+  /** False while the owner is on another screen. */
+  isInView: boolean;
 }
 
-/** Being on the air: permissions, the radio, and one encounter at a time. */
+/** Being on the air: permissions, the radio, and when to switch off. */
 export function createExchangeStore(core: Core) {
   const { ports, data, lifetime } = core;
   const { link, permissions, screenWake, foreground } = ports;
   const state = createStore<ExchangeState>(() => ({
     mode: 'idle',
     radio: 'on',
+    isInView: true,
     nearby: [],
     encounter: null,
     earlier: new Map(),
     locating: null,
+    missedCalls: 0,
+    invitation: null,
   }));
   const { getState, setState } = state;
-  const isEngaged = () => isUnderWay(getState().encounter);
-  let current: ReturnType<typeof beginEncounter> | undefined;
+  const locate = createLocate(core, () => location === 'granted');
+  const calls = createCalls(core, state, locate);
+  let location: 'unasked' | 'asking' | 'granted' | 'refused' = 'unasked';
   let subscriptions: (() => void)[] = [];
   let stopAwaitingReturn: () => void = noop;
-  let mayLocate = false;
+  let shutOff: ReturnType<typeof setTimeout> | undefined;
+
+  async function askPermission() {
+    const wantLocation = data.get().profile.captureLocation;
+    location = 'asking';
+    const granted = await permissions.request(wantLocation);
+    const answer = granted.location ? 'granted' : 'refused';
+    location = wantLocation ? answer : 'unasked';
+    return granted.nearby;
+  }
+
+  // To Android, its own prompt is leaving the app.
+  const stopOnLeaving = () =>
+    foreground.onLeave(
+      () => location === 'asking' || stop('idle', 'interrupted'),
+    );
 
   async function start() {
     if (['starting', 'on'].includes(getState().mode)) {
       return;
     }
     setState({ mode: 'starting' });
-    const granted = await permissions.request(
-      data.get().profile.captureLocation,
-    );
-    mayLocate = granted.location;
-    // Only from here on: to Android, its own prompt is leaving the app.
-    const stopWatching = foreground.onLeave(() => stop());
+    const stopWatching = stopOnLeaving();
+    const isGranted = await askPermission();
     // "Met before" needs the peers, which are read after the first screen.
     await data.opened();
     stopWatching();
     if (data.state.getState().trouble) {
       stop();
     } else if (getState().mode === 'starting') {
-      return granted.nearby ? goOnAir() : stop('refused');
+      return isGranted ? goOnAir() : stop('refused');
     }
   }
 
@@ -64,13 +78,14 @@ export function createExchangeStore(core: Core) {
     const { alias, peerId } = data.get().profile;
     subscriptions = [
       link.onRadio(followRadio),
-      link.onConnected(pickUp),
-      foreground.onLeave(() => stop()),
-      // An alias or an identity that the owner has dropped must not stay on the air.
+      stopOnLeaving(),
       data.state.subscribe(() => {
         const { profile } = data.get();
+        // An alias or an identity that the owner has dropped must not stay on the air.
         if (profile.alias !== alias || profile.peerId !== peerId) {
           stop();
+        } else if (profile.captureLocation && location === 'unasked') {
+          askPermission();
         }
       }),
     ];
@@ -80,15 +95,19 @@ export function createExchangeStore(core: Core) {
       radio: 'on',
       encounter: isUnderWay(encounter) ? encounter : null,
       earlier: new Map(),
+      missedCalls: 0,
     }));
     link.startAdvertising(alias);
     link.startDiscovery(nearby => setState({ nearby }));
   }
 
-  function stop(mode: ExchangeState['mode'] = 'idle') {
+  function stop(
+    mode: ExchangeState['mode'] = 'idle',
+    reason: FailureReason = 'cancelled',
+  ) {
     if (getState().mode === 'on') {
       subscriptions.forEach(unsubscribe => unsubscribe());
-      current?.close('cancelled');
+      calls.hangUp(reason);
       link.stop();
       screenWake.keepAwake(false);
     }
@@ -100,47 +119,6 @@ export function createExchangeStore(core: Core) {
       stop(radio === 'unsupported' ? radio : 'refused');
     } else {
       setState({ radio });
-    }
-  }
-
-  function begin(handle: string) {
-    const phone = getState().nearby.find(other => other.handle === handle);
-    return (current = beginEncounter(core, phone ?? { handle, label: null }, {
-      onChange: encounter =>
-        setState(({ earlier }) => ({
-          encounter,
-          earlier: encounter.outcome
-            ? withRow(earlier, handle, encounter)
-            : earlier,
-        })),
-      async onAccepted({ id, locate }) {
-        if (mayLocate && data.get().profile.captureLocation) {
-          setState({ locating: id });
-          await locate();
-          setState(now => (now.locating === id ? { locating: null } : now));
-        }
-      },
-    }));
-  }
-
-  async function connect(handle: string) {
-    if (getState().mode === 'on' && !isEngaged()) {
-      const { close } = begin(handle);
-      const outcome = await link.connect(handle);
-      if (outcome !== 'connected') {
-        // Had the owner stopped it, it would be closed already.
-        close(outcome === 'stopped' ? 'radioOff' : outcome);
-      }
-    }
-  }
-
-  function pickUp({ role, handle }: Connection) {
-    const encounter = current && isEngaged() ? current : begin(handle);
-    if (encounter.hasHungUp()) {
-      // The last exchange is off the air, but still being stored.
-      link.disconnect();
-    } else {
-      encounter.connect(role);
     }
   }
 
@@ -159,20 +137,30 @@ export function createExchangeStore(core: Core) {
     stop();
   }
 
+  // A club night is meant to run unattended, and has a limit of its own.
+  state.subscribe(({ mode, isInView, encounter, invitation }) => {
+    if (mode === 'on' && !isInView && !invitation && !isUnderWay(encounter)) {
+      shutOff ??= setTimeout(switchOff, UNATTENDED_MS);
+    } else {
+      clearTimeout(shutOff);
+      shutOff = undefined;
+    }
+  });
   const stopLogging = link.onReport(report =>
     core.log.note(describeReport(report)),
   );
   lifetime.addEventListener('abort', stopLogging);
   lifetime.addEventListener('abort', switchOff);
+  closeAbandoned(core);
 
   return {
+    ...calls,
     state,
     start,
     stop: switchOff,
-    connect,
     visitSettings,
-    accept: () => current?.accept(),
-    /** Declines, or calls off the exchange under way. The radio stays on. */
-    cancel: () => current?.close('cancelled'),
+    setInView: (isInView: boolean) => setState({ isInView }),
   };
 }
+
+export type ExchangeStore = ReturnType<typeof createExchangeStore>;

@@ -1,7 +1,7 @@
-import { noop } from 'es-toolkit/function';
 import { deflateSync, strToU8 } from 'fflate';
 import { openWire } from '../../src/exchange/channel/wire';
-import { runExchange } from '../../src/exchange/runExchange';
+import type { SessionEvent } from '../../src/exchange/encounter';
+import { runExchange, type Party } from '../../src/exchange/runExchange';
 import { newIdentity, peerIdOf } from '../../src/people/identity';
 import type { PeerLink } from '../../src/ports/PeerLink';
 
@@ -14,23 +14,31 @@ export function strangerOn(link: PeerLink, identity = newIdentity()) {
     peerId: peerIdOf(identity),
     alias: 'Stranger',
     sends: '{"v":1,' as string | Uint8Array,
+    differs: {} as Partial<Party>,
+    learnt: [] as SessionEvent[],
   };
   link.onConnected(({ role }) => {
     const { peerId, alias, sends } = stranger;
-    runExchange(openWire(link), role, {
+    const origin = role === 'central' ? 'owner' : 'incoming';
+    const party: Party = {
       identity,
       peerId,
       alias,
-      ask: async () => {},
+      peers: new Map(),
+      screen: () => null,
+      decide: async () => 'accept',
+      cursorOf: async () => undefined,
       release: async () => ({
         bytes: typeof sends === 'string' ? deflateSync(strToU8(sends)) : sends,
         count: 0,
+        remaining: 0,
       }),
-      keep: async () => true,
-      onProgress: noop,
-      onSent: noop,
-      onReceipt: async () => {},
-    });
+      keep: async () => {},
+      ...stranger.differs,
+    };
+    runExchange(openWire(link), origin, party, event =>
+      stranger.learnt.push(event),
+    );
   });
   link.startAdvertising(stranger.alias);
   return stranger;

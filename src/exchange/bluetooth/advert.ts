@@ -33,3 +33,12 @@ export function readAdvert(text: string | null): Advert | null {
     label: cleanText(text.slice(TAG_LENGTH)) || null,
   };
 }
+
+/** An iPhone's advert has room for no more. */
+const SMALLEST_LABEL_BYTES = 6;
+
+export const couldBeLabelOf = (label: string | null, alias: string) =>
+  label === alias ||
+  (!!label &&
+    alias.startsWith(label) &&
+    label.length >= writeAdvert('', alias, SMALLEST_LABEL_BYTES).trim().length);

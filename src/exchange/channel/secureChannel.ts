@@ -1,89 +1,91 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { equalBytes } from '@noble/ciphers/utils.js';
-import { x25519 } from '@noble/curves/ed25519.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import {
-  concatBytes,
-  createView,
-  hexToBytes,
-  randomBytes,
-} from '@noble/hashes/utils.js';
-import { peerIdOfKey } from '../../people/identity';
-import type { Identity } from '../../model/owner';
+import { concatBytes, createView, randomBytes } from '@noble/hashes/utils.js';
 import { runInSlices } from '../../lib/task';
-import type { Connection } from '../../ports/PeerLink';
-import { ChannelError } from './channelError';
+import { fail } from './channelError';
+import type { Cipher } from './cipher';
 import { startHandshake, type Handshake } from './noise';
 import { seal, unseal } from './records';
 import type { Wire } from './wire';
 
-const PREAMBLE = utf8fromString('foyer/1');
+const PREAMBLE = utf8fromString('foyer/2');
 const NONCE_BYTES = 16;
 
+/** Who placed a call: this phone's owner, its club night, or the other phone. */
+export type Origin = 'owner' | 'automatic' | 'incoming';
+
 export interface SecureChannel {
-  /** Proved by the handshake. */
-  peerId: string;
-  /** Six digits. They differ on the two phones if someone sits between them. */
-  code: string;
+  isCaller: boolean;
+  /** Unique to this connection, so a proof that covers it is worthless on another. */
+  binding: Uint8Array;
+  /**
+   * Six digits, which differ on the two phones if someone sits between them.
+   * An automatic call has none, so no owner can be asked about it.
+   */
+  code: string | null;
   /** One at a time in each direction. */
   send(message: Uint8Array): Promise<void>;
   receive(): Promise<Uint8Array>;
+  rekey(ciphers: { sending: Cipher; receiving: Cipher }): void;
 }
 
+/** Encrypts a wire with keys made for the occasion. Neither end has said who it is. */
 export async function secure(
   wire: Wire,
-  role: Connection['role'],
-  identity: Identity,
+  origin: Origin,
 ): Promise<SecureChannel> {
   const [theirPreamble] = await Promise.all([
     wire.receive(),
     wire.send(PREAMBLE),
   ]);
   if (!equalBytes(theirPreamble, PREAMBLE)) {
-    throw new ChannelError('unknownVersion');
+    fail('unknownVersion');
   }
-  const handshake = startHandshake({
-    isInitiator: role === 'central',
+  const isCaller = origin !== 'incoming';
+  const handshake = startHandshake('NN', {
+    isInitiator: isCaller,
     prologue: PREAMBLE,
-    staticSecret: hexToBytes(identity.secretKey),
-    ephemeralSecret: x25519.utils.randomSecretKey(),
   });
-  const nonces = await (role === 'central' ? initiate : respond)(
-    wire,
-    handshake,
-  );
-  const { sending, receiving, hash, remoteKey } = handshake.finish();
-  const digest = createView(sha256(concatBytes(hash, ...nonces)));
+  const nonce = await (isCaller
+    ? initiate(wire, handshake, origin)
+    : respond(wire, handshake));
+  const keys = handshake.finish();
 
   return {
-    peerId: peerIdOfKey(remoteKey),
-    code: String(digest.getUint32(0) % 1e6).padStart(6, '0'),
-    send: async message => wire.send(await runInSlices(seal(sending, message))),
-    receive: async () => runInSlices(unseal(receiving, await wire.receive())),
+    isCaller,
+    binding: keys.hash,
+    code: nonce ? codeOf(keys.hash, nonce) : null,
+    send: async message =>
+      wire.send(await runInSlices(seal(keys.sending, message))),
+    receive: async () =>
+      runInSlices(unseal(keys.receiving, await wire.receive())),
+    rekey: ciphers => Object.assign(keys, ciphers),
   };
 }
 
-// The peripheral commits to its nonce, and reveals it only after the central's
-// last word. So neither end can try out keys until the code is one that it
-// wants.
+function codeOf(hash: Uint8Array, nonce: Uint8Array) {
+  const digest = createView(sha256(concatBytes(hash, nonce)));
+  return String(digest.getUint32(0) % 1e6).padStart(6, '0');
+}
 
-async function initiate(wire: Wire, handshake: Handshake) {
-  const ours = randomBytes(NONCE_BYTES);
-  await wire.send(handshake.write(new Uint8Array()));
-  const commitment = handshake.read(await wire.receive());
-  await wire.send(handshake.write(ours));
-  const theirs = await wire.receive();
-  if (!equalBytes(sha256(theirs), commitment)) {
-    throw new ChannelError('garbled');
-  }
-  return [ours, theirs];
+// The caller commits to its nonce, and reveals it only after the other's key.
+// So neither end can try out keys until the code is one that it wants.
+
+async function initiate(wire: Wire, handshake: Handshake, origin: Origin) {
+  const nonce = origin === 'owner' ? randomBytes(NONCE_BYTES) : undefined;
+  await wire.send(await runInSlices(handshake.write(nonce && sha256(nonce))));
+  await runInSlices(handshake.read(await wire.receive()));
+  await (nonce && wire.send(nonce));
+  return nonce;
 }
 
 async function respond(wire: Wire, handshake: Handshake) {
-  const ours = randomBytes(NONCE_BYTES);
-  handshake.read(await wire.receive());
-  await wire.send(handshake.write(sha256(ours)));
-  const theirs = handshake.read(await wire.receive());
-  await wire.send(ours);
-  return [theirs, ours];
+  const commitment = await runInSlices(handshake.read(await wire.receive()));
+  await wire.send(await runInSlices(handshake.write()));
+  const nonce = commitment.length > 0 ? await wire.receive() : undefined;
+  if (nonce && !equalBytes(sha256(nonce), commitment)) {
+    fail('garbled');
+  }
+  return nonce;
 }

@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit/function';
 import { MAX_MESSAGE_BYTES, type PeerLink } from '../../ports/PeerLink';
-import { ChannelError, type ChannelErrorReason } from './channelError';
+import { ChannelError, type FailureReason } from './channelError';
 
 /** An honest phone waits for an answer before it is this far ahead. */
 const MAX_UNREAD = 4;
@@ -10,7 +10,7 @@ export type Wire = ReturnType<typeof openWire>;
 /** One connection of a link, as messages to await. Open it before the first arrives. */
 export function openWire(link: PeerLink) {
   const unread: Uint8Array[] = [];
-  let ending: ChannelErrorReason | undefined;
+  let ending: FailureReason | undefined;
   let wakeReader: () => void = noop;
   let fail: (error: ChannelError) => void = noop;
   const broken = new Promise<never>((_, reject) => (fail = reject));
@@ -27,13 +27,13 @@ export function openWire(link: PeerLink) {
     }
   }
 
-  function end(reason: ChannelErrorReason) {
+  function end(reason: FailureReason) {
     ending = reason;
     subscriptions.forEach(unsubscribe => unsubscribe());
     fail(new ChannelError(reason));
   }
 
-  function close(reason: ChannelErrorReason) {
+  function close(reason: FailureReason) {
     unread.length = 0;
     // After a drop, the link may already belong to the next peer.
     if (!ending) {

@@ -5,12 +5,12 @@ import { Announced } from '../../components/Announced';
 import { AppText } from '../../components/AppText';
 import { Dialog } from '../../components/Dialog';
 import { Stack } from '../../components/Stack';
-import type { Introduction } from '../../exchange/runExchange';
-import { statusOf } from '../../exchange/encounters';
+import type { Introduction } from '../../exchange/hello';
+import { statusOf } from '../../exchange/encounter';
 import { useFoyer } from '../../stores/hooks';
 import { corners, palette, space } from '../../theme';
 import { PeerBadge } from './PeerBadge';
-import { useSendSummary } from './SendSummary';
+import { useSendPromise } from './SendSummary';
 import { TransferProgress } from './TransferProgress';
 import { useExchange } from './useExchange';
 
@@ -53,7 +53,7 @@ function Question({
   isAccepted: boolean;
 }) {
   const { exchange } = useFoyer();
-  const { label } = useSendSummary();
+  const label = useSendPromise(peer.peerId);
   const [isArmed, setArmed] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setArmed(true), STRAY_TAP_MS);
@@ -73,7 +73,7 @@ function Question({
       insistent
     >
       <PeerBadge peer={peer} />
-      <Code code={peer.code} />
+      {!!peer.code && <Code code={peer.code} />}
       <Announced tone="soft">
         {isAccepted
           ? `You have accepted. ${label} as soon as they accept on their phone.`

@@ -16,6 +16,7 @@ import type { ExchangeSession, Peer } from '../../model/people';
 import { counted } from '../../lib/text';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { describePlace } from '../../map/places/placeLabel';
+import { ratingsOf } from '../../people/ratingsOf';
 import { useData } from '../../stores/hooks';
 import { Page, PushedScreen } from '../common/Screen';
 import { TasteHeadline } from '../common/TasteHeadline';
@@ -54,6 +55,11 @@ export function ExchangeResultScreen({ route }: ScreenProps<'ExchangeResult'>) {
       }
     >
       {session?.deliveryConfirmed === false && <Banner text={UNCONFIRMED} />}
+      {!!session?.remainingCount && (
+        <Banner
+          text={`They have ${counted(session.remainingCount, 'more rating')}. Exchange again to get the rest.`}
+        />
+      )}
       {session && peer ? (
         <Result session={session} peer={peer} />
       ) : (
@@ -76,6 +82,7 @@ function Result({
 }) {
   const navigation = useAppNavigation();
   const { receivedCount, newCount, updatedCount } = session;
+  const held = useData(data => ratingsOf(data, peerId).size);
   const isLocating = useExchange(state => state.locating === session.id);
   return (
     <Page>
@@ -96,7 +103,7 @@ function Result({
               { count: newCount, of: 'new' },
               { count: updatedCount, of: 'updated' },
               {
-                count: receivedCount - newCount - updatedCount,
+                count: Math.max(0, held - newCount - updatedCount),
                 of: 'unchanged',
                 quiet: true,
               },

@@ -1,27 +1,21 @@
 import { capitalize } from 'es-toolkit/string';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../components/Announced';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { PixelAvatar } from '../../components/PixelAvatar';
 import { Stack } from '../../components/Stack';
 import { StatusDot } from '../../components/StatusDot';
 import { useLargeText } from '../../components/useLargeText';
-import {
-  isUnderWay,
-  statusOf,
-  type Encounter,
-  type NearbyPeer,
-} from '../../exchange/encounters';
-import { FAILURES } from '../../exchange/outcomes';
-import { useFoyer } from '../../stores/hooks';
-import { corners, palette, space } from '../../theme';
+import { isUnderWay, statusOf, type Encounter } from '../../exchange/encounter';
+import { likelyPeer, type NearbyPeer } from '../../exchange/nearby';
+import { explain } from '../../exchange/outcomes';
+import { formatDay } from '../../lib/dates';
+import { useData, useFoyer } from '../../stores/hooks';
+import { space } from '../../theme';
+import { PeerFace } from './PeerFace';
 import { TransferProgress } from './TransferProgress';
 
-const AVATAR = 40;
 const TONES = {
   discovering: 'soft',
   connecting: 'soft',
@@ -40,11 +34,12 @@ export function NearbyPeerRow({
 }) {
   const { exchange } = useFoyer();
   const largeText = useLargeText();
+  const lastMet = useData(data => likelyPeer(label, data.peers)?.lastSeen);
   const peer = encounter?.peer;
   const name = peer?.alias ?? label ?? 'Nearby phone';
   const status = statusOf(encounter);
   const isLive = isUnderWay(encounter);
-  const failure = encounter && setbackOf(encounter);
+  const failure = encounter && failureOf(encounter);
   // One sentence, as a second announcement would cut off the first.
   useAnnouncement(
     encounter
@@ -74,16 +69,7 @@ export function NearbyPeerRow({
   return (
     <ListRow
       title={name}
-      picture={
-        // An advert holds no ID, so a phone has no face until it has proved one.
-        peer ? (
-          <PixelAvatar peerId={peer.peerId} size={AVATAR} />
-        ) : (
-          <View style={styles.faceless}>
-            <Icon shape={Smartphone} tone="quiet" />
-          </View>
-        )
-      }
+      picture={<PeerFace peerId={peer?.peerId} />}
       trailing={!largeText && <View style={styles.action}>{action}</View>}
       footer={
         <>
@@ -93,19 +79,31 @@ export function NearbyPeerRow({
       }
     >
       <StatusDot
-        word={capitalize(status)}
+        word={wordFor(encounter)}
         tone={TONES[status]}
         pulsing={isLive}
       />
+      {!encounter && lastMet !== undefined && (
+        <AppText variant="small" tone="quiet">
+          Last met {formatDay(lastMet)}
+        </AppText>
+      )}
     </ListRow>
   );
 }
 
-const setbackOf = ({ outcome }: Encounter) =>
-  outcome && outcome !== 'done' ? FAILURES[outcome] : null;
+function wordFor(encounter?: Encounter) {
+  if (isUnderWay(encounter) && encounter?.stage === 'queued') {
+    return 'Busy, retrying';
+  }
+  return encounter ? capitalize(statusOf(encounter)) : 'Ready';
+}
+
+const failureOf = ({ outcome, outgoing }: Encounter) =>
+  outcome && outcome !== 'done' ? explain(outcome, outgoing) : null;
 
 function Details({ encounter }: { encounter: Encounter }) {
-  const failure = setbackOf(encounter);
+  const failure = failureOf(encounter);
   if (failure) {
     return (
       <Stack role="alert" style={styles.details}>
@@ -126,15 +124,6 @@ function Details({ encounter }: { encounter: Encounter }) {
 }
 
 const styles = StyleSheet.create({
-  faceless: {
-    width: AVATAR,
-    height: AVATAR,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: corners.regular,
-    borderWidth: 1,
-    borderColor: palette.line,
-  },
   action: { paddingRight: space.s },
   details: { paddingHorizontal: space.l, paddingBottom: space.l },
 });

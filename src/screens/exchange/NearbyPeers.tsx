@@ -2,12 +2,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Stack } from '../../components/Stack';
 import { StatusDot } from '../../components/StatusDot';
-import { isUnderWay, listNearbyPeers } from '../../exchange/encounters';
+import { isUnderWay } from '../../exchange/encounter';
+import { listNearbyPeers } from '../../exchange/nearby';
 import { useData } from '../../stores/hooks';
 import { palette, space } from '../../theme';
 import { ScanRings } from './ScanRings';
 import { NearbyPeerRow } from './NearbyPeerRow';
-import { RadioBanner } from './Obstacles';
+import { MissedCallsBanner, RadioBanner } from './Obstacles';
 import { SendSummary } from './SendSummary';
 import { useExchange } from './useExchange';
 
@@ -20,6 +21,7 @@ export function NearbyPeers() {
   return (
     <>
       <RadioBanner />
+      <MissedCallsBanner />
       <ScrollView contentContainerStyle={styles.page}>
         <Stack padded style={styles.status}>
           <StatusDot

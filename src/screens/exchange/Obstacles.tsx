@@ -7,6 +7,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { NEARBY_DEVICES_API } from '../../ports/device';
+import { MISSED_CALLS } from '../../exchange/throttle';
 import { useFoyer } from '../../stores/hooks';
 import { useExchange } from './useExchange';
 
@@ -89,6 +90,24 @@ export function RadioBanner() {
           onPress: () => exchange.visitSettings(page),
         }
       }
+    />
+  );
+}
+
+export function MissedCallsBanner() {
+  const { exchange } = useFoyer();
+  const missed = useExchange(state => state.missedCalls);
+  if (missed < MISSED_CALLS.free) {
+    return null;
+  }
+  const tries = `${missed} tries to connect to you came to nothing`;
+  return missed < MISSED_CALLS.most ? (
+    <Banner icon={ShieldAlert} text={`${tries}, so the next has to wait.`} />
+  ) : (
+    <Banner
+      icon={ShieldAlert}
+      text={`${tries}, so Foyer has stopped answering.`}
+      action={{ label: 'Resume', onPress: exchange.answerAgain }}
     />
   );
 }

@@ -1,19 +1,19 @@
 import { AppText } from '../../components/AppText';
-import { PixelAvatar } from '../../components/PixelAvatar';
 import { Inline, Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
-import { aliasCaution } from '../../exchange/encounters';
-import type { Sender } from '../../exchange/payload';
+import { aliasCaution } from '../../exchange/nearby';
+import type { Introduction } from '../../exchange/hello';
 import { formatDay } from '../../lib/dates';
 import { useData } from '../../stores/hooks';
+import { PeerFace } from './PeerFace';
 
-export function PeerBadge({ peer }: { peer: Sender }) {
-  const known = useData(data => data.peers.get(peer.peerId));
+export function PeerBadge({ peer }: { peer: Introduction }) {
+  const known = useData(data => data.peers.get(peer.peerId ?? ''));
   const caution = useData(data => aliasCaution(peer, data.peers));
   return (
     <Stack gap="m">
       <Inline gap="m">
-        <PixelAvatar peerId={peer.peerId} size={56} />
+        <PeerFace peerId={peer.peerId} size={56} />
         <Stack fill gap="xs">
           <AppText variant="heading" numberOfLines={3}>
             {peer.alias}

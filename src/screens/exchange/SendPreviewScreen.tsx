@@ -55,9 +55,9 @@ function noteOn(count: number) {
   if (count === 0) {
     return 'Share a rating in your library and it will be listed here.';
   }
-  return count < MAX_RATINGS
-    ? 'Each goes with the time you last changed it. Take one off the list to make it private.'
-    : `An exchange carries your ${formatCount(MAX_RATINGS)} latest, each with the time you last changed it.`;
+  return count <= MAX_RATINGS
+    ? 'Each goes to whoever lacks it, with the time you last changed it. Take one off the list to make it private.'
+    : `Each exchange carries the next ${formatCount(MAX_RATINGS)} that the other phone lacks, in this order, with the time you last changed each.`;
 }
 
 function OutgoingRating({ rating }: { rating: MyRating }) {

@@ -6,16 +6,27 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useData } from '../../stores/hooks';
 
 export function useSendSummary() {
-  const { sent, kept, leftOut } = useData(data => tallyOutgoing(data.ratings));
+  const { sent, kept, later } = useData(data => tallyOutgoing(data.ratings));
+  const hasMetAnyone = useData(data => data.peers.size > 0);
   return {
     label: `${counted(sent, 'shared rating')} will be sent`,
     detail:
       dotted(
+        sent > 0 && hasMetAnyone && 'People you have met get only the changes',
         kept > 0 && `${formatCount(kept)} kept private`,
-        leftOut > 0 && `${formatCount(leftOut)} over the limit`,
+        later > 0 && `${formatCount(later)} more in further exchanges`,
         sent === 0 && 'You can still receive',
       ) || 'See which ones',
   };
+}
+
+/** Only their phone knows what it still holds, and it says so once both have accepted. */
+export function useSendPromise(peerId: string | null) {
+  const { label } = useSendSummary();
+  const { sent, later } = useData(data => tallyOutgoing(data.ratings));
+  return peerId && sent > 0
+    ? `What they lack of your ${counted(sent + later, 'shared rating')} will be sent`
+    : label;
 }
 
 export function SendSummary() {

@@ -1,7 +1,7 @@
 import { AppText } from '../../components/AppText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Inline, Stack } from '../../components/Stack';
-import type { Encounter } from '../../exchange/encounters';
+import type { Encounter } from '../../exchange/encounter';
 
 export function TransferProgress({ progress }: Pick<Encounter, 'progress'>) {
   return (

@@ -1,12 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { isUnderWay } from '../../exchange/encounters';
-import { FAILURES } from '../../exchange/outcomes';
+import { explain } from '../../exchange/outcomes';
 import { useAppNavigation } from '../../navigation/routes';
 import { useFoyer } from '../../stores/hooks';
-import { useExchange } from './useExchange';
-
-const FORGOTTEN_MS = 5 * 60_000;
 
 /** The exchange stays on behind other screens, so its ending must reach the owner there. */
 export function useExchangeOutcome() {
@@ -19,25 +15,20 @@ export function useExchangeOutcome() {
         if (!encounter?.outcome || encounter === before.encounter) {
           return;
         }
-        const { outcome, sessionId } = encounter;
+        const { outcome, outgoing, sessionId } = encounter;
         if (outcome === 'done') {
           navigation.navigate('ExchangeResult', { sessionId });
-        } else if (outcome !== 'cancelled' && !navigation.isFocused()) {
-          const { message, advice } = FAILURES[outcome];
+        } else if (
+          !navigation.isFocused() &&
+          (outcome !== 'cancelled' || outgoing)
+        ) {
+          const { message, advice } = explain(outcome, outgoing);
           notices.show({ text: `${message}. ${advice}` });
         }
       }),
     [exchange, navigation, notices],
   );
 
-  const isListening = useExchange(
-    ({ mode, encounter }) => mode === 'on' && !isUnderWay(encounter),
-  );
-  const isUnattended = !useIsFocused() && isListening;
-  useEffect(() => {
-    if (isUnattended) {
-      const timer = setTimeout(exchange.stop, FORGOTTEN_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [exchange, isUnattended]);
+  const isInView = useIsFocused();
+  useEffect(() => exchange.setInView(isInView), [exchange, isInView]);
 }

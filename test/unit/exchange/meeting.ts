@@ -16,6 +16,16 @@ export const reaches = (phone, stage) =>
     ({ encounter }) => !encounter?.outcome && encounter?.stage === stage,
   );
 
+/** Leaves room for that many writes once the payloads have crossed. */
+export function fillDiskAtSaving(phone, writes = 0) {
+  phone.conditions.spot = null;
+  when(phone, ({ encounter }) => {
+    const isSaving = !encounter?.outcome && encounter?.stage === 'saving';
+    phone.storage.writesLeft = isSaving ? writes : Infinity;
+    return isSaving;
+  });
+}
+
 /** What `phone` holds of a peer's ratings, as stars by movie id. */
 export const starsFrom = (phone, peerId) =>
   Object.fromEntries(

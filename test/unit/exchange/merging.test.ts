@@ -6,6 +6,7 @@ import { startPhone } from '../../support/phone';
 import { swap } from '../../support/swap';
 import {
   expectNothingCollected,
+  fillDiskAtSaving,
   idOf,
   pair,
   starsFrom,
@@ -99,7 +100,7 @@ test.each([
       expect(phone.data.get().ratings.get(id).stars).toBe(mine);
       expect(starsFrom(phone, idOf(other))[id]).toBe(theirs);
     }
-    const unchanged = { receivedCount: 2, newCount: 0, updatedCount: 0 };
+    const unchanged = { receivedCount: 0, newCount: 0, updatedCount: 0 };
     expect(again).toMatchObject([unchanged, unchanged]);
   },
 );
@@ -163,7 +164,7 @@ test('ratings, movies, peer and session need only one write', async () => {
       manyFilms(999).map(movie => ({ movie, stars: 3 })),
     ),
   );
-  bo.storage.writesLeft = 1;
+  fillDiskAtSaving(bo, 1);
   await swap(ana, bo);
 
   const { peers, peerRatings, peerMovies, sessions } = (
@@ -179,7 +180,7 @@ test('ratings, movies, peer and session need only one write', async () => {
 
 test('a full disk stores nothing, and the sender is not told that it arrived', async () => {
   const { ana, bo } = await pair();
-  bo.storage.writesLeft = 0;
+  fillDiskAtSaving(bo);
   const [ofAna] = await swap(ana, bo);
 
   expect(stateOf(bo).encounter.outcome).toBe('notSaved');

@@ -8,24 +8,24 @@ import { unpack } from '../../../src/exchange/payload';
 import { seededRandom } from '../../../src/lib/random';
 import { runInSlices } from '../../../src/lib/task';
 import { partialMovie } from '../../../src/movies/movie';
+import { newOwner } from '../../../src/people/newOwner';
 import { films, manyFilms } from '../../stand-ins/movies';
 import { withMeetings, withRatings } from '../../support/history';
 import { swap } from '../../support/swap';
 import { idOf, openSheets, pair, starsFrom } from './meeting';
 
-const sender = {
-  peerId: '3f2a0000-0000-4000-8000-000000000000',
-  alias: '🎬'.repeat(24),
-};
-const libraryOf = opinions =>
-  withRatings({ ratings: new Map(), movies: new Map() }, opinions);
+const PAYLOAD = 5;
+
+const owner = newOwner(0);
+owner.profile.alias = '🎬'.repeat(24);
+const libraryOf = opinions => withRatings(owner, opinions);
 
 async function roundTrip(opinions) {
-  const parcel = await runInSlices(pack(libraryOf(opinions), sender, 0));
-  return {
-    ...parcel,
-    rows: (await runInSlices(unpack(parcel.bytes, sender.peerId))).ratings,
-  };
+  const payload = await runInSlices(pack(libraryOf(opinions), 0));
+  const { ratings } = await runInSlices(
+    unpack(payload.bytes, owner.profile.peerId),
+  );
+  return { ...payload, rows: ratings };
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -56,16 +56,24 @@ test('before encryption, what is sent is an alias, an ID and the shared ratings,
       seal.mockClear();
       await swap(ana, bo);
 
-      const [cipher] = seal.mock.calls.find(
-        ([, said]) => strFromU8(said) === '\x01Ana',
+      const [cipher] = seal.mock.calls.find(([, said]) =>
+        /^.{"alias":"Ana","idToken":"[^"]{20}"}$/.test(strFromU8(said)),
       );
-      const [, accept, payload, ...rest] = seal.mock.calls
+      const said = seal.mock.calls
         .filter(([used]) => used === cipher)
-        .map(([, said]) => said);
-      expect([accept, ...rest]).toEqual([Uint8Array.of(2), Uint8Array.of(4)]);
-      const { ratings, ...envelope } = JSON.parse(
-        strFromU8(inflateSync(payload.slice(1))),
-      );
+        .map(([, message]) => message);
+      expect(said.map(([kind]) => kind)).toEqual([1, 2, 3, 3]);
+      const [json, trailer] = seal.mock.calls
+        .filter(([, [kind]]) => kind === PAYLOAD)
+        .map(([, payload]) => strFromU8(inflateSync(payload.slice(1))))
+        .find(text => text.includes(idOf(ana)))
+        .split('\x1e');
+      expect(JSON.parse(trailer)).toEqual({
+        formerIds: [],
+        cursor: expect.stringMatching(/^.{64}$/),
+        remaining: 0,
+      });
+      const { ratings, ...envelope } = JSON.parse(json);
       expect(envelope).toEqual({
         v: 1,
         peerId: idOf(ana),
@@ -91,7 +99,7 @@ test('before encryption, what is sent is an alias, an ID and the shared ratings,
   );
 });
 
-test('no rating is even encrypted until both have accepted', async () => {
+test('neither a lasting key nor a rating is even encrypted until both have accepted', async () => {
   const seal = jest.spyOn(records, 'seal');
   const taps = fc.array(
     fc.tuple(
@@ -105,7 +113,7 @@ test('no rating is even encrypted until both have accepted', async () => {
     fc.asyncProperty(taps, async tapped => {
       const phones = await pair();
       seal.mockClear();
-      await openSheets(phones.ana, phones.bo);
+      const { sessions } = await openSheets(phones.ana, phones.bo);
       const accepted = new Set();
       let isOver = false;
       for (const [who, tap] of tapped) {
@@ -115,10 +123,11 @@ test('no rating is even encrypted until both have accepted', async () => {
           accepted.add(who);
         }
         await new Promise(resolve => setTimeout(resolve, 5));
-        const hasLeft = seal.mock.calls.some(([, said]) => said[0] === 3);
+        const hasLeft = seal.mock.calls.some(([, said]) => said[0] >= 3);
         expect(hasLeft && accepted.size < 2).toBe(false);
       }
       phones.ana.dispose();
+      await sessions;
     }),
     { numRuns: 12 },
   );
@@ -150,7 +159,7 @@ test('of more than 5,000 shared ratings, the most recently updated are sent', as
   expect(tallyOutgoing(libraryOf(opinions).ratings)).toEqual({
     sent: 5000,
     kept: 1,
-    leftOut: 10,
+    later: 10,
   });
 });
 

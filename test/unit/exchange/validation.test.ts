@@ -94,12 +94,13 @@ describe('a payload is rejected whole', () => {
   );
 });
 
-test('a copy of this very phone is refused', async () => {
+test('a copy of this very phone is refused, with the cause', async () => {
   const room = createRoom();
   const ana = await room.startPhone({ alias: 'Ana' });
   const twin = await room.startPhone({ disk: new Map(ana.disk) });
 
-  expect(await swap(ana, twin)).toMatchObject([INCOMPATIBLE, INCOMPATIBLE]);
+  const copy = { state: 'failed', error: 'That phone is a copy of yours' };
+  expect(await swap(ana, twin)).toMatchObject([copy, copy]);
   expectNothingCollected(ana);
 });
 

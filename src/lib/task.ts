@@ -14,7 +14,7 @@ const REPORT_EVERY_MS = 150;
  * Resumes behind any waiting events and renders. On a phone a timer would idle
  * until the next frame, and on Android until the owner came back to the app.
  */
-const yieldThread = () =>
+export const yieldThread = () =>
   new Promise<void>(resume =>
     unstable_scheduleCallback(unstable_LowPriority, () => resume()),
   );
@@ -45,6 +45,15 @@ export async function runInSlices<Result>(
     await yieldThread();
   }
   throw new Error('Cancelled');
+}
+
+/** For work that is known to be short. */
+export function runAtOnce<Result>(task: Task<Result>): Result {
+  let step = task.next();
+  while (!step.done) {
+    step = task.next();
+  }
+  return step.value;
 }
 
 /** Visits every item, offering a pause after each `stride` of them. */

@@ -5,9 +5,9 @@ import type { Movie } from '../model/movie';
 import { STAR_STEPS } from '../model/values';
 import { memoizeWeak } from '../lib/memoize';
 import type { Rows } from '../lib/rows';
-import { fold } from '../lib/text';
 import { titleKey } from '../movies/movieId';
 import type { MovieResolver } from '../movies/resolver';
+import { movieFilter } from '../movies/search/filterMovies';
 
 export interface Order<Row> {
   label: string;
@@ -25,14 +25,6 @@ export const keyOfEntry = ({ movie }: Entry<unknown>) => movie.id;
 
 const sortTitle = memoizeWeak((movie: Movie) =>
   titleKey(movie.title.replace(/^(the|an?) /i, '')),
-);
-const searchText = memoizeWeak((movie: Movie) =>
-  [
-    titleKey(movie.title),
-    fold(movie.originalTitle ?? ''),
-    fold(movie.director),
-    movie.year,
-  ].join(' '),
 );
 const ratedInstant = memoizeWeak((rating: MyRating) =>
   instantOf(rating.ratedAt ?? 0),
@@ -56,18 +48,18 @@ export const watchlistOrders = {
   ...byMovie,
 } satisfies Record<string, Order<WatchlistItem>>;
 
-/** The rows whose title, director or year holds `query`, each with its movie. */
+/** The rows that a search for `query` finds, each with its movie. */
 export function sortAndFilter<Row extends { movieId: string }>(
   rows: Rows<Row>,
   movies: MovieResolver,
   query: string,
   order: Order<Row>,
 ) {
-  const wanted = titleKey(query);
+  const isWanted = movieFilter(rows, movies, query);
   const entries: Entry<Row>[] = [];
   rows.forEach(row => {
     const movie = movies.get(row.movieId);
-    if (wanted === '' || searchText(movie).includes(wanted)) {
+    if (isWanted(movie)) {
       entries.push({ row, movie, rank: order.rank(row, movie) });
     }
   });

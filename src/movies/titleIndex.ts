@@ -11,9 +11,26 @@ const byYear = memoizeWeakTask((movies: Rows<Movie>) =>
   groupInSteps(listOf(movies), ({ year }) => [year]),
 );
 
+const NOT_LATIN = /[\u0370-\u1dff\u3040-\ud7ff]/;
+
+/**
+ * Makes one thing for titles in Latin letters and one for the rest, and picks
+ * between them by a title. Other scripts are slow to fold and seldom asked for.
+ */
+export function perScript<Made>(make: (titles: typeof titlesOf) => Made) {
+  const [latin, other] = [false, true].map(isOther =>
+    make(movie =>
+      titlesOf(movie).filter(title => NOT_LATIN.test(title) === isOther),
+    ),
+  );
+  return (title: string) => (NOT_LATIN.test(title) ? other! : latin!);
+}
+
 // Folding is the slow part, so a year's titles wait until it is asked for.
-const byTitle = memoizeWeakTask((ofYear: Movie[]) =>
-  groupInSteps(ofYear, movie => titlesOf(movie).map(titleKey)),
+const byTitle = perScript(titles =>
+  memoizeWeakTask((ofYear: Movie[]) =>
+    groupInSteps(ofYear, movie => titles(movie).map(titleKey)),
+  ),
 );
 
 /** The movies of that year that have that title, however it is spelt. */
@@ -23,5 +40,5 @@ export function* namesakes(
   year: number | null,
 ): Task<Movie[]> {
   const ofYear = (yield* byYear(movies)).get(year);
-  return (ofYear && (yield* byTitle(ofYear)).get(titleKey(title))) ?? [];
+  return (ofYear && (yield* byTitle(title)(ofYear)).get(titleKey(title))) ?? [];
 }

@@ -1,42 +1,50 @@
 /** When two spellings are the same words, for search, the filters and the matcher. */
-import uFuzzy from '@leeoniya/ufuzzy';
 import { memoize } from 'es-toolkit/function';
 import { fold } from '../lib/text';
 
-const SPELT_OUT: Partial<Record<string, string>> = {
+/** Arabic and Persian keyboards give different letters that look the same. */
+const SPELT_AS: Partial<Record<string, string>> = {
   '&': ' and ',
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
+  '\u064a': '\u06cc',
+  '\u0643': '\u06a9',
 };
 
-const ACCENT = /[\u0300-\u036f]/;
+/** Accents, and the Hebrew and Arabic marks that few people type. */
+const MARKS = /[\u0300-\u036f\u05b0-\u05bd\u064b-\u065f]/g;
 /** Thai, Japanese, Chinese and Korean, where a word can start at any character. */
 const UNSPACED = /[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]/;
 
 const plainCharacter = memoize((character: string) => {
-  const plain = SPELT_OUT[character] ?? uFuzzy.latinize(fold(character));
+  const plain = SPELT_AS[character] ?? fold(character).replace(MARKS, '');
   if (UNSPACED.test(character)) {
     return ` ${plain} `;
   }
-  return plain || (ACCENT.test(character) ? '' : ' ');
+  return plain || (character.match(MARKS) ? '' : ' ');
 });
 
+const NOT_PLAIN = /[^a-z0-9 \v\f]/g;
 /** As in Se7en and M3GAN. */
 const DIGIT_AS_LETTER = /[37](?<=[a-z].)(?=[a-z])/g;
 const letterLike = (digit: string) => (digit === '3' ? 'e' : 'v');
+const SPACES = / {2,}/g;
 
 /**
- * Text as search compares it: folded words with one space between them.
- * Symbols alone, such as "$", stay themselves.
+ * Folded words with one space between them. It keeps \v and \f, so that many
+ * texts joined by them can be folded at once, which is twice as quick on Hermes.
  */
-export const plainWords = (text: string) =>
+export const plainText = (text: string) =>
   text
     .toLowerCase()
-    .replace(/[^a-z0-9 ]/g, plainCharacter)
+    .replace(NOT_PLAIN, plainCharacter)
     .replace(DIGIT_AS_LETTER, letterLike)
-    .replace(/ {2,}/g, ' ')
-    .trim() || text.trim();
+    .replace(SPACES, ' ');
+
+const NEEDS_FOLDING = /[^A-Za-z ]| {2}/;
+
+/** A title or a query as it is compared. Symbols alone, such as "$", stay themselves. */
+export const plainWords = (text: string) =>
+  (NEEDS_FOLDING.test(text) ? plainText(text) : text.toLowerCase()).trim() ||
+  text.trim();
 
 export const withoutSpaces = (words: string) => words.split(' ').join('');
 
@@ -92,6 +100,9 @@ const FORMS = new Map(
 /** The word, and its other forms as a number or an abbreviation. */
 export const formsOf = (word: string) => FORMS.get(word) ?? [word];
 
+/** A pattern for the word before a sequel's number. */
+export const INSTALMENT = '(?:part|pt|volume|vol|chapter|episode)';
+
 const ARTICLES = new Set('the a an le la les l el il der das'.split(' '));
 export const isArticle = (word: string) => ARTICLES.has(word);
 
@@ -117,19 +128,18 @@ export function wordsKey(title: string) {
 
 /** One letter is wrong, missing, extra, or swapped with the next. */
 export function areOneSlipApart(a: string, b: string) {
-  if (a === b || Math.abs(a.length - b.length) > 1) {
-    return false;
+  let start = 0;
+  while (start < a.length && a[start] === b[start]) {
+    start++;
   }
-  let at = 0;
-  while (a[at] === b[at]) {
-    at++;
+  let endA = a.length;
+  let endB = b.length;
+  while (endA > start && endB > start && a[endA - 1] === b[endB - 1]) {
+    endA--;
+    endB--;
   }
-  const agreeAfter = (inA: number, inB: number) =>
-    a.slice(at + inA) === b.slice(at + inB);
-  if (a.length !== b.length) {
-    return a.length > b.length ? agreeAfter(1, 0) : agreeAfter(0, 1);
-  }
-  return a[at] === b[at + 1] && a[at + 1] === b[at]
-    ? agreeAfter(2, 2)
-    : agreeAfter(1, 1);
+  const differing = (endA > endB ? endA : endB) - start;
+  return differing === 2 && endA === endB
+    ? a[start] === b[start + 1] && a[start + 1] === b[start]
+    : differing === 1;
 }

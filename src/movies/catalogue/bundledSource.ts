@@ -1,6 +1,6 @@
 import type { Movie } from '../../model/movie';
 import { onceResolved } from '../../lib/memoize';
-import { eachInSteps, runInSlices } from '../../lib/task';
+import { eachInSteps, runInSlices, yieldThread } from '../../lib/task';
 import type { MovieSource } from '../../ports/MovieSource';
 import { findMovies } from '../search/findMovies';
 import { createSearchIndex } from '../search/searchIndex';
@@ -16,12 +16,18 @@ export function createBundledSource(
     const fetchedAt = Date.now();
     for (const shard of shards) {
       const rows = (await shard()).default;
-      await runInSlices(
-        eachInSteps(rows, row =>
-          movies.push(new CatalogueMovie(row, fetchedAt)),
-        ),
-      );
+      rows.forEach(row => movies.push(new CatalogueMovie(row, fetchedAt)));
+      // In a release bundle `import()` settles at once, and would let no tap in.
+      await yieldThread();
     }
+    return movies;
+  });
+
+  const byId = onceResolved(async () => {
+    const movies = new Map<string, Movie>();
+    await runInSlices(
+      eachInSteps(await all(), movie => movies.set(movie.id, movie)),
+    );
     return movies;
   });
 
@@ -33,7 +39,8 @@ export function createBundledSource(
 
   return {
     all,
-    get: async id => (await all()).find(movie => movie.id === id) ?? null,
-    search: async title => runInSlices(findMovies([await indexed()], title)),
+    get: async id => (await byId()).get(id) ?? null,
+    search: async query =>
+      runInSlices(findMovies(query, { indexes: [await indexed()] })),
   };
 }

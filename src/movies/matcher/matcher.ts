@@ -6,7 +6,7 @@ import { theOneMeant } from '../joins';
 import { directorsAgree } from '../movie';
 import { deriveId, titleKey } from '../movieId';
 import { createResolver, type SavedMovies } from '../resolver';
-import { namesakes, titlesOf } from '../titleIndex';
+import { namesakes, perScript, titlesOf } from '../titleIndex';
 import { articleFirst, isArticle, plainWords } from '../words';
 import { similarTitles, type Likeness } from './similarTitles';
 
@@ -77,7 +77,9 @@ export function createMatcher(
   { movies, movieAliases }: SavedMovies,
 ) {
   const own = createResolver(catalogue, { movies, movieAliases });
-  const similar = similarTitles([catalogue, movies]);
+  const similar = perScript(titles =>
+    similarTitles([catalogue, movies], titles),
+  );
 
   /** The movies of just that title and year, or that the owner said the name means. */
   function* named(written: Written): Task<Movie[]> {
@@ -98,7 +100,7 @@ export function createMatcher(
     const { year, director = '' } = written;
     for (const whole of titlesIn(written)) {
       const title = articleFirst(whole.replace(BRACKETED, ''));
-      const near = (yield* similar[tier.likeness](title)).filter(
+      const near = (yield* similar(title)[tier.likeness](title)).filter(
         movie =>
           year === null ||
           Math.abs(year - (movie.year ?? year)) <= tier.yearsApart,

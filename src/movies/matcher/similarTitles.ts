@@ -4,8 +4,7 @@ import { memoizeWeakTask } from '../../lib/memoize';
 import { listOf, type Rows } from '../../lib/rows';
 import { eachInSteps, groupInSteps, type Task } from '../../lib/task';
 import type { Movie } from '../../model/movie';
-import { titlesOf } from '../titleIndex';
-import { areOneSlipApart, articleFirst, wordsKey } from '../words';
+import { areOneSlipApart, articleFirst, INSTALMENT, wordsKey } from '../words';
 
 /** One of a movie's titles. */
 interface Name {
@@ -16,21 +15,28 @@ interface Name {
 
 const BETWEEN_PARTS = /(?: or)?: | [-–—] | \(/;
 /** A first film is as often written without its number. */
-const NUMBERED_FIRST =
-  /[ ,:–—-]+((part|pt|vol|volume|chapter)\.? (one|i|1)|i|1)$/i;
+const NUMBERED_FIRST = new RegExp(
+  `[ ,:–—-]+(${INSTALMENT}\\.? (one|i|1)|i|1)$`,
+  'i',
+);
+/** Rules most titles out in a tenth of the time. */
+const MAY_HAVE_PARTS = /[-–—:(]| (One|I|1)$/;
 
 /** The keys of "Dr. Strangelove" and of "How I Learned to Stop Worrying…". */
-function partKeysOf(title: string) {
-  return title
-    .split(BETWEEN_PARTS)
-    .concat(title.replace(NUMBERED_FIRST, ''))
-    .filter(part => part !== title)
-    .map(part => wordsKey(articleFirst(part)));
-}
+const partKeysOf = (title: string) =>
+  MAY_HAVE_PARTS.test(title)
+    ? title
+        .split(BETWEEN_PARTS)
+        .concat(title.replace(NUMBERED_FIRST, ''))
+        .filter(part => part !== title)
+        .map(part => wordsKey(articleFirst(part)))
+    : [];
+
+const MAY_BE_MANGLED = /[^ -~]|\?/;
 
 /** What is left however a title was mangled: "Amélie", "Am?lie" and "AmÃ©lie" agree. */
 const asciiKeysOf = (title: string) =>
-  /[^ -~]|\?/.test(title) && /[a-z]/i.test(title)
+  MAY_BE_MANGLED.test(title) && /[a-z]/i.test(title)
     ? [title.replace(/[^a-z0-9]/gi, '').toLowerCase()]
     : [];
 
@@ -45,7 +51,10 @@ const byAscii = ({ title }: Name) => asciiKeysOf(title);
 const byEnds = ({ key }: Name) => endsOf(key);
 
 /** Each index is built when first needed, and lasts only as long as the result. */
-export function similarTitles(collections: Rows<Movie>[]) {
+export function similarTitles(
+  collections: Rows<Movie>[],
+  titlesOf: (movie: Movie) => string[],
+) {
   const movies = once(() => collections.flatMap(listOf));
   const namesOf = memoizeWeakTask(function* (all: Movie[]) {
     const names: Name[] = [];

@@ -1,14 +1,8 @@
-import { maxBy, uniq, uniqBy } from 'es-toolkit/array';
+import { maxBy, sortBy, uniq, uniqBy } from 'es-toolkit/array';
 import type { Movie } from '../../model/movie';
 import type { Task } from '../../lib/task';
-import {
-  readingsOf,
-  shortened,
-  termsOf,
-  type Reading,
-  type Term,
-} from './query';
-import { isTitleMatch, relevanceTo } from './relevance';
+import { numberOf, readingsOf, shortened, termsOf, type Term } from './query';
+import { FIT, POINTS, relevanceTo, type Hit } from './relevance';
 import type { SearchIndex } from './searchIndex';
 import { nearSpellings, otherFirstLetters, respell } from './typos';
 
@@ -17,84 +11,126 @@ export const MAX_RESULTS = 60;
 /** One or two movies with an actor called Birman should not hide Birdman. */
 const ENOUGH_NAMES = 3;
 
-type Filter = (movie: Movie) => boolean;
+const namesTitle = ({ fit }: Hit) => fit >= FIT.startOfTitle;
+const namesPerson = ({ fit }: Hit) => fit <= FIT.director;
+
+interface Scope {
+  indexes: SearchIndex[];
+  wanted?: (movie: Movie) => boolean;
+  limit?: number;
+}
 
 /**
  * The best matches, best first. Typos are forgiven when no title matches as
- * typed. While nothing matches at all, so is a first letter, then a spare word.
+ * typed, and a spare word when nothing matches at all.
  */
-export function* findMovies(
-  indexes: SearchIndex[],
-  query: string,
-  wanted: Filter = () => true,
-): Task<Movie[]> {
+export function* findMovies(query: string, scope: Scope): Task<Movie[]> {
   const terms = termsOf(query);
   if (terms.length === 0) {
     return [];
   }
-  const matching = (wordings: Term[][]) =>
-    bestMatches(indexes, wordings.flatMap(readingsOf), wanted);
-  let hits = yield* matching([terms]);
-  const enough = terms.length === 1 ? ENOUGH_NAMES : 1;
-  if (hits.length >= enough || hits.some(hit => isTitleMatch(hit.points))) {
-    return moviesOf(hits);
-  }
-  const respelt = yield* respell(terms, indexes, nearSpellings);
-  hits = hits.concat(yield* matching([respelt]));
-  if (hits.length === 0) {
-    hits = yield* matching([
-      yield* respell(respelt, indexes, otherFirstLetters),
-    ]);
+  let hits = yield* bestMatches([terms], scope);
+  if (!hits.some(namesTitle)) {
+    const series = yield* seriesFrom(terms, scope);
+    if (series.length > 0) {
+      return series;
+    }
+    hits = yield* withTypos(hits, terms, scope);
   }
   if (hits.length === 0) {
-    hits = yield* matching(shortened(terms));
+    hits = yield* bestMatches(shortened(terms), scope);
   }
-  return moviesOf(hits);
+  return hits.map(hit => hit.movie);
 }
 
-function* bestMatches(
-  indexes: SearchIndex[],
-  readings: Reading[],
-  wanted: Filter,
-): Task<Hit[]> {
+function* withTypos(asTyped: Hit[], terms: Term[], scope: Scope): Task<Hit[]> {
+  const enough = terms.length === 1 ? ENOUGH_NAMES : 1;
+  let hits = asTyped;
+  let respelt = terms;
+  for (const corrector of [nearSpellings, otherFirstLetters]) {
+    if (hits.some(namesTitle) || hits.filter(namesPerson).length >= enough) {
+      break;
+    }
+    // Beside other matches, a guess must be a good one.
+    const fitNeeded = hits.length > 0 ? FIT.firstWords : 0;
+    respelt = yield* respell(respelt, scope.indexes, corrector);
+    const guesses = (yield* bestMatches([respelt], scope))
+      .filter(({ fit }) => fit >= fitNeeded)
+      .map(hit => ({ ...hit, points: hit.points + POINTS.typo }));
+    hits = leaders(hits.concat(guesses), scope);
+  }
+  return hits;
+}
+
+/** For "harry potter 3", the third film of that series, and then the other matches. */
+function* seriesFrom(terms: Term[], scope: Scope): Task<Movie[]> {
+  const place = numberOf(terms[terms.length - 1]!);
+  if (!place || terms.length === 1) {
+    return [];
+  }
+  const hits = yield* bestMatches([terms.slice(0, -1)], scope);
+  const meant = seriesAmong(hits.filter(namesTitle))[place - 1];
+  return meant ? uniq([meant, ...hits]).map(hit => hit.movie) : [];
+}
+
+/**
+ * The catalogue names no series. So this takes the matches by year, less the far
+ * less known ones and any from before the one with the bare title: Rocky Horror.
+ */
+function seriesAmong(hits: Hit[]) {
+  const popularity = ({ movie }: Hit) => movie.popularity ?? 0;
+  const least = 0.4 * Math.max(...hits.map(popularity));
+  const series = sortBy(
+    hits.filter(hit => popularity(hit) >= least),
+    [({ movie }) => movie.year],
+  );
+  const first = series.findIndex(({ fit }) => fit === FIT.wholeTitle);
+  return series.slice(Math.max(first, 0));
+}
+
+function* bestMatches(wordings: Term[][], scope: Scope): Task<Hit[]> {
+  const { indexes, wanted = () => true, limit = MAX_RESULTS } = scope;
   let hits: Hit[] = [];
-  let pointsNeeded = 1;
-  for (const reading of readings) {
-    const relevance = relevanceTo(reading);
-    for (const index of indexes) {
-      yield* index.scan(mostTelling(reading.terms), entry => {
-        const points = relevance(entry);
-        if (points >= pointsNeeded && wanted(entry.movie)) {
-          hits.push({ movie: entry.movie, points });
-          if (hits.length === 4 * MAX_RESULTS) {
-            hits = leaders(hits);
-            pointsNeeded = hits[MAX_RESULTS - 1]?.points ?? pointsNeeded;
-          }
-        }
-      });
+  let pointsNeeded = 0;
+  function keep(hit: Hit | null) {
+    if (hit && hit.points >= pointsNeeded && wanted(hit.movie)) {
+      if (hits.push(hit) === 4 * limit) {
+        hits = leaders(hits, scope);
+        pointsNeeded = hits[limit - 1]?.points ?? pointsNeeded;
+      }
     }
   }
-  return leaders(hits);
+
+  const readings = wordings.flatMap(readingsOf);
+  const clues = readings.map(({ terms }) => mostTelling(terms));
+  for (const clue of uniq(clues)) {
+    const judges = readings
+      .filter((_, at) => clues[at] === clue)
+      .map(relevanceTo);
+    for (const index of indexes) {
+      for (const spelling of clue) {
+        yield* index.scan(spelling, (line, movie) =>
+          judges.forEach(judge => keep(judge(line, movie))),
+        );
+      }
+    }
+  }
+  return leaders(hits, scope);
 }
 
-/** Every match holds every term, and the longest is likely to be the rarest. */
+/** Every match holds every term. A long one is rare, and each spelling costs a scan. */
 const mostTelling = (terms: Term[]) =>
-  maxBy(terms, term => Math.min(...term.map(spelling => spelling.length)))!;
-
-interface Hit {
-  movie: Movie;
-  points: number;
-}
-
-const moviesOf = (hits: Hit[]) =>
-  uniq(hits.map(hit => hit.movie)).slice(0, MAX_RESULTS);
+  maxBy(
+    terms,
+    term => Math.min(...term.map(({ length }) => length)) - term.length / 4,
+  )!;
 
 /** Equals go oldest first, which keeps a series in order. */
-const leaders = (hits: Hit[]) =>
+const leaders = (hits: Hit[], { limit = MAX_RESULTS }: Scope) =>
   uniqBy(
     hits.sort(
       (a, b) =>
         b.points - a.points || (a.movie.year ?? 0) - (b.movie.year ?? 0),
     ),
     hit => hit.movie.id,
-  ).slice(0, MAX_RESULTS);
+  ).slice(0, limit);

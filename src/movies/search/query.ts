@@ -12,6 +12,8 @@ export interface Reading {
   /** A number taken for the year of release, and so left out of the terms. */
   year?: number;
   articleDropped?: boolean;
+  /** The terms are a surname that several share: "the coen brothers". */
+  siblings?: boolean;
 }
 
 export function termsOf(query: string): Term[] {
@@ -25,6 +27,22 @@ export function termsOf(query: string): Term[] {
   ]);
 }
 
+/** 2 for "2", "two" or "ii". Zero for anything but a small number. */
+export const numberOf = (term: Term) =>
+  Number(term.find(form => /^\d\d?$/.test(form)) ?? 0);
+
+const isSiblings = ([typed]: Term) =>
+  /^(brothers|bros|sisters|siblings|twins)$/.test(typed);
+
+function asSiblings(terms: Term[]): Reading[] {
+  const surname = terms.filter(
+    term => !isSiblings(term) && !isArticle(term[0]),
+  );
+  return terms.some(isSiblings) && surname.length > 0
+    ? [{ terms: surname, siblings: true }]
+    : [];
+}
+
 const isYear = ([typed]: Term) => /^(18|19|20)\d\d$/.test(typed);
 
 /** "the dune 2021" may be a whole title, or hold a year, or a needless article. */
@@ -36,14 +54,16 @@ export function readingsOf(terms: Term[]): Reading[] {
         { terms: terms.filter(term => term !== year), year: Number(year[0]) },
       ]
     : [{ terms }];
-  return readings.flatMap(reading =>
-    reading.terms.length > 1 && isArticle(reading.terms[0]![0])
-      ? [
-          reading,
-          { ...reading, terms: reading.terms.slice(1), articleDropped: true },
-        ]
-      : reading,
-  );
+  return readings
+    .flatMap(reading =>
+      reading.terms.length > 1 && isArticle(reading.terms[0]![0])
+        ? [
+            reading,
+            { ...reading, terms: reading.terms.slice(1), articleDropped: true },
+          ]
+        : reading,
+    )
+    .concat(asSiblings(terms));
 }
 
 export const letterCount = (terms: Term[]) =>

@@ -1,10 +1,13 @@
+import { once } from 'es-toolkit/function';
 import { escapeRegExp } from 'es-toolkit/string';
-import { letterCount, type Reading, type Term } from './query';
-import { allWords, type Entry } from './searchIndex';
-import { isArticle, plainWords } from '../words';
+import type { Movie } from '../../model/movie';
+import { titlesOf } from '../titleIndex';
+import { INSTALMENT, isArticle, plainWords } from '../words';
+import { letterCount, numberOf, type Reading, type Term } from './query';
+import { fieldsOf } from './searchIndex';
 
-/** Popularity adds up to 27, which reorders neighbouring kinds of title match only. */
-const POINTS = {
+/** Where the words were found. */
+export const FIT = {
   wholeTitle: 300,
   /** All that comes before a colon, which is how a series is named. */
   mainTitle: 292,
@@ -13,126 +16,172 @@ const POINTS = {
   startOfTitle: 255,
   startOfLaterWord: 245,
   scatteredInTitle: 235,
-  director: 205,
-  actor: 200,
-  startOfName: 170,
-  scattered: 140,
+  director: 180,
+  actor: 175,
+  startOfName: 145,
+  scattered: 135,
+};
 
-  perPopularity: 3,
-  originalTitle: -14,
+/** Enough that Dark Night does not settle what "the dark night" means. */
+const ARTICLE_DROPPED = -50;
+
+/** Added to the fit. Popularity adds up to 36, so `pulp` is Pulp Fiction before Pulp. */
+export const POINTS = {
+  perPopularity: 4,
+  otherTitle: -14,
   articleSkipped: -2,
-  articleDropped: -45,
-  sameYear: 30,
+  typo: -45,
+  sameYear: 40,
   /** Sources often disagree by one year. */
   nextYear: 0,
   otherYear: -90,
 };
 
-export const isTitleMatch = (points: number) =>
-  points >= POINTS.scatteredInTitle;
+export interface Hit {
+  movie: Movie;
+  fit: number;
+  points: number;
+}
 
-/** Fewer letters than this are in too many names to mean one. */
+/** Fewer letters than these are in too many names to mean one. */
 const MIN_NAME_LETTERS = 3;
+const MIN_START_OF_ACTOR = 4;
 /** "spiderm" is the start of Spider-Man, but "them" is not that of The Matrix. */
 const MIN_RUN_TOGETHER = 6;
 
 const anySpacing = (word: string) =>
-  word.split('').map(escapeRegExp).join(' ?');
+  escapeRegExp(word.split('').join(' ')).split(' ').join(' ?');
 
-/** What was typed may be the start of a word. Its other spellings must be whole. */
-const pattern = ([typed, ...others]: Term, spell: (word: string) => string) =>
-  `(?:${[...others.map(word => `${anySpacing(word)}(?= )`), spell(typed)].join('|')})`;
-
-/** Gives each entry its points for this reading, or 0 if it does not match. */
-export function relevanceTo(reading: Reading): (entry: Entry) => number {
-  const { terms } = reading;
-  const letters = letterCount(terms);
-  const phrase = (spell: (word: string) => string) =>
-    ` ${terms.map(term => pattern(term, spell)).join(' ?')}`;
-  const whole = new RegExp(`${phrase(anySpacing)} `);
-  const begun = new RegExp(
-    phrase(letters < MIN_RUN_TOGETHER ? escapeRegExp : anySpacing),
+/** What was typed may be the start of a word, unless it is a sequel's digit. Other spellings must be whole. */
+function pattern(term: Term, spell: (word: string) => string) {
+  const isWhole = term.length > 1 && term[0].length === 1;
+  const spellings = term.map((word, at) =>
+    at > 0 || isWhole ? `${anySpacing(word)}(?= )` : spell(word),
   );
-  const scattered = (some: Term[], minStartLetters: number) => {
-    const each = some.map(
+  return `(?:${spellings.join('|')})`;
+}
+
+/** The terms in order. "godfather 2" has left out "part". */
+const phrase = (terms: Term[], spell: (word: string) => string) =>
+  ` ${terms
+    .map(
+      (term, at) =>
+        (at > 0 && numberOf(term) ? `(?:${INSTALMENT} )?` : '') +
+        pattern(term, spell),
+    )
+    .join(' ?')}`;
+
+/** Whether a text has every term, in any order. A short term must be a whole word. */
+function inAnyOrder(terms: Term[], minStartLetters: number) {
+  const patterns = once(() =>
+    terms.map(
       term =>
         new RegExp(
           ` ${pattern(term, anySpacing)}${term[0].length < minStartLetters ? ' ' : ''}`,
         ),
-    );
-    return (words: string) =>
-      terms.length > 1 && each.every(term => term.test(words));
-  };
-  const scatteredInTitle = scattered(terms, 1);
-  const scatteredAnywhere = scattered(terms, MIN_NAME_LETTERS);
+    ),
+  );
+  return (words: string) => patterns().every(term => term.test(words));
+}
+
+/** Judges a movie's line in the index by this reading. */
+export function relevanceTo(reading: Reading) {
+  const { terms } = reading;
+  const letters = letterCount(terms);
+  const whole = new RegExp(`${phrase(terms, anySpacing)} `);
+  const begun = new RegExp(
+    phrase(terms, letters < MIN_RUN_TOGETHER ? escapeRegExp : anySpacing),
+  );
+  const hasEachStart = terms.length > 1 ? inAnyOrder(terms, 1) : () => false;
+  const hasEach = inAnyOrder(terms, MIN_NAME_LETTERS);
   // A number and the word before it are a title's: "matrix 2" is not Abdul-Mateen II.
-  const numberedInTitle = scattered(
+  const hasNumbered = inAnyOrder(
     terms.filter((_, at) =>
       terms.slice(at, at + 2).some(([typed]) => /^\d+$/.test(typed)),
     ),
     MIN_NAME_LETTERS,
   );
 
-  function asTitle(title: string, written: string) {
+  function asTitle(title: string, at: number, movie: Movie): Hit | null {
     const words = whole.exec(title);
     const match = words ?? begun.exec(title);
+    const forOther = at > 0 ? POINTS.otherTitle : 0;
     if (!match) {
-      return scatteredInTitle(title) ? POINTS.scatteredInTitle : 0;
+      return hasEachStart(title)
+        ? hit(movie, FIT.scatteredInTitle, forOther)
+        : null;
     }
     if (match.index > 0 && !isArticle(title.slice(1, match.index))) {
-      return words ? POINTS.laterWords : POINTS.startOfLaterWord;
+      const fit = words ? FIT.laterWords : FIT.startOfLaterWord;
+      return hit(movie, fit, forOther);
     }
-    const points = words
-      ? asOpeningWords(title, written, match.index + match[0].length)
-      : POINTS.startOfTitle;
-    return points + (match.index > 0 ? POINTS.articleSkipped : 0);
+    const end = match.index + match[0].length;
+    return hit(
+      movie,
+      words ? openingFit(title, titlesOf(movie)[at], end) : FIT.startOfTitle,
+      forOther + (match.index > 0 ? POINTS.articleSkipped : 0),
+    );
   }
 
-  function asPeople(entry: Entry) {
-    if (begun.test(entry.director)) {
-      return whole.test(entry.director) ? POINTS.director : POINTS.startOfName;
+  function peopleFit(line: string, fields: ReturnType<typeof fieldsOf>) {
+    const { titles, director, cast } = fields;
+    if (reading.siblings) {
+      // The Coens' early films name only one of them.
+      return [director, cast].some(names => names.split(whole).length > 2)
+        ? FIT.director
+        : whole.test(director) && FIT.startOfName;
     }
-    if (begun.test(entry.cast)) {
-      return whole.test(entry.cast) ? POINTS.actor : POINTS.startOfName;
+    if (begun.test(director)) {
+      return whole.test(director) ? FIT.director : FIT.startOfName;
     }
-    return scatteredAnywhere(allWords(entry)) && numberedInTitle(entry.title)
-      ? POINTS.scattered
-      : 0;
+    if (begun.test(cast)) {
+      return whole.test(cast)
+        ? FIT.actor
+        : letters >= MIN_START_OF_ACTOR && FIT.startOfName;
+    }
+    return (
+      terms.length > 1 &&
+      hasEach(line) &&
+      titles.some(hasNumbered) &&
+      FIT.scattered
+    );
+  }
+
+  function hit(movie: Movie, where: number, points = 0) {
+    const fit = where + (reading.articleDropped ? ARTICLE_DROPPED : 0);
+    return { movie, fit, points: fit + points + extraPoints(reading, movie) };
   }
 
   const mayBeName = letters >= MIN_NAME_LETTERS && !reading.articleDropped;
-  return entry => {
-    const points =
-      Math.max(
-        asTitle(entry.title, entry.movie.title),
-        entry.original
-          ? asTitle(entry.original, entry.movie.originalTitle!) +
-              POINTS.originalTitle
-          : 0,
-      ) || (mayBeName ? asPeople(entry) : 0);
-    return points && points + extraPoints(reading, entry);
+  return (line: string, movie: Movie): Hit | null => {
+    if (!begun.test(line) && !whole.test(line) && !hasEachStart(line)) {
+      return null;
+    }
+    const fields = fieldsOf(line);
+    const best = fields.titles.reduce<Hit | null>((leader, title, at) => {
+      const rival = !reading.siblings && asTitle(title, at, movie);
+      return rival && rival.points > (leader?.points ?? 0) ? rival : leader;
+    }, null);
+    const fit = !best && mayBeName && peopleFit(line, fields);
+    return fit ? hit(movie, fit) : best;
   };
 }
 
-function asOpeningWords(title: string, written: string, end: number) {
+function openingFit(title: string, written = '', end: number) {
   if (end === title.length) {
-    return POINTS.wholeTitle;
+    return FIT.wholeTitle;
   }
   const colon = written.indexOf(':');
   return colon > 0 &&
     plainWords(written.slice(0, colon)) === title.slice(0, end).trim()
-    ? POINTS.mainTitle
-    : POINTS.firstWords;
+    ? FIT.mainTitle
+    : FIT.firstWords;
 }
 
-function extraPoints({ year, articleDropped }: Reading, { movie }: Entry) {
+function extraPoints({ year }: Reading, movie: Movie) {
   const forYear = year
     ? ([POINTS.sameYear, POINTS.nextYear][Math.abs(year - (movie.year ?? 0))] ??
       POINTS.otherYear)
     : 0;
-  return (
-    (movie.popularity ?? 0) * POINTS.perPopularity +
-    forYear +
-    (articleDropped ? POINTS.articleDropped : 0)
-  );
+  return (movie.popularity ?? 0) * POINTS.perPopularity + forYear;
 }

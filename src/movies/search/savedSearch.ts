@@ -46,11 +46,10 @@ export function createSavedSearch() {
       answer
         ? known.find(id)
         : (saved.movies.get(id) ?? saved.peerMovies.get(id));
-    const ranked = yield* findMovies(
-      [answerIndex, savedIndex],
-      query,
-      movie => answered.has(movie) || bestRecord(movie.id) === movie,
-    );
+    const ranked = yield* findMovies(query, {
+      indexes: [answerIndex, savedIndex],
+      wanted: movie => answered.has(movie) || bestRecord(movie.id) === movie,
+    });
     // A source may have reasons for a match that cannot be seen from here.
     return known.resolveAll(ranked.concat(answer ?? []));
   };

@@ -1,44 +1,43 @@
+import { groupBy } from 'es-toolkit/array';
+import { mapValues } from 'es-toolkit/object';
 import type { Movie } from '../../model/movie';
-import { memoizeWeak } from '../../lib/memoize';
-import type { Task } from '../../lib/task';
-import { plainWords, withoutSpaces } from '../words';
+import { eachInSteps, type Task } from '../../lib/task';
+import { titlesOf } from '../titleIndex';
+import { plainText, withoutSpaces } from '../words';
 
-/** A movie's plain words. Each field has a space at both ends, or is empty. */
-export interface Entry {
-  movie: Movie;
-  title: string;
-  original: string;
-  director: string;
-  cast: string;
-  /** All of them without spaces, to rule the movie out in one comparison. */
-  letters: string;
-}
-
-/** Entries that one comparison can rule out together. */
+/** Movies that are folded, and later scanned, as one text. */
 interface Block {
-  entries: Entry[];
+  movies: Movie[];
+  /** Each movie's plain words: see `fieldsOf`. */
+  lines: string[];
+  /** All the lines without their spaces, and where each ends. */
   letters: string;
+  ends: number[];
 }
 
 const BLOCK_SIZE = 64;
 
-const field = (text: string | null) => (text ? ` ${plainWords(text)} ` : '');
+const lineOf = (movie: Movie) =>
+  ` ${titlesOf(movie).join(' \v ')} \v ${movie.director} \v ${movie.actors.join(' ')} `;
 
-function entryOf(movie: Movie): Entry {
-  const title = field(movie.title);
-  const original = field(movie.originalTitle);
-  const director = field(movie.director);
-  const cast = field(movie.actors.join(' '));
-  const letters = withoutSpaces(title + original + director + cast);
-  return { movie, title, original, director, cast, letters };
+/** Each field has a space at both ends. The titles are in the order of `titlesOf`. */
+export function fieldsOf(line: string) {
+  const titles = line.split('\v');
+  const cast = titles.pop()!;
+  return { cast, director: titles.pop() ?? '', titles };
 }
 
-export const allWords = (entry: Entry) =>
-  entry.title + entry.original + entry.director + entry.cast;
-
-const wordsOf = memoizeWeak(({ entries }: Block) =>
-  entries.map(entry => allWords(entry) + withoutSpaces(entry.title)).join(''),
-);
+function blockOf(movies: Movie[]): Block {
+  const plain = plainText(movies.map(lineOf).join('\f')).split('\f');
+  // A title of symbols alone has no plain words.
+  const lines = movies.map(({ title }, at) =>
+    plain[at]![1] === '\v' ? ` ${title.trim()}${plain[at]}` : plain[at]!,
+  );
+  const letters = withoutSpaces(`${lines.join('\f')}\f`);
+  let end = 0;
+  const ends = lines.map(() => (end = letters.indexOf('\f', end) + 1));
+  return { movies, lines, letters, ends };
+}
 
 /**
  * Plain text to scan, not a tree of terms: Hermes scans strings natively, and
@@ -46,50 +45,70 @@ const wordsOf = memoizeWeak(({ entries }: Block) =>
  */
 export function createSearchIndex() {
   const blocks: Block[] = [];
-  const vocabularies = new Map<string, string[]>();
+  /** By first letter, then length. Joined, the words take a third of the memory. */
+  const vocabularies = new Map<string, Partial<Record<number, string>>>();
+
+  function* vocabulary(initial: string) {
+    const found = new Set<string>();
+    const word = new RegExp(` ${initial}\\S+`, 'g');
+    yield* eachInSteps(
+      blocks,
+      ({ lines }) => {
+        lines
+          .join('')
+          .match(word)
+          ?.forEach(spaced => found.add(spaced));
+        lines.forEach(
+          line =>
+            line[1] === initial &&
+            found.add(` ${withoutSpaces(line.slice(0, line.indexOf('\v')))}`),
+        );
+      },
+      8,
+    );
+    const byLength = groupBy(Array.from(found), spaced => spaced.length - 1);
+    return mapValues(byLength, words => words.join(''));
+  }
 
   return {
     *add(movies: readonly Movie[]): Task<void> {
       for (let at = 0; at < movies.length; at += BLOCK_SIZE) {
-        const entries = movies.slice(at, at + BLOCK_SIZE).map(entryOf);
-        const letters = entries.map(entry => entry.letters).join(' ');
-        blocks.push({ entries, letters });
+        blocks.push(blockOf(movies.slice(at, at + BLOCK_SIZE)));
         vocabularies.clear();
         yield;
       }
     },
 
-    /** Visits the entries whose letters include any of the `clues`. */
-    *scan(clues: string[], visit: (entry: Entry) => void): Task<void> {
-      for (const clue of clues) {
-        for (let at = 0; at < blocks.length; at++) {
-          const { entries, letters } = blocks[at]!;
-          if (letters.includes(clue)) {
-            entries.forEach(
-              entry => entry.letters.includes(clue) && visit(entry),
-            );
-            yield;
+    /** Visits the movies whose letters include the clue. */
+    *scan(
+      clue: string,
+      visit: (line: string, movie: Movie) => void,
+    ): Task<void> {
+      for (let block = 0; block < blocks.length; block++) {
+        const { movies, lines, letters, ends } = blocks[block]!;
+        let found = letters.indexOf(clue);
+        if (found >= 0) {
+          for (let at = 0; found >= 0 && at < lines.length; at++) {
+            if (found < ends[at]!) {
+              visit(lines[at]!, movies[at]!);
+              found = letters.indexOf(clue, ends[at]);
+            }
           }
+          yield;
         }
       }
     },
 
-    /** The words, and the titles run together, that start with a letter. */
-    *vocabulary(initial: string): Task<string[]> {
-      let words = vocabularies.get(initial);
-      if (!words) {
-        const found = new Set<string>();
-        const wanted = new RegExp(` ${initial}\\S+`, 'g');
-        for (let at = 0; at < blocks.length; at++) {
-          wordsOf(blocks[at]!)
-            .match(wanted)
-            ?.forEach(word => found.add(word));
-          yield;
-        }
-        words = Array.from(found, word => word.trim());
-        vocabularies.set(initial, words);
-      }
-      return words;
+    /** The words, and the titles run together, of that first letter and those lengths. */
+    *words(initial: string, lengths: number[]): Task<string[]> {
+      const byLength =
+        vocabularies.get(initial) ?? (yield* vocabulary(initial));
+      vocabularies.set(initial, byLength);
+      return lengths
+        .map(length => byLength[length])
+        .join('')
+        .split(' ')
+        .slice(1);
     },
   };
 }

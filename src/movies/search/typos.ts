@@ -1,27 +1,12 @@
-import uFuzzy from '@leeoniya/ufuzzy';
-import { chunk, uniq } from 'es-toolkit/array';
-import { once } from 'es-toolkit/function';
-import type { Task } from '../../lib/task';
+import { uniq } from 'es-toolkit/array';
+import { eachInSteps, type Task } from '../../lib/task';
 import { fold } from '../../lib/text';
+import { areOneSlipApart, isArticle } from '../words';
 import type { Term } from './query';
-import { allWords, type SearchIndex } from './searchIndex';
+import type { SearchIndex } from './searchIndex';
 
-const MIN_LETTERS = 3;
 const MIN_FOR_FIRST_LETTER = 4;
 const MIN_FOR_SOUND = 8;
-
-const speller = once(
-  () =>
-    new uFuzzy({
-      // One wrong, missing, extra or swapped letter.
-      intraMode: 1,
-      // Terms are single folded words already, in any script.
-      interSplit: ' ',
-      intraChars: '.',
-      // Nothing is sorted here, and the default builds a slow Intl.Collator.
-      compare: () => 0,
-    }),
-);
 
 /** Finds the known words that may have been meant. */
 type Corrector = (typed: string, index: SearchIndex) => Task<string[]>;
@@ -36,16 +21,18 @@ function soundOf(typed: string) {
 
 /** Words one slip away after the first letter or, failing that, long ones that sound alike. */
 export const nearSpellings: Corrector = function* (typed, index) {
-  const similar = (yield* index.vocabulary(typed[0]!)).filter(
-    word => Math.abs(word.length - typed.length) <= 1,
+  const { length } = typed;
+  const similar = yield* index.words(
+    typed[0]!,
+    // Any two letters are one wrong letter from dozens of words.
+    length > 2 ? [length - 1, length, length + 1] : [length + 1],
   );
   const found: string[] = [];
-  for (const words of chunk(similar, 500)) {
-    speller()
-      .filter(words, typed)
-      ?.forEach(at => found.push(words[at]!));
-    yield;
-  }
+  yield* eachInSteps(
+    similar,
+    word => areOneSlipApart(word, typed) && found.push(word),
+    1000,
+  );
   if (found.length > 0 || typed.length < MIN_FOR_SOUND) {
     return found;
   }
@@ -60,14 +47,16 @@ export const otherFirstLetters: Corrector = function* (typed, index) {
   if (typed.length >= MIN_FOR_FIRST_LETTER) {
     const rest = typed.slice(1);
     const meant = new RegExp(` (\\S?${rest}|\\S${typed})(?= )`, 'g');
-    yield* index.scan([rest], entry =>
-      allWords(entry)
-        .match(meant)
-        ?.forEach(word => found.push(word.trim())),
+    yield* index.scan(rest, line =>
+      line.match(meant)?.forEach(word => found.push(word.trim())),
     );
   }
   return found;
 };
+
+/** Another number is another film, not a slip. */
+const mayBeMistyped = (word: string) =>
+  word.length > 1 && fold(word) === word && !isArticle(word) && /\D/.test(word);
 
 /** Adds its corrections to each term. */
 export function* respell(
@@ -77,7 +66,7 @@ export function* respell(
 ): Task<Term[]> {
   const respelt: Term[] = [];
   for (const [typed, ...others] of terms) {
-    if (typed.length >= MIN_LETTERS && fold(typed) === typed) {
+    if (mayBeMistyped(typed)) {
       for (const index of indexes) {
         others.push(...uniq(yield* correct(typed, index)));
       }

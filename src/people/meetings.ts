@@ -1,6 +1,6 @@
 import type { Data } from '../model/data';
 import type { ExchangeSession, Peer } from '../model/people';
-import { listOf } from '../lib/rows';
+import { listOf, rowsWhere } from '../lib/rows';
 
 /** An exchange that got to its end. */
 export interface Meeting {
@@ -22,6 +22,15 @@ export const meetingsOf = ({
       const peer = session.peerId && peers.get(session.peerId);
       return peer && session.state === 'done' ? { session, peer } : [];
     });
+
+export const meetingsOfEvening = (
+  { sessions, peers }: Pick<Data, 'sessions' | 'peers'>,
+  eveningId: string,
+) =>
+  meetingsOf({
+    sessions: rowsWhere(sessions, ({ evening }) => evening?.id === eveningId),
+    peers,
+  });
 
 /** Failed and cancelled ones too, newest first. */
 export const sessionsWith = (

@@ -25,7 +25,10 @@ export interface Connection {
   handle: string;
 }
 
-/** `stopped`: this phone disconnected, stopped or lost its radio while connecting. */
+/**
+ * `busy`: either phone has another call, which may have come in meanwhile.
+ * `stopped`: this phone disconnected, stopped or lost its radio while connecting.
+ */
 export type ConnectOutcome = 'connected' | 'busy' | 'notFound' | 'stopped';
 
 export type DropReason =

@@ -131,6 +131,7 @@ export function createCalls(core: Core, state: State, locate: Locate) {
     /** Resolves when the call is over. It does nothing while the owner is in another. */
     connect: async (handle: string, origin: Origin = 'owner') =>
       isEngaged() ? undefined : run(handle, origin),
+    isBusy: () => live.size > 0,
     accept: () => shown?.accept(),
     /** Declines, or calls off the exchange on screen. The radio stays on. */
     cancel: () => shown?.cancel(),

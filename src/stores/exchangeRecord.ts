@@ -1,4 +1,5 @@
 import { fail } from '../exchange/channel/channelError';
+import type { Evening } from '../exchange/club/evening';
 import type { Encounter } from '../exchange/encounter';
 import { merge } from '../exchange/merge';
 import { explain, type Outcome } from '../exchange/outcomes';
@@ -14,15 +15,18 @@ import { listOf } from '../lib/rows';
 import { runInSlices } from '../lib/task';
 import type { Data } from '../model/data';
 import type { ExchangeSession } from '../model/people';
+import { withMembers } from '../people/clubs';
 import type { Core } from './core';
 
 /** One session's way into storage. */
 export function openRecord(
   { ports: { clock }, data, movies, log }: Core,
   encounter: () => Encounter,
-  evening: ExchangeSession['evening'],
+  evening?: Pick<Evening, 'id' | 'club'>,
 ) {
-  const added: Partial<ExchangeSession> = evening ? { evening } : {};
+  const added: Partial<ExchangeSession> = evening
+    ? { evening: { id: evening.id, clubId: evening.club.id } }
+    : {};
   const session = () => ({ ...sessionOf(encounter()), ...added });
 
   async function save(edit: (all: Data) => Promise<Partial<Data>>) {
@@ -54,10 +58,15 @@ export function openRecord(
     },
 
     keep: (peer: ProvedPeer, received: Received) =>
-      save(all => {
+      save(async all => {
         const now = clock.now();
         const delivery = { ...received, peer, session: session(), now };
-        return runInSlices(merge(all, movies.catalogue(), delivery));
+        const merged = await runInSlices(
+          merge(all, movies.catalogue(), delivery),
+        );
+        return evening && encounter().peer?.knowsPhrase
+          ? { ...merged, ...withMembers(all, evening.club, [peer.peerId]) }
+          : merged;
       }),
 
     async close(outcome: Outcome) {

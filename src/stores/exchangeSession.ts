@@ -8,6 +8,7 @@ import {
 } from '../exchange/channel/channelError';
 import type { Origin } from '../exchange/channel/secureChannel';
 import type { Wire } from '../exchange/channel/wire';
+import type { Evening } from '../exchange/club/evening';
 import { heldCursor } from '../exchange/cursor';
 import type { Dialer } from '../exchange/dialer';
 import {
@@ -21,7 +22,6 @@ import type { Introduction } from '../exchange/hello';
 import type { Outcome } from '../exchange/outcomes';
 import { runExchange, type Party, type Verdict } from '../exchange/runExchange';
 import { runInSlices } from '../lib/task';
-import type { ExchangeSession } from '../model/people';
 import type { NearbyPhone } from '../ports/PeerLink';
 import type { Core } from './core';
 import { openRecord } from './exchangeRecord';
@@ -33,7 +33,7 @@ const HINTED: Outcome[] = ['unknownVersion', 'sameIdentity'];
 
 /** What a club night has agreed to in advance. */
 export interface Invitation {
-  evening: NonNullable<ExchangeSession['evening']>;
+  evening: Pick<Evening, 'id' | 'club'>;
   phraseKey?: Uint8Array;
   verdictOn(peer: Introduction): Verdict;
 }

@@ -1,5 +1,6 @@
 import type { Ports } from '../ports';
 import { createBackupStore } from './backupStore';
+import { createClubNightStore } from './clubNightStore';
 import { createCore } from './core';
 import { createExchangeStore } from './exchangeStore';
 import { createImportStore } from './importStore';
@@ -17,12 +18,14 @@ import { createTogetherStore } from './togetherStore';
 export function createFoyer(ports: Ports) {
   const lifetime = new AbortController();
   const core = createCore(ports, lifetime.signal);
+  const exchange = createExchangeStore(core);
   return {
     ...core,
     profile: createProfileStore(core),
     library: createLibraryStore(core),
     search: createSearchStore(core),
-    exchange: createExchangeStore(core),
+    exchange,
+    clubNight: createClubNightStore(core, exchange),
     people: createPeopleStore(core),
     recommendations: createRecommendationStore(core),
     together: createTogetherStore(core),

@@ -18,6 +18,7 @@ import { connectionReport } from './reports';
 const MAX_CONNECTIONS = 16;
 
 type Role = Connection['role'];
+type Failure = Exclude<ConnectOutcome, 'connected'>;
 
 interface Dependencies {
   central: Central;
@@ -61,14 +62,17 @@ export function createConnections(dependencies: Dependencies) {
     return connection;
   }
 
-  function end(outcome: Exclude<ConnectOutcome, 'connected'> = 'stopped') {
-    const peer = active;
-    if (peer) {
-      active = undefined;
-      peer.outcome.resolve(outcome);
-      peer.lifetime.abort();
-      peer.attempt?.connection.close();
-      peer.connection?.close();
+  function giveUp(peer: ActivePeer, outcome: Failure) {
+    active = undefined;
+    peer.outcome.resolve(outcome);
+    peer.lifetime.abort();
+    peer.attempt?.connection.close();
+    peer.connection?.close();
+  }
+
+  function end(outcome: Failure = 'stopped') {
+    if (active) {
+      giveUp(active, outcome);
       onBusyChange();
     }
   }
@@ -107,10 +111,8 @@ export function createConnections(dependencies: Dependencies) {
     }
     const awaited = active.attempt?.peerNonce;
     if (awaited === undefined) {
-      // We have sent no hello yet, so that phone's attempt can replace ours.
-      return devices.find(active.handle)?.tag === theirs.tag
-        ? 'accepted'
-        : 'busy';
+      // We have sent no hello yet, and a call that is here beats one that may fail.
+      return 'accepted';
     }
     if (awaited !== theirs.nonce) {
       return 'busy';
@@ -124,6 +126,9 @@ export function createConnections(dependencies: Dependencies) {
       const answer = chooseAnswer(theirs);
       if (answer === 'accepted') {
         sendAnswer(connection, answer);
+        if (active && devices.find(active.handle)?.tag !== theirs.tag) {
+          giveUp(active, 'busy');
+        }
         const peer = active ?? createActivePeer(devices.handleOf(theirs.tag));
         await deliverMessages(peer, connection, 'peripheral');
       } else if (answer === 'busy') {

@@ -20,6 +20,10 @@ export interface RadioOptions {
   mtu?: number;
   /** In each direction of each connection. */
   bytesPerSecond?: number;
+  /** From the end of a write to the frame's arrival. */
+  latencyMs?: number;
+  /** On average. */
+  connectMs?: number;
   seed?: string | number;
   faults?: Faults;
 }
@@ -39,6 +43,8 @@ export type Air = ReturnType<typeof createAir>;
 export function createAir({
   mtu = 185,
   bytesPerSecond = 5000,
+  latencyMs = 0,
+  connectMs = 300,
   seed = 0,
   faults = {},
 }: RadioOptions) {
@@ -46,6 +52,8 @@ export function createAir({
   return {
     mtu,
     bytesPerSecond,
+    latencyMs,
+    connectMs,
     random,
     frames: [] as AirFrame[],
     tampering: new Map<number, Tamper>(),

@@ -44,14 +44,16 @@ export function connect(air: Air, central: Handset, peripheral: Handset): Pipe {
         to.listener?.onFrame(arriving.slice());
       }
     };
+    const arriveInTurn = () =>
+      air.latencyMs > 0 ? setTimeout(arrive, air.latencyMs) : arrive();
     const arriveLate = () =>
-      setTimeout(arrive, air.random() * LATEST_ARRIVAL_MS);
+      setTimeout(arrive, air.latencyMs + air.random() * LATEST_ARRIVAL_MS);
 
     if (air.suffers('duplication')) {
       arriveLate();
     }
     if (!air.suffers('loss')) {
-      (air.suffers('reordering') ? arriveLate : arrive)();
+      (air.suffers('reordering') ? arriveLate : arriveInTurn)();
     }
   }
 

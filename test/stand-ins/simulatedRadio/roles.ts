@@ -9,7 +9,6 @@ import { canHear, type Handset } from './handset';
 import { connect } from './connection';
 
 const ADVERT_INTERVAL_MS = 400;
-const CONNECT_MS = 200;
 const CONNECT_TIMEOUT_MS = 8000;
 
 export function centralOf(air: Air, me: Handset, all: Handset[]): Central {
@@ -66,7 +65,7 @@ export function centralOf(air: Air, me: Handset, all: Handset[]): Central {
 
     async connect(address, signal) {
       me.attempts++;
-      await delay(CONNECT_MS * (1 + air.random()), { signal });
+      await delay((air.connectMs / 1.5) * (1 + air.random()), { signal });
       if (
         me.attemptsToFail-- > 0 ||
         me.scans > 0 ||

@@ -87,14 +87,15 @@ test.each(['central', 'peripheral'])(
   },
 );
 
-test('a phone that is connecting to someone else is busy', async () => {
+test('a phone that is connecting to someone else takes the call instead', async () => {
   const { radio, ada, bo } = await room();
   const cy = addPhone(radio, 'Cy');
   cy.start();
   await pass(500);
   bo.handset.isInRange = false;
-  ada.connectTo('Bo');
-  expect(await settled(cy.connectTo('Ada'))).toBe('busy');
+  const givenUp = ada.connectTo('Bo');
+  expect(await settled(cy.connectTo('Ada'))).toBe('connected');
+  expect(await givenUp).toBe('busy');
 });
 
 test('a central that never says hello blocks nobody, and is disconnected', async () => {

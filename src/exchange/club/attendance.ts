@@ -1,0 +1,80 @@
+/** Who is at a club night, and how far this phone has got with each. */
+import { listOf } from '../../lib/rows';
+import type { Data } from '../../model/data';
+import type { ExchangeSession } from '../../model/people';
+import { meetingsOfEvening } from '../../people/meetings';
+import type { NearbyPhone } from '../../ports/PeerLink';
+import { statusOf, type Encounter } from '../encounter';
+import { likelyPeer } from '../nearby';
+import { isLeftOut, membersOf, type Evening, type Person } from './evening';
+
+export interface Attendee extends Person {
+  key: string;
+  status: 'done' | 'transferring' | 'here' | 'away' | 'leftOut';
+  /** Their latest meeting of the evening. */
+  session?: ExchangeSession;
+  encounter?: Encounter;
+}
+
+export type Attendance = ReturnType<typeof attendanceOf>;
+
+export function attendanceOf(
+  evening: Evening,
+  data: Pick<Data, 'clubs' | 'peers' | 'sessions'>,
+  nearby: readonly NearbyPhone[],
+) {
+  const meetings = meetingsOfEvening(data, evening.id);
+  const people = new Map<string, Person & { encounter?: Encounter }>();
+  membersOf(evening, data.clubs)
+    .flatMap(peerId => data.peers.get(peerId) ?? [])
+    .concat(meetings.map(({ peer }) => peer))
+    .forEach(({ peerId, alias }) => people.set(peerId, { peerId, alias }));
+
+  const advertised = new Set<string | undefined>();
+  const others: NearbyPhone[] = [];
+  nearby.forEach(phone => {
+    const encounter = evening.calls.get(phone.handle)?.answered;
+    const peer = encounter?.peer;
+    if (!encounter) {
+      advertised.add(likelyPeer(phone.label, data.peers)?.peerId);
+    } else if (
+      peer &&
+      encounter.outcome !== 'notInvited' &&
+      (peer.knowsPhrase || people.has(peer.peerId ?? ''))
+    ) {
+      const { peerId, alias } = peer;
+      people.set(peerId ?? phone.handle, { peerId, alias, encounter });
+    } else {
+      others.push(phone);
+    }
+  });
+
+  const attendees = Array.from(people, ([key, person]): Attendee => {
+    const session = meetings.find(({ peer }) => peer.peerId === key)?.session;
+    const status =
+      (statusOf(person.encounter) === 'transferring' && 'transferring') ||
+      (session && 'done') ||
+      (isLeftOut(evening, person) && 'leftOut') ||
+      (person.encounter || advertised.has(key) ? 'here' : 'away');
+    return { ...person, key, session, status };
+  }).sort((a, b) => (a.alias.toLowerCase() < b.alias.toLowerCase() ? -1 : 1));
+
+  const expected = attendees.filter(({ status }) => status !== 'leftOut');
+  const hasMoreToSend = listOf(evening.calls).some(
+    ({ answered }) => answered?.outgoing?.remaining,
+  );
+  return {
+    attendees,
+    /** In range, and not part of this evening. */
+    others,
+    done: expected.filter(({ session }) => session).length,
+    expected: expected.length,
+    /** Nothing is left to pass either way. */
+    isComplete:
+      expected.length > 0 &&
+      !hasMoreToSend &&
+      expected.every(
+        ({ session }) => session?.deliveryConfirmed && !session.remainingCount,
+      ),
+  };
+}

@@ -64,6 +64,7 @@ test.describe('in Auckland', () => {
       alias,
       startedAt: Date.parse(time),
       receivedCount,
+      newCount: receivedCount,
       ...rest,
     });
     const phone = await openMapOf(open, [

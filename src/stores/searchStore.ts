@@ -2,9 +2,14 @@ import { delay } from 'es-toolkit/promise';
 import { createStore } from 'zustand/vanilla';
 import type { Movie } from '../model/movie';
 import { deferred } from '../lib/deferred';
-import { runInSlices } from '../lib/task';
+import { listOf } from '../lib/rows';
+import { runInSlices, type Task } from '../lib/task';
 import { createSavedSearch } from '../movies/search/savedSearch';
-import { pickStarters } from '../movies/search/starters';
+import {
+  nextStarters,
+  starterPool,
+  type StarterPool,
+} from '../movies/search/starters';
 import type { Core } from './core';
 import { createJob } from './job';
 import { createMovieEdits } from './movieEdits';
@@ -19,7 +24,7 @@ interface SearchState {
   typed: string;
   /** The last search to finish. It stays on show while the next one runs. */
   found: { query: string; movies: Movie[] } | null;
-  /** What an empty search offers. Rating one does not change the list. */
+  /** What an empty search offers. It grows only at its end, so no row moves. */
   starters: Movie[] | null;
   source: SourceState;
 }
@@ -36,6 +41,7 @@ export function createSearchStore(core: Core) {
   const state = createStore(() => BLANK);
   const searchSaved = createSavedSearch();
   const job = createJob(lifetime);
+  let pool: StarterPool = [];
   const onFailure = () => notices.fail('The search failed. Try again.');
 
   async function askSource(query: string) {
@@ -74,28 +80,41 @@ export function createSearchStore(core: Core) {
     await show(answer, answer ? 'answered' : 'unreachable');
   }
 
-  async function offerStarters(signal: AbortSignal) {
-    const loaded = await movies.loadCatalogue();
-    if (!signal.aborted) {
-      state.setState(({ starters }) => ({
-        starters: starters?.length ? starters : freshStarters(),
-        source: loaded ? 'answered' : 'unreachable',
-      }));
+  function* withMoreStarters(offered: Movie[]): Task<Movie[]> {
+    const { ratings, hidden, watchlist } = data.get();
+    if (pool.length === 0) {
+      pool = yield* starterPool(
+        movies.catalogue(),
+        ({ id }) => !ratings.has(id) && !hidden.has(id) && !watchlist.has(id),
+        // People who start on the same day get the same first rows, and so movies in common.
+        new Date(ports.clock.now()).toDateString(),
+      );
+    }
+    const rated = listOf(ratings).flatMap(
+      ({ movieId }) => movies.catalogue().get(movieId) ?? [],
+    );
+    return offered.concat(yield* nextStarters(pool, offered, rated));
+  }
+
+  async function addStarters(signal: AbortSignal) {
+    const offered = state.getState().starters ?? [];
+    const starters = await runInSlices(withMoreStarters(offered), { signal });
+    if (
+      !signal.aborted &&
+      (offered.length === 0 || starters.length > offered.length)
+    ) {
+      state.setState({ starters });
     }
   }
 
-  function freshStarters() {
-    const { ratings, hidden, watchlist } = data.get();
-    const known = movies.resolver();
-    const isNew = (movie: Movie) => {
-      const id = known.canonicalId(movie.id);
-      return !ratings.has(id) && !hidden.has(id) && !watchlist.has(id);
-    };
-    // People who start on the same day get the same list, and so movies in common.
-    const today = new Date(ports.clock.now()).toDateString();
-    return known.resolveAll(
-      pickStarters(movies.state.getState().catalogue, isNew, today),
-    );
+  async function offerStarters(signal: AbortSignal) {
+    const loaded = await movies.loadCatalogue();
+    if (!state.getState().starters?.length) {
+      await addStarters(signal);
+    }
+    if (!signal.aborted) {
+      state.setState({ source: loaded ? 'answered' : 'unreachable' });
+    }
   }
 
   /** Searches for what is typed. Whatever was waiting or running can no longer show. */
@@ -115,12 +134,15 @@ export function createSearchStore(core: Core) {
       state.setState({ found: null });
       refresh();
     } else if (typed.trim() !== before.trim()) {
+      // Out of sight, the starters can start afresh from what gets rated here.
+      state.setState({ starters: null });
       refresh(DEBOUNCE_MS);
     }
   }
 
   function leave() {
     job.cancel();
+    pool = [];
     state.setState(BLANK);
   }
 
@@ -128,6 +150,8 @@ export function createSearchStore(core: Core) {
     state,
     type,
     refresh: () => refresh(),
+    moreStarters: () =>
+      job.restart((_, signal) => addStarters(signal), onFailure),
     leave,
     ...createMovieEdits(core),
   };

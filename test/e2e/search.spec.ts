@@ -66,6 +66,51 @@ test('five taps on an empty search lead to Recommendations, and no row moves', a
   ).toBeVisible();
 });
 
+test('a result is rated in its row, and a mistake is cleared there', async ({
+  open,
+}) => {
+  const phone = await open('Ana');
+  await button(phone, 'Search').click();
+  await searchFor(phone, '기생충');
+  const picker = phone.getByRole('slider', { name: 'Rate Parasite' });
+  await expect(text(phone, '1 movie')).toBeVisible();
+  await pickStars(picker, 2);
+  await expect(button(phone, /^Parasite, 2019.*2 stars$/)).toBeVisible();
+  await button(phone, 'Delete my rating of Parasite').click();
+  await expect(picker).toHaveAttribute('aria-valuetext', 'Not rated');
+
+  await phone.evaluate(() => window.phone.set({ sourceDelay: 3000 }));
+  await searchFor(phone, 'jaws');
+  await expect(text(phone, 'Searching…')).toBeVisible();
+});
+
+test('the starters go on past their first rows', async ({ open }) => {
+  const phone = await open('Ana');
+  await button(phone, 'Search').click();
+  await phone.getByRole('slider').first().hover();
+  await expect
+    .poll(async () => {
+      await phone.mouse.wheel(0, 2000);
+      return phone.evaluate(
+        () => window.phone.foyer.search.state.getState().starters.length,
+      );
+    })
+    .toBeGreaterThan(18);
+});
+
+test('a typed year goes to its field, and a near title is asked about', async ({
+  open,
+}) => {
+  const phone = await open('Ana');
+  await button(phone, 'Search').click();
+  await searchFor(phone, 'Shawshank 1994');
+  await button(phone, 'Add a movie').click();
+  await expect(field(phone, 'Title')).toHaveValue('Shawshank');
+  await field(phone, 'Title').fill('Shawshank Redemtion');
+  await button(phone, 'Add movie').click();
+  await expect(text(phone, 'Is it this one?')).toBeVisible();
+});
+
 test('an unreachable source shows the banner until a retry works', async ({
   open,
 }) => {
@@ -73,7 +118,7 @@ test('an unreachable source shows the banner until a retry works', async ({
   await button(phone, 'Search').click();
   await phone.evaluate(() => window.phone.set({ sourceOffline: true }));
   await searchFor(phone, 'Matrix');
-  await expect(text(phone, 'No movies found')).toBeVisible();
+  await expect(text(phone, 'No saved movie matches')).toBeVisible();
   await expect(text(phone, 'Offline – showing saved movies')).toBeVisible();
 
   await phone.evaluate(() => window.phone.set({ sourceOffline: false }));

@@ -14,20 +14,20 @@ interface Name {
 }
 
 const BETWEEN_PARTS = /(?: or)?: | [-–—] | \(/;
-/** A first film is as often written without its number. */
-const NUMBERED_FIRST = new RegExp(
-  `[ ,:–—-]+(${INSTALMENT}\\.? (one|i|1)|i|1)$`,
+/** Often left off: a first film's number, and the year in Dracula 2000. */
+const LAST_NUMBER = new RegExp(
+  `[ ,:–—-]+(${INSTALMENT}\\.? (one|i|1)|i|1|\\d{4})$`,
   'i',
 );
 /** Rules most titles out in a tenth of the time. */
-const MAY_HAVE_PARTS = /[-–—:(]| (One|I|1)$/;
+const MAY_HAVE_PARTS = /[-–—:(]| (One|I|1|\d{4})$/;
 
 /** The keys of "Dr. Strangelove" and of "How I Learned to Stop Worrying…". */
 const partKeysOf = (title: string) =>
   MAY_HAVE_PARTS.test(title)
     ? title
         .split(BETWEEN_PARTS)
-        .concat(title.replace(NUMBERED_FIRST, ''))
+        .concat(title.replace(LAST_NUMBER, ''))
         .filter(part => part !== title)
         .map(part => wordsKey(articleFirst(part)))
     : [];

@@ -66,9 +66,9 @@ export function MovieSearchScreen() {
         <Starters movies={starters} />
       ) : found ? (
         <Results
-          key={found.query}
           {...found}
           outdated={found.query !== query}
+          onlySaved={source !== 'answered'}
         />
       ) : (
         <Loading text="Searching…" />

@@ -8,7 +8,8 @@ import { z } from 'zod';
 import type { Movie } from '../../model/movie';
 import {
   draftOf,
-  draftSchema,
+  draftSchemaAt,
+  withYearOutOfTitle,
   type DraftFacts,
   type MovieDraft,
 } from '../../movies/movieDraft';
@@ -19,17 +20,21 @@ import type { EditOutcome } from '../../stores/movieEdits';
 /** The form's fields, its saving, and the questions that it may have to ask. */
 export function useMovieForm(start: AppRoutes['MovieForm']) {
   const navigation = useAppNavigation();
-  const { search, movies } = useFoyer();
+  const { search, movies, ports } = useFoyer();
+  const now = ports.clock.now();
   const [original] = useState(() =>
     'movieId' in start ? movies.resolver().get(start.movieId) : undefined,
   );
-  const untouched = draftOf(original ?? ('title' in start ? start : {}));
+  // A correction is taken as typed, so that a title can end in its own year.
+  const tidy = (typed: MovieDraft) =>
+    original ? typed : withYearOutOfTitle(typed, now);
+  const untouched = tidy(draftOf(original ?? ('title' in start ? start : {})));
   const [draft, setDraft] = useState(untouched);
   const [tried, setTried] = useState(false);
   const [outcome, setOutcome] = useState<EditOutcome | null>(null);
   const [wayOut, setWayOut] = useState<NavigationAction | null>(null);
   const saving = useRef(false);
-  const checked = draftSchema.safeParse(draft);
+  const checked = draftSchemaAt(now).safeParse(tidy(draft));
 
   const movieId = outcome?.kind === 'open' ? outcome.movieId : null;
   usePreventRemove(!movieId && !isEqual(draft, untouched), ({ data }) =>

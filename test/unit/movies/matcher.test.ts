@@ -34,6 +34,7 @@ test.each([
   ['Tin Orbit – The Long Fall', 2011, '', 'likely wording Tin Orbit: The Long Fall Part One (2011)'],
   ['Matrix', 1999, '', 'possible wording The Matrix (1999)'],
   ['Matrix', 1999, 'Wachowski', 'likely wording The Matrix (1999)'],
+  ['Godfather', 1972, '', 'possible wording The Godfather (1972)'],
   ['Matrix', null, '', 'possible noYear The Matrix (1999)'],
   ['Rocky 2', null, '', 'likely noYear Rocky II (1979)'],
   ['Shawshank Redemption', null, '', 'likely noYear The Shawshank Redemption (1994)'],

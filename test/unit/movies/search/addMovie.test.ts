@@ -1,8 +1,15 @@
-import { draftSchema } from '../../../../src/movies/movieDraft';
+import {
+  draftSchemaAt,
+  withYearOutOfTitle,
+} from '../../../../src/movies/movieDraft';
+import { deriveId } from '../../../../src/movies/movieId';
 import { peerOpinions } from '../../../../src/people/peerOpinions';
 import { films, fixedSource } from '../../../stand-ins/movies';
 import { startPhone } from '../../../support/phone';
 import { createRoom, swap } from '../../../support/swap';
+
+const NOW = Date.UTC(2026, 5);
+const draftSchema = draftSchemaAt(NOW);
 
 const facts = (title, year, director = '') => ({
   title,
@@ -35,11 +42,38 @@ test.each([
   [' \u202e ', '1999', 'Enter the title.'],
   ['x'.repeat(301), '1999', 'Use 300 characters or fewer.'],
   ['Heat', '95', 'Enter a year of four digits.'],
-  ['Heat', '1066', 'Enter a year from 1870 to 2200.'],
+  ['Heat', '1066', 'Enter a year from 1870 to 2031.'],
+  ['Heat', '2199', 'Enter a year from 1870 to 2031.'],
 ])('the form refuses bad input %#', (title, year, message) => {
   expect(draftSchema.safeParse(facts(title, year)).error.issues).toMatchObject([
     { message },
   ]);
+});
+
+test.each([
+  ['Salt Road 2015', '', 'Salt Road', '2015'],
+  ['Salt Road (2015) ', '2015', 'Salt Road', '2015'],
+  ['Airport 1975', '1974', 'Airport 1975', '1974'],
+  ['Tin Orbit 2049', '', 'Tin Orbit 2049', ''],
+  ['1917', '', '1917', ''],
+])('"%s" with the year "%s" is "%s" of "%s"', (typed, given, title, year) => {
+  expect(withYearOutOfTitle(facts(typed, given), NOW)).toEqual(
+    facts(title, year),
+  );
+});
+
+test.each([
+  ['Matrix', 1999],
+  ['The Matrix', 2000],
+  ['The Matirx', 1999],
+])('%s of %i is asked about, and can still be added', async (title, year) => {
+  const { search, data } = await startPhone();
+  expect(await search.addMovie(facts(title, year))).toEqual({
+    kind: 'ask',
+    namesakes: [films.matrix],
+  });
+  await search.addAnother(facts(title, year));
+  expect([...data.get().movies.keys()]).toEqual([deriveId(title, year)]);
 });
 
 test('an added movie is still there after a restart', async () => {

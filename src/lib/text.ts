@@ -12,10 +12,16 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: 'σ',
 };
 
+const NOT_BARE = /[^A-Za-z0-9 ]/;
+
 /** Drops case, accents, punctuation and spacing, in any script. */
 export function fold(text: string): string {
+  // Most titles are bare words, or at least ASCII. On Hermes a pattern is slow
+  // to replace by, and one of Unicode classes slower still.
+  if (!NOT_BARE.test(text)) {
+    return text.toLowerCase().split(' ').join('');
+  }
   const plain = text.toLowerCase().replace(/&/g, 'and');
-  // Most titles are ASCII, and Unicode classes are slow on Hermes.
   return /[^ -~]/.test(plain)
     ? plain
         .normalize('NFKD')

@@ -1,18 +1,20 @@
-import { groupBy } from 'es-toolkit/array';
-import { mapValues } from 'es-toolkit/object';
 import type { Movie } from '../../model/movie';
 import { eachInSteps, type Task } from '../../lib/task';
 import { titlesOf } from '../titleIndex';
 import { plainText, withoutSpaces } from '../words';
 
+/** A line for each movie, between two \f. `breaks` holds where those are. */
+interface Lines {
+  text: string;
+  breaks: number[];
+}
+
 /** Movies that are folded, and later scanned, as one text. */
 interface Block {
   movies: Movie[];
-  /** Each movie's plain words: see `fieldsOf`. */
-  lines: string[];
-  /** All the lines without their spaces, and where each ends. */
-  letters: string;
-  ends: number[];
+  words: Lines;
+  /** The same without spaces, since people space a title in many ways. */
+  letters: Lines;
 }
 
 const BLOCK_SIZE = 64;
@@ -27,16 +29,43 @@ export function fieldsOf(line: string) {
   return { cast, director: titles.pop() ?? '', titles };
 }
 
+function linesIn(text: string): Lines {
+  const breaks: number[] = [];
+  for (let at = 0; at >= 0; at = text.indexOf('\f', at + 1)) {
+    breaks.push(at);
+  }
+  return { text, breaks };
+}
+
 function blockOf(movies: Movie[]): Block {
-  const plain = plainText(movies.map(lineOf).join('\f')).split('\f');
-  // A title of symbols alone has no plain words.
-  const lines = movies.map(({ title }, at) =>
-    plain[at]![1] === '\v' ? ` ${title.trim()}${plain[at]}` : plain[at]!,
-  );
-  const letters = withoutSpaces(`${lines.join('\f')}\f`);
-  let end = 0;
-  const ends = lines.map(() => (end = letters.indexOf('\f', end) + 1));
-  return { movies, lines, letters, ends };
+  let text = plainText(`\f${movies.map(lineOf).join('\f')}\f`);
+  // A title of symbols alone has no plain words, so it stands as it is.
+  if (text.includes('\f \v')) {
+    const { breaks } = linesIn(text);
+    text = text.replace(
+      /\f \v/g,
+      (_, at) => `\f ${movies[breaks.indexOf(at)]?.title.trim()} \v`,
+    );
+  }
+  return {
+    movies,
+    words: linesIn(text),
+    letters: linesIn(withoutSpaces(text)),
+  };
+}
+
+/** Each word that starts so, after its space. A title run together counts as one. */
+function eachWord(text: string, start: string, visit: (word: string) => void) {
+  for (
+    let at = text.indexOf(start);
+    at >= 0;
+    at = text.indexOf(start, at + 1)
+  ) {
+    visit(text.slice(at, text.indexOf(' ', at + 1)));
+    if (text[at - 1] === '\f') {
+      visit(` ${withoutSpaces(text.slice(at, text.indexOf('\v', at)))}`);
+    }
+  }
 }
 
 /**
@@ -46,28 +75,23 @@ function blockOf(movies: Movie[]): Block {
 export function createSearchIndex() {
   const blocks: Block[] = [];
   /** By first letter, then length. Joined, the words take a third of the memory. */
-  const vocabularies = new Map<string, Partial<Record<number, string>>>();
+  const vocabularies = new Map<string, string[]>();
 
   function* vocabulary(initial: string) {
     const found = new Set<string>();
-    const word = new RegExp(` ${initial}\\S+`, 'g');
+    const byLength: string[][] = [];
+    function keep(word: string) {
+      if (!found.has(word)) {
+        found.add(word);
+        (byLength[word.length - 1] ??= []).push(word);
+      }
+    }
     yield* eachInSteps(
       blocks,
-      ({ lines }) => {
-        lines
-          .join('')
-          .match(word)
-          ?.forEach(spaced => found.add(spaced));
-        lines.forEach(
-          line =>
-            line[1] === initial &&
-            found.add(` ${withoutSpaces(line.slice(0, line.indexOf('\v')))}`),
-        );
-      },
+      ({ words }) => eachWord(words.text, ` ${initial}`, keep),
       8,
     );
-    const byLength = groupBy(Array.from(found), spaced => spaced.length - 1);
-    return mapValues(byLength, words => words.join(''));
+    return byLength.map(words => words.join(''));
   }
 
   return {
@@ -85,13 +109,15 @@ export function createSearchIndex() {
       visit: (line: string, movie: Movie) => void,
     ): Task<void> {
       for (let block = 0; block < blocks.length; block++) {
-        const { movies, lines, letters, ends } = blocks[block]!;
-        let found = letters.indexOf(clue);
+        const { movies, words, letters } = blocks[block]!;
+        let found = letters.text.indexOf(clue);
         if (found >= 0) {
-          for (let at = 0; found >= 0 && at < lines.length; at++) {
-            if (found < ends[at]!) {
-              visit(lines[at]!, movies[at]!);
-              found = letters.indexOf(clue, ends[at]);
+          for (let at = 0; found >= 0 && at < movies.length; at++) {
+            const end = letters.breaks[at + 1]!;
+            if (found < end) {
+              const { text, breaks } = words;
+              visit(text.slice(breaks[at]! + 1, breaks[at + 1]), movies[at]!);
+              found = letters.text.indexOf(clue, end);
             }
           }
           yield;

@@ -24,7 +24,8 @@ import {
 const BATCH = 6;
 const SHORTLIST = 10 * BATCH;
 const PER_AUDIENCE = 40;
-const SHRINKAGE = 2;
+/** The k above. */
+const SHRINKAGE = 1.5;
 const WEIGHTS = { popularity: 0.5, acclaim: 0.15, lot: 0.3, repeat: 0.1 };
 
 interface Candidate {

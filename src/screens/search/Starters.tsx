@@ -27,7 +27,7 @@ export function Starters({ movies }: { movies: Movie[] | null }) {
       keyExtractor={movie => movie.id}
       renderItem={({ item }) => <RatingRow movie={item} />}
       onEndReached={search.moreStarters}
-      onEndReachedThreshold={0.25}
+      onEndReachedThreshold={0.1}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         <AppText

@@ -35,7 +35,7 @@ test.each([
   ['Matrix', 1999, '', 'possible wording The Matrix (1999)'],
   ['Matrix', 1999, 'Wachowski', 'likely wording The Matrix (1999)'],
   ['Godfather', 1972, '', 'possible wording The Godfather (1972)'],
-  ['Master and Commander', 2003, '', 'likely wording Master and Commander: The Far Side of the World (2003)'],
+  ['Dead Reckoning', 2023, '', 'likely wording Mission: Impossible - Dead Reckoning Part One (2023)'],
   ["Heat: Director's Cut", 1995, '', 'possible wording Heat (1995)'],
   ['Matrix', null, '', 'possible noYear The Matrix (1999)'],
   ['Rocky 2', null, '', 'likely noYear Rocky II (1979)'],

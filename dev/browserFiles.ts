@@ -1,4 +1,6 @@
-import type { Files } from '../src/ports/Files';
+import { OPENING_BYTES, type Files } from '../src/ports/Files';
+
+const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
 
 export const browserFiles: Files = {
   pick: () =>
@@ -13,7 +15,10 @@ export const browserFiles: Files = {
             ? {
                 name: file.name,
                 size: file.size,
-                read: async () => new Uint8Array(await file.arrayBuffer()),
+                async read(vet) {
+                  vet?.(await bytesOf(file.slice(0, OPENING_BYTES)));
+                  return bytesOf(file);
+                },
               }
             : null,
         );

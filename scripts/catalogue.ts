@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
 import { createBundledSource } from '../src/movies/catalogue/bundledSource';
 import type { Movie } from '../src/model/movie';
 import { addFilms } from './catalogue/add';
@@ -8,7 +9,8 @@ const USAGE = `Usage: npm run -s catalogue -- COMMAND
 
   print          every film, as JSON
   search QUERY   the app's results, as JSON
-  add FILE       merge a CSV into assets/catalogue (see docs/catalogue.md)`;
+  add FILE       merge a CSV into assets/catalogue (see docs/catalogue.md);
+                 --encoding=NAME reads one that is not UTF-8`;
 
 const asJson = (movies: readonly Movie[]) => JSON.stringify(movies, null, 2);
 
@@ -19,11 +21,17 @@ async function run([command, ...rest]: string[]): Promise<string> {
   if (command === 'search' && rest.length > 0) {
     return asJson(await createBundledSource().search(rest.join(' ')));
   }
-  if (command === 'add' && rest.length === 1) {
+  const { values, positionals } = parseArgs({
+    args: rest,
+    allowPositionals: true,
+    options: { encoding: { type: 'string' } },
+  });
+  if (command === 'add' && positionals.length === 1) {
     // npm runs scripts from the project's root, wherever it was called.
     return addFilms(
-      resolve(process.env.INIT_CWD ?? '', rest[0]!),
+      resolve(process.env.INIT_CWD ?? '', positionals[0]!),
       CATALOGUE_FOLDER,
+      values.encoding,
     );
   }
   throw new Error(USAGE);

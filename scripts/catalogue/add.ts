@@ -1,7 +1,6 @@
 import { readFileSync, statSync } from 'node:fs';
 import { decode } from '../../src/files/import/decode';
 import { checkBytes, MB } from '../../src/files/import/limits';
-import { runInSlices } from '../../src/lib/task';
 import { counted } from '../../src/lib/text';
 import { mergeRows } from './merge';
 import { readSheet } from './sheet';
@@ -10,10 +9,13 @@ import { readShards, writeShards } from './shardFiles';
 const MAX_FILE_BYTES = 100 * MB;
 
 /** Merges a CSV into the shards in `folder`, whole or not at all, and says what it did. */
-export async function addFilms(path: string, folder: string): Promise<string> {
+export async function addFilms(
+  path: string,
+  folder: string,
+  encoding?: string,
+): Promise<string> {
   checkBytes(statSync(path).size, MAX_FILE_BYTES);
-  const pieces = await runInSlices(decode(readFileSync(path)));
-  const { rows, ignored } = readSheet(pieces.join(''));
+  const { rows, ignored } = readSheet(decode(readFileSync(path), encoding));
   const { problems, films, added, updated } = mergeRows(
     readShards(folder),
     rows,

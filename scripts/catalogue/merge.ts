@@ -6,9 +6,9 @@ import {
   isGarbled,
   plainNumber,
   readMovie,
-} from '../../src/files/import/movieFacts';
+} from '../../src/files/import/cells/movieFacts';
 import { quoted } from '../../src/files/fileError';
-import { readGenres } from '../../src/files/import/vocabulary';
+import { readGenres } from '../../src/files/import/cells/vocabulary';
 import type { Labels } from '../../src/model/labels';
 import type { Movie } from '../../src/model/movie';
 import { copyOf, listOf, rowsBy, type Rows } from '../../src/lib/rows';
@@ -28,7 +28,14 @@ const listIn = (cell: string) =>
 
 const numberIn = (cell: string) => Number(cell.replace(',', '.'));
 
-const UNRATED = { type: '', rating: '', ratedOn: '', addedOn: '', list: null };
+const UNRATED = {
+  type: '',
+  rating: '',
+  ratedOn: '',
+  addedOn: '',
+  watchedOn: '',
+  list: null,
+};
 
 /** What a row says. An empty cell says nothing. */
 function factsIn(cells: Cells) {

@@ -1,15 +1,15 @@
-import { maxBy } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import Papa from 'papaparse';
-import { columnsOf, headerScore } from '../../src/files/import/columns';
-import { DELIMITERS, ROWS_ABOVE_HEADER } from '../../src/files/import/csv';
+import { placesOf } from '../../src/files/import/table/columns';
+import { findHeadingRow } from '../../src/files/import/table/headingRow';
 import { cleanText, fold } from '../../src/lib/text';
+import { finish } from '../finish';
 
 /** The columns of a ratings import, and those that only a catalogue has. */
 function columnsIn(header: string[]) {
   const { imdbId, link, title, originalTitle, year, genres, director } =
-    columnsOf(header);
+    mapValues(placesOf(header), places => places[0]);
   const headed = (pattern: RegExp) =>
     header.findIndex(cell => pattern.test(fold(cell)));
   return {
@@ -45,13 +45,12 @@ export interface SheetRow {
   fault?: string;
 }
 
-function recordsOf(text: string, delimiter: string, preview = 0) {
+function recordsOf(text: string, delimiter: string) {
   const records: { line: number; cells: string[]; misquoted: boolean }[] = [];
   let [line, start] = [1, 0];
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
-    preview,
     step({ data, errors, meta }) {
       records.push({
         line,
@@ -68,15 +67,9 @@ function recordsOf(text: string, delimiter: string, preview = 0) {
 /** The rows under the headings, and the headings that mean nothing here. */
 export function readSheet(saved: string) {
   const text = saved.replace(/\r\n?/g, '\n');
-  const header = maxBy(
-    DELIMITERS.flatMap(delimiter =>
-      recordsOf(text, delimiter, ROWS_ABOVE_HEADER).map(record => ({
-        ...record,
-        delimiter,
-      })),
-    ),
-    ({ cells }) => headerScore(cells),
-  );
+  const found = finish(findHeadingRow(text));
+  const records = recordsOf(text, found.delimiter);
+  const header = records[found.at];
   const columns = columnsIn(header?.cells ?? []);
   if (!header || columns.title === undefined || columns.year === undefined) {
     throw new Error(
@@ -84,7 +77,7 @@ export function readSheet(saved: string) {
     );
   }
 
-  const rows = recordsOf(text, header.delimiter)
+  const rows = records
     .filter(
       ({ line, cells }) =>
         line > header.line &&

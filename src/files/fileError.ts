@@ -6,6 +6,8 @@ export class FileError extends Error {}
 export const messageOf = (error: unknown, otherwise: string) =>
   error instanceof FileError ? error.message : otherwise;
 
-/** A file's own words as a message cites them, however long they are. */
-export const quoted = (cell: string) =>
-  `“${cleanText(cell.slice(0, 40))}${cell.length > 40 ? '…' : ''}”`;
+/** A file's own words, short and safe enough to show. */
+export const excerpt = (cell: string) =>
+  `${cleanText(cell.slice(0, 40))}${cell.length > 40 ? '…' : ''}`;
+
+export const quoted = (cell: string) => `“${excerpt(cell)}”`;

@@ -75,7 +75,14 @@ export function* editRatings(
     const shared = mayShare && (edit.shared ?? old?.shared ?? false);
     // Peers may hold other stars under a new id, and must see these as later.
     const kept = !hasMoved && old?.stars === stars ? old : undefined;
-    if (!stars || (present && kept?.shared === shared && !edit.factsChanged)) {
+    // Any word on its sharing ends the default, as does a private past or a second rating.
+    const byDefault =
+      !shared &&
+      (old ? old.privateByDefault && !hasMoved : mayShare) &&
+      (edit.privateByDefault ?? (old && edit.shared === undefined));
+    const isSame =
+      kept?.shared === shared && !kept.privateByDefault === !byDefault;
+    if (!stars || (present && isSame && !edit.factsChanged)) {
       return;
     }
     const past = old ?? tombstones.get(movieId);
@@ -90,6 +97,7 @@ export function* editRatings(
       shared,
       ...sharedAsAny(past?.sharedAs, edit.sharedAs, ownId),
       ...(givenAt && { givenAt }),
+      ...(byDefault && { privateByDefault: true }),
     };
     if (removed && !present) {
       tombstones.delete(movieId);
@@ -168,7 +176,7 @@ export const whenGiven = ({ givenAt, updatedAt }: MyRating) =>
   givenAt ?? updatedAt;
 
 /** Stars tapped here go by `whenGiven`, which no clock sets back. A file's go by its day. */
-function laterGiven(a: MyRating, b: MyRating) {
+export function laterGiven(a: MyRating, b: MyRating) {
   const bothTapped = [a, b].every(({ ratedAt }) => typeof ratedAt === 'number');
   const lead = bothTapped ? 0 : compareMoments(a.ratedAt ?? 0, b.ratedAt ?? 0);
   return (lead || whenGiven(a) - whenGiven(b) || a.revision - b.revision) > 0

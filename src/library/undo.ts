@@ -81,6 +81,10 @@ export function* undo(
     .filter(id => before.movies.has(id) && hasSameStars(id))
     .filter(id => data.movies.get(id) === after.movies.get(id))
     .forEach(id => movies.put(id, before.movies.get(id)));
+  const unanswered = draftOf(data.unanswered);
+  changedKeys(before.unanswered, after.unanswered).forEach(id =>
+    unanswered.put(id, before.unanswered.get(id)),
+  );
   yield;
 
   const edits = yield* mapInSteps(
@@ -100,6 +104,7 @@ export function* undo(
     hidden: reverted(state => state.hidden, idNow),
     diary: reverted(state => state.diary),
     importMatches: reverted(state => state.importMatches),
+    unanswered: unanswered.rows(),
     movies: movies.rows(),
     movieAliases,
   };

@@ -1,5 +1,6 @@
 import type { Rows } from '../lib/rows';
 import type { LogEntry } from './diagnosticsLog';
+import type { UnansweredRow } from './imports';
 import type {
   HiddenMovie,
   ImportMatch,
@@ -26,6 +27,7 @@ export interface OwnData {
   movies: Rows<SavedMovie>;
   movieAliases: Rows<MovieAlias>;
   importMatches: Rows<ImportMatch>;
+  unanswered: Rows<UnansweredRow>;
   log: Rows<LogEntry>;
 }
 
@@ -58,6 +60,7 @@ export const emptyLibrary: Omit<OwnData, 'identity' | 'profile'> = {
   movies: new Map(),
   movieAliases: new Map(),
   importMatches: new Map(),
+  unanswered: new Map(),
   log: new Map(),
 };
 

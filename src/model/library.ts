@@ -16,6 +16,8 @@ export const myRatingSchema = z.object({
   sharedAs: z.array(id).optional(),
   /** The first `updatedAt` of these stars, where a join, undo or restore has moved it since. */
   givenAt: instant.optional(),
+  /** It is private only because an import is, and the owner has not chosen yet. */
+  privateByDefault: z.boolean().optional(),
 });
 export type MyRating = z.infer<typeof myRatingSchema>;
 
@@ -79,5 +81,11 @@ export const seenMark = (movieId: string): Viewing => ({
 });
 
 /** The owner's answer to "which movie is this row?", kept for the next import. */
-export const importMatchSchema = z.object({ row: id, movieId: id });
+export const importMatchSchema = z.object({
+  row: id,
+  movieId: id,
+  leftOut: z.boolean().optional(),
+  /** The file's stars, where the owner chose to keep their own. */
+  declinedStars: starsSchema.optional(),
+});
 export type ImportMatch = z.infer<typeof importMatchSchema>;

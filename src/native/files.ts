@@ -18,7 +18,7 @@ import {
 import { noop } from 'es-toolkit/function';
 import Share from 'react-native-share';
 import { v4 as uuid } from 'uuid';
-import type { Files } from '../ports/Files';
+import { OPENING_BYTES, type Files } from '../ports/Files';
 
 // Of the app's own folders, Android can share only from the cache.
 const SCRATCH = `${CachesDirectoryPath}/files`;
@@ -31,8 +31,9 @@ async function scratchPath(name: string) {
 }
 
 /** Bytes cross from native code as base64, so a large file comes in parts. */
-async function readInParts(path: string) {
+async function readInParts(path: string, vet?: (opening: Uint8Array) => void) {
   const { size } = await stat(path);
+  vet?.(fromBase64(await read(path, OPENING_BYTES, 0, 'base64')));
   const bytes = new Uint8Array(size);
   for (let at = 0; at < size; at += BYTES_A_READ) {
     const length = Math.min(BYTES_A_READ, size - at);
@@ -79,8 +80,10 @@ export const files: Files = {
     return {
       name: name ?? '',
       size: size ?? (await withCopy(uri, stat)).size,
-      read: () =>
-        withCopy(uri, readInParts).finally(() => releaseSecureAccess([uri])),
+      read: vet =>
+        withCopy(uri, path => readInParts(path, vet)).finally(() =>
+          releaseSecureAccess([uri]),
+        ),
     };
   },
 

@@ -4,7 +4,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ExchangeResultScreen } from '../screens/exchange/ExchangeResultScreen';
 import { SendPreviewScreen } from '../screens/exchange/SendPreviewScreen';
 import { ImportScreen } from '../screens/files/ImportScreen';
+import { ImportSearchScreen } from '../screens/files/ImportSearchScreen';
 import { MovieDetailScreen } from '../screens/movie/MovieDetailScreen';
+import { SameMovieScreen } from '../screens/movie/SameMovieScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PeerDetailScreen } from '../screens/people/PeerDetailScreen';
 import { HiddenMoviesScreen } from '../screens/recommendations/HiddenMoviesScreen';
@@ -38,6 +40,7 @@ export function AppNavigator() {
         <Screen name="MovieSearch" component={MovieSearchScreen} />
         <Screen name="MovieDetail" component={MovieDetailScreen} />
         <Screen name="MovieForm" component={MovieFormScreen} />
+        <Screen name="SameMovie" component={SameMovieScreen} />
         <Screen name="SendPreview" component={SendPreviewScreen} />
         <Screen name="ExchangeResult" component={ExchangeResultScreen} />
         <Screen name="PeerDetail" component={PeerDetailScreen} />
@@ -45,6 +48,7 @@ export function AppNavigator() {
         <Screen name="HiddenMovies" component={HiddenMoviesScreen} />
         <Screen name="Settings" component={SettingsScreen} />
         <Screen name="Import" component={ImportScreen} />
+        <Screen name="ImportSearch" component={ImportSearchScreen} />
         <Screen name="Diagnostics" component={DiagnosticsScreen} />
         <Screen name="About" component={AboutFoyerScreen} />
       </Navigator>

@@ -21,6 +21,7 @@ export type AppRoutes = {
   MovieDetail: { movieId: string };
   /** Corrects a movie, or adds one that starts with this title. */
   MovieForm: { movieId: string } | { title: string };
+  SameMovie: { movieId: string };
   SendPreview: undefined;
   ExchangeResult: { sessionId: string };
   PeerDetail: { peerId: string };
@@ -29,6 +30,7 @@ export type AppRoutes = {
   Settings: undefined;
   /** One picker for other apps' exports, and for Foyer's own exports and backups. */
   Import: undefined;
+  ImportSearch: { rowKey: string };
   Diagnostics: undefined;
   About: undefined;
 };

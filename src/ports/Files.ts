@@ -1,9 +1,12 @@
+/** How much of a file tells what kind it is. */
+export const OPENING_BYTES = 64;
+
 export interface PickedFile {
   name: string;
   /** In bytes, so that a file can be refused without being read. */
   size: number;
-  /** Works once. */
-  read(): Promise<Uint8Array>;
+  /** Works once. `vet` sees the first bytes before the rest is read, and may throw. */
+  read(vet?: (opening: Uint8Array) => void): Promise<Uint8Array>;
 }
 
 export interface OutgoingFile {

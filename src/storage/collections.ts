@@ -2,6 +2,7 @@ import { once } from 'es-toolkit/function';
 import { z } from 'zod';
 import type { CollectedData, Data, OwnData } from '../model/data';
 import { logEntrySchema } from '../model/diagnosticsLog';
+import { unansweredRowSchema } from '../model/imports';
 import {
   hiddenMovieSchema,
   importMatchSchema,
@@ -94,6 +95,7 @@ const own: Collections<OwnData> = {
   movies: keyed(movieSchema, row => row.id),
   movieAliases: keyed(movieAliasSchema, row => row.id),
   importMatches: keyed(importMatchSchema, match => match.row),
+  unanswered: keyed(unansweredRowSchema, row => row.id),
   log: keyed(logEntrySchema, row => String(row.serial)),
 };
 

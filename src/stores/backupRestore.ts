@@ -1,15 +1,20 @@
+import { MAX_BACKUP_VALUES } from '../files/backup/format';
 import { deriveKey } from '../files/backup/passphrase';
 import { readDecrypted } from '../files/backup/readExport';
 import { restored } from '../files/backup/restore';
 import { keyFits, unseal, type Sealed } from '../files/backup/seal';
-import { parseJsonPieces } from '../files/import/json';
+import { parseJsonInSteps } from '../files/import/json';
 import { runInSlices, scaleProgress } from '../lib/task';
 import type { Core } from './core';
 import type { ImportFlow } from './importFlow';
 
 function* decrypt(sealed: Sealed, key: Uint8Array) {
   const pieces = yield* scaleProgress(0, 0.6, unseal(sealed, key));
-  const json = yield* scaleProgress(0.6, 0.8, parseJsonPieces(pieces));
+  const json = yield* scaleProgress(
+    0.6,
+    0.8,
+    parseJsonInSteps(pieces.join(''), MAX_BACKUP_VALUES),
+  );
   return yield* scaleProgress(0.8, 1, readDecrypted(json));
 }
 

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import type { Snapshot } from '../files/backup/format';
 import type { Sealed } from '../files/backup/seal';
-import type { ImportFile } from '../files/import/fileRow';
-import type { LoadedFile } from '../files/openFile';
-import type { Choice, Plan } from '../files/import/plan';
+import type { Choice } from '../files/import/answers';
+import type { ImportFile, LoadedFile } from '../files/import/fileRow';
+import type { Plan } from '../files/import/plan';
 import type { Prepared } from '../files/import/prepare';
 import type { Answers, Question } from '../files/import/question';
 import { messageOf } from '../files/fileError';
@@ -13,17 +13,26 @@ import type { Rows } from '../lib/rows';
 import type { Core } from './core';
 import { createJob, type Progress, type Watch } from './job';
 
+/** A picked file, and what the owner has said about how to read it. */
+export interface Reading {
+  loaded: LoadedFile;
+  answers: Answers;
+}
+
 export type Step =
   | { name: 'start'; problem?: string }
   | {
       name: 'question';
       question: Question;
-      loaded: LoadedFile;
-      answers: Answers;
+      reading: Reading;
+      /** The step that the question interrupted. */
+      previous: Step;
     }
   | {
       name: 'preview';
       file: ImportFile;
+      /** Absent for what earlier imports left unanswered. */
+      reading?: Reading;
       /** The data that the file was matched against. */
       against: Data;
       prepared: Prepared;
@@ -101,6 +110,10 @@ export function createImportFlow({ lifetime, data, log }: Core) {
     from,
     cancel: () => interrupt(state.getState().step),
     reset: () => interrupt({ name: 'start' }),
+    back() {
+      const { step } = state.getState();
+      interrupt(step.name === 'question' ? step.previous : { name: 'start' });
+    },
 
     /** One write. Null if it failed, which the owner has then been told. */
     save(edit: (all: Data) => Promise<Partial<Data>>) {

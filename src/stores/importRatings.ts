@@ -1,16 +1,24 @@
+import type { Choice } from '../files/import/answers';
 import { applyPlan } from '../files/import/apply';
+import { describeUndo, effectsOf } from '../files/import/effects';
 import type { ImportFile } from '../files/import/fileRow';
-import { planImport, type Choice, type Plan } from '../files/import/plan';
+import { hasNoAlternative, planImport, type Plan } from '../files/import/plan';
 import { prepare } from '../files/import/prepare';
-import { undo as undoChange } from '../library/undo';
-import type { Data } from '../model/data';
+import { fileOfUnanswered } from '../files/import/unanswered';
 import { copyOf, type Rows } from '../lib/rows';
 import { runInSlices, scaleProgress } from '../lib/task';
+import { undo as undoChange } from '../library/undo';
+import type { Data } from '../model/data';
 import type { Core } from './core';
-import type { ImportFlow, Step } from './importFlow';
+import type { ImportFlow, Step, StepNamed } from './importFlow';
 import type { Watch } from './job';
 
-/** Previewing, importing and undoing another app's ratings. */
+type Draft = Pick<StepNamed<'preview'>, 'reading' | 'choices' | 'share'>;
+
+// A rating that has been sent cannot be taken back.
+const UNDECIDED: Draft = { choices: new Map(), share: false };
+
+/** Previewing, importing and undoing another app's history. */
 export function createRatingsImport(
   { ports: { clock }, data, movies, notices, log }: Core,
   { state, from, save }: ImportFlow,
@@ -25,27 +33,38 @@ export function createRatingsImport(
     return {
       against,
       prepared,
-      plan: yield* planImport(prepared, choices, clock.now()),
+      plan: yield* scaleProgress(
+        1,
+        1,
+        planImport(prepared, choices, clock.now()),
+      ),
     };
   }
 
-  async function preview(file: ImportFile, watch: Watch): Promise<Step> {
+  async function preview(
+    file: ImportFile,
+    watch: Watch,
+    draft?: Partial<Draft>,
+  ): Promise<Step> {
+    const { reading, choices, share } = { ...UNDECIDED, ...draft };
     const matching = watch('Matching movies…');
     await movies.loadCatalogue();
-    const choices = new Map<string, Choice>();
     const weighed = await runInSlices(
       weigh(file, data.get(), choices),
       matching,
     );
-    // A rating that has been sent cannot be taken back.
-    return { name: 'preview', file, choices, share: false, ...weighed };
+    return { name: 'preview', file, reading, choices, share, ...weighed };
   }
 
   const decide = (decisions: (plan: Plan) => [key: string, choice: Choice][]) =>
     from('preview', async step => {
       const choices = copyOf(step.choices);
       decisions(step.plan).forEach(([key, choice]) =>
-        choices.set(key, { ...choices.get(key), ...choice }),
+        // Whose stars stand was said of one movie, not of the next.
+        choices.set(
+          key,
+          choice.stars ? { ...choices.get(key), ...choice } : choice,
+        ),
       );
       const plan = await runInSlices(
         planImport(step.prepared, choices, clock.now()),
@@ -64,7 +83,6 @@ export function createRatingsImport(
           ({ prepared, plan } = await runInSlices(weigh(file, all, choices)));
         }
         const applying = applyPlan(prepared.base, plan, {
-          choices,
           share,
           now: clock.now(),
         });
@@ -73,14 +91,12 @@ export function createRatingsImport(
       if (!receipt) {
         return step;
       }
-      // One that changed nothing leaves the last import to be undone.
-      if (plan.new.length + plan.changed.length > 0) {
+      // Answers alone leave the last import to be undone.
+      const effects = effectsOf(plan);
+      if (effects.movies > 0) {
         state.setState({ receipt });
       }
-      const counts = Object.entries(plan).map(
-        ([outcome, { length }]) => `${length} ${outcome}`,
-      );
-      log.note(`Imported from ${file.source}: ${counts.join(', ')}`);
+      log.note(`Imported from ${file.source}: ${JSON.stringify(effects)}`);
       return { name: 'imported', plan, share };
     });
 
@@ -88,30 +104,40 @@ export function createRatingsImport(
     from(state.getState().step.name, async (step, watch) => {
       const { receipt } = state.getState();
       const undoing = watch('Undoing…');
-      if (
-        !receipt ||
-        !(await save(all =>
+      const undone =
+        receipt &&
+        (await save(all =>
           runInSlices(undoChange(all, receipt, clock.now()), undoing),
-        ))
-      ) {
+        ));
+      if (!receipt || !undone) {
         return step;
       }
       state.setState({ receipt: null });
-      notices.show({ text: 'Import undone.' });
+      notices.show({ text: describeUndo(receipt, undone) });
       return { name: 'start' };
     });
 
   return {
     preview,
     actions: {
+      /** Previews what earlier imports left unanswered. */
+      reviewUnanswered: () =>
+        from('start', async (step, watch) => {
+          await data.opened();
+          const { unanswered } = data.get();
+          return unanswered.size > 0
+            ? preview(fileOfUnanswered(unanswered), watch)
+            : step;
+        }),
+
       /** Settles every row with this key. */
       choose: (key: string, choice: Choice) => decide(() => [[key, choice]]),
 
-      /** Takes each doubtful row as the file has it. It overwrites no rating. */
+      /** Takes as written each doubt that could be no other movie. It overwrites no rating. */
       keepAllAsWritten: () =>
         decide(({ doubtful }) =>
           doubtful
-            .filter(({ rival }) => !rival)
+            .filter(hasNoAlternative)
             .map(({ match: { row, movie } }) => [row.key, { movie }]),
         ),
 

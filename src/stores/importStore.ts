@@ -1,13 +1,27 @@
-import { loadFile, openFile, type LoadedFile } from '../files/openFile';
-import { Question, type Answers } from '../files/import/question';
+import { FileError } from '../files/fileError';
+import { loadFile, openFile } from '../files/openFile';
+import { Question, type Topic } from '../files/import/question';
 import { runInSlices } from '../lib/task';
 import { createRestore } from './backupRestore';
 import type { Core } from './core';
-import { createImportFlow, type Step } from './importFlow';
+import {
+  createImportFlow,
+  type Reading,
+  type Step,
+  type StepNamed,
+} from './importFlow';
 import type { Watch } from './job';
 import { createRatingsImport } from './importRatings';
 
 const READING = 'Reading the file…';
+
+/** The preview that the owner was at before any questions, whose choices carry over. */
+const previewBefore = (step: Step): StepNamed<'preview'> | null =>
+  step.name === 'question'
+    ? previewBefore(step.previous)
+    : step.name === 'preview'
+      ? step
+      : null;
 
 /** One picker for every file. Nothing is written before the owner has seen what it holds. */
 export function createImportStore(core: Core) {
@@ -15,18 +29,21 @@ export function createImportStore(core: Core) {
   const ratings = createRatingsImport(core, flow);
 
   async function open(
-    loaded: LoadedFile,
-    answers: Answers,
+    reading: Reading,
+    previous: Step,
     watch: Watch,
   ): Promise<Step> {
     try {
       const opened = await runInSlices(
-        openFile(loaded, answers),
+        openFile(reading.loaded, reading.answers),
         watch(READING),
       );
       switch (opened.kind) {
         case 'ratings':
-          return await ratings.preview(opened.file, watch);
+          return await ratings.preview(opened.file, watch, {
+            ...previewBefore(previous),
+            reading,
+          });
         case 'export':
           return { name: 'restorable', snapshot: opened.snapshot };
         case 'backup':
@@ -34,7 +51,12 @@ export function createImportStore(core: Core) {
       }
     } catch (error) {
       if (error instanceof Question) {
-        return { name: 'question', question: error, loaded, answers };
+        return { name: 'question', question: error, reading, previous };
+      }
+      // A wrong answer must not cost the owner the file, or their other answers.
+      if (error instanceof FileError && previous.name !== 'start') {
+        core.notices.fail(error.message);
+        return previous;
       }
       throw error;
     }
@@ -46,6 +68,8 @@ export function createImportStore(core: Core) {
     cancel: flow.cancel,
     /** Lets go of the file. */
     reset: flow.reset,
+    /** Leaves a question for the step before it, and any other step for the start. */
+    back: flow.back,
 
     pick: () =>
       flow.from('start', async (step, watch) => {
@@ -55,13 +79,25 @@ export function createImportStore(core: Core) {
         }
         watch(READING);
         await core.data.opened();
-        return open(await loadFile(picked), {}, watch);
+        return open(
+          { loaded: await loadFile(picked), answers: {} },
+          { name: 'start' },
+          watch,
+        );
       }),
 
-    answer: (answer: string) =>
-      flow.from('question', ({ question, loaded, answers }, watch) =>
-        open(loaded, { ...answers, [question.topic]: answer }, watch),
-      ),
+    /** Reads the file again, with a question answered or a setting changed. */
+    answer: (topic: Topic, value: string) =>
+      flow.from(flow.state.getState().step.name, async (step, watch) => {
+        const reading = 'reading' in step && step.reading;
+        return reading
+          ? open(
+              { ...reading, answers: { ...reading.answers, [topic]: value } },
+              step,
+              watch,
+            )
+          : step;
+      }),
 
     ...ratings.actions,
     ...createRestore(core, flow),

@@ -100,7 +100,11 @@ export const giveRatings = (
     [starsById, shared] as const,
   );
 
-export async function chooseFile(page: Page, name: string, content: string) {
+export async function chooseFile(
+  page: Page,
+  name: string,
+  content: string | Buffer,
+) {
   const [picker] = await Promise.all([
     page.waitForEvent('filechooser'),
     button(page, 'Choose a file').click(),

@@ -182,14 +182,21 @@ export const tours: Record<string, (open: Open, look: Look) => Promise<void>> =
         'club.csv',
         `Film;Year;Stars;Date\n${TITLE};1979;4,5;01/02/2024\nDune;;4;\n`,
       );
-      await look('import question', button(phone, 'Day first'));
-      await press(phone, 'Day first');
+      await look('import question', button(phone, /^Day first/));
+      await press(phone, /^Day first/);
       await look('import preview', button(phone, /Choose$/));
       await press(phone, /Choose$/);
       await look('import choice', dialog(phone));
-      await press(phone, 'Leave it out');
-      await press(phone, 'Import 1 row');
-      await look('imported', button(phone, 'Undo import'));
+      await press(phone, 'Search for it');
+      await look('import search', phone.getByRole('searchbox'));
+      await press(phone, 'Back');
+      await press(phone, /^How the file was read/);
+      await look('import reading', button(phone, /^Title: /));
+      await press(phone, /^Title: /);
+      await look('import setting', dialog(phone));
+      await press(phone, 'Close');
+      await press(phone, 'Import 1 movie');
+      await look('imported', button(phone, 'Keep private'));
       await press(phone, 'Done');
 
       await press(phone, 'View the log');

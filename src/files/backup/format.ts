@@ -8,6 +8,8 @@ export const FORMAT_VERSION = 2;
 export const MAX_BACKUP_CHARS = 200_000_000;
 /** A character takes at most three bytes, so whatever is written can be read. */
 export const MAX_BACKUP_BYTES = 3 * MAX_BACKUP_CHARS;
+/** Foyer writes more than eight characters for each value. */
+export const MAX_BACKUP_VALUES = MAX_BACKUP_CHARS / 8;
 
 /** Named one by one, so that no collection can reach a file by default. */
 export const LISTS = [
@@ -18,6 +20,7 @@ export const LISTS = [
   'movies',
   'movieAliases',
   'importMatches',
+  'unanswered',
   'peers',
   'sessions',
   'clubs',

@@ -1,30 +1,54 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk, sortBy, union } from 'es-toolkit/array';
 import Papa from 'papaparse';
-import { NEEDS_GUARD } from '../formulaGuard';
-import type { OwnData } from '../../model/data';
 import { dayOf } from '../../lib/dates';
-import type { MyRating } from '../../model/library';
 import { listOf } from '../../lib/rows';
-import { type Task, mapInSteps } from '../../lib/task';
+import { groupInSteps, mapInSteps, type Task } from '../../lib/task';
+import type { OwnData } from '../../model/data';
+import type { Viewing } from '../../model/library';
 import { lostMovie } from '../../movies/movie';
 import { isImdbId } from '../../movies/movieId';
+import { NEEDS_GUARD } from '../formulaGuard';
 
-const HEADER = 'Title,Year,imdbID,Rating,WatchedDate\r\n';
+/** Letterboxd imports the first seven. The last two are for reading the file back. */
+const HEADER =
+  'Title,Year,imdbID,Rating,WatchedDate,Rewatch,Review,RatedDate,FoyerID\r\n';
 
-/** Every rating, private ones too, under the columns that Letterboxd imports. */
+/** A line for each viewing, and for each rated movie that has none. Private ratings too. */
 export function* writeLetterboxdCsv({
   ratings,
+  diary,
   movies,
 }: OwnData): Task<string[]> {
-  const cellsOf = ({ movieId, stars, ratedAt }: MyRating) => {
+  const viewingsOf = yield* groupInSteps(listOf(diary), ({ movieId }) => [
+    movieId,
+  ]);
+
+  function linesOf(movieId: string) {
     const { title, year } = movies.get(movieId) ?? lostMovie(movieId);
-    const day = ratedAt === null ? null : dayOf(ratedAt);
-    return [title, year, isImdbId(movieId) ? movieId : null, stars, day];
-  };
+    const { stars, ratedAt } = ratings.get(movieId) ?? {};
+    const lineOf = (viewing?: Viewing) => [
+      title,
+      year,
+      isImdbId(movieId) ? movieId : null,
+      stars,
+      viewing?.watchedOn,
+      viewing?.rewatch || null,
+      viewing?.note,
+      ratedAt ? dayOf(ratedAt) : null,
+      isImdbId(movieId) ? null : movieId,
+    ];
+    const viewings = viewingsOf.get(movieId);
+    return viewings
+      ? sortBy(viewings, [({ watchedOn }) => watchedOn ?? '', 'rewatch']).map(
+          lineOf,
+        )
+      : [lineOf()];
+  }
+
   const pieces = yield* mapInSteps(
-    chunk(listOf(ratings), 50),
+    chunk(union(Array.from(ratings.keys()), Array.from(viewingsOf.keys())), 50),
     batch =>
-      `${Papa.unparse(batch.map(cellsOf), { escapeFormulae: NEEDS_GUARD })}\r\n`,
+      `${Papa.unparse(batch.flatMap(linesOf), { escapeFormulae: NEEDS_GUARD })}\r\n`,
     1,
   );
   return [HEADER].concat(pieces);

@@ -23,14 +23,13 @@ export function* restored(
   now: number,
 ): Task<Data> {
   // An export can be edited, so its text is cleaned and no address is taken from it.
+  const safeMovie = (movie: Movie) => ({
+    ...movie,
+    title: cleanText(movie.title) || movie.id,
+    posterUrl: movie.posterUrl && (catalogue.get(movie.id)?.posterUrl ?? null),
+  });
   function* safeMovies(movies: Rows<Movie>) {
-    const safe = yield* mapInSteps(listOf(movies), movie => ({
-      ...movie,
-      title: cleanText(movie.title) || movie.id,
-      posterUrl:
-        movie.posterUrl && (catalogue.get(movie.id)?.posterUrl ?? null),
-    }));
-    return rowsBy(safe, 'id');
+    return rowsBy(yield* mapInSteps(listOf(movies), safeMovie), 'id');
   }
 
   const profile = restoredProfile(data.profile, snapshot);
@@ -44,6 +43,10 @@ export function* restored(
     ...(yield* editRatings({ ...data, profile, movies: named }, edits, now)),
     movies,
     peerMovies: yield* safeMovies(snapshot.peerMovies),
+    unanswered: mapRows(snapshot.unanswered, row => ({
+      ...row,
+      movie: safeMovie(row.movie),
+    })),
     peers: mapRows(snapshot.peers, peer => ({
       ...peer,
       alias: cleanText(peer.alias),

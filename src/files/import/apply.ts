@@ -1,20 +1,15 @@
-import { draftOf, type Rows } from '../../lib/rows';
+import { draftOf } from '../../lib/rows';
 import { mapInSteps, type Task } from '../../lib/task';
 import { editRatings, type RatingEdit } from '../../library/editRatings';
 import type { OwnData } from '../../model/data';
-import { seenMark } from '../../model/library';
 import { partialMovie } from '../../movies/movie';
-import type { Choice, Plan } from './plan';
+import type { Plan } from './plan';
 
-/** The data once the plan is carried out. Doubtful and skipped rows change nothing. */
+/** The data once the plan is carried out. */
 export function* applyPlan(
   data: OwnData,
   plan: Plan,
-  {
-    choices,
-    share,
-    now,
-  }: { choices: Rows<Choice>; share: boolean; now: number },
+  { share, now }: { share: boolean; now: number },
 ): Task<OwnData> {
   const edits: RatingEdit[] = [];
   const watchlist = draftOf(data.watchlist);
@@ -23,28 +18,32 @@ export function* applyPlan(
   const movies = draftOf(data.movies);
   const importMatches = draftOf(data.importMatches);
 
-  yield* mapInSteps(plan.new.concat(plan.changed, plan.unchanged), entry => {
+  plan.answers.forEach(answer => importMatches.set(answer.row, answer));
+  yield* mapInSteps(plan.new.concat(plan.changed), entry => {
     const { row, movie } = entry.match;
     const movieId = movie.id;
     if (!movies.get(movieId)) {
       movies.set(movieId, partialMovie(movie));
     }
-    if (choices.get(row.key)?.movie) {
-      importMatches.set(row.key, { row: row.key, movieId });
-    }
     if (entry.rates) {
-      // A rating that the owner already has keeps its sharing.
-      const shared = data.ratings.has(movieId) ? undefined : share;
-      edits.push({ movieId, stars: row.stars!, ratedAt: row.ratedAt, shared });
+      const sharing = entry.staysShared === undefined && {
+        shared: share,
+        privateByDefault: !share,
+      };
+      edits.push({
+        movieId,
+        stars: row.stars!,
+        ratedAt: row.ratedAt,
+        ...sharing,
+      });
       hidden.delete(movieId);
     }
     if (entry.lists) {
-      watchlist.set(movieId, { movieId, addedAt: row.addedAt ?? now });
+      watchlist.set(movieId, { movieId, addedAt: entry.lists.addedAt ?? now });
+    } else if (entry.unlists) {
+      watchlist.delete(movieId);
     }
-    if (entry.marksSeen) {
-      const mark = seenMark(movieId);
-      diary.set(mark.id, mark);
-    }
+    entry.viewings.forEach(viewing => diary.set(viewing.id, viewing));
   });
   return {
     ...data,
@@ -54,5 +53,6 @@ export function* applyPlan(
     diary: diary.rows(),
     movies: movies.rows(),
     importMatches: importMatches.rows(),
+    unanswered: plan.unanswered,
   };
 }

@@ -1,57 +1,66 @@
-import type { Movie } from '../../model/movie';
-import type { Moment } from '../../lib/dates';
+import type { UnansweredRow } from '../../model/imports';
+import type { Setting } from './question';
+
+export interface LoadedFile {
+  name: string;
+  bytes: Uint8Array;
+}
 
 /** One record of any format, still as the file spells it. */
-export interface RawRow {
+export interface RawRow extends Pick<FileRow, 'list' | 'flaw'> {
   title: string;
   originalTitle?: string;
   /** The title may end in the year too, or instead. */
   year: string;
   imdbId: string;
+  /** In Foyer's own CSV, the id of a movie that has none on IMDb. */
+  foyerId?: string;
   /** The source's own name for the movie, which tells namesakes apart. */
-  uri?: string;
+  link?: string;
   type: string;
   genres?: string;
   director?: string;
   rating: string;
   ratedOn: string;
   addedOn: string;
-  /** What the row says of the movie, besides any rating. */
-  list: 'watchlist' | 'seen' | null;
-  /** Why the row cannot be used. */
-  flaw?: string;
-}
-
-export interface RawRows {
-  source: string;
-  /** Undefined if the ratings themselves must tell. */
-  scale?: number;
-  rows: RawRow[];
+  watchedOn: string;
+  note?: string;
+  rewatch?: boolean;
 }
 
 /** One record, understood. */
-export interface FileRow extends Pick<RawRow, 'list' | 'flaw'> {
-  /** The same for every row about this movie, in this file or a later one. */
-  key: string;
-  /** What the file knows of it, under its IMDb id or else a derived one. */
-  movie: Movie;
-  /** Some of the title's characters were lost when the file was saved. */
-  garbled: boolean;
-  stars: number | null;
-  ratedAt: Moment | null;
-  addedAt: Moment | null;
-  /** Why the owner must look at the row, whichever movie it is. */
-  caution?: string;
-  note?: string;
+export interface FileRow extends Omit<UnansweredRow, 'id'> {
+  /** Why it cannot be used. */
+  flaw?: string;
+  /** Some of the title's characters cannot be read. */
+  garbled?: boolean;
+  /** Foyer wrote the movie's id, so nothing about it is in doubt. */
+  hasFoyerId?: boolean;
+  /** The stars on a diary's entry, where another part of the file has the rating. */
+  starsThen?: number | null;
 }
 
-export interface ImportFile {
-  /** "Letterboxd", "IMDb", "MovieLens", "Trakt" or "Spreadsheet". */
+export interface ImportFile<Row = FileRow> {
+  /** A service's name, or "Spreadsheet". */
   source: string;
-  /** What its ratings were read as out of. Null if it has none. */
-  scale: number | null;
-  rows: FileRow[];
+  rows: Row[];
+  settings: Setting[];
+  /** What it holds that Foyer has no place for, such as "2 lists". */
+  leftBehind: string[];
+}
+
+export interface RawFile extends ImportFile<RawRow> {
+  /** Undefined if the ratings themselves must tell. */
+  scale?: number;
 }
 
 /** Whether a site gave the row a link, and so holds it apart from its namesakes. */
-export const hasOwnLink = ({ key, movie }: FileRow) => key !== movie.id;
+export const hasOwnLink = ({ key }: Pick<FileRow, 'key'>) => key.includes('/');
+
+/** Whether the row is an entry for the diary, and not just a mark of "seen". */
+export const isLogged = ({
+  watchedOn,
+  note,
+}: Pick<FileRow, 'watchedOn' | 'note'>) => watchedOn !== null || note !== '';
+
+export const WATCHLIST_NOTES = 'Notes on movies that you have yet to watch';

@@ -1,13 +1,12 @@
-/** Which movie a row is about, and how sure that is. */
+/** Which movie some rows are about, and how sure that is. */
 import { uniqBy } from 'es-toolkit/array';
 import type { Movie } from '../../model/movie';
 import type { FileRow } from './fileRow';
 
-export interface Match {
-  row: FileRow;
-  /** While there is a doubt, this is what "keep as written" would import. */
+export interface Guess {
+  /** While there is a doubt, this is what "add as written" would import. */
   movie: Movie;
-  /** What the owner can pick from. Empty if the match is certain. */
+  /** What the owner is offered. Empty if the guess is certain. */
   options: Movie[];
   /** Why nothing is imported until the owner picks. */
   doubt?: string;
@@ -15,30 +14,24 @@ export interface Match {
   note?: string;
 }
 
-export const certain = (row: FileRow, movie: Movie): Match => ({
-  row,
-  movie,
-  options: [],
-});
+export interface Match extends Guess {
+  /** All the file's rows of one key. */
+  rows: FileRow[];
+  /** The one with the latest rating, or else the first. */
+  row: FileRow;
+}
 
-export const likely = (row: FileRow, movie: Movie, note: string): Match => ({
-  row,
-  movie,
-  options: [movie, row.movie],
-  note,
-});
+export const certain = (movie: Movie): Guess => ({ movie, options: [] });
 
 export const doubtful = (
-  row: FileRow,
   doubt: string,
   candidates: Movie[],
-  movie = row.movie,
-): Match => ({
-  row,
-  movie,
-  options: uniqBy(candidates.concat(movie), ({ id }) => id),
+  written: Movie,
+): Guess => ({
+  movie: written,
+  options: uniqBy(candidates.concat(written), ({ id }) => id),
   doubt,
 });
 
-export const sentences = (...some: (string | undefined)[]) =>
+export const sentences = (...some: (string | false | undefined)[]) =>
   some.filter(Boolean).join(' ');

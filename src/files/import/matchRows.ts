@@ -1,127 +1,96 @@
+import { groupBy, uniq } from 'es-toolkit/array';
+import { compareMoments } from '../../lib/dates';
+import { listOf, type Rows } from '../../lib/rows';
+import { groupInSteps, mapInSteps, type Task } from '../../lib/task';
 import type { OwnData } from '../../model/data';
 import type { Movie } from '../../model/movie';
-import type { Rows } from '../../lib/rows';
-import { eachInSteps, type Task } from '../../lib/task';
-import { createMatcher } from '../../movies/matcher/matcher';
-import { isImdbId } from '../../movies/movieId';
-import { createResolver } from '../../movies/resolver';
+import { titleAndYear } from '../../movies/movie';
 import { hasOwnLink, type FileRow } from './fileRow';
-import { certain, doubtful, sentences, type Match } from './match';
-import { matchByTitle } from './matchTitle';
+import { certain, doubtful, sentences, type Guess, type Match } from './match';
+import { createGuesser } from './matchTitle';
 
-/** Tells which ids are claimed by rows that the file itself holds apart. */
-function* contested<Item>(
-  items: readonly Item[],
-  idOf: (item: Item) => string,
-  rowOf: (item: Item) => FileRow,
-): Task<Set<string>> {
-  const claims = new Map<string, string>();
-  const ids = new Set<string>();
-  yield* eachInSteps(items, item => {
-    const { key, flaw } = rowOf(item);
-    const id = idOf(item);
-    if (!flaw) {
-      if ((claims.get(id) ?? key) !== key) {
-        ids.add(id);
-      }
-      claims.set(id, key);
-    }
+/** Of two rows, the one whose rating counts. A rewatch replaces an earlier rating. */
+export const laterRated = (first: FileRow, second: FileRow) =>
+  second.stars !== null &&
+  (first.stars === null ||
+    compareMoments(second.ratedAt ?? 0, first.ratedAt ?? 0) >= 0)
+    ? second
+    : first;
+
+function matchOf(rows: FileRow[], guess: Guess): Match {
+  const caution = rows.find(row => row.caution)?.caution;
+  const { movie, options, doubt, note } =
+    caution && !rows[0]!.garbled
+      ? doubtful(sentences(caution, guess.doubt), guess.options, guess.movie)
+      : guess;
+  return { rows, row: rows.reduce(laterRated), movie, options, doubt, note };
+}
+
+/** "Dune, 5.5" and "Dune, 9" may be two movies, so each is asked about. */
+function askedApart(rows: FileRow[], guess: Guess): FileRow[][] {
+  const verdictOf = ({ stars, ratedAt, list }: FileRow) =>
+    `${stars ?? list} ${ratedAt}`;
+  const mayBeSeveral =
+    rows.length > 1 &&
+    guess.doubt &&
+    guess.options.length > 2 &&
+    !hasOwnLink(rows[0]!) &&
+    uniq(rows.map(verdictOf)).length > 1;
+  const keyed = (row: FileRow) => ({
+    ...row,
+    key: `${row.key} ${verdictOf(row)}`,
   });
-  return ids;
+  return mayBeSeveral
+    ? Object.values(groupBy(rows.map(keyed), verdictOf))
+    : [rows];
 }
 
-/** A site that lists Whiplash 2014 as well means another movie by Whiplash 2013. */
-function* withoutRuledOutGuesses(matches: Match[]): Task<Match[]> {
-  const taken = new Set<string>();
-  yield* eachInSteps(
-    matches,
-    ({ row, movie, options }) =>
-      !row.flaw && options.length === 0 && taken.add(movie.id),
-  );
-  const isRuledOut = ({ row, options }: Match) =>
-    options.length > 1 &&
-    hasOwnLink(row) &&
-    row.movie.year !== null &&
-    !row.caution &&
-    !row.garbled &&
-    options.every(option => option === row.movie || taken.has(option.id));
-  return matches.map(match =>
-    isRuledOut(match) ? certain(match.row, match.row.movie) : match,
-  );
+/** Weighs each guess against what the rest of the file says. */
+function* crossChecked(matches: Match[]): Task<Match[]> {
+  const claims = yield* groupInSteps(matches, ({ movie }) => [movie.id]);
+  const isTaken = ({ id }: Movie) =>
+    claims.get(id)?.some(({ options }) => options.length === 0);
+
+  return yield* mapInSteps(matches, match => {
+    const { row, rows, movie, options, note } = match;
+    // A site that lists Whiplash 2014 as well means another movie by Whiplash 2013.
+    const isRuledOut =
+      options.length > 1 &&
+      hasOwnLink(row) &&
+      row.movie.year !== null &&
+      options.includes(row.movie) &&
+      options.every(option => option === row.movie || isTaken(option));
+    if (isRuledOut) {
+      return matchOf(rows, certain(row.movie));
+    }
+    return note && claims.get(movie.id)!.length > 1
+      ? matchOf(
+          rows,
+          doubtful(
+            `It may be ${titleAndYear(movie)}, which the file also lists.`,
+            [movie],
+            row.movie,
+          ),
+        )
+      : match;
+  });
 }
 
+/** One match for each movie that the rows are about. */
 export function* matchRows(
   rows: FileRow[],
   data: OwnData,
   catalogue: Rows<Movie>,
 ): Task<Match[]> {
-  const { movies, movieAliases } = data;
-  const index = createResolver(catalogue, { movies, movieAliases });
-  const twins = yield* contested(
-    rows,
-    row => row.movie.id,
-    row => row,
-  );
-  const matcher = createMatcher(catalogue, data);
-
-  function* matchMovie(row: FileRow): Task<Match> {
-    const { movie } = row;
-    const hasId = isImdbId(movie.id);
-    const known = hasId && index.find(movie.id);
-    if (known) {
-      return certain(row, known);
-    }
-    if (movie.title === '') {
-      return certain({ ...row, flaw: 'It has no title.' }, movie);
-    }
-    if (row.garbled) {
-      const doubt =
-        'Some characters of the title could not be read. Saving the file as UTF-8 mends that.';
-      return doubtful(
-        row,
-        doubt,
-        hasId ? [] : (yield* matcher.match(movie)).movies,
-      );
-    }
-    return hasId
-      ? certain(row, movie)
-      : matchByTitle(row, yield* matcher.match(movie), twins.has(movie.id));
+  const guessMovie = createGuesser(catalogue, data);
+  const groups = listOf(yield* groupInSteps(rows, ({ key }) => [key]));
+  const matches: Match[] = [];
+  for (const group of groups) {
+    const guess = yield* guessMovie(group.reduce(laterRated));
+    askedApart(group, guess).forEach(some =>
+      matches.push(matchOf(some, guess)),
+    );
+    yield Math.min(1, matches.length / groups.length);
   }
-
-  function* matchRow(row: FileRow): Task<Match> {
-    const answer = data.importMatches.get(row.key);
-    const settled = row.flaw ? row.movie : answer && index.find(answer.movieId);
-    if (settled) {
-      return certain(row, settled);
-    }
-    const match = yield* matchMovie(row);
-    return row.caution && !match.row.flaw
-      ? doubtful(
-          row,
-          sentences(row.caution, match.doubt),
-          match.options,
-          match.movie,
-        )
-      : match;
-  }
-
-  const guesses: Match[] = [];
-  for (const row of rows) {
-    yield guesses.push(yield* matchRow(row)) / rows.length;
-  }
-  const matches = yield* withoutRuledOutGuesses(guesses);
-  const shared = yield* contested(
-    matches,
-    ({ movie }) => movie.id,
-    ({ row }) => row,
-  );
-  return matches.map(match =>
-    match.note && shared.has(match.movie.id)
-      ? doubtful(
-          match.row,
-          `${match.note} Another row may be the same movie.`,
-          [match.movie],
-        )
-      : match,
-  );
+  return yield* crossChecked(matches);
 }

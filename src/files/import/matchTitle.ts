@@ -1,11 +1,21 @@
-/** What the matcher's answer means for a row that has no IMDb id. */
-import type { Movie } from '../../model/movie';
+/** What the matcher's answer means for a file's row. */
+import { once } from 'es-toolkit/function';
 import { hashOf } from '../../lib/random';
-import type { Doubt, TitleMatch } from '../../movies/matcher/matcher';
-import { idApartFromNamesakes } from '../../movies/movieId';
-import { hasOwnLink, type FileRow } from './fileRow';
-import { certain, doubtful, likely, type Match } from './match';
+import { rowsWhere, type Rows } from '../../lib/rows';
+import type { Task } from '../../lib/task';
+import type { OwnData } from '../../model/data';
+import type { Movie } from '../../model/movie';
+import {
+  createMatcher,
+  type Doubt,
+  type TitleMatch,
+} from '../../movies/matcher/matcher';
+import { titleAndYear } from '../../movies/movie';
+import { idApartFromNamesakes, isImdbId } from '../../movies/movieId';
+import { createResolver } from '../../movies/resolver';
 import { quoted } from '../fileError';
+import type { FileRow } from './fileRow';
+import { certain, doubtful, sentences, type Guess } from './match';
 
 const REMARKS: Record<Doubt, (written: Movie) => string> = {
   namesakes: () => 'More than one movie has this title and year.',
@@ -16,31 +26,110 @@ const REMARKS: Record<Doubt, (written: Movie) => string> = {
   spelling: ({ title }) => `The file spells it ${quoted(title)}.`,
 };
 
-/** The row's own movie, under an id that is never joined to a namesake's. */
-const apart = ({ movie, key }: FileRow): Movie => ({
-  ...movie,
-  id: idApartFromNamesakes(movie.id, hashOf(key).toString(36)),
-});
+const GARBLED =
+  'Some letters of the title could not be read. Choose another text encoding.';
 
-export function matchByTitle(
+/** The row's own movie, under an id that is never joined to a namesake's. */
+const apart = ({ movie, key }: FileRow): Movie =>
+  isImdbId(movie.id)
+    ? movie
+    : {
+        ...movie,
+        id: idApartFromNamesakes(movie.id, hashOf(key).toString(36)),
+      };
+
+function guessOf(
   row: FileRow,
   { movies, confidence, doubt }: TitleMatch,
-  hasTwin: boolean,
-): Match {
+): Guess {
   const written = row.movie;
-  if (hasTwin || doubt === 'namesakes' || doubt === 'director') {
-    const remark = REMARKS[hasTwin ? 'namesakes' : doubt!](written);
-    return doubtful(row, remark, movies, apart(row));
+  const [likeliest] = movies;
+  if (row.garbled) {
+    return { movie: written, options: movies, doubt: GARBLED };
   }
-  // A site that gives a link but no year means a movie that is not out yet.
-  if (written.year === null && (hasOwnLink(row) || confidence === 'none')) {
-    return doubtful(row, REMARKS.noYear(written), movies);
+  if (row.hasNamesake || doubt === 'namesakes' || doubt === 'director') {
+    const remark = REMARKS[row.hasNamesake ? 'namesakes' : doubt!](written);
+    const isToldByDirector =
+      confidence === 'certain' && written.director && likeliest?.director;
+    return isToldByDirector
+      ? certain(likeliest)
+      : doubtful(remark, movies, apart(row));
+  }
+  if (!likeliest) {
+    return written.year === null && !isImdbId(written.id)
+      ? doubtful(REMARKS.noYear(written), [], written)
+      : certain(written);
   }
   if (!doubt) {
-    return certain(row, movies[0] ?? written);
+    return certain(likeliest);
   }
-  const remark = REMARKS[doubt](written);
-  return confidence === 'likely'
-    ? { ...likely(row, movies[0]!, remark), options: movies.concat(written) }
-    : doubtful(row, remark, movies);
+  // Letterboxd gives no year for a movie that is not out yet.
+  const isUnreleased = written.year === null && row.key.includes('boxd.');
+  return confidence === 'likely' && !isUnreleased
+    ? {
+        movie: likeliest,
+        options: movies.concat(written),
+        note: REMARKS[doubt](written),
+      }
+    : doubtful(
+        sentences(
+          doubt === 'noYear' && REMARKS.noYear(written),
+          `It may be ${titleAndYear(likeliest)}.`,
+        ),
+        movies,
+        written,
+      );
+}
+
+/** Past this, a director's second movie of one title is as likely a remake. */
+const MAX_YEARS_TO_REISSUE = 6;
+
+/** The title and the director agree, though the years are far apart. */
+function reissueOf(
+  { year }: Movie,
+  { movies, confidence }: TitleMatch,
+): TitleMatch | null {
+  const [first] = movies;
+  if (confidence !== 'likely' || !first?.director) {
+    return null;
+  }
+  const isNear =
+    Math.abs(Number(first.year) - Number(year)) <= MAX_YEARS_TO_REISSUE;
+  return { movies, confidence: isNear ? 'likely' : 'possible', doubt: 'year' };
+}
+
+/** Finds a row's movie by its id, or else by its title. */
+export function createGuesser(
+  catalogue: Rows<Movie>,
+  { movies, movieAliases }: OwnData,
+) {
+  const known = createResolver(catalogue, { movies, movieAliases });
+  const amongAll = createMatcher(catalogue, { movies, movieAliases });
+  // Two IMDb ids are two movies, so a row that has one can only be a movie that has none.
+  const lacksId = ({ id }: Movie) => !isImdbId(id);
+  const amongIdless = once(() =>
+    createMatcher(rowsWhere(catalogue, lacksId), {
+      movies: rowsWhere(movies, lacksId),
+      movieAliases,
+    }),
+  );
+
+  return function* guess(row: FileRow): Task<Guess> {
+    const { movie } = row;
+    const hasId = isImdbId(movie.id);
+    const identified = (hasId || row.hasFoyerId) && known.find(movie.id);
+    if (identified || row.hasFoyerId) {
+      return certain(identified || movie);
+    }
+    const matcher = hasId ? amongIdless() : amongAll;
+    const found = yield* matcher.match(movie);
+    const isDirected =
+      found.confidence === 'none' && !hasId && movie.director !== '';
+    return guessOf(
+      row,
+      (isDirected &&
+        reissueOf(movie, yield* matcher.match({ ...movie, year: null }))) ||
+        found,
+    );
+  };
 }

@@ -1,200 +1,196 @@
-/** What importing each row would do. Nothing here changes any data. */
-import type { OwnData } from '../../model/data';
-import { compareMoments, type Moment } from '../../lib/dates';
-import type { MyRating } from '../../model/library';
-import type { Movie } from '../../model/movie';
-import type { Rows } from '../../lib/rows';
-import { eachInSteps, type Task } from '../../lib/task';
+/** What importing each of a file's movies would do. Nothing here changes any data. */
+import { listOf, type Rows } from '../../lib/rows';
+import {
+  eachInSteps,
+  groupInSteps,
+  mapInSteps,
+  type Task,
+} from '../../lib/task';
 import { spokenStars } from '../../lib/text';
-import { seenMovies } from '../../library/diary';
+import { wasPrivate } from '../../library/editRatings';
+import type { UnansweredRow } from '../../model/imports';
+import type { ImportMatch, MyRating, Viewing } from '../../model/library';
+import { settler, type Choice, type Settled } from './answers';
+import { isLogged, type FileRow } from './fileRow';
 import { sentences, type Match } from './match';
+import { laterRated } from './matchRows';
 import type { Prepared } from './prepare';
+import { stillUnanswered } from './unanswered';
+import { weighViewings } from './viewings';
+import { weighRating } from './weighRating';
 
 export type Outcome = 'new' | 'changed' | 'unchanged' | 'doubtful' | 'skipped';
-
-/** The owner's word on a row. */
-export interface Choice {
-  /** Null leaves the row out. */
-  movie?: Movie | null;
-  /** Whose stars stand, where dates cannot tell. */
-  stars?: 'mine' | 'file';
-}
 
 export interface Entry {
   match: Match;
   outcome: Outcome;
   remark: string;
-  /** The owner's rating, where they must say whether it or the row's stands. */
+  /** The owner's rating, where they must say whether it or the file's stands. */
   rival?: MyRating;
   rates?: boolean;
-  lists?: boolean;
-  marksSeen?: boolean;
+  /** Whether that rating is shared, where the import has no say in it. */
+  staysShared?: boolean;
+  /** The row that puts the movie on the watchlist. */
+  lists?: FileRow;
+  unlists?: boolean;
+  viewings: Viewing[];
 }
 
-/** Every row of the file, under its outcome. */
-export type Plan = Record<Outcome, Entry[]>;
-
-/** Above zero if `a` is later. Zero if either is unknown, or a day holds both. */
-const lead = (a: Moment | null, b: Moment | null) =>
-  a === null || b === null ? 0 : compareMoments(a, b);
-
-function settle(match: Match, choice?: Choice): Match {
-  if (choice?.movie === undefined) {
-    return match;
-  }
-  const { row, options } = match;
-  return choice.movie
-    ? { row, options, movie: choice.movie }
-    : { row: { ...row, flaw: 'You left it out.' }, options, movie: row.movie };
+export interface Plan extends Record<Outcome, Entry[]> {
+  /** The owner's answers that are not stored yet. */
+  answers: ImportMatch[];
+  /** What waits for an answer afterwards. */
+  unanswered: Rows<UnansweredRow>;
 }
 
-function weighRating(
+/** A doubt for which Foyer knows no other movie than the one in hand. */
+export const hasNoAlternative = ({ match: { doubt, options, movie } }: Entry) =>
+  !!doubt && options.length === 1 && options[0] === movie;
+
+const withoutEffect = (
   match: Match,
-  mine: MyRating | undefined,
-  now: number,
-  choice?: Choice,
-): Entry {
-  const { stars, ratedAt, note } = match.row;
-  const entry = (
-    outcome: Outcome,
-    remark?: string,
-    rival?: MyRating,
-  ): Entry => ({
-    match,
-    outcome,
-    remark: sentences(remark, match.note, note),
-    rival,
-    rates: outcome === 'new' || outcome === 'changed',
-  });
-  if (!mine || mine.stars === stars) {
-    return entry(mine ? 'unchanged' : 'new');
-  }
-  const yours = spokenStars(mine.stars);
-  // A date in the future says nothing about which came last.
-  const order = lead(ratedAt, now) > 0 ? 0 : lead(ratedAt, mine.ratedAt);
-  const rival = order === 0 ? mine : undefined;
-  if (rival && !choice?.stars) {
-    return entry(
-      'doubtful',
-      `You gave it ${yours}, and the dates do not tell which is newer.`,
-      rival,
+  outcome: Outcome,
+  remark: string,
+): Entry => ({
+  match,
+  outcome,
+  remark,
+  viewings: [],
+});
+
+const skipped = (row: FileRow, flaw: string) =>
+  withoutEffect(
+    { row: { ...row, flaw }, rows: [row], movie: row.movie, options: [] },
+    'skipped',
+    flaw,
+  );
+
+/** Returns what weighs one settled movie against the library. */
+function* weigher({ base }: Prepared, now: number) {
+  const diary = yield* groupInSteps(listOf(base.diary), ({ movieId }) => [
+    movieId,
+  ]);
+  const staysPrivate = wasPrivate(base);
+
+  return ({ match, choice, remark }: Settled, latest: FileRow): Entry => {
+    const { row, rows, movie } = match;
+    const mine = base.ratings.get(movie.id);
+    const verdict = weighRating(
+      row === latest ? row : { ...row, stars: null },
+      mine,
+      choice.stars,
+      now,
     );
-  }
-  return (rival ? choice?.stars === 'file' : order > 0)
-    ? entry('changed', `Replaces your ${yours}.`, rival)
-    : entry(
-        'unchanged',
-        `You keep your ${rival ? '' : 'newer '}${yours}.`,
-        rival,
-      );
-}
+    if (verdict.outcome === 'doubtful') {
+      return {
+        ...withoutEffect(match, 'doubtful', verdict.remark!),
+        rival: mine,
+      };
+    }
+    const rates = verdict.outcome !== 'unchanged';
+    const held = diary.get(movie.id) ?? [];
+    const { viewings, keepsOwnNote } = weighViewings(
+      match,
+      held,
+      !!mine || latest.stars !== null,
+    );
+    // Two of the file's titles can turn out to be one movie.
+    diary.set(movie.id, viewings.concat(held));
 
-/** Of a movie's rows, the one that speaks for it. A rewatch replaces an earlier rating. */
-function* findSpeakers(matches: Match[]) {
-  const speakers = {
-    rating: new Map<string, Match>(),
-    watchlist: new Map<string, Match>(),
-    seen: new Map<string, Match>(),
-  };
-  yield* eachInSteps(matches, match => {
-    const { row, movie, doubt } = match;
-    if (row.flaw || doubt) {
-      return;
-    }
-    const earlier = speakers.rating.get(movie.id)?.row;
-    if (
-      row.stars !== null &&
-      (!earlier || lead(row.ratedAt ?? 0, earlier.ratedAt ?? 0) >= 0)
-    ) {
-      speakers.rating.set(movie.id, match);
-    }
-    if (row.list && !speakers[row.list].has(movie.id)) {
-      speakers[row.list].set(movie.id, match);
-    }
-  });
-  return speakers;
-}
-
-function markSeen(match: Match, { ratings, diary }: OwnData): Entry {
-  const marksSeen =
-    !ratings.has(match.movie.id) && !seenMovies(diary).has(match.movie.id);
-  return {
-    match,
-    outcome: marksSeen ? 'new' : 'unchanged',
-    remark: match.note ?? '',
-    marksSeen,
+    const wish = rows.find(({ list }) => list === 'watchlist');
+    const isListed = base.watchlist.has(movie.id);
+    const lists = isListed ? undefined : wish;
+    const unlists = rates && isListed && !wish;
+    const staysShared = rates
+      ? (mine?.shared ?? (staysPrivate(movie) ? false : undefined))
+      : undefined;
+    return {
+      match,
+      outcome:
+        !rates && (lists || viewings.length > 0) ? 'new' : verdict.outcome,
+      remark: sentences(
+        verdict.remark,
+        staysShared !== undefined &&
+          `It stays ${staysShared ? 'shared' : 'private'}.`,
+        unlists && 'It comes off your watchlist.',
+        keepsOwnNote && 'You keep your own note.',
+        match.note,
+        rows.find(one => one.remark)?.remark,
+        remark,
+      ),
+      rival: verdict.rival,
+      rates,
+      staysShared,
+      lists,
+      unlists,
+      viewings,
+    };
   };
 }
 
 export function* planImport(
-  { base, matches }: Prepared,
+  prepared: Prepared,
   choices: Rows<Choice>,
   now: number,
 ): Task<Plan> {
-  const settled = matches.map(match =>
-    settle(match, choices.get(match.row.key)),
+  const settled = yield* mapInSteps(
+    prepared.matches,
+    settler(prepared, choices),
   );
-  const speakers = yield* findSpeakers(settled);
+  const isTaken = ({ match, choice }: Settled) =>
+    !match.doubt && choice.movie !== null;
+  const latestRows = new Map<string, FileRow>();
+  yield* eachInSteps(settled.filter(isTaken), ({ match: { row, movie } }) =>
+    latestRows.set(movie.id, laterRated(latestRows.get(movie.id) ?? row, row)),
+  );
+  const weigh = yield* weigher(prepared, now);
 
-  function entryOf(match: Match): Entry {
-    const { row, movie, doubt, note = '' } = match;
-    if (row.flaw || doubt) {
-      return {
-        match,
-        outcome: row.flaw ? 'skipped' : 'doubtful',
-        remark: row.flaw ?? doubt!,
-      };
+  function entriesOf(one: Settled): Entry[] {
+    const { match, choice } = one;
+    if (!isTaken(one)) {
+      return choice.movie === null
+        ? [
+            withoutEffect(
+              match,
+              'skipped',
+              sentences('You left it out.', one.remark),
+            ),
+          ]
+        : [withoutEffect(match, 'doubtful', match.doubt!)];
     }
-    const rating = speakers.rating.get(movie.id);
-    const listed = speakers.watchlist.get(movie.id) === match;
-    const lists = listed && !base.watchlist.has(movie.id);
-    if (rating === match) {
-      const entry = weighRating(
-        match,
-        base.ratings.get(movie.id),
-        now,
-        choices.get(row.key),
-      );
-      return lists
-        ? {
-            ...entry,
-            lists,
-            outcome: entry.outcome === 'unchanged' ? 'new' : entry.outcome,
-          }
-        : entry;
-    }
-    if (listed) {
-      return {
-        match,
-        outcome: lists ? 'new' : 'unchanged',
-        remark: note,
-        lists,
-      };
-    }
-    return !rating && speakers.seen.get(movie.id) === match
-      ? markSeen(match, base)
-      : { match, outcome: 'skipped', remark: duplicateRemark(rating) };
+    const latest = latestRows.get(match.movie.id)!;
+    const outdated = match.rows.filter(
+      row => row.stars !== null && row !== latest && !isLogged(row),
+    );
+    return [weigh(one, latest)].concat(
+      outdated.map(row =>
+        skipped(
+          row,
+          `A duplicate. The latest rating in the file, ${spokenStars(latest.stars!)}, is used.`,
+        ),
+      ),
+    );
   }
 
-  const plan: Plan = {
+  const entries: Record<Outcome, Entry[]> = {
     new: [],
     changed: [],
     unchanged: [],
     doubtful: [],
-    skipped: [],
+    skipped: yield* mapInSteps(prepared.flawed, row => skipped(row, row.flaw!)),
   };
   yield* eachInSteps(
     settled,
-    match => {
-      const entry = entryOf(match);
-      plan[entry.outcome].push(entry);
-    },
+    one => entriesOf(one).forEach(entry => entries[entry.outcome].push(entry)),
     50,
   );
-  return plan;
+  return {
+    ...entries,
+    answers: settled.flatMap(({ answer }) => answer ?? []),
+    unanswered: yield* stillUnanswered(
+      prepared.base.unanswered,
+      prepared.matches,
+      new Set(entries.doubtful.map(({ match }) => match.row.key)),
+    ),
+  };
 }
-
-const duplicateRemark = (rating?: Match) =>
-  rating
-    ? `A duplicate. The latest rating in the file, ${spokenStars(rating.row.stars!)}, is used.`
-    : 'A duplicate of another row.';

@@ -1,45 +1,72 @@
+import { partition } from 'es-toolkit/array';
+import { copyOf, listOf, rowsWhere, type Rows } from '../../lib/rows';
+import { eachInSteps, type Task } from '../../lib/task';
+import { joinOwnMovies } from '../../library/normalize';
 import type { OwnData } from '../../model/data';
 import type { Movie } from '../../model/movie';
-import { copyOf, type Rows } from '../../lib/rows';
-import { eachInSteps, type Task } from '../../lib/task';
+import { partialMovie } from '../../movies/movie';
 import { isImdbId } from '../../movies/movieId';
-import { joinOwnMovies } from '../../library/normalize';
 import type { FileRow } from './fileRow';
 import type { Match } from './match';
 import { matchRows } from './matchRows';
 
 export interface Prepared {
-  /** The phone's data, once it knows the movies that the file has IMDb ids for. */
+  /** The phone's data, once the file's ids have been joined to its movies. */
   base: OwnData;
+  catalogue: Rows<Movie>;
   matches: Match[];
+  flawed: FileRow[];
 }
 
-/**
- * Matches a file against the phone. The file's IMDb ids are taken in first,
- * because one may name a movie that the owner rated under a derived id, and the
- * row must then be weighed against that rating.
- */
+/** An id in the file may name a movie that the owner rated under a derived one. */
+function* withIdsJoined(
+  rows: FileRow[],
+  data: OwnData,
+  catalogue: Rows<Movie>,
+  now: number,
+): Task<OwnData> {
+  const movies = copyOf(data.movies);
+  yield* eachInSteps(rows, ({ movie, caution, garbled, hasFoyerId }) => {
+    const isNew = !movies.has(movie.id) && !catalogue.has(movie.id);
+    if (isNew && !caution && !garbled && (hasFoyerId || isImdbId(movie.id))) {
+      movies.set(movie.id, movie);
+    }
+  });
+  if (movies.size === data.movies.size) {
+    return data;
+  }
+  const joined = yield* joinOwnMovies({ ...data, movies }, catalogue, now);
+  // The file's other movies are saved only once they are imported.
+  const joinedTo = new Set(
+    listOf(joined.movieAliases).map(alias => alias.movieId),
+  );
+  const isOwn = ({ id }: Movie) =>
+    data.movies.has(id) || (joinedTo.has(id) && !catalogue.has(id));
+  return { ...joined, movies: rowsWhere(joined.movies, isOwn) };
+}
+
+/** Matches a file against the phone. */
 export function* prepare(
   rows: FileRow[],
   data: OwnData,
   catalogue: Rows<Movie>,
   now: number,
 ): Task<Prepared> {
-  const movies = copyOf(data.movies);
-  yield* eachInSteps(rows, ({ movie, flaw, caution, garbled }) => {
-    const sound = !flaw && !caution && !garbled && movie.title !== '';
-    if (
-      sound &&
-      !movies.has(movie.id) &&
-      !catalogue.has(movie.id) &&
-      isImdbId(movie.id)
-    ) {
-      movies.set(movie.id, movie);
-    }
-  });
-  const base =
-    movies.size > data.movies.size
-      ? yield* joinOwnMovies({ ...data, movies }, catalogue, now)
-      : data;
-  return { base, matches: yield* matchRows(rows, base, catalogue) };
+  function withTitle(row: FileRow): FileRow {
+    const known = catalogue.get(row.movie.id) ?? data.movies.get(row.movie.id);
+    return known
+      ? { ...row, movie: partialMovie(known) }
+      : { ...row, flaw: row.flaw ?? 'It has no title.' };
+  }
+  const [flawed, sound] = partition(
+    rows.map(row => (row.movie.title ? row : withTitle(row))),
+    ({ flaw }) => !!flaw,
+  );
+  const base = yield* withIdsJoined(sound, data, catalogue, now);
+  return {
+    base,
+    catalogue,
+    flawed,
+    matches: yield* matchRows(sound, base, catalogue),
+  };
 }

@@ -1,12 +1,13 @@
 import { type Task, mapInSteps } from '../../lib/task';
-import type { RawRow, RawRows } from './fileRow';
+import { WATCHLIST_NOTES, type RawFile, type RawRow } from './fileRow';
 import { checkRowCount } from './limits';
-import { FileError } from '../fileError';
 
 type Fields = Partial<Record<string, unknown>>;
 
 /** An episode's record holds its show too, so the narrower comes first. */
 const TYPES = ['movie', 'episode', 'season', 'show'];
+
+const TIMES = ['rated_at', 'listed_at', 'watched_at', 'last_watched_at'];
 
 const fieldsOf = (value: unknown): Fields =>
   (typeof value === 'object' && value) || {};
@@ -22,7 +23,7 @@ function readRecord(value: unknown): RawRow {
   const record = fieldsOf(value);
   const subject = fieldsOf(record.movie ?? record.show);
   const type = typeOf(record);
-  const watched = record.watched_at ?? record.last_watched_at;
+  const watched = record.last_watched_at ?? record.watched_at;
   return {
     title: [subject.title, fieldsOf(record.episode).title]
       .map(textOf)
@@ -34,22 +35,40 @@ function readRecord(value: unknown): RawRow {
     rating: textOf(record.rating),
     ratedOn: textOf(record.rated_at),
     addedOn: textOf(record.listed_at),
-    list: 'listed_at' in record ? 'watchlist' : watched ? 'seen' : null,
+    watchedOn: textOf(watched),
+    list:
+      'listed_at' in record
+        ? 'watchlist'
+        : watched !== undefined
+          ? 'seen'
+          : null,
     flaw: type ? undefined : 'It is not about a movie.',
   };
 }
 
+/** Simkl's records have the same shape, and a status. */
+export const isFromTrakt = (json: unknown): json is unknown[] =>
+  Array.isArray(json) &&
+  (json.length === 0 ||
+    json.some(record => {
+      const fields = fieldsOf(record);
+      return (
+        typeOf(record) &&
+        !('status' in fields) &&
+        (TIMES.some(time => time in fields) || fieldsOf(fields.movie).ids)
+      );
+    }));
+
 /** Trakt's ratings, watchlist, watched list or history. */
-export function* readTrakt(json: unknown): Task<RawRows> {
-  if (!Array.isArray(json) || (json.length > 0 && !json.some(typeOf))) {
-    throw new FileError(
-      'This JSON file is neither a Trakt export nor one of Foyer’s own. Try a CSV with Title, Year and Rating columns.',
-    );
-  }
-  checkRowCount(json.length);
+export function* readTrakt(records: unknown[]): Task<RawFile> {
+  checkRowCount(records.length);
   return {
     source: 'Trakt',
     scale: 10,
-    rows: yield* mapInSteps(json, readRecord),
+    rows: yield* mapInSteps(records, readRecord),
+    settings: [],
+    leftBehind: records.some(record => fieldsOf(record).notes)
+      ? [WATCHLIST_NOTES]
+      : [],
   };
 }

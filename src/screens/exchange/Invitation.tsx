@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Point } from '../../components/Point';
 import { Stack } from '../../components/Stack';
 import { Page } from '../common/Screen';
+import { ShareImported } from '../files/ShareImported';
 import { ScanRings } from './ScanRings';
 import { SendSummary } from './SendSummary';
 
@@ -19,6 +20,7 @@ export function Invitation() {
         </AppText>
       </Stack>
       <SendSummary />
+      <ShareImported />
       <Stack gap="l">
         <Point
           icon={Users}

@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { RowCard, Section } from '../../components/Card';
 import { PressRow } from '../../components/CardRows';
 import { Dialog } from '../../components/Dialog';
-import { counted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';
 import { ExportProgressDialog } from '../common/ExportProgressDialog';
@@ -15,7 +14,7 @@ import { NewPassphraseDialog } from './NewPassphraseDialog';
 export function FileSections() {
   const navigation = useAppNavigation();
   const { backup } = useFoyer();
-  const ratings = useData(data => data.ratings.size);
+  const isEmpty = useData(data => data.ratings.size + data.diary.size === 0);
   const [asking, setAsking] = useState<'backup' | 'json' | 'csv' | null>(null);
   const close = () => setAsking(null);
   const start = (makeFile: () => void) => {
@@ -43,7 +42,7 @@ export function FileSections() {
       </Section>
       <Section
         title="Export"
-        note="Exports are not encrypted, and they include your private ratings."
+        note="Exports are not encrypted, and they include your private ratings and notes."
       >
         <RowCard>
           <PressRow
@@ -53,8 +52,8 @@ export function FileSections() {
           />
           <PressRow
             label="Export ratings for Letterboxd"
-            detail={ratings === 0 ? 'Rate a movie first' : undefined}
-            disabled={ratings === 0}
+            detail={isEmpty ? 'Rate a movie first' : undefined}
+            disabled={isEmpty}
             icon={Sheet}
             onPress={() => setAsking('csv')}
           />
@@ -82,7 +81,7 @@ export function FileSections() {
         <Dialog
           icon={Sheet}
           title="Export for Letterboxd"
-          text={`A CSV of your ${counted(ratings, 'rating')}, shared or private, to upload on Letterboxd's import page. It also opens in any spreadsheet.`}
+          text="A CSV of all your ratings, shared or private, and your diary. Your notes go as reviews, which Letterboxd shows to others. It also opens in any spreadsheet."
           confirm={{
             label: 'Export',
             onPress: () => start(backup.exportForLetterboxd),

@@ -1,45 +1,40 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Button } from '../../components/Button';
-import { RowCard } from '../../components/Card';
-import { FactRow } from '../../components/CardRows';
 import { EmptyState } from '../../components/EmptyState';
-import { effectsOf } from '../../files/import/report';
-import { formatCount } from '../../lib/text';
+import { effectsOf, sharingExceptions } from '../../files/import/effects';
+import { sentences } from '../../files/import/match';
 import { useAppNavigation } from '../../navigation/routes';
-import { useFoyer } from '../../stores/hooks';
 import type { StepNamed } from '../../stores/importFlow';
+import { Effects } from './Effects';
+import { ShareImported } from './ShareImported';
 import { StepScreen } from './StepScreen';
+import { useUndoImport } from './useUndoImport';
 
 export function ImportedStep({ plan, share }: StepNamed<'imported'>) {
-  const { imports } = useFoyer();
-  const { ratings, watchlist, seen } = effectsOf(plan);
-  const counts = {
-    Ratings: ratings.length,
-    'Added to watchlist': watchlist.length,
-    'Marked as seen': seen.length,
-    Unchanged: plan.unchanged.length,
-    'Left out': plan.doubtful.length + plan.skipped.length,
-  };
-  const sharing = share
-    ? 'Your new ratings go out at your next exchange.'
-    : 'These ratings are private until you share them.';
+  const undo = useUndoImport();
+  const { movies, fresh } = effectsOf(plan);
+  const idleTitle =
+    plan.answers.length > 0 ? 'Answers saved' : 'Nothing was imported';
   return (
     <StepScreen buttons={<DoneButton />}>
       <EmptyState
         icon={CircleCheck}
         tone="good"
-        title="Imported"
-        text={ratings.length > 0 ? sharing : undefined}
+        title={movies > 0 ? 'Imported' : idleTitle}
+        text={sentences(
+          share &&
+            fresh > 0 &&
+            'Your new ratings go out at your next exchange.',
+          sharingExceptions(plan),
+        )}
       >
-        <RowCard>
-          {Object.entries(counts)
-            .filter(([, count]) => count > 0)
-            .map(([label, count]) => (
-              <FactRow key={label} label={label} value={formatCount(count)} />
-            ))}
-        </RowCard>
-        <Button label="Undo import" variant="plain" onPress={imports.undo} />
+        {fresh > 0 && <ShareImported />}
+        <Effects plan={plan} />
+        {movies > 0 && (
+          <Button label="Undo" variant="plain" onPress={undo.ask} />
+        )}
       </EmptyState>
+      {undo.dialog}
     </StepScreen>
   );
 }

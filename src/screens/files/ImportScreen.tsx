@@ -24,12 +24,16 @@ export function ImportScreen() {
   useEffect(() => imports.reset, [imports]);
   const [asking, setAsking] = useState(false);
   const holdsAnswers = step.name === 'preview' && step.choices.size > 0;
+  // Unanswered movies are opened from the Library too, which Back must return to.
+  const holdsFile =
+    HOLDING_A_FILE.includes(step.name) &&
+    (step.name !== 'preview' || !!step.reading);
 
   function letGo() {
     setAsking(false);
-    imports.reset();
+    imports.back();
   }
-  useStepBack(HOLDING_A_FILE.includes(step.name), () =>
+  useStepBack(holdsFile || holdsAnswers, () =>
     holdsAnswers ? setAsking(true) : letGo(),
   );
 

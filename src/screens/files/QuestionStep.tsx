@@ -1,8 +1,10 @@
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { Section } from '../../components/Card';
 import { useFoyer } from '../../stores/hooks';
 import type { StepNamed } from '../../stores/importFlow';
+import { Page } from '../common/Screen';
+import { OptionRows } from './OptionRows';
 import { StepScreen } from './StepScreen';
 
 export function QuestionStep({ question }: StepNamed<'question'>) {
@@ -10,23 +12,20 @@ export function QuestionStep({ question }: StepNamed<'question'>) {
   return (
     <StepScreen
       buttons={
-        <Button label="Cancel" variant="neutral" onPress={imports.reset} />
+        <Button label="Go back" variant="neutral" onPress={imports.back} />
       }
     >
-      <EmptyState
-        icon={CircleQuestionMark}
-        title="A question first"
-        text={question.message}
-      >
-        {Object.entries(question.options).map(([answer, label]) => (
-          <Button
-            key={answer}
-            label={label}
-            variant="outlined"
-            onPress={() => imports.answer(answer)}
+      <Page key={question.topic}>
+        <Section title="A question first">
+          <AppText variant="title">{question.message}</AppText>
+        </Section>
+        <Section note="You can change your answer in the preview.">
+          <OptionRows
+            options={question.options}
+            onChoose={value => imports.answer(question.topic, value)}
           />
-        ))}
-      </EmptyState>
+        </Section>
+      </Page>
     </StepScreen>
   );
 }

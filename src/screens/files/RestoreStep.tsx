@@ -61,6 +61,10 @@ export function RestoreStep({ snapshot }: StepNamed<'restorable'>) {
               value={formatCount(snapshot.ratings.size)}
             />
             <FactRow
+              label="Diary entries"
+              value={formatCount(snapshot.diary.size)}
+            />
+            <FactRow
               label="Watchlist"
               value={formatCount(snapshot.watchlist.size)}
             />

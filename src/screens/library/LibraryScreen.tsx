@@ -22,6 +22,7 @@ import { useData } from '../../stores/hooks';
 import { space } from '../../theme';
 import { NoMatches } from '../common/NoMatches';
 import { TabScreen } from '../common/Screen';
+import { UnansweredBanner } from '../files/UnansweredBanner';
 import { FindMovieButton } from './FindMovieButton';
 import { RatingRow } from './RatingRow';
 import { ListHeader } from './ListHeader';
@@ -38,6 +39,7 @@ export function LibraryScreen() {
   const empty = useData(data => data.ratings.size === 0);
   return (
     <TabScreen title="Library">
+      <UnansweredBanner />
       {empty ? (
         <EmptyState
           icon={Film}

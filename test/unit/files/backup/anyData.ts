@@ -77,6 +77,21 @@ export const anyCollections = record({
   ),
   movies: rows('id', movie),
   importMatches: rows('row', record({ row: text, movieId })),
+  unanswered: rows(
+    'id',
+    record({
+      id: uuid,
+      key: text,
+      movie,
+      stars: fc.option(stars),
+      ratedAt: fc.option(instant),
+      list: fc.constantFrom('watchlist', 'seen', null),
+      addedAt: fc.option(instant),
+      watchedOn: fc.option(fc.constant('2019-03-01')),
+      note: text,
+      rewatch: fc.boolean(),
+    }),
+  ),
   peers: rows(
     'peerId',
     record({

@@ -19,9 +19,9 @@ async function exported(movies) {
   return phone.files.shared[0].pieces.join('');
 }
 
-test("ratings go out under Letterboxd's columns, on the phone's calendar day", async () => {
+test("ratings go out under Letterboxd's columns, and a rating's day is no watch date", async () => {
   expect(await exported([films.matrix])).toBe(
-    'Title,Year,imdbID,Rating,WatchedDate\r\nThe Matrix,1999,tt0133093,4.5,2024-03-25\r\n',
+    'Title,Year,imdbID,Rating,WatchedDate,Rewatch,Review,RatedDate,FoyerID\r\nThe Matrix,1999,tt0133093,4.5,,,,2024-03-25,\r\n',
   );
 });
 

@@ -1,25 +1,23 @@
-import { mapValues, omit } from 'es-toolkit/object';
-import { strToU8, zipSync } from 'fflate';
+import { omit } from 'es-toolkit/object';
+import {
+  effectsOf,
+  sharingExceptions,
+} from '../../../../src/files/import/effects';
 import { partialMovie } from '../../../../src/movies/movie';
 import { films } from '../../../stand-ins/movies';
 import { withRatings } from '../../../support/history';
 import { startPhone } from '../../../support/phone';
-import { csv, pick } from './reading';
+import { csv, importing, pick, stepOf, zipOf } from './reading';
 
 const { heat, alien, jaws, up } = films;
 const sheet = (...rows) => csv('Title,Year,Rating,Date', ...rows);
 const ratingOf = (phone, { id }) => phone.data.get().ratings.get(id);
 
-const account = zipSync(
-  mapValues(
-    {
-      'ratings.csv': sheet('Heat,1995,5,2023-05-05', 'Up,2009,3,2019-03-01'),
-      'watchlist.csv': csv('Date,Name,Year', '2021-06-01,Alien,1979'),
-      'watched.csv': csv('Name,Year', 'Jaws,1975'),
-    },
-    text => strToU8(text),
-  ),
-);
+const account = zipOf({
+  'ratings.csv': sheet('Heat,1995,5,2023-05-05', 'Up,2009,3,2019-03-01'),
+  'watchlist.csv': csv('Date,Name,Year', '2021-06-01,Alien,1979'),
+  'watched.csv': csv('Name,Year', 'Jaws,1975'),
+});
 
 async function phoneThatRatedHeat(shared = true) {
   const phone = await startPhone({ alias: 'Ana' });
@@ -28,12 +26,6 @@ async function phoneThatRatedHeat(shared = true) {
     withRatings(data, [{ movie: heat, stars: 2, shared, at }]),
   );
   return phone;
-}
-
-async function importing(phone, file, share = false) {
-  await pick(phone, file);
-  await phone.imports.setShare(share);
-  await phone.imports.confirm();
 }
 
 test('the preview writes nothing, and the import is one write, private unless chosen', async () => {
@@ -54,6 +46,7 @@ test('the preview writes nothing, and the import is one write, private unless ch
     ratedAt: '2019-03-01',
     updatedAt: profile.lastUpdatedAt,
     shared: false,
+    privateByDefault: true,
   });
   expect([...watchlist.values()]).toEqual([
     { movieId: alien.id, addedAt: '2021-06-01' },
@@ -165,7 +158,100 @@ test('cancelling while a file is read leaves the picker as it was', async () => 
   expect((await pick(phone, account)).name).toBe('preview');
 });
 
+test('a movie that the import rates comes off the watchlist, and back on with Undo', async () => {
+  const phone = await startPhone();
+  await phone.library.addToWatchlist(up);
+  const { plan } = await pick(phone, sheet('Up,2009,3,'));
+  expect(plan.new[0].remark).toBe('It comes off your watchlist.');
+  await phone.imports.confirm();
+  expect(phone.data.get().watchlist.size).toBe(0);
+  await phone.imports.undo();
+  expect(phone.data.get().watchlist.size).toBe(1);
+});
+
+describe('sharing', () => {
+  const file = sheet(
+    'Heat,1995,5,2023-05-05',
+    'Up,2009,3,',
+    'Jaws,1975,4,',
+    'Alien,1979,4,',
+  );
+  const offered = phone =>
+    [...phone.data.get().ratings.values()].flatMap(rating =>
+      rating.privateByDefault ? rating.movieId : [],
+    );
+
+  async function phoneWithAPast() {
+    const phone = await phoneThatRatedHeat();
+    await phone.library.rate(up, 1, false);
+    await phone.library.deleteRating(up.id);
+    return phone;
+  }
+
+  test.each([true, false])(
+    'is as the preview said, where the choice is %s',
+    async share => {
+      const phone = await phoneWithAPast();
+      const { plan } = await pick(phone, file);
+      expect(effectsOf(plan).fresh).toBe(2);
+      expect(sharingExceptions(plan)).toBe(
+        '1 rating that you had shared stays so. 1 rating that you had kept private stays so.',
+      );
+      await importing(phone, file, share);
+      expect(
+        [heat, up, jaws, alien].map(movie => ratingOf(phone, movie).shared),
+      ).toEqual([true, false, share, share]);
+    },
+  );
+
+  test('is offered later only for ratings that the owner never made private', async () => {
+    const phone = await phoneWithAPast();
+    await importing(phone, file);
+    await phone.library.rate(jaws, 5);
+    expect(offered(await startPhone({ disk: phone.disk })).sort()).toEqual([
+      jaws.id,
+      alien.id,
+    ]);
+    await phone.library.setShared([alien.id], false);
+    expect(offered(phone)).toEqual([jaws.id]);
+    await phone.library.setShared([jaws.id], true);
+    expect(offered(phone)).toEqual([]);
+  });
+});
+
+test('changing how a file is read keeps the owner’s choices, and a wrong change keeps the file', async () => {
+  const phone = await startPhone();
+  await pick(phone, sheet('Heat,1995,4,'));
+  await phone.imports.setShare(true);
+  await phone.imports.answer('scale', '10');
+  await phone.imports.answer('encoding', 'morse');
+  expect(phone.notice().text).toContain('not an encoding');
+  expect(stepOf(phone).name).toBe('preview');
+  await phone.imports.confirm();
+  expect(ratingOf(phone, heat)).toMatchObject({ stars: 2, shared: true });
+});
+
 describe('undo', () => {
+  test('still takes the import back after answers alone were saved', async () => {
+    const phone = await phoneThatRatedHeat();
+    const file = sheet('Heat,1995,5,2022-06-15', 'Up,2009,3,');
+    await importing(phone, file);
+    const [{ match }] = (await pick(phone, file)).plan.doubtful;
+    await phone.imports.choose(match.row.key, { stars: 'mine' });
+    await phone.imports.confirm();
+    await phone.imports.undo();
+    expect(phone.notice().text).toBe('Import undone.');
+    expect([...phone.data.get().ratings.keys()]).toEqual([heat.id]);
+  });
+
+  test('says so when nothing was left to take back', async () => {
+    const phone = await startPhone();
+    await importing(phone, sheet('Up,2009,3,'));
+    await phone.library.rate(up, 5);
+    await phone.imports.undo();
+    expect(phone.notice().text).toMatch(/^Nothing was undone/);
+  });
+
   test('puts everything back, and dates the old stars after the imported ones', async () => {
     const phone = await phoneThatRatedHeat();
     await phone.library.hide(up);
@@ -180,6 +266,7 @@ describe('undo', () => {
       {
         ...before.ratings.get(heat.id),
         updatedAt: expect.any(Number),
+        givenAt: before.ratings.get(heat.id).updatedAt,
         revision: 4,
       },
     ]);
@@ -193,6 +280,7 @@ describe('undo', () => {
     await phone.library.setShared([heat.id], false);
     await phone.imports.undo();
 
+    expect(phone.notice().text).toContain('except for 1 thing');
     expect(ratingOf(phone, up).stars).toBe(4.5);
     expect(phone.data.get().movies.has(up.id)).toBe(true);
     expect(ratingOf(phone, heat)).toMatchObject({ stars: 2, shared: false });

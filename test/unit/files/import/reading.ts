@@ -1,37 +1,45 @@
-import { strToU8 } from 'fflate';
+import { mapValues } from 'es-toolkit/object';
+import { strToU8, zipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { newOwner } from '../../../../src/people/newOwner';
+import { finish } from '../../../../scripts/finish';
+import { libraryFrom } from '../../../../scripts/importFile';
+import { reportOf } from '../../../../scripts/importReport';
 import { openFile } from '../../../../src/files/openFile';
-import { planImport } from '../../../../src/files/import/plan';
-import { prepare } from '../../../../src/files/import/prepare';
-import { reportOf } from '../../../../src/files/import/report';
-import { nothingCollected } from '../../../../src/model/data';
 import { rowsBy } from '../../../../src/lib/rows';
-import { runInSlices } from '../../../../src/lib/task';
 import { films } from '../../../stand-ins/movies';
 
-const emptyPhone = { ...newOwner(0), ...nothingCollected };
-
-export const fixture = name =>
-  readFileSync(join(__dirname, '../../../fixtures/imports', name), 'utf8');
+export const fixture = (name, encoding = 'utf8') =>
+  readFileSync(join(__dirname, '../../../fixtures/imports', name), encoding);
 
 export const csv = (...lines) => `${lines.join('\n')}\n`;
+
+export const zipOf = (files, options?) =>
+  zipSync(
+    mapValues(files, text => strToU8(text)),
+    options,
+  );
+
+export function open(content, { name = '', answers = {} } = {}) {
+  const bytes =
+    typeof content === 'string' ? strToU8(content) : new Uint8Array(content);
+  return finish(openFile({ name, bytes }, answers));
+}
 
 /** What an empty library would make of a file. */
 export async function read(
   content,
-  { name = '', answers = {}, catalogue = Object.values(films) } = {},
+  { catalogue = Object.values(films), ...how } = {},
 ) {
-  const bytes =
-    typeof content === 'string' ? strToU8(content) : new Uint8Array(content);
-  const { file } = await runInSlices(openFile({ name, bytes }, answers));
-  const prepared = await runInSlices(
-    prepare(file.rows, emptyPhone, rowsBy(catalogue, 'id'), Date.now()),
-  );
-  return reportOf(
-    await runInSlices(planImport(prepared, new Map(), Date.now())),
-  );
+  const movies = catalogue instanceof Map ? catalogue : rowsBy(catalogue, 'id');
+  const { data, plan } = libraryFrom(open(content, how), movies);
+  return reportOf(data, plan);
+}
+
+/** The question that a file raises, with its options' labels. */
+export async function asked(content, how?) {
+  const { topic, options } = await read(content, how).catch(error => error);
+  return [topic, ...options.map(({ label }) => label)];
 }
 
 export const stepOf = phone => phone.imports.state.getState().step;
@@ -42,4 +50,10 @@ export async function pick(phone, content, name = '') {
   phone.files.offer(name, content);
   await phone.imports.pick();
   return stepOf(phone);
+}
+
+export async function importing(phone, file, share = false) {
+  await pick(phone, file);
+  await phone.imports.setShare(share);
+  await phone.imports.confirm();
 }

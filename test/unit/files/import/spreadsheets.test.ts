@@ -1,6 +1,9 @@
 import fc from '../../../support/fastCheck';
 import Papa from 'papaparse';
-import { csv, fixture, read } from './reading';
+import { libraryFrom } from '../../../../scripts/importFile';
+import { rowsBy } from '../../../../src/lib/rows';
+import { films } from '../../../stand-ins/movies';
+import { asked, csv, fixture, open, read } from './reading';
 
 const resaved = (text, options, cell = value => value) =>
   Papa.unparse(
@@ -102,9 +105,7 @@ describe('ratings', () => {
 
   test("a club's sheet asks whose column to take", async () => {
     const club = csv('Film,Year,Host,Ana,Ben', 'Heat,1995,Ben,4,2.5');
-    await expect(read(club)).rejects.toMatchObject({
-      options: { 4: '“Ana”', 5: '“Ben”', none: 'None of them' },
-    });
+    expect(await asked(club)).toEqual(['column', '“Ana”', '“Ben”', 'None']);
     expect(
       (await read(club, { answers: { column: '5' } })).ratings,
     ).toMatchObject([{ stars: 2.5 }]);
@@ -205,8 +206,14 @@ test('every row of any sheet is accounted for exactly once', () =>
         { minLength: 1 },
       ),
       async rows => {
-        const report = await read(Papa.unparse(rows));
-        expect(Object.values(report).flat()).toHaveLength(rows.length);
+        const { data, plan } = libraryFrom(
+          open(Papa.unparse(rows), { answers: { list: 'none' } }),
+          rowsBy(Object.values(films), 'id'),
+        );
+        const waiting = plan.doubtful.flatMap(({ match }) => match.rows);
+        expect(data.ratings.size + waiting.length + plan.skipped.length).toBe(
+          rows.length,
+        );
       },
     ),
     { numRuns: 50 },

@@ -1,9 +1,9 @@
 import { addDays } from 'date-fns/addDays';
-import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
-import type { Moment } from '../../lib/dates';
-import { Question } from './question';
-import { quoted } from '../fileError';
+import type { Moment } from '../../../lib/dates';
+import { fold } from '../../../lib/text';
+import { optionsOf, Question, type Option } from '../question';
+import { quoted } from '../../fileError';
 
 /** Midnight, in any zone, is how a day without a time gets written. */
 const INSTANT =
@@ -14,7 +14,19 @@ const TIME =
   /(T|,?\s(at\s)?)\d\d?:\d\d[\d:.]*(\s?[ap]\.?m\.?)?\s?(Z|UTC|GMT)?([+-]\d\d(:?\d\d)?)?/i;
 
 const SPREADSHEET_EPOCH = new Date(1899, 11, 30);
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+/** How each starts in English, German, French, Spanish, Italian, Portuguese and Dutch. */
+const MONTHS =
+  'jan|ene|gen fe[bv] mar|mrz|mrt|maa a[pvb]r ma[yig]|mei jun|juin|giu jul|juil|lug aug|aou|ago se[pt] o[cktu]t nov d[ei][cz]'
+    .split(' ')
+    .map(starts => new RegExp(`^(${starts})`));
+
+export const DATE_ORDERS = optionsOf({
+  'day-first': 'Day first',
+  'month-first': 'Month first',
+});
+
+/** Whether the day and the month could be either way round. */
+export const isNumericDay = (day: string) => NUMERIC.test(day);
 
 /** The cell without weekday or time of day, unless it is a true instant. */
 export const dayPart = (cell: string) =>
@@ -23,7 +35,7 @@ export const dayPart = (cell: string) =>
     : cell.slice(0, 60).replace(WEEKDAY, '').replace(TIME, ' ').trim();
 
 /** Whether 01/02/2024 is in February, as the file's other dates tell. */
-export function isDayFirst(days: string[], answer?: string): boolean {
+export function isDayFirst(days: string[], options: Option[]): boolean {
   const numeric = days.flatMap(text => {
     const [, first, mark, second] = NUMERIC.exec(text) ?? [];
     return mark
@@ -40,14 +52,14 @@ export function isDayFirst(days: string[], answer?: string): boolean {
     ({ first, mark, second }) =>
       first !== second && Math.max(first, second) <= 12 && mark !== '.',
   );
-  if (open && !answer) {
+  if (open) {
     throw new Question(
       'dates',
       `The date ${quoted(open.text)} can be read two ways. Does the day or the month come first in this file?`,
-      { 'day-first': 'Day first', 'month-first': 'Month first' },
+      options,
     );
   }
-  return answer !== 'month-first';
+  return true;
 }
 
 /** Null where the file gives no date, and undefined where it cannot be read. */
@@ -55,8 +67,8 @@ export function readDay(
   text: string,
   dayFirst: boolean,
 ): Moment | null | undefined {
-  // Trakt writes the epoch for "date unknown".
-  if (text === '' || text === '1970-01-01') {
+  // Trackers write these for "date unknown".
+  if (text === '' || text === '1970-01-01' || text === '0000-00-00') {
     return null;
   }
   if (INSTANT.test(text)) {
@@ -85,7 +97,7 @@ function readInstant(text: string): Moment | undefined {
 function readSpelling(text: string, dayFirst: boolean) {
   const parts = text
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3')
-    .match(/\d+|[a-z]{3,}/gi);
+    .match(/\d+|[a-zäçéû]{3,}/gi);
   if (parts?.length !== 3) {
     return undefined;
   }
@@ -105,9 +117,9 @@ function readSpelling(text: string, dayFirst: boolean) {
 const isName = (part: string) => Number.isNaN(Number(part));
 
 const monthOf = (part: string) =>
-  Number(part) || MONTHS.indexOf(part.slice(0, 3).toLowerCase()) + 1;
+  Number(part) || MONTHS.findIndex(month => month.test(fold(part))) + 1;
 
 const calendarDay = (year: number, month: number, day: number) =>
   year >= 1900 && year < 2100 && isExists(year, month - 1, day)
-    ? formatISO(new Date(year, month - 1, day), { representation: 'date' })
+    ? [year, month, day].map(part => String(part).padStart(2, '0')).join('-')
     : undefined;

@@ -1,7 +1,7 @@
-import type { Movie } from '../../model/movie';
-import { partialMovie } from '../../movies/movie';
-import { deriveId } from '../../movies/movieId';
-import type { RawRow } from './fileRow';
+import type { Movie } from '../../../model/movie';
+import { MOVIE_LIMITS, partialMovie } from '../../../movies/movie';
+import { deriveId, idAgreeingWithName } from '../../../movies/movieId';
+import type { RawRow } from '../fileRow';
 import { sendableText, sendableYear } from './sendable';
 
 /** Spreadsheets group digits and add decimals: "1,999", "1999.0". */
@@ -31,6 +31,17 @@ export const isGarbled = (text: string) =>
 
 const ifIntact = (text = '') => (isGarbled(text) ? '' : sendableText(text));
 
+/** An id of Foyer's own counts only while it agrees with the title and year beside it. */
+function idOf({ imdbId, foyerId }: RawRow, title: string, year: number | null) {
+  const id = foyerId?.slice(0, MOVIE_LIMITS.idChars);
+  return (
+    (imdbId && readImdbId(imdbId)) ||
+    (id && id === idAgreeingWithName({ id, title, year })
+      ? id
+      : deriveId(title, year))
+  );
+}
+
 export function readMovie(raw: RawRow, genres: string[]): Movie {
   const written = raw.title || raw.originalTitle || '';
   const dated = written.endsWith(')')
@@ -42,7 +53,7 @@ export function readMovie(raw: RawRow, genres: string[]): Movie {
   );
   const originalTitle = ifIntact(raw.originalTitle);
   return partialMovie({
-    id: (raw.imdbId && readImdbId(raw.imdbId)) || deriveId(title, year),
+    id: idOf(raw, title, year),
     title,
     year,
     genres,

@@ -1,5 +1,5 @@
-import { Question } from './question';
-import { quoted } from '../fileError';
+import { Question, type Option } from '../question';
+import { quoted } from '../../fileError';
 
 export interface Score {
   value: number;
@@ -15,6 +15,7 @@ const WRITTEN =
 /** Null if the cell holds no rating. */
 export function readScore(cell: string): Score | null {
   const text = cell
+    .slice(0, 80)
     .replace(FULL_WIDTH, char => char.normalize('NFKC'))
     .toLowerCase()
     .replace(/([\s*★])1\/2/, '$1½')
@@ -43,6 +44,19 @@ export const scaleInHeading = (heading: string) =>
     ? 100
     : Number(/\D(5|10|20|100)\D*$/.exec(heading)?.[1]) || undefined;
 
+/** "Worst films (marks out of 10)", "Rated 1-10". A date is no scale. */
+export const scaleInSentence = (text: string) =>
+  Number(
+    /(?:out of|(?:^|[^\d/.-])(?:\/|[01] ?(?:[-–]|to))) ?(4|5|10|20|100)(?![\d/-]|\.\d)/im.exec(
+      text,
+    )?.[1],
+  ) || undefined;
+
+export const SCALES: Option[] = ['4', '5', '10', '20', '100'].map(value => ({
+  value,
+  label: `Out of ${value}`,
+}));
+
 /**
  * The scale that a column's own numbers show. A few above 5 among many below
  * could as well be slips, so then the owner is asked.
@@ -70,7 +84,7 @@ export function scaleOfValues(values: number[]): number {
   throw new Question(
     'scale',
     `This file has ratings such as ${unexplained}, and does not say what they are out of. Which scale is it?`,
-    { 5: 'Out of 5', 10: 'Out of 10', 20: 'Out of 20', 100: 'Out of 100' },
+    SCALES.slice(1),
   );
 }
 

@@ -1,7 +1,7 @@
 /** The words that exports use for kinds of title and for genres, in several languages. */
 import { uniq } from 'es-toolkit/array';
-import { fold } from '../../lib/text';
-import { GENRES } from '../../movies/movie';
+import { fold } from '../../../lib/text';
+import { GENRES } from '../../../movies/movie';
 import { sendableGenres } from './sendable';
 
 /** The first that fits wins: "Video Game" is a game, and "Video" a movie. */
@@ -12,6 +12,7 @@ const KINDS = [
     'series',
     /seri|^(tv)?shows?$|^tv$|season|staffel|saison|stagione|temporada/,
   ],
+  ['book', /book|manga|comic|novel|^livre|^libro|^buch/],
   ['game', /game|videospiel|gioco|^jeu|juego|jogo/],
   [
     'movie',
@@ -26,6 +27,15 @@ export function kindOf(type: string) {
     ? 'movie'
     : KINDS.find(([, words]) => words.test(folded))?.[0];
 }
+
+/** The type that a site's link or a streaming service's title gives away, if any. */
+export const typeImpliedBy = (link: string, title: string) =>
+  /\.\w+\/(tv|shows?|series?|serial|games?|books?)\//i.exec(link)?.[1] ??
+  (/: (Season \d+|Series \d+|Limited Series|Staffel \d+|Saison \d+|Temporada \d+): |\bS\d\dE\d\d\b/.test(
+    title,
+  )
+    ? 'episode'
+    : '');
 
 const OTHER_NAMES: Partial<Record<(typeof GENRES)[number], string>> = {
   Action: 'azione accion acao',

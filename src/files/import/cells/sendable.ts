@@ -1,6 +1,6 @@
 /** Whatever comes from a file may later go to a peer, who checks these limits. */
-import { cleanText } from '../../lib/text';
-import { isMovieYear, MOVIE_LIMITS } from '../../movies/movie';
+import { cleanText } from '../../../lib/text';
+import { isMovieYear, MOVIE_LIMITS } from '../../../movies/movie';
 
 export const sendableText = (text: string, limit = MOVIE_LIMITS.titleChars) =>
   text && cleanText(text.trim().slice(0, limit));

@@ -19,6 +19,7 @@ import { useCollectedReady, useData, useFoyer } from '../../stores/hooks';
 import { PushedScreen } from '../common/Screen';
 import { MovieFacts } from './MovieFacts';
 import { MyRatingCard } from './MyRatingCard';
+import { SameMovieLink } from './SameMovieLink';
 import { useMovie } from './useMovie';
 
 export function MovieDetailScreen({ route }: ScreenProps<'MovieDetail'>) {
@@ -67,6 +68,7 @@ export function MovieDetailScreen({ route }: ScreenProps<'MovieDetail'>) {
                   : library.addToWatchlist(movie)
               }
             />
+            {movie.fetchedAt === null && <SameMovieLink movieId={movie.id} />}
             <Section title="People you met">
               <AppText tone={opinions.length > 0 ? 'text' : 'soft'}>
                 {opinions.length > 0

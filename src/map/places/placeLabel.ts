@@ -1,34 +1,50 @@
-import { minBy } from 'es-toolkit/array';
 import type { ExchangeSession } from '../../model/people';
 import type { Spot } from '../../model/values';
+import { loadAtlas } from '../atlas';
+import { isAcrossBorder } from './borders';
 import { distanceKm, KM_PER_DEGREE } from './distance';
-import { loadTowns, radiusKm } from './towns';
+import { radiusKm } from './towns';
 
 const REACH_KM = 100;
+/** The bundled borders can be this far out, so they never part a spot from a town so close. */
+const BORDER_ERROR_KM = 1;
 
 export const NO_LOCATION = 'No location';
 
+/** With its suburbs, a town reaches well beyond its dense core. */
+const outskirtsKm = (radius: number) => 2 * radius + 2;
+
 /**
- * The nearest city within 100 km. Distance runs to a city's edge, because Times
- * Square is closer to the middle of Union City than to that of New York. Inside
- * several cities, the one that the spot is most central to wins.
+ * The town that a spot is in, or else "near" the nearest within 100 km on its
+ * side of any border. Distance runs to a town's edge, because Times Square is
+ * closer to the middle of Union City than to that of New York. Inside several
+ * towns, the one that the spot is most central to wins.
  */
 export async function placeLabel(spot: Spot): Promise<string | null> {
-  const inReach = (await loadTowns())
+  const atlas = await loadAtlas();
+  const nearest = atlas.towns
     .filter(
       town =>
         Math.abs(town[1] - spot.lat) * KM_PER_DEGREE <= REACH_KM && !town[4],
     )
-    .map(town => ({
-      name: town[0],
-      km: distanceKm(spot, { lat: town[1], lon: town[2] }),
-      radius: radiusKm(town[3]),
-    }))
-    .filter(({ km }) => km <= REACH_KM);
-  const nearest = minBy(inReach, ({ km, radius }) =>
-    km < radius ? km / radius - 1 : km - radius,
-  );
-  return nearest?.name ?? null;
+    .map(town => {
+      const middle = { lat: town[1], lon: town[2] };
+      const km = distanceKm(spot, middle);
+      const radius = radiusKm(town[3]);
+      const rank = km < radius ? km / radius - 1 : km - radius;
+      return { name: town[0], middle, km, radius, rank };
+    })
+    .filter(({ km }) => km <= REACH_KM)
+    .sort((a, b) => a.rank - b.rank)
+    .find(
+      ({ km, middle }) =>
+        km < BORDER_ERROR_KM || !isAcrossBorder(atlas, spot, middle),
+    );
+  if (!nearest) {
+    return null;
+  }
+  const { name, km, radius } = nearest;
+  return km <= outskirtsKm(radius) ? name : `near ${name}`;
 }
 
 type Placed = Pick<ExchangeSession, 'lat' | 'lon' | 'placeLabel'>;

@@ -13,6 +13,6 @@ const THOUSANDS_PER_KM2 = 15;
 export const radiusKm = (thousandsOfPeople: number) =>
   Math.sqrt(thousandsOfPeople / THOUSANDS_PER_KM2 / Math.PI);
 
-/** Every town of 15,000 people or more, largest first. Not read until asked for. */
+/** The bundled towns, largest first. Not read until asked for. */
 export const loadTowns = async () =>
   (await import('../../../assets/places/towns.json')).default as TownRecord[];

@@ -14,8 +14,8 @@ export interface Size {
 export const CITY_ZOOM = 10.5;
 export const CLOSEST_ZOOM = 14;
 const WORLD_AT_ZOOM_0 = 256;
-/** Keeps a fitted pin clear of the view's edge and of the buttons there. */
-const FIT_MARGIN = { x: 48, y: 88 };
+/** Keeps a fitted pin and its name clear of the view's edge and of the buttons there. */
+const FIT_MARGIN = { x: 48, y: 112 };
 
 /** The world's width in dp. */
 export function worldSize(zoom: number): number {

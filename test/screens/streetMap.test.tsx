@@ -34,10 +34,14 @@ async function openMap({
   os = 'android',
   canRun = async () => true,
   meetings = EUROPE,
+  mapStyle = 'street',
 } = {}) {
   jest.replaceProperty(Platform, 'OS', os);
   const phone = await startPhone({ alias: 'Ana' });
   await phone.data.changeAll(data => withMeetings(data, meetings));
+  if (mapStyle) {
+    await phone.profile.prefer({ mapStyle });
+  }
   phone.ports.streetMap = createStreetMap(
     { MapView, Marker: Pressable },
     canRun,
@@ -49,7 +53,10 @@ async function openMap({
     <FoyerContext value={phone}>
       <NavigationContext value={navigation}>
         <GestureHandlerRootView>
-          <MeetingMap meetings={meetingsOf(phone.data.get())} />
+          <MeetingMap
+            meetings={meetingsOf(phone.data.get())}
+            lastView={{ current: null }}
+          />
         </GestureHandlerRootView>
       </NavigationContext>
     </FoyerContext>,
@@ -144,3 +151,22 @@ test('the screen says what the street map reveals, and remembers a refusal', asy
   expect(streetMap()).toBeNull();
   expect(phone.data.get().profile.mapStyle).toBe('offline');
 });
+
+test.each([
+  ['Street map', 'street'],
+  ['Keep this map', 'offline'],
+])(
+  'the first visit asks over the offline map, and "%s" is remembered',
+  async (answer, mapStyle) => {
+    const { phone, mountedUnasked } = await openMap({ mapStyle: null });
+    expect(mountedUnasked).toBe(false);
+    expect(streetMap()).toBeNull();
+    expect(offlineMap()).toContainElement(button(/^Dov, Lisbon/));
+    expect(screen.getByText(/Google would see/)).toBeOnTheScreen();
+
+    await press(answer);
+    await wait(50);
+    expect(streetMap() !== null).toBe(mapStyle === 'street');
+    expect(phone.data.get().profile.mapStyle).toBe(mapStyle);
+  },
+);

@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Users from 'lucide-react-native/icons/users';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Loading } from '../../components/Loading';
 import { Segments } from '../../components/Segments';
@@ -13,6 +13,7 @@ import { TabScreen } from '../common/Screen';
 import { PeopleList } from '../people/PeopleList';
 import { MeetingMap } from './MeetingMap';
 import { Timeline } from './Timeline';
+import type { LastView } from './useMapView';
 
 const VIEWS = { map: 'Map', timeline: 'Timeline', people: 'People' };
 type ViewName = keyof typeof VIEWS;
@@ -44,6 +45,7 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>) {
     [sessions, peers],
   );
 
+  const lastView = useRef<LastView>(null);
   const [{ view, landing }, show] = useState<{
     view: ViewName;
     landing?: typeof params;
@@ -66,13 +68,19 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>) {
       />
       {!ready ? (
         <Loading text="Reading your meetings…" />
-      ) : meetings.length === 0 ? (
+      ) : (view === 'people' ? peers.size : meetings.length) === 0 ? (
         <EmptyState {...NOTHING_YET[view]}>
           <GoToExchange />
         </EmptyState>
       ) : (
         {
-          map: <MeetingMap meetings={meetings} landing={landing} />,
+          map: (
+            <MeetingMap
+              meetings={meetings}
+              landing={landing}
+              lastView={lastView}
+            />
+          ),
           timeline: <Timeline meetings={meetings} />,
           people: <PeopleList />,
         }[view]

@@ -71,7 +71,6 @@ export function MeetingDrawer({
             key={landed}
             data={meetings}
             initialScrollIndex={Math.max(landed, 0)}
-            contentContainerStyle={undefined}
             keyExtractor={({ session }) => session.id}
             renderItem={({ item: { session, peer }, index }) => (
               <>

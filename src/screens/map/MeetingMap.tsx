@@ -1,6 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Stack } from '../../components/Stack';
 import type { Size } from '../../map/camera';
@@ -11,15 +11,18 @@ import { palette } from '../../theme';
 import { MeetingDrawer } from './MeetingDrawer';
 import { PinBoard } from './PinBoard';
 import { useMapChoice } from './useMapChoice';
+import type { LastView } from './useMapView';
 
 /** The map, and under it the meetings that share one spot or have none. */
 export function MeetingMap({
   meetings,
   landing,
+  lastView,
 }: {
   meetings: readonly Meeting[];
   /** Each new object sends the map to its session. */
   landing?: { sessionId: string };
+  lastView: RefObject<LastView | null>;
 }) {
   const { pins, unplaced } = useMemo(() => pinUp(meetings), [meetings]);
   const { banner, draw } = useMapChoice();
@@ -27,6 +30,12 @@ export function MeetingMap({
   /** The session whose drawer is open. */
   const [marked, setMarked] = useState(landing);
   useEffect(() => setMarked(landing), [landing]);
+  // A new meeting ends the close-up, or its pin could be out of view.
+  const [count, setCount] = useState(meetings.length);
+  if (count !== meetings.length) {
+    setCount(meetings.length);
+    setMarked(undefined);
+  }
 
   const spot = useMemo(
     () => (marked ? pinsBeside(pins, marked.sessionId) : []),
@@ -56,6 +65,7 @@ export function MeetingMap({
             pins={pins}
             size={size}
             marked={marked}
+            lastView={lastView}
             onMark={sessionId => setMarked({ sessionId })}
           />
         )}

@@ -2,7 +2,10 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState, type ReactNode } from 'react';
+import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Inline, Stack } from '../../components/Stack';
 import { useData, useFoyer } from '../../stores/hooks';
 import { OfflineMap } from './offline/OfflineMap';
 import { StreetPins } from './StreetPins';
@@ -47,13 +50,42 @@ export function useMapChoice(): {
       ),
     };
   }
+  if (mapStyle === null) {
+    return {
+      draw: drawOffline,
+      banner: (
+        <Stack gap="m" padded>
+          <AppText variant="small">
+            Show streets? {streetMap.provider} would see your IP address and the
+            areas you view. This map sends nothing.
+          </AppText>
+          <Inline wrap>
+            <Button
+              label="Keep this map"
+              variant="neutral"
+              compact
+              grow
+              onPress={() => profile.prefer({ mapStyle: 'offline' })}
+            />
+            <Button
+              label="Street map"
+              variant="outlined"
+              compact
+              grow
+              onPress={() => profile.prefer({ mapStyle: 'street' })}
+            />
+          </Inline>
+        </Stack>
+      ),
+    };
+  }
   if (mapStyle === 'offline') {
     return {
       draw: drawOffline,
       banner: (
         <Banner
           icon={EyeOff}
-          text={`This map sends nothing. Streets come from ${streetMap.provider}.`}
+          text={`This map sends nothing. With streets, ${streetMap.provider} sees the areas you view.`}
           action={{
             label: 'Street map',
             onPress: () => profile.prefer({ mapStyle: 'street' }),

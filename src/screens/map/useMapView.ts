@@ -6,6 +6,7 @@ import {
   useState,
   type Dispatch,
   type Ref,
+  type RefObject,
   type SetStateAction,
 } from 'react';
 import {
@@ -36,23 +37,38 @@ export interface MapProps {
   onPress: (group: PinCluster) => void;
 }
 
+/** Where the map was left, which holds for as long as it has the same pins. */
+export interface LastView {
+  camera: Camera;
+  pinCount: number;
+}
+
 /** The camera, the clusters and what a tap does, whichever map draws them. */
 export function useMapView({
   pins,
   size,
   marked,
   onMark,
+  lastView,
 }: {
   pins: readonly Pin[];
   size: Size;
   marked?: { sessionId: string };
   onMark: (sessionId: string) => void;
+  lastView: RefObject<LastView | null>;
 }) {
   const navigation = useAppNavigation();
   const ref = useRef<Steerable<Camera>>(null);
   const [camera, setCamera] = useState(
-    () => (marked && closeUp(pins, marked.sessionId)) ?? overview(pins, size),
+    () =>
+      (marked && closeUp(pins, marked.sessionId)) ??
+      (lastView.current?.pinCount === pins.length
+        ? lastView.current.camera
+        : overview(pins, size)),
   );
+  useEffect(() => {
+    lastView.current = { camera, pinCount: pins.length };
+  }, [lastView, camera, pins.length]);
 
   const level = clusterLevel(camera.zoom);
   const everywhere = useMemo(() => cluster(pins, level), [pins, level]);

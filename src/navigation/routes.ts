@@ -24,7 +24,7 @@ export type AppRoutes = {
   SameMovie: { movieId: string };
   SendPreview: undefined;
   ExchangeResult: { sessionId: string };
-  PeerDetail: { peerId: string };
+  PeerDetail: { peerId: string; view?: 'ratings' };
   WatchTogether: undefined;
   HiddenMovies: undefined;
   Settings: undefined;

@@ -2,17 +2,19 @@ import { cleanText, codePoints } from '../lib/text';
 
 export const MAX_ALIAS_LENGTH = 24;
 
+/** Spaces, joiners, lone accents, and the fillers and the Braille blank that draw nothing. */
+const INVISIBLE = /^[\s\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]*$/u;
+
 /** In code points, so that 24 emoji fit. */
 export const aliasLength = (typed: string) =>
   codePoints(cleanText(typed)).length;
 
 /** What is wrong with an alias, or null. */
 export function aliasProblem(typed: string): string | null {
-  const length = aliasLength(typed);
-  if (length === 0) {
+  if (INVISIBLE.test(cleanText(typed))) {
     return 'Enter an alias.';
   }
-  return length > MAX_ALIAS_LENGTH
+  return aliasLength(typed) > MAX_ALIAS_LENGTH
     ? `Use at most ${MAX_ALIAS_LENGTH} characters.`
     : null;
 }

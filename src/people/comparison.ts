@@ -16,7 +16,6 @@ export interface Tally {
 
 const LOVED = 4;
 const A_QUARREL = 1.5;
-const SHORTLIST = 5;
 
 const gap = ({ mine, theirs }: Pair) => Math.abs(mine - theirs);
 
@@ -26,7 +25,7 @@ export function compareTastes(
   theirs: StarsByMovie,
   popularityOf: (movieId: string) => number,
 ) {
-  const top = <Row extends Opinions>(
+  const ranked = <Row extends Opinions>(
     rows: Row[],
     measure: (row: Row) => number,
   ) =>
@@ -42,7 +41,6 @@ export function compareTastes(
           b.popularity - a.popularity ||
           (a.row.movieId < b.row.movieId ? -1 : 1),
       )
-      .slice(0, SHORTLIST)
       .map(({ row }) => row);
 
   const pairs = pairUp(ratings, theirs);
@@ -56,15 +54,15 @@ export function compareTastes(
 
   return {
     tallies: tally(pairs),
-    favourites: top(
+    favourites: ranked(
       pairs.filter(pair => Math.min(pair.mine, pair.theirs) >= LOVED),
       pair => pair.mine + pair.theirs,
     ),
-    disagreements: top(
+    disagreements: ranked(
       pairs.filter(pair => gap(pair) >= A_QUARREL),
       gap,
     ),
-    unseen: top(unseen, row => row.theirs),
+    unseen: ranked(unseen, row => row.theirs),
   };
 }
 

@@ -13,12 +13,15 @@ const BERLIN = { lat: 52.52, lon: 13.41, placeLabel: 'Berlin' };
 const HAMBURG = { lat: 53.55, lon: 10, placeLabel: 'Hamburg' };
 const LISBON = { lat: 38.72, lon: -9.14, placeLabel: 'Lisbon' };
 
-async function openMapOf(open, meetings) {
-  const phone = await open('Ana');
-  await phone.evaluate(past => {
+const meet = (phone, meetings) =>
+  phone.evaluate(past => {
     const { foyer, history } = window.phone;
     return foyer.data.changeAll(data => history.withMeetings(data, past));
   }, meetings);
+
+async function openMapOf(open, meetings) {
+  const phone = await open('Ana');
+  await meet(phone, meetings);
   await goTo(phone, 'Map');
   return phone;
 }
@@ -168,6 +171,51 @@ test('the map follows a drag, the wheel, a pinch and its buttons', async ({
     .poll(async () => (await middleOf(ben)).y)
     .toBeLessThan(start.y - 25);
   await expect(heading(phone, 'Ben')).toBeHidden();
+});
+
+test('the view outlasts a look at the timeline, and a new meeting brings every pin into it', async ({
+  open,
+}) => {
+  const phone = await openMapOf(open, [{ alias: 'Ben', ...BERLIN }]);
+  await button(phone, 'Zoom out').click();
+  await expect(scale(phone, '10 km')).toBeVisible();
+  await choose(phone, 'Timeline');
+  await choose(phone, 'Map');
+  await expect(scale(phone, '10 km')).toBeVisible();
+
+  await pin(phone, /^Ben/).click();
+  await choose(phone, 'Sessions');
+  await button(phone, /view on map/).click();
+  await meet(phone, [{ alias: 'Dov', ...LISBON }]);
+  await expect(pin(phone, /^Dov, Lisbon/)).toBeInViewport();
+
+  await phone.evaluate(() =>
+    window.phone.foyer.data.changeAll(() => ({ sessions: new Map() })),
+  );
+  await choose(phone, 'People');
+  await expect(text(phone, '2 people')).toBeVisible();
+});
+
+test("a person's best go on past five, and the movies in common can be listed", async ({
+  open,
+}) => {
+  const [ana, ben] = [await open('Ana'), await open('Ben', 'sample')];
+  await giveRatings(ana, { tt0078748: 2 });
+  await giveRatings(ben, { tt0078748: 5 }, true);
+  await exchangeBetween(ana, ben);
+  await button(ana, 'See their ratings').click();
+  await choose(ana, 'In common');
+  await expect(button(ana, /stars$/)).toHaveAccessibleName(
+    /^Alien.*you gave 2 stars$/,
+  );
+
+  await choose(ana, 'Overview');
+  const best = ana
+    .getByRole('group', { name: /^Their best/ })
+    .getByRole('button');
+  await expect(best).toHaveCount(5);
+  await button(ana, /^Show \d+ more: Their best/).click();
+  await expect(best.nth(5)).toBeVisible();
 });
 
 test('a forgotten peer keeps their meetings unless the box is ticked', async ({

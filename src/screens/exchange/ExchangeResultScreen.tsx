@@ -125,7 +125,9 @@ function Result({
           label="See their ratings"
           variant="outlined"
           compact
-          onPress={() => navigation.navigate('PeerDetail', { peerId })}
+          onPress={() =>
+            navigation.navigate('PeerDetail', { peerId, view: 'ratings' })
+          }
         />
       </TasteHeadline>
     </Page>

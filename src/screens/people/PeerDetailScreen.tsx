@@ -24,7 +24,7 @@ export function PeerDetailScreen({ route }: ScreenProps<'PeerDetail'>) {
   return (
     <PushedScreen title={peer?.alias ?? 'Peer'}>
       {peer ? (
-        <Views key={peer.peerId} peer={peer} />
+        <Views key={peer.peerId} peer={peer} first={route.params.view} />
       ) : (
         <EmptyState
           icon={UserX}
@@ -36,8 +36,14 @@ export function PeerDetailScreen({ route }: ScreenProps<'PeerDetail'>) {
   );
 }
 
-function Views({ peer }: { peer: Peer }) {
-  const [view, setView] = useState<keyof typeof VIEWS>('overview');
+function Views({
+  peer,
+  first = 'overview',
+}: {
+  peer: Peer;
+  first?: keyof typeof VIEWS;
+}) {
+  const [view, setView] = useState(first);
   const all = useData(data => data.sessions);
   const sessions = useMemo(
     () => sessionsWith(all, peer.peerId),

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Chips } from '../../components/Chips';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
+import { Segments } from '../../components/Segments';
 import { Stack } from '../../components/Stack';
 import { QueryField } from '../../components/TextField';
 import type { PeerRating } from '../../model/people';
@@ -28,16 +29,23 @@ const ORDERS = {
   title: libraryOrders.title,
 } satisfies Record<string, Order<PeerRating>>;
 
+const SHOWN = { all: 'All', common: 'In common', unrated: 'Not rated' };
+
 export function PeerRatings({ peerId }: { peerId: string }) {
   const theirs = useData(data => ratingsOf(data, peerId));
   const mine = useData(data => data.ratings);
   const movies = useResolver();
   const [typed, setTyped] = useState('');
   const [order, setOrder] = useState<keyof typeof ORDERS>('best');
+  const [shown, setShown] = useState<keyof typeof SHOWN>('all');
   const query = useLagging(typed);
   const entries = useMemo(
-    () => sortAndFilter<PeerRating>(theirs, movies, query, ORDERS[order]),
-    [theirs, movies, query, order],
+    () =>
+      sortAndFilter<PeerRating>(theirs, movies, query, ORDERS[order]).filter(
+        ({ row }) =>
+          shown === 'all' || mine.has(row.movieId) === (shown === 'common'),
+      ),
+    [theirs, movies, query, order, shown, mine],
   );
 
   return theirs.size === 0 ? (
@@ -59,7 +67,13 @@ export function PeerRatings({ peerId }: { peerId: string }) {
       )}
       ListEmptyComponent={NoMatches}
       ListHeaderComponent={
-        <Stack gap="xs" padded style={styles.controls}>
+        <Stack gap="s" padded style={styles.controls}>
+          <Segments
+            label="Show"
+            options={SHOWN}
+            chosen={shown}
+            onChoose={setShown}
+          />
           <QueryField
             label={`Filter their ${counted(theirs.size, 'rating')}`}
             value={typed}

@@ -1,5 +1,6 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { compareTastes, type Opinions } from '../../people/comparison';
 import { ratingsOf } from '../../people/ratingsOf';
@@ -8,6 +9,9 @@ import { palette, space } from '../../theme';
 import { TasteHeadline } from '../common/TasteHeadline';
 import { OpinionRow } from './OpinionRow';
 import { StarPlot } from './StarPlot';
+
+const AT_FIRST = 5;
+const AT_A_TIME = 20;
 
 export function TasteComparison({ peerId }: { peerId: string }) {
   const index = useResolver();
@@ -43,14 +47,25 @@ export function TasteComparison({ peerId }: { peerId: string }) {
 }
 
 function Shortlist({ title, rows }: { title: string; rows: Opinions[] }) {
+  const [shown, setShown] = useState(AT_FIRST);
+  const more = `Show ${Math.min(rows.length - shown, AT_A_TIME)} more`;
   return (
     rows.length > 0 && (
       <Section title={title}>
         <View role="group" aria-label={title} style={styles.edgeToEdge}>
-          {rows.map(row => (
+          {rows.slice(0, shown).map(row => (
             <OpinionRow key={row.movieId} {...row} />
           ))}
         </View>
+        {rows.length > shown && (
+          <Button
+            label={more}
+            spoken={`${more}: ${title}`}
+            variant="plain"
+            compact
+            onPress={() => setShown(shown + AT_A_TIME)}
+          />
+        )}
       </Section>
     )
   );

@@ -4,6 +4,8 @@ import { startPhone } from '../../support/phone';
 test.each([
   ['', 'Enter an alias.'],
   [' \t\u202e ', 'Enter an alias.'],
+  ['\u200b\u200d\u2060', 'Enter an alias.'],
+  ['\u3164 \u2800\ufe0f', 'Enter an alias.'],
   ['K', null],
   [` ${'🎬'.repeat(24)} `, null],
   ['k'.repeat(25), 'Use at most 24 characters.'],

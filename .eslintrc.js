@@ -86,6 +86,11 @@ module.exports = {
             message: 'Its setMany is not atomic. Use createAsyncStorage.',
           },
           {
+            name: 'react-native',
+            importNames: ['Pressable', 'Switch', 'TouchableOpacity'],
+            message: 'Build on Tappable, which guards against stray taps.',
+          },
+          {
             name: 'lucide-react-native',
             message: 'Import lucide-react-native/icons/NAME, not every icon.',
           },

@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { DialogHost } from './src/components/DialogHost';
 import { AppNavigator } from './src/navigation/AppNavigator';
-import { Notices } from './src/screens/common/Notices';
+import { ErrorNotice } from './src/screens/common/Notices';
 import { WatchedDialog } from './src/screens/library/WatchedDialog';
 import { CrashGuard } from './src/screens/recovery/CrashGuard';
 import { RecoveryScreen } from './src/screens/recovery/RecoveryScreen';
@@ -34,8 +34,8 @@ export function App({ foyer }: { foyer: Foyer }) {
                   <Opened />
                 </CrashGuard>
               </DialogHost>
-              <Notices />
             </PaperProvider>
+            <ErrorNotice />
           </KeyboardAvoidingView>
         </SafeAreaProvider>
       </GestureHandlerRootView>

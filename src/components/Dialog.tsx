@@ -1,5 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { corners, palette, space } from '../theme';
 import { AppText } from './AppText';
@@ -7,6 +12,7 @@ import { Button, type ButtonProps } from './Button';
 import { Layer, useIsDialogCovered } from './DialogHost';
 import { Icon, type IconShape } from './Icon';
 import { Inline } from './Stack';
+import { Interruption, useTapGuard } from './tapGuard';
 
 /**
  * Shown for as long as it is rendered. Its children are drawn outside the
@@ -30,13 +36,15 @@ export function Dialog({
   confirm?: ButtonProps;
   dismissLabel?: string;
   onDismiss: () => void;
-  /** A stray tap outside does not dismiss it. For forms and real decisions. */
+  /** No stray tap answers it, outside or as it appears. For forms, real decisions and whatever opens unasked. */
   insistent?: boolean;
   children?: ReactNode;
 }) {
   // Paper fades in only when `visible` changes.
   const [visible, setVisible] = useState(false);
   useEffect(() => setVisible(true), []);
+  const backdrop = useTapGuard('Dismiss');
+  const Card = insistent ? Interruption : View;
   const isCovered = useIsDialogCovered();
 
   return (
@@ -44,14 +52,16 @@ export function Dialog({
       <Layer isCovered={isCovered}>
         <Modal
           visible={visible}
-          onDismiss={onDismiss}
+          onDismiss={(press?: GestureResponderEvent) =>
+            backdrop.accepts(press?.nativeEvent) && onDismiss()
+          }
           dismissable={!insistent}
           dismissableBackButton
           overlayAccessibilityLabel="Dismiss"
           style={styles.around}
           contentContainerStyle={styles.frame}
         >
-          <View
+          <Card
             role="dialog"
             aria-modal
             aria-label={title}
@@ -98,7 +108,7 @@ export function Dialog({
                 />
               )}
             </Inline>
-          </View>
+          </Card>
         </Modal>
       </Layer>
     </Portal>

@@ -1,12 +1,15 @@
 import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
-import { palette, sizes, space } from '../theme';
+import { palette, space } from '../theme';
 import { Announced } from './Announced';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
-import { Inline } from './Stack';
+import { Interruption, REACTION_MS } from './tapGuard';
 
+const SHOWN_MS = { plain: 4000, withUndo: 10_000 };
+
+/** A strip that takes room of its own, so it covers nothing. An error stays until closed. */
 export function NoticeBar({
   text,
   isError,
@@ -18,39 +21,49 @@ export function NoticeBar({
   onUndo?: () => void;
   onDismiss: () => void;
 }) {
-  const brief = onUndo ? Snackbar.DURATION_LONG : Snackbar.DURATION_SHORT;
+  const shownMs = onUndo ? SHOWN_MS.withUndo : SHOWN_MS.plain;
+  // It stays unseen for a moment, to catch a finger that was already on its way.
+  const [isLeaving, setLeaving] = useState(false);
+  useEffect(() => {
+    const timer = isLeaving
+      ? setTimeout(onDismiss, REACTION_MS)
+      : setTimeout(() => setLeaving(!isError), shownMs);
+    return () => clearTimeout(timer);
+  }, [isLeaving, isError, shownMs, onDismiss]);
+
   return (
-    <Snackbar
-      visible
-      onDismiss={onDismiss}
-      duration={isError ? Infinity : brief}
-      elevation={0}
-      wrapperStyle={styles.place}
-      style={[styles.bar, isError && styles.error]}
-      contentStyle={styles.content}
+    <Interruption
+      testID="notice"
+      style={[styles.bar, isError && styles.error, isLeaving && styles.unseen]}
     >
-      <Inline gap="xs">
-        <Announced role={isError ? 'alert' : 'status'} numberOfLines={8} fill>
-          {text}
-        </Announced>
-        {onUndo ? (
-          <Button label="Undo" variant="plain" compact onPress={onUndo} />
-        ) : (
-          <IconButton
-            icon={X}
-            label="Close message"
-            tone="soft"
-            onPress={onDismiss}
-          />
-        )}
-      </Inline>
-    </Snackbar>
+      <Announced role={isError ? 'alert' : 'status'} numberOfLines={8} fill>
+        {text}
+      </Announced>
+      {onUndo ? (
+        <Button label="Undo" variant="plain" compact onPress={onUndo} />
+      ) : (
+        <IconButton
+          icon={X}
+          label="Close message"
+          tone="soft"
+          onPress={onDismiss}
+        />
+      )}
+    </Interruption>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { bottom: sizes.tabBar + space.s },
-  bar: { borderWidth: 1, borderColor: palette.quiet },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.xs,
+    paddingLeft: space.l,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.goldWash,
+  },
   error: { borderColor: palette.danger, backgroundColor: palette.dangerWash },
-  content: { marginVertical: space.s, marginRight: space.xs },
+  unseen: { opacity: 0 },
 });

@@ -9,6 +9,11 @@ import {
 } from 'react-native-gesture-handler';
 import { spokenStars } from '../lib/text';
 import { StarShapes } from './Stars';
+import { useTapGuard } from './tapGuard';
+
+/** How much of a star, from its left, gives the half. Its middle gives it whole. */
+const HALF_ZONE = 0.38;
+const LONGEST_HOLD_MS = 60_000;
 
 const STEPS: Partial<Record<string, number>> = {
   increment: 0.5,
@@ -36,7 +41,12 @@ export function StarPicker({
 }) {
   const [draft, setDraft] = useState<number | null>(null);
   const shown = draft ?? stars ?? 0;
-  const starsAt = (x: number) => clamp(Math.ceil((x / size) * 2) / 2, 0.5, 5);
+  const { ref, isUnderFinger, accepts } = useTapGuard(label);
+
+  function starsAt(x: number) {
+    const passed = Math.floor(x / size);
+    return clamp(passed + (x / size - passed < HALF_ZONE ? 0.5 : 1), 0.5, 5);
+  }
 
   async function pick(picked: number) {
     setDraft(picked);
@@ -52,7 +62,10 @@ export function StarPicker({
   const gesture = useCompetingGestures(
     useTapGesture({
       disableReanimated: true,
-      onActivate: ({ x }) => pick(starsAt(x)),
+      maxDuration: LONGEST_HOLD_MS,
+      maxDistance: 12,
+      onActivate: ({ x, absoluteX, absoluteY }) =>
+        accepts({ pageX: absoluteX, pageY: absoluteY }) && pick(starsAt(x)),
     }),
     usePanGesture({
       disableReanimated: true,
@@ -67,7 +80,9 @@ export function StarPicker({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
+        ref={ref}
         accessible
+        aria-disabled={isUnderFinger}
         tabIndex={0}
         // iOS gives role="slider" no meaning.
         accessibilityRole="adjustable"

@@ -70,15 +70,13 @@ export function sortAndFilter<Row extends { movieId: string }>(
   );
 }
 
-/** How many ratings have each number of stars, and how many are shared. */
-export function summarize(ratings: Rows<MyRating>) {
+/** How many ratings have each number of stars, and their mean. */
+export function summarize(ratings: readonly { stars: number }[]) {
   const counts = STAR_STEPS.map(() => 0);
   let sum = 0;
-  let shared = 0;
-  ratings.forEach(rating => {
-    counts[rating.stars * 2 - 1]!++;
-    sum += rating.stars;
-    shared += Number(rating.shared);
+  ratings.forEach(({ stars }) => {
+    counts[stars * 2 - 1]!++;
+    sum += stars;
   });
-  return { counts, shared, mean: sum / ratings.size };
+  return { counts, mean: sum / ratings.length };
 }

@@ -16,7 +16,7 @@ const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function Tabs() {
   const { notices } = useFoyer();
-  // A notice from the last tab would cover this one's main button.
+  // A notice speaks of the tab that it appeared on.
   const listeners = {
     state: () => notices.state.getState().notice?.isError || notices.dismiss(),
   };

@@ -9,8 +9,6 @@ import type { OwnData } from '../model/data';
 import type { Movie } from '../model/movie';
 import type { Core } from './core';
 
-export const PEERS_KEEP_THEIR_COPY = 'People you already met keep their copy.';
-
 type Change = Partial<OwnData>;
 
 /** Rating, saving and hiding movies, from whichever screen. */
@@ -36,16 +34,18 @@ export function createLibraryStore({
   const edit = (own: OwnData, edits: RatingEdit[]) =>
     runInSlices(editRatings(own, edits, clock.now()));
 
-  /** Said only where a rating that stopped being shared can have reached someone. */
-  function copiesNote({ before, after }: Receipt) {
-    const { collectedReady } = data.state.getState();
-    const wasShared = changedKeys(before.ratings, after.ratings).some(
-      id => before.ratings.get(id)?.shared,
-    );
-    return wasShared && (!collectedReady || data.get().sessions.size > 0)
-      ? ` ${PEERS_KEEP_THEIR_COPY}`
+  /** Empty for an owner who has met nobody. */
+  const copiesNote = () =>
+    !data.state.getState().collectedReady || data.get().sessions.size > 0
+      ? ' People you already met keep their copy.'
       : '';
-  }
+
+  const noteIfWasShared = ({ before, after }: Receipt) =>
+    changedKeys(before.ratings, after.ratings).some(
+      id => before.ratings.get(id)?.shared,
+    )
+      ? copiesNote()
+      : '';
 
   /** `shareIfNew` is the owner's choice for this movie, where they made one. */
   async function rate(movie: Movie, stars: number, shareIfNew?: boolean) {
@@ -106,7 +106,7 @@ export function createLibraryStore({
           ? `${movies.resolver().get(ids[0]!).title} is`
           : `${counted(ids.length, 'rating')} are`;
       notices.show({
-        text: `${subject} ${shared ? 'shared' : 'private'} now.${copiesNote(receipt)}`,
+        text: `${subject} ${shared ? 'shared' : 'private'} now.${noteIfWasShared(receipt)}`,
         // The one Undo that can share: it takes back this very choice, and no later one.
         undo: () =>
           chooseSharing(
@@ -126,7 +126,7 @@ export function createLibraryStore({
     );
     data.offerUndo(
       receipt,
-      `Deleted your rating of ${movie.title}.${receipt && copiesNote(receipt)}`,
+      `Deleted your rating of ${movie.title}.${receipt && noteIfWasShared(receipt)}`,
     );
   }
 
@@ -137,6 +137,7 @@ export function createLibraryStore({
 
   return {
     state,
+    copiesNote,
     rate,
     answerWatched,
     setShared,

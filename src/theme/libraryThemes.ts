@@ -8,7 +8,7 @@ import { corners } from './metrics';
 import { palette } from './palette';
 import { fonts } from './textStyles';
 
-/** Covers what Paper's modal and snackbar read. */
+/** Covers what Paper's modal reads. */
 export const themeForPaper: MD3Theme = {
   ...MD3DarkTheme,
   roundness: corners.regular,
@@ -19,8 +19,6 @@ export const themeForPaper: MD3Theme = {
     background: palette.page,
     surface: palette.card,
     backdrop: palette.scrim,
-    inverseSurface: palette.card,
-    inverseOnSurface: palette.text,
   },
 };
 

@@ -145,16 +145,16 @@ test('a match that is a year off is shown first, and can be refused', async ({
   await chooseFile(
     phone,
     'mine.csv',
-    'Title,Year,Rating\nAlien,1979,4.5\nThe Class,2007,5',
+    'Title,Year,Rating\nAlien,1979,4.5\nPulp Fiction,1993,5',
   );
   await expect(phone.getByRole('radio', { name: 'To check 1' })).toBeChecked();
-  await button(phone, /^The Class, 2008/).click();
+  await button(phone, /^Pulp Fiction, 1994/).click();
   await button(phone, /^Add as written/).click();
-  await expect(button(phone, /^The Class, 2007/)).toBeVisible();
+  await expect(button(phone, /^Pulp Fiction, 1993/)).toBeVisible();
   await button(phone, 'Import 2 movies').click();
   await button(phone, 'Done').click();
 
-  await expect(button(phone, 'The Class, 2007, 5 stars')).toBeVisible();
+  await expect(button(phone, 'Pulp Fiction, 1993, 5 stars')).toBeVisible();
 });
 
 test('how a file was read is shown and can be changed, its encoding too', async ({

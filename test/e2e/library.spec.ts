@@ -37,9 +37,7 @@ test('the library filters, sorts and toggles sharing', async ({ open }) => {
   await expect.poll(titles).toEqual(['Alien', 'The Godfather', 'Jaws']);
 
   await phone.getByRole('switch', { name: 'Share Jaws' }).click();
-  await expect(
-    text(phone, 'Peers you already met keep their copy'),
-  ).toBeVisible();
+  await expect(text(phone, /^Jaws is private now\.$/)).toBeVisible();
   await choose(phone, 'Private');
   await expect.poll(titles).toEqual(['Jaws']);
   await choose(phone, 'Shared');
@@ -117,4 +115,28 @@ test('the library keeps up with a burst of changes on a slow phone', async ({
     }
   });
   await expect(button(phone, /3 stars$/)).toHaveCount(1);
+});
+
+test('a correction asks before it joins two movies, and an added movie can be deleted', async ({
+  open,
+}) => {
+  const phone = await open('Ana');
+  await phone.evaluate(async () => {
+    const { search, library, movies } = window.phone.foyer;
+    const facts = { title: 'Alien', year: 1985, director: 'Ana', genres: [] };
+    const { movieId } = await search.addAnother(facts);
+    await library.rate(movies.resolver().get(movieId), 1);
+  });
+  await button(phone, /^Alien/).click();
+  await button(phone, 'Correct this movie').click();
+  await phone.getByLabel('Year').fill('1979');
+  await button(phone, 'Save changes').click();
+  await expect(phone.getByRole('dialog')).toContainText('Ridley Scott');
+  await button(phone, 'Cancel').click();
+
+  await button(phone, 'Delete this movie').click();
+  await button(phone, 'Delete').click();
+  await expect(text(phone, 'Rate your first movie')).toBeVisible();
+  await button(phone, 'Undo').click();
+  await expect(button(phone, /^Alien, 1985.*1 star$/)).toBeVisible();
 });

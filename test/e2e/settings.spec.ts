@@ -55,6 +55,7 @@ test('Share all and Make all private ask first, with counts', async ({
 
   await button(phone, 'Make all private').click();
   await expect(phone.getByRole('dialog')).toContainText('3 shared ratings');
+  await expect(phone.getByRole('dialog')).not.toContainText('their copy');
   await confirm(phone, 'Make private');
   await expect(text(phone, '0 shared, 3 private')).toBeVisible();
 });
@@ -86,6 +87,7 @@ test('the diagnostics log is opt-in, holds nothing private, and is erased when s
 
   await button(phone, 'Back').click();
   await flip(phone, 'Keep a diagnostics log');
+  await confirm(phone, 'Erase');
   await expect(button(phone, 'View the log')).toBeHidden();
   await flip(phone, 'Keep a diagnostics log');
   await button(phone, 'View the log').click();
@@ -121,11 +123,18 @@ test("clearing collected data takes peers and their lists, and leaves the owner'
   await goTo(phone, 'Recommendations');
   await button(phone, 'Compute').click();
   await expect.poll(sizes).toEqual([80, 6, 7, 8, 1]);
+  await phone.evaluate(() => {
+    const { data, people } = window.phone.foyer;
+    const [peer] = data.get().peers.values();
+    return people.forget(peer, { meetingsToo: false });
+  });
+  await button(phone, 'Compute').click();
+  await expect.poll(sizes).toEqual([80, 6, 6, 8, 1]);
 
   await button(phone, 'Settings').click();
   await button(phone, 'Clear collected data').click();
   await expect(phone.getByRole('dialog')).toContainText(
-    '7 people, 8 exchanges',
+    '6 people, 8 exchanges',
   );
   await confirm(phone, 'Clear');
   await expect.poll(sizes).toEqual([80, 6, 0, 0, 0]);

@@ -10,6 +10,7 @@ import { Tappable } from '../../components/Tappable';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData } from '../../stores/hooks';
 import { palette, sizes, space } from '../../theme';
+import { ScreenNotice } from './Notices';
 
 interface Props {
   title: string;
@@ -104,7 +105,10 @@ function Body({ footer, children }: Pick<Props, 'footer' | 'children'>) {
   const drawn = useDeferredValue(true, false);
   return (
     <>
-      <Stack fill>{drawn && children}</Stack>
+      <Stack testID="content" fill>
+        {drawn && children}
+      </Stack>
+      <ScreenNotice />
       {!!footer && (
         <Stack gap="s" style={styles.footer}>
           {footer}

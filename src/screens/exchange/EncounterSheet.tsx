@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Announced } from '../../components/Announced';
 import { AppText } from '../../components/AppText';
@@ -13,9 +12,6 @@ import { PeerBadge } from './PeerBadge';
 import { useSendPromise } from './SendSummary';
 import { TransferProgress } from './TransferProgress';
 import { useExchange } from './useExchange';
-
-/** A caller can open the sheet under a finger that was aiming at something else. */
-const STRAY_TAP_MS = 500;
 
 /** Asks the owner on whichever screen they are. Away from the list, it shows the transfer too. */
 export function EncounterSheet() {
@@ -54,11 +50,6 @@ function Question({
 }) {
   const { exchange } = useFoyer();
   const label = useSendPromise(peer.peerId);
-  const [isArmed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), STRAY_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <Dialog
@@ -66,7 +57,7 @@ function Question({
       dismissLabel={isAccepted ? 'Cancel' : 'Decline'}
       confirm={{
         label: isAccepted ? 'Waiting…' : 'Accept',
-        disabled: isAccepted || !isArmed,
+        disabled: isAccepted,
         onPress: exchange.accept,
       }}
       onDismiss={exchange.cancel}

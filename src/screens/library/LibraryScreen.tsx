@@ -10,7 +10,7 @@ import { List } from '../../components/List';
 import { Inline, Stack } from '../../components/Stack';
 import { StarHistogram } from '../../components/StarHistogram';
 import type { MyRating } from '../../model/library';
-import { counted } from '../../lib/text';
+import { counted, formatCount } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import {
   keyOfEntry,
@@ -38,7 +38,7 @@ export function LibraryScreen() {
   const navigation = useAppNavigation();
   const empty = useData(data => data.ratings.size === 0);
   return (
-    <TabScreen title="Library">
+    <TabScreen title="Library" action={!empty && <FindMovieButton />}>
       <UnansweredBanner />
       {empty ? (
         <EmptyState
@@ -72,7 +72,6 @@ function Ratings() {
     libraryOrders,
     'Filter your ratings',
   );
-  const { counts, mean } = useMemo(() => summarize(ratings), [ratings]);
   const shown = useMemo(
     () =>
       filter === 'all'
@@ -80,38 +79,41 @@ function Ratings() {
         : entries.filter(({ row }) => row.shared === (filter === 'shared')),
     [entries, filter],
   );
+  const { counts, mean } = useMemo(
+    () => summarize(shown.map(({ row }) => row)),
+    [shown],
+  );
   return (
-    <>
-      <List
-        data={shown}
-        keyExtractor={keyOfEntry}
-        renderItem={ratingRow}
-        ListEmptyComponent={NoMatches}
-        ListHeaderComponent={
-          <ListHeader>
-            <Inline wrap style={styles.summary}>
-              <Stack>
-                <AppText variant="strong">
-                  {counted(ratings.size, 'rating')}
-                </AppText>
-                <AppText variant="small" tone="soft">
-                  {mean.toFixed(1)} on average
-                </AppText>
-              </Stack>
-              <StarHistogram counts={counts} />
-            </Inline>
-            {controls}
-            <Chips
-              label="Show"
-              options={FILTERS}
-              chosen={filter}
-              onChoose={setFilter}
-            />
-          </ListHeader>
-        }
-      />
-      <FindMovieButton />
-    </>
+    <List
+      data={shown}
+      keyExtractor={keyOfEntry}
+      renderItem={ratingRow}
+      ListEmptyComponent={NoMatches}
+      ListHeaderComponent={
+        <ListHeader>
+          <Inline wrap style={styles.summary}>
+            <Stack>
+              <AppText variant="strong">
+                {counted(shown.length, 'rating')}
+              </AppText>
+              <AppText variant="small" tone="soft">
+                {shown.length > 0
+                  ? `${mean.toFixed(1)} on average`
+                  : `of ${formatCount(ratings.size)}`}
+              </AppText>
+            </Stack>
+            <StarHistogram counts={counts} />
+          </Inline>
+          {controls}
+          <Chips
+            label="Show"
+            options={FILTERS}
+            chosen={filter}
+            onChoose={setFilter}
+          />
+        </ListHeader>
+      }
+    />
   );
 }
 

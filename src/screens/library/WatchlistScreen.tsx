@@ -10,6 +10,7 @@ import { List } from '../../components/List';
 import { MovieRow } from '../../components/ListRow';
 import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { formatDay, type Moment } from '../../lib/dates';
+import { counted } from '../../lib/text';
 import type { WatchlistItem } from '../../model/library';
 import type { Movie } from '../../model/movie';
 import { useAppNavigation } from '../../navigation/routes';
@@ -29,7 +30,7 @@ export function WatchlistScreen() {
   const navigation = useAppNavigation();
   const empty = useData(data => data.watchlist.size === 0);
   return (
-    <TabScreen title="Watchlist">
+    <TabScreen title="Watchlist" action={!empty && <FindMovieButton />}>
       {empty ? (
         <EmptyState
           icon={Bookmark}
@@ -57,16 +58,18 @@ function SavedMovies() {
     'Filter your watchlist',
   );
   return (
-    <>
-      <List
-        data={entries}
-        keyExtractor={keyOfEntry}
-        renderItem={savedRow}
-        ListHeaderComponent={<ListHeader>{controls}</ListHeader>}
-        ListEmptyComponent={NoMatches}
-      />
-      <FindMovieButton />
-    </>
+    <List
+      data={entries}
+      keyExtractor={keyOfEntry}
+      renderItem={savedRow}
+      ListHeaderComponent={
+        <ListHeader>
+          <AppText variant="strong">{counted(entries.length, 'movie')}</AppText>
+          {controls}
+        </ListHeader>
+      }
+      ListEmptyComponent={NoMatches}
+    />
   );
 }
 

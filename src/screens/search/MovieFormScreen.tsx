@@ -10,6 +10,7 @@ import { TextField } from '../../components/TextField';
 import { GENRES } from '../../movies/movie';
 import type { ScreenProps } from '../../navigation/routes';
 import { Page, PushedScreen } from '../common/Screen';
+import { DeleteMovie } from './DeleteMovie';
 import { NamesakeDialog } from './NamesakeDialog';
 import { useMovieForm } from './useMovieForm';
 
@@ -20,6 +21,7 @@ export function MovieFormScreen({ route }: ScreenProps<'MovieForm'>) {
     edit,
     errors,
     save,
+    remove,
     namesakeQuestion,
     discardQuestion,
   } = useMovieForm(route.params);
@@ -78,6 +80,9 @@ export function MovieFormScreen({ route }: ScreenProps<'MovieForm'>) {
             />
           </Stack>
         </Stack>
+        {'movieId' in route.params && (
+          <DeleteMovie movieId={route.params.movieId} onDelete={remove} />
+        )}
       </Page>
       {namesakeQuestion && <NamesakeDialog {...namesakeQuestion} />}
       {discardQuestion && (

@@ -33,20 +33,25 @@ export function useMovieForm(start: AppRoutes['MovieForm']) {
   const [tried, setTried] = useState(false);
   const [outcome, setOutcome] = useState<EditOutcome | null>(null);
   const [wayOut, setWayOut] = useState<NavigationAction | null>(null);
+  const [isDeleted, setDeleted] = useState(false);
   const saving = useRef(false);
   const checked = draftSchemaAt(now).safeParse(tidy(draft));
 
   const movieId = outcome?.kind === 'open' ? outcome.movieId : null;
-  usePreventRemove(!movieId && !isEqual(draft, untouched), ({ data }) =>
-    setWayOut(data.action),
+  usePreventRemove(
+    !movieId && !isDeleted && !isEqual(draft, untouched),
+    ({ data }) => setWayOut(data.action),
   );
   useEffect(() => {
-    if (movieId && original) {
+    if (isDeleted) {
+      // Past the movie's own screen too.
+      navigation.pop(2);
+    } else if (movieId && original) {
       navigation.popTo('MovieDetail', { movieId });
     } else if (movieId) {
       navigation.replace('MovieDetail', { movieId });
     }
-  }, [movieId, original, navigation]);
+  }, [isDeleted, movieId, original, navigation]);
 
   async function submit(action: (facts: DraftFacts) => Promise<EditOutcome>) {
     setTried(true);
@@ -71,6 +76,7 @@ export function useMovieForm(start: AppRoutes['MovieForm']) {
           ? search.correctMovie(original, facts)
           : search.addMovie(facts),
       ),
+    remove: () => original && search.deleteMovie(original).then(setDeleted),
     namesakeQuestion: outcome?.kind === 'ask' && {
       namesakes: outcome.namesakes,
       correcting: original !== undefined,

@@ -2,6 +2,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { RowCard, Section } from '../../components/Card';
 import { PressRow, SwitchRow } from '../../components/CardRows';
 import { Chips } from '../../components/Chips';
+import { ConfirmedRow } from '../../components/ConfirmedRow';
+import { useQuestion } from '../../components/useQuestion';
+import { listOf } from '../../lib/rows';
 import { counted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';
@@ -9,15 +12,12 @@ import { ALGORITHM_NAMES } from '../common/algorithmNames';
 import { Page, PushedScreen } from '../common/Screen';
 import { FileSections } from '../files/FileSections';
 import { AliasSection } from './AliasSection';
-import { ConfirmedRow } from './ConfirmedRow';
 import { SharingSection } from './SharingSection';
 
 export function SettingsScreen() {
   const navigation = useAppNavigation();
   const { profile } = useFoyer();
-  const { captureLocation, algorithm, diagnosticsOptIn } = useData(
-    data => data.profile,
-  );
+  const { captureLocation, algorithm } = useData(data => data.profile);
   return (
     <PushedScreen title="Settings">
       <Page>
@@ -44,24 +44,7 @@ export function SettingsScreen() {
           />
         </Section>
         <FileSections />
-        <Section
-          title="Diagnostics"
-          note="The log stays on this phone and holds no ratings or places. Switching it off erases it."
-        >
-          <RowCard>
-            <SwitchRow
-              label="Keep a diagnostics log"
-              on={diagnosticsOptIn}
-              onChange={profile.setDiagnostics}
-            />
-            {diagnosticsOptIn && (
-              <PressRow
-                label="View the log"
-                onPress={() => navigation.navigate('Diagnostics')}
-              />
-            )}
-          </RowCard>
-        </Section>
+        <DiagnosticsSection />
         <RowCard>
           <PressRow
             label="About Foyer"
@@ -74,18 +57,58 @@ export function SettingsScreen() {
   );
 }
 
+function DiagnosticsSection() {
+  const navigation = useAppNavigation();
+  const { profile } = useFoyer();
+  const isOn = useData(data => data.profile.diagnosticsOptIn);
+  const entries = useData(data => data.log.size);
+  const erase = useQuestion({
+    title: 'Erase the log?',
+    text: `Switching it off erases its ${counted(entries, 'entry', 'entries')}.`,
+    danger: true,
+    answer: 'Erase',
+    onConfirm: () => profile.setDiagnostics(false),
+  });
+  return (
+    <Section
+      title="Diagnostics"
+      note="The log stays on this phone and holds no ratings or places. Switching it off erases it."
+    >
+      <RowCard>
+        <SwitchRow
+          label="Keep a diagnostics log"
+          on={isOn}
+          onChange={on =>
+            !on && entries > 0 ? erase.ask() : profile.setDiagnostics(on)
+          }
+        />
+        {isOn && (
+          <PressRow
+            label="View the log"
+            onPress={() => navigation.navigate('Diagnostics')}
+          />
+        )}
+      </RowCard>
+      {erase.dialog}
+    </Section>
+  );
+}
+
 function ClearSection() {
   const { profile } = useFoyer();
-  const people = useData(data => data.peers.size);
+  const people = useData(
+    data => listOf(data.peerRatings).filter(held => held.size > 0).length,
+  );
   const sessions = useData(data => data.sessions.size);
+  const isEmpty = useData(data => data.peers.size + data.sessions.size === 0);
   return (
-    <Section note="Your own ratings and watchlist stay.">
+    <Section note="Your own ratings, diary and watchlist stay.">
       <RowCard danger>
         <ConfirmedRow
           label="Clear collected data"
           icon={Trash}
           danger
-          disabled={people + sessions === 0}
+          disabled={isEmpty}
           question={`This deletes the ratings of ${counted(people, 'person', 'people')}, ${counted(sessions, 'exchange')} and the recommendations built on them. Only meeting again brings ratings back.`}
           answer="Clear"
           onConfirm={profile.clearCollected}

@@ -3,17 +3,19 @@ import Radio from 'lucide-react-native/icons/radio';
 import { useMemo } from 'react';
 import { RowCard, Section } from '../../components/Card';
 import { SwitchRow } from '../../components/CardRows';
+import { ConfirmedRow } from '../../components/ConfirmedRow';
+import { listOf } from '../../lib/rows';
 import { counted, formatCount } from '../../lib/text';
-import { summarize } from '../../library/sortAndFilter';
 import { useData, useFoyer } from '../../stores/hooks';
-import { PEERS_KEEP_THEIR_COPY } from '../../stores/libraryStore';
-import { ConfirmedRow } from './ConfirmedRow';
 
 export function SharingSection() {
   const { profile, library } = useFoyer();
   const defaultShare = useData(data => data.profile.defaultShare);
   const ratings = useData(data => data.ratings);
-  const { shared } = useMemo(() => summarize(ratings), [ratings]);
+  const shared = useMemo(
+    () => listOf(ratings).filter(rating => rating.shared).length,
+    [ratings],
+  );
   const kept = ratings.size - shared;
   const setAll = (on: boolean) => library.setShared([...ratings.keys()], on);
   return (
@@ -39,7 +41,7 @@ export function SharingSection() {
           label="Make all private"
           icon={Lock}
           disabled={shared === 0}
-          question={`${counted(shared, 'shared rating')} will no longer be sent. ${PEERS_KEEP_THEIR_COPY}`}
+          question={`${counted(shared, 'shared rating')} will no longer be sent.${library.copiesNote()}`}
           answer="Make private"
           onConfirm={() => setAll(false)}
         />

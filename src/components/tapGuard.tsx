@@ -1,0 +1,118 @@
+/**
+ * Keeps a tap from acting on a control that its owner has had no time to see.
+ * For a moment after a tap, no other control under that finger answers; and
+ * nothing answers in the first moment of an `Interruption`.
+ */
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { View, type ViewProps } from 'react-native';
+
+/** Longer than a double tap, and shorter than reading and then aiming. */
+export const REACTION_MS = 400;
+/** How far apart the two taps of a double tap can land. Under half a control. */
+const DRIFT = 20;
+
+type Point = { pageX: number; pageY: number };
+
+/** Which item a list's row shows. A row reused for another holds other controls. */
+export const RowKey = createContext('');
+const JustAppeared = createContext(false);
+
+let lastTap: (Point & { control: object }) | null = null;
+let expiry: ReturnType<typeof setTimeout> | undefined;
+let frame = 0;
+const reviews = new Set<() => void>();
+
+function reviewAll() {
+  cancelAnimationFrame(frame);
+  frame = requestAnimationFrame(() => reviews.forEach(review => review()));
+}
+
+function setLastTap(tap: typeof lastTap) {
+  lastTap = tap;
+  clearTimeout(expiry);
+  expiry = tap ? setTimeout(() => setLastTap(null), REACTION_MS) : undefined;
+  reviewAll();
+}
+
+function covers(view: View | null, { pageX: x, pageY: y }: Point) {
+  const box = view?.getBoundingClientRect();
+  return (
+    !!box && x > box.left && x < box.right && y > box.top && y < box.bottom
+  );
+}
+
+const isNear = (a: Point, b: Point) =>
+  Math.hypot(a.pageX - b.pageX, a.pageY - b.pageY) < DRIFT;
+
+/**
+ * Give `ref` to the control's view, and act only on a press that it `accepts`.
+ * A new label makes it another control, as when Start turns into Stop.
+ */
+export function useTapGuard(label: string) {
+  const ref = useRef<View>(null);
+  const row = useContext(RowKey);
+  const justAppeared = useContext(JustAppeared);
+  const control = useMemo(() => ({ label, row }), [label, row]);
+  const [isUnderFinger, setUnderFinger] = useState(false);
+
+  useLayoutEffect(() => {
+    const review = () =>
+      setUnderFinger(
+        !!lastTap &&
+          lastTap.control !== control &&
+          covers(ref.current, lastTap),
+      );
+    reviews.add(review);
+    return () => {
+      reviews.delete(review);
+    };
+  }, [control]);
+
+  // A control that is drawn or removed may have moved any other.
+  useLayoutEffect(() => {
+    const followLayout = () => (lastTap ? reviewAll() : undefined);
+    followLayout();
+    return followLayout;
+  });
+
+  /** A key or a screen reader presses at no point, and is always heard. */
+  function accepts({ pageX = 0, pageY = 0 }: Partial<Point> = {}) {
+    if (!pageX && !pageY) {
+      return true;
+    }
+    const tap = { pageX, pageY, control };
+    const isStray =
+      justAppeared ||
+      (!!lastTap &&
+        lastTap.control !== control &&
+        (isNear(tap, lastTap) || covers(ref.current, lastTap)));
+    if (!isStray) {
+      setLastTap(tap);
+    }
+    return !isStray;
+  }
+
+  return { ref, isUnderFinger, accepts };
+}
+
+/** Holds what can appear while a finger is on its way to something else. */
+export function Interruption(view: ViewProps) {
+  const [isNew, setNew] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setNew(false), REACTION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <JustAppeared value={isNew}>
+      <View {...view} aria-disabled={isNew} />
+    </JustAppeared>
+  );
+}

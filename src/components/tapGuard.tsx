@@ -18,14 +18,24 @@ import { View, type ViewProps } from 'react-native';
 export const REACTION_MS = 400;
 /** How far apart the two taps of a double tap can land. Under half a control. */
 const DRIFT = 20;
+/** A control that comes from further above or below was scrolled there on purpose. */
+const LONGEST_SHIFT = 220;
 
+type Box = ReturnType<View['getBoundingClientRect']>;
 type Point = { pageX: number; pageY: number };
+type Tap = Point & { control: Control };
+
+interface Control {
+  name: string;
+  /** The tap that it was out of reach of. */
+  clearOf?: Tap;
+}
 
 /** Which item a list's row shows. A row reused for another holds other controls. */
 export const RowKey = createContext('');
 const JustAppeared = createContext(false);
 
-let lastTap: (Point & { control: object }) | null = null;
+let lastTap: Tap | null = null;
 let expiry: ReturnType<typeof setTimeout> | undefined;
 let frame = 0;
 const reviews = new Set<() => void>();
@@ -35,22 +45,35 @@ function reviewAll() {
   frame = requestAnimationFrame(() => reviews.forEach(review => review()));
 }
 
-function setLastTap(tap: typeof lastTap) {
+function setLastTap(tap: Tap | null) {
   lastTap = tap;
   clearTimeout(expiry);
   expiry = tap ? setTimeout(() => setLastTap(null), REACTION_MS) : undefined;
   reviewAll();
 }
 
-function covers(view: View | null, { pageX: x, pageY: y }: Point) {
-  const box = view?.getBoundingClientRect();
-  return (
-    !!box && x > box.left && x < box.right && y > box.top && y < box.bottom
-  );
-}
+const holds = (box: Box, { pageX: x, pageY: y }: Point) =>
+  x > box.left && x < box.right && y > box.top && y < box.bottom;
+
+const isFarFrom = (box: Box, { pageY: y }: Point) =>
+  box.height > 0 && Math.max(box.top - y, y - box.bottom) > LONGEST_SHIFT;
 
 const isNear = (a: Point, b: Point) =>
   Math.hypot(a.pageX - b.pageX, a.pageY - b.pageY) < DRIFT;
+
+function isUnderLastTap(control: Control, view: View | null, tap?: Point) {
+  if (!lastTap || lastTap.control === control) {
+    return false;
+  }
+  const box = view?.getBoundingClientRect();
+  if (box && isFarFrom(box, lastTap)) {
+    control.clearOf = lastTap;
+  }
+  return (
+    control.clearOf !== lastTap &&
+    ((!!box && holds(box, lastTap)) || (!!tap && isNear(tap, lastTap)))
+  );
+}
 
 /**
  * Give `ref` to the control's view, and act only on a press that it `accepts`.
@@ -60,16 +83,11 @@ export function useTapGuard(label: string) {
   const ref = useRef<View>(null);
   const row = useContext(RowKey);
   const justAppeared = useContext(JustAppeared);
-  const control = useMemo(() => ({ label, row }), [label, row]);
+  const control = useMemo(() => ({ name: `${row} ${label}` }), [label, row]);
   const [isUnderFinger, setUnderFinger] = useState(false);
 
   useLayoutEffect(() => {
-    const review = () =>
-      setUnderFinger(
-        !!lastTap &&
-          lastTap.control !== control &&
-          covers(ref.current, lastTap),
-      );
+    const review = () => setUnderFinger(isUnderLastTap(control, ref.current));
     reviews.add(review);
     return () => {
       reviews.delete(review);
@@ -89,11 +107,7 @@ export function useTapGuard(label: string) {
       return true;
     }
     const tap = { pageX, pageY, control };
-    const isStray =
-      justAppeared ||
-      (!!lastTap &&
-        lastTap.control !== control &&
-        (isNear(tap, lastTap) || covers(ref.current, lastTap)));
+    const isStray = justAppeared || isUnderLastTap(control, ref.current, tap);
     if (!isStray) {
       setLastTap(tap);
     }

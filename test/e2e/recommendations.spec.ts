@@ -83,6 +83,9 @@ test('a pick can be saved, rated, hidden and brought back', async ({
   open,
 }) => {
   const phone = await open('Ana', 'sample');
+  await phone.evaluate(() =>
+    window.phone.foyer.data.change(() => ({ watchlist: new Map() })),
+  );
   await goTo(phone, 'Recommendations');
   await button(phone, 'Compute').click();
   await expect(text(phone, /^Computed /)).toBeVisible();

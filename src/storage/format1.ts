@@ -4,7 +4,7 @@ import { omit, pick } from 'es-toolkit/object';
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
 import { listOf, mapRows, rowsBy, rowsWhere, type Rows } from '../lib/rows';
-import type { Data } from '../model/data';
+import { nothingCollected, type Data } from '../model/data';
 import {
   hiddenMovieSchema,
   myRatingSchema,
@@ -12,7 +12,7 @@ import {
   seenMark,
 } from '../model/library';
 import { profileSchema } from '../model/owner';
-import { isImdbId } from '../movies/movieId';
+import { idAgreeingWithName, isImdbId } from '../movies/movieId';
 import { collections, keyed, single, type Collection } from './collections';
 
 const profileV1 = profileSchema.omit({ lastRevision: true, epoch: true });
@@ -51,10 +51,44 @@ interface DataV1 extends Pick<Data, (typeof UNCHANGED)[number]> {
   hidden: Rows<z.infer<typeof hiddenV1>>;
 }
 
+/** In format 1 a corrected movie was sent under the id of its old name, which is now another film's. */
+function withPeersIdsMended({
+  peerMovies,
+  peerRatings,
+  runs,
+}: Partial<DataV1>) {
+  const misnamed = rowsWhere(
+    peerMovies ?? nothingCollected.peerMovies,
+    movie => idAgreeingWithName(movie) !== movie.id,
+  );
+  if (!peerMovies || !peerRatings || !runs || misnamed.size === 0) {
+    return {};
+  }
+  const mended = mapRows(misnamed, movie => ({
+    ...movie,
+    id: idAgreeingWithName(movie),
+  }));
+  function moved<Row extends { movieId: string }>(row: Row): Row {
+    const movie = mended.get(row.movieId);
+    return movie ? { ...row, movieId: movie.id } : row;
+  }
+  return {
+    peerMovies: rowsBy(
+      listOf(peerMovies).map(movie => mended.get(movie.id) ?? movie),
+      'id',
+    ),
+    peerRatings: mapRows(peerRatings, held =>
+      rowsBy(listOf(held).map(moved), 'movieId'),
+    ),
+    runs: mapRows(runs, run => ({ ...run, items: run.items.map(moved) })),
+  };
+}
+
 /** Takes the owner's collections, the collected ones or both, as `collectionsV1` read them. */
 export function upgradeFromV1(read: object): Partial<Data> {
   const { profile, ratings, hidden, ...rest } = read as Partial<DataV1>;
   const { watchlist, movies } = rest;
+  Object.assign(rest, withPeersIdsMended(rest));
   if (!ratings || !hidden || !watchlist || !movies) {
     return rest;
   }
@@ -79,8 +113,8 @@ export function upgradeFromV1(read: object): Partial<Data> {
     ratings: mapRows(ratings, rating => ({
       ...rating,
       revision: revisions.get(rating)!,
-      ...(rating.shared &&
-        !isImdbId(rating.movieId) && { sharedAs: [rating.movieId] }),
+      // A private one may have been shared before.
+      ...(!isImdbId(rating.movieId) && { sharedAs: [rating.movieId] }),
     })),
     hidden: rowsBy(
       unwanted.map(row => omit(row, ['reason'])),

@@ -1,5 +1,6 @@
 import { listOf } from '../../../src/lib/rows';
 import format1 from '../../fixtures/stores/format-1.json';
+import corrected from '../../fixtures/stores/format-1-corrected.json';
 import { startPhone } from '../../support/phone';
 
 const formatsOn = disk =>
@@ -24,6 +25,16 @@ test('an upgrade that could not be written goes out with the next change', async
   await phone.profile.prefer({ defaultShare: false });
   expect(formatsOn(disk)).toEqual(new Set([2]));
   expectWhole(await startPhone({ disk }));
+});
+
+test("movies that were corrected in format 1, the owner's and a peer's, free their old ids", async () => {
+  const phone = await startPhone({ disk: new Map(Object.entries(corrected)) });
+  const { ratings, peerRatings } = phone.data.get();
+  expect([ratings, ...peerRatings.values()].flatMap(listOf)).toMatchObject([
+    { movieId: 'abel-1986', stars: 3, shared: false },
+    { movieId: 'saltroad2-2018', stars: 2 },
+  ]);
+  expect(phone.movies.resolver().get('saltroad2-2018').year).toBe(2018);
 });
 
 function expectWhole(phone) {

@@ -45,10 +45,14 @@ export function* editRatings(
     if (old && ('remove' in edit || 'moveTo' in edit)) {
       ratings.delete(movieId);
       if ('moveTo' in edit) {
-        tombstones.set(movieId, tombstoneOf(old));
+        tombstones.delete(movieId);
       } else if (edit.remove === 'deleted') {
-        const name = nameOf(movieAt(movieId));
-        tombstones.set(movieId, { ...tombstoneOf(old), name });
+        tombstones.set(movieId, {
+          movieId,
+          name: nameOf(movieAt(movieId)),
+          shared: old.shared,
+          ...sharedAsAny(old.sharedAs),
+        });
       }
     }
   });
@@ -59,30 +63,23 @@ export function* editRatings(
 
   function update(edit: Update, hasMoved = false) {
     const { movieId } = edit;
-    // A rating that is removed and put straight back has not changed.
-    const [present, removed] = [
-      ratings.get(movieId),
-      data.ratings.get(movieId),
-    ];
-    const old =
-      present ??
-      (!hasMoved && removed?.updatedAt === edit.updatedAt
-        ? removed
-        : undefined);
+    const old = ratings.get(movieId);
     const stars = edit.stars ?? old?.stars;
-    const mayShare =
-      edit.ownersChoice || (old ? old.shared : !staysPrivate(movieAt(movieId)));
-    const shared = mayShare && (edit.shared ?? old?.shared ?? false);
+    const mayShare = () =>
+      old ? old.shared : !staysPrivate(movieAt(movieId), edit.sharedAs);
+    const shared =
+      !!(edit.shared ?? old?.shared) &&
+      (edit.ownersChoice || hasMoved || mayShare());
     // Peers may hold other stars under a new id, and must see these as later.
     const kept = !hasMoved && old?.stars === stars ? old : undefined;
     // Any word on its sharing ends the default, as does a private past or a second rating.
     const byDefault =
       !shared &&
-      (old ? old.privateByDefault && !hasMoved : mayShare) &&
+      (old ? old.privateByDefault && !hasMoved : mayShare()) &&
       (edit.privateByDefault ?? (old && edit.shared === undefined));
     const isSame =
       kept?.shared === shared && !kept.privateByDefault === !byDefault;
-    if (!stars || (present && isSame && !edit.factsChanged)) {
+    if (!stars || (isSame && !edit.factsChanged)) {
       return;
     }
     const past = old ?? tombstones.get(movieId);
@@ -99,9 +96,6 @@ export function* editRatings(
       ...(givenAt && { givenAt }),
       ...(byDefault && { privateByDefault: true }),
     };
-    if (removed && !present) {
-      tombstones.delete(movieId);
-    }
     ratings.set(movieId, rating);
     revised.push(rating);
   }
@@ -113,15 +107,13 @@ export function* editRatings(
     const met = ratings.get(movieId);
     const past = met ?? tombstones.get(movieId);
     if (moved) {
-      update(
-        {
-          ...laterGiven(moved, met ?? moved),
-          movieId,
-          shared: moved.shared,
-          ...sharedAsAny(moved.sharedAs, isImdbId(from) ? [from] : undefined),
-        },
-        true,
+      const winner = laterGiven(moved, met ?? moved);
+      const oldIds = sharedAsAny(
+        moved.sharedAs,
+        isImdbId(from) ? [from] : undefined,
       );
+      const shared = moved.shared && past?.shared !== false;
+      update({ ...winner, ...oldIds, movieId, shared }, true);
     } else if (buried && met) {
       update({ movieId, sharedAs: buried.sharedAs, factsChanged: true });
     } else if (buried) {
@@ -153,21 +145,22 @@ export function* editRatings(
 
 /**
  * Tells whether an unrated movie's last rating was private: under this id, under
- * another id of the same `name`, or under the name that it was corrected to.
+ * another id of the same `name`, or on either side of a correction.
  */
 export function wasPrivate({ ratings, tombstones }: Omit<Ratings, 'profile'>) {
   const privateNames = once(() => {
     const names = new Set<string>();
-    const add = ({ shared, sharedAs = [], name }: Tombstone) =>
-      shared || sharedAs.concat(name ?? []).forEach(id => names.add(id));
+    const add = ({ movieId, shared, sharedAs = [], name }: Tombstone) =>
+      shared ||
+      sharedAs.concat(movieId, name ?? []).forEach(id => names.add(id));
     ratings.forEach(add);
     tombstones.forEach((tombstone, id) => ratings.has(id) || add(tombstone));
     return names;
   });
-  return (movie: MovieName) =>
-    tombstones.get(movie.id)?.shared === false ||
-    (privateNames().size > 0 &&
-      [movie.id, nameOf(movie)].some(id => privateNames().has(id)));
+  return (movie: MovieName, formerIds: string[] = []) =>
+    formerIds
+      .concat(movie.id, nameOf(movie))
+      .some(id => privateNames().has(id));
 }
 
 const nameOf = ({ title, year }: MovieName) => deriveId(title, year);
@@ -183,12 +176,6 @@ export function laterGiven(a: MyRating, b: MyRating) {
     ? a
     : b;
 }
-
-const tombstoneOf = ({ movieId, shared, sharedAs }: MyRating) => ({
-  movieId,
-  shared,
-  ...sharedAsAny(sharedAs),
-});
 
 const sharedAsAny = (...lists: (string[] | undefined)[]) =>
   lists.some(Boolean)

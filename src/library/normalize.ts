@@ -26,15 +26,9 @@ export function* joinOwnMovies(
   const uncatalogued = ({ movies }: OwnData) =>
     listOf(movies).filter(({ id }) => !catalogue.has(id));
 
-  // A name means itself again once the catalogue has it, or once it is added with its target gone.
   const movieAliases = rowsWhere(
     data.movieAliases,
-    ({ id, movieId }) =>
-      !catalogue.has(id) &&
-      !data.movieAliases.has(movieId) &&
-      (!data.movies.has(id) ||
-        catalogue.has(movieId) ||
-        data.movies.has(movieId)),
+    ({ id, movieId }) => !catalogue.has(id) && !data.movieAliases.has(movieId),
   );
   const known = createResolver(catalogue, {
     movies: data.movies,
@@ -106,9 +100,13 @@ export function forgetUnlisted(before: OwnData, after: Data): Partial<OwnData> {
           after.importMatches,
           ({ movieId }) => !gone.has(movieId),
         ),
+        // An alias to a movie of the catalogue goes on placing peers' ratings.
         movieAliases: rowsWhere(
           after.movieAliases,
-          ({ id, movieId }) => !gone.has(movieId) || after.peerMovies.has(id),
+          ({ id, movieId }) =>
+            !gone.has(movieId) ||
+            (after.peerMovies.has(id) &&
+              before.movies.get(movieId)!.fetchedAt !== null),
         ),
       };
 }

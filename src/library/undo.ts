@@ -48,7 +48,9 @@ export function* undo(
 
   const aliases = draftOf(data.movieAliases);
   changedKeys(before.movieAliases, after.movieAliases)
-    .filter(hasSameStars)
+    .filter(
+      id => hasSameStars(id) && data.movies.has(id) === after.movies.has(id),
+    )
     .forEach(id => aliases.put(id, before.movieAliases.get(id)));
   const movieAliases = aliases.rows();
   const idNow = (id: string) => idIn({ movieAliases }, id);
@@ -62,15 +64,22 @@ export function* undo(
     return movieId === row.movieId ? row : { ...row, movieId };
   }
 
+  /** `keyIn` follows a list's keys through joins, where they are movie ids. */
   function reverted<Row extends { movieId: string }>(
     listIn: (state: OwnData) => Rows<Row>,
-    keyNow = (key: string) => key,
+    keyIn: typeof idIn = (_, key) => key,
   ) {
+    const rowIn = (state: OwnData, key: string) =>
+      listIn(state).get(keyIn(state, key));
+    const keys = changedKeys(listIn(before), listIn(after)).filter(key =>
+      isSameRow(rowIn(data, key), rowIn(after, key)),
+    );
     const rows = draftOf(listIn(data));
-    changedKeys(listIn(before), listIn(after)).forEach(key => {
-      const [was, became] = [listIn(before).get(key), listIn(after).get(key)];
-      if (isSameRow(rows.get(keyNow(key)), became)) {
-        rows.put(keyNow(key), was && bringBack(was));
+    keys.forEach(key => rows.delete(keyIn({ movieAliases }, key)));
+    keys.forEach(key => {
+      const was = listIn(before).get(key);
+      if (was) {
+        rows.set(keyIn({ movieAliases }, key), bringBack(was));
       }
     });
     return rows.rows();
@@ -91,17 +100,17 @@ export function* undo(
     rated.filter(hasSameStars),
     (id): RatingEdit => {
       const was = before.ratings.get(id);
-      const madePrivate =
-        ratingIn(after, id)?.shared && !ratingIn(data, id)?.shared;
+      const added = after.ratings.get(id);
+      const isAsGiven = data.ratings.get(id) === added && !added?.givenAt;
       return was
         ? bringBack(was)
-        : { movieId: idNow(id), remove: madePrivate ? 'deleted' : 'undone' };
+        : { movieId: idNow(id), remove: isAsGiven ? 'undone' : 'deleted' };
     },
   );
   return {
     ...(yield* editRatings({ ...data, movies: movies.rows() }, edits, now)),
-    watchlist: reverted(state => state.watchlist, idNow),
-    hidden: reverted(state => state.hidden, idNow),
+    watchlist: reverted(state => state.watchlist, idIn),
+    hidden: reverted(state => state.hidden, idIn),
     diary: reverted(state => state.diary),
     importMatches: reverted(state => state.importMatches),
     unanswered: unanswered.rows(),

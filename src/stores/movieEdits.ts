@@ -26,8 +26,13 @@ export function createMovieEdits({ ports, data, movies, notices }: Core) {
   const lookUp = async (facts: DraftFacts) =>
     runInSlices((await matcher()).match(facts));
 
-  const unusedId = async (facts: DraftFacts) =>
-    idForNewMovie(facts, await runInSlices((await matcher()).named(facts)));
+  async function unusedId(facts: DraftFacts, ownId?: string) {
+    const named = await runInSlices((await matcher()).named(facts));
+    return idForNewMovie(
+      facts,
+      named.filter(({ id }) => id !== ownId),
+    );
+  }
 
   const outcomeOf = (saved: unknown, id: string): EditOutcome =>
     saved
@@ -81,7 +86,7 @@ export function createMovieEdits({ ports, data, movies, notices }: Core) {
   async function correctApart(movie: Movie, facts: DraftFacts) {
     const id =
       hasNewName(movie, facts) && !isImdbId(movie.id)
-        ? await unusedId(facts)
+        ? await unusedId(facts, movie.id)
         : movie.id;
     const corrected = { ...partialMovie(movie), ...facts, id };
     return move(movie, corrected, false, `Corrected ${facts.title}.`);

@@ -33,9 +33,19 @@ export function* restored(
   }
 
   const profile = restoredProfile(data.profile, snapshot);
-  const edits = listOf(data.ratings)
+  const replaced = listOf(data.ratings).filter(
+    ({ movieId, updatedAt }) =>
+      snapshot.ratings.get(movieId)?.updatedAt !== updatedAt,
+  );
+  const edits = replaced
     .map(({ movieId }): RatingEdit => ({ movieId, remove: 'deleted' }))
-    .concat(listOf(snapshot.ratings));
+    // The new epoch needs a revision for each, changed or not.
+    .concat(
+      listOf(snapshot.ratings).map(rating => ({
+        ...rating,
+        factsChanged: true,
+      })),
+    );
   const movies = yield* safeMovies(snapshot.movies);
   const named = rowsBy(listOf(movies).concat(listOf(data.movies)), 'id');
   return {

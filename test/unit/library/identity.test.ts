@@ -138,3 +138,46 @@ describe('a late Undo', () => {
     expect(libraryOf(phone)).toEqual({});
   });
 });
+
+test.each([
+  ['keeps', phone => phone.library.rate(abel, 1), 1],
+  ['does not bring back', phone => phone.library.removeFromWatchlist(abel), 0],
+])(
+  'undoing an import that brought the IMDb id %s a watchlist entry',
+  async (_, act, entries) => {
+    const phone = await startPhone();
+    await phone.library.addToWatchlist(
+      await addAndRate(phone, facts('Abel', 1986), 2),
+    );
+    await importRows(phone, [`Abel,1986,5,${abel.id}`], true, ['imdbID']);
+    await phone.library.addToWatchlist(abel);
+    await act(phone);
+    await phone.imports.undo();
+    expect(phone.data.get().watchlist.size).toBe(entries);
+  },
+);
+
+test('a movie can be corrected to a name that was joined to it', async () => {
+  const phone = await startPhone();
+  const cain = await addAndRate(phone, facts('Cain', 1986), 2);
+  await phone.search.joinMovies(
+    await addAndRate(phone, facts('Abel', 1986), 3),
+    cain,
+  );
+  expect(await phone.search.correctMovie(cain, facts('Abel', 1986))).toEqual({
+    kind: 'open',
+    movieId: 'abel-1986',
+  });
+});
+
+test('a correction to a name that a private rating has left keeps its sharing', async () => {
+  const phone = await startPhone();
+  const first = await addAndRate(phone, facts('Abel', 1986), 2, false);
+  await phone.search.correctMovie(first, facts('Seth', 1990));
+  const second = await addAndRate(phone, facts('Cain', 1986), 4);
+  await phone.search.correctMovie(second, facts('Abel', 1986));
+  expect(libraryOf(phone)).toEqual({
+    'Seth 1990': '2 private',
+    'Abel 1986': '4 shared',
+  });
+});

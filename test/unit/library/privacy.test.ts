@@ -147,3 +147,27 @@ test.each([
   await erase(phone, peer);
   expect([...phone.disk].join()).not.toContain(peer.peerId);
 });
+
+test('a restore does not share a private rating under its corrected name', async () => {
+  const phone = await startPhone({ alias: 'Ana' });
+  const movie = await addAndRate(phone, northerners, 4);
+  const uncorrected = await exported(phone);
+  await phone.search.correctMovie(movie, facts('Abel', 1986));
+  const corrected = await exported(phone);
+  await restore(phone, uncorrected);
+  await phone.library.setShared([movie.id], false);
+  await restore(phone, corrected);
+  expect(libraryOf(phone)).toEqual({ 'Abel 1986': '4 private' });
+});
+
+test('undoing a join that made a rating private does not share it', async () => {
+  const phone = await startPhone();
+  await phone.library.rate(heat, 1, false);
+  await phone.library.deleteRating(heat.id);
+  await phone.search.joinMovies(
+    await addAndRate(phone, facts('Haet', 1995), 4),
+    heat,
+  );
+  await phone.notice().undo();
+  expect(libraryOf(phone)).toEqual({ 'Haet 1995': '4 private' });
+});

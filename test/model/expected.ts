@@ -83,26 +83,21 @@ export class Expected {
       : [value];
   }
 
-  /** All that the owner has of one film becomes another's. */
+  /** All that the owner has of one film becomes another's, or only gets a new id. */
   move(from, to) {
     this.moves.push([from, to, this.step]);
-    if (from === to) {
-      return;
-    }
     for (const list of LISTS) {
-      const outcomes = this.options(list, from).flatMap(moved =>
+      const moving = this.options(list, from);
+      this.allow(list, from, undefined);
+      const outcomes = moving.flatMap(moved =>
         this.options(list, to).flatMap(met => {
-          if (list === 'rating' && moved && met) {
-            return meet(moved, met);
+          if (list !== 'rating' || !moved) {
+            return [moved ?? met];
           }
-          const only = moved ?? met;
-          return list === 'rating' && only
-            ? [only, ...this.unchosen(to, only)]
-            : [only];
+          return met ? meet(moved, met) : [moved, ...this.unchosen(to, moved)];
         }),
       );
       this.allow(list, to, ...outcomes);
-      this.allow(list, from, undefined);
     }
     if (this.keptPrivate.delete(from)) {
       this.keptPrivate.add(to);
@@ -139,6 +134,8 @@ export class Expected {
       for (const one of [film, ...rating.origins]) {
         if (rating.shared) {
           this.keptPrivate.delete(one);
+          // By name alone, the last word on a namesake is the last word on both.
+          this.keptPrivate.delete(namesakeOf(film));
         } else {
           this.keptPrivate.add(one);
           this.everPrivate.add(one);

@@ -3,20 +3,28 @@ import { isEqual } from 'es-toolkit/predicate';
 import { listOf } from '../../src/lib/rows';
 import { startPhone } from '../support/phone';
 import { reachable } from './expected';
-import { catalogue, filmOf, FILMS, inEdition, SMALL } from './films';
+import {
+  catalogue,
+  filmOf,
+  FILMS,
+  inEdition,
+  listing,
+  namesakeOf,
+  SMALL,
+} from './films';
 
 /** The films under which `holder` may rightly show what a peer sent as `film`. */
 function readings(holder, film) {
-  const links = Object.entries(FILMS).flatMap(([key, { namesakeOf }]) =>
+  const links = Object.keys(FILMS).map(key => {
+    const twin = namesakeOf(key);
     // Namesakes that a catalogue lacks can have one id on two phones.
-    namesakeOf && !FILMS[namesakeOf].editions[SMALL]
-      ? [
-          [key, namesakeOf],
-          [namesakeOf, key],
-        ]
-      : [[key, inEdition(key, holder.edition)]],
-  );
-  return reachable(film, links.concat(holder.calledSame));
+    return twin && !listing(key, SMALL) && !listing(twin, SMALL)
+      ? [key, twin]
+      : [key, inEdition(key, holder.edition)];
+  });
+  // An Undo or a restore may have taken the holder's joins back.
+  const joins = holder.data.movieAliases.size > 0 ? holder.calledSame : [];
+  return reachable(film, links.concat(joins));
 }
 
 export const sharedBy = owner =>
@@ -76,6 +84,15 @@ async function reopensTheSame({ name, phone, edition, data }) {
   );
 }
 
+const sentFacts = movie => [movie?.title, movie?.genres];
+
+const hasOneSource = (holder, film) =>
+  !namesakeOf(film) &&
+  readings(holder, film).length === 1 &&
+  !holder.find(film, ['movies', 'catalogue']) &&
+  holder.data.peerRatings.size === 1 &&
+  holder.data.peerMovieAliases.size === 0;
+
 /** Holds once `holder` has had all that `sender` shares. */
 export function checkDelivered(sender, holder, count) {
   const held = holder.heldFrom(sender);
@@ -97,11 +114,18 @@ export function checkDelivered(sender, holder, count) {
   for (const { film, stars, origins } of shared) {
     const [found, rivals] = [starsFor(film), rivalsOf(film)];
     assert(
-      rivals.length > 0
+      // A namesake's id depends on which of the two was added first.
+      rivals.length > 0 || FILMS[film].namesakeOf
         ? [{ stars }, ...rivals].some(one => found.includes(one.stars))
         : isEqual(found, [stars]),
       `${sender.name} shares ${stars} stars for ${film}, but ${holder.name} holds ${found.join(' and ') || 'none'}.`,
     );
+    if (rivals.length === 0 && hasOneSource(holder, film)) {
+      assert(
+        isEqual(sentFacts(holder.find(film)), sentFacts(sender.find(film))),
+        `${holder.name} has other facts of ${film} than ${sender.name} sends.`,
+      );
+    }
     for (const old of Object.values(sender.delivered[holder.name] ?? {})) {
       const since = sender.expected.moves.filter(move => move[2] > old.sentAt);
       if (

@@ -51,7 +51,9 @@ async function take({ name, operation, args, isDiskFull }, world) {
   }
 
   const everyone = Object.values(world.owners);
-  for (const one of everyone) {
+  for (const one of everyone.filter(
+    it => it === owner || it.checked !== it.data,
+  )) {
     await checkOwner(
       one,
       everyone.filter(other => other !== one),

@@ -25,15 +25,19 @@ export function* randomSteps(owners, seed) {
   for (let step = 0; step < STEPS; step++) {
     const [name, operation] = [one(names), one(operations)];
     const { choose, needsSpace } = OPERATIONS[operation];
-    const { library } = owners[name].expected;
-    const args = choose?.({
+    const owner = owners[name];
+    const { library } = owner.expected;
+    const pick = {
       one,
       film: () => one(films),
       filmOn: (...lists) =>
         one(lists.flatMap(list => Object.keys(library[list]))) ?? one(films),
+      knownFilm: (...among) =>
+        one(films.filter(film => owner.find(film, among))) ?? one(films),
       stars: () => one(STAR_STEPS),
       other: () => one(names.filter(other => other !== name)),
-    });
+    };
+    const args = choose?.(pick, owner.expected);
     yield { name, operation, args, isDiskFull: !needsSpace && random() < 0.04 };
   }
 }

@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import { uniqBy } from 'es-toolkit/array';
+import { uniq, uniqBy } from 'es-toolkit/array';
 import { readDecrypted } from '../../../src/files/backup/readExport';
 import { runInSlices } from '../../../src/lib/task';
 import { exported, importRows, restore } from '../../unit/library/owner';
@@ -39,10 +39,9 @@ export const fileOperations = {
   import: {
     weight: 6,
     choose: pick => ({
-      rows: Array.from({ length: pick.one([1, 1, 2, 3]) }, () => ({
-        film: pick.film(),
-        stars: pick.stars(),
-      })),
+      rows: uniq(Array.from({ length: pick.one([1, 2, 3]) }, pick.film)).map(
+        film => ({ film, stars: pick.stars() }),
+      ),
       withIds: pick.one([true, false]),
       share: pick.one([true, false]),
     }),
@@ -79,9 +78,6 @@ export const fileOperations = {
           const old = expected.library.rating[film];
           const rating = expected.given(film, row.stars, owner.now - 2 * DAY);
           count('an import meets a rating', !!old);
-          if (withIds) {
-            expected.move(film, film);
-          }
           expected.allowToo('watchlist', film, undefined);
           if (!old) {
             rating.shared = share;
@@ -90,6 +86,9 @@ export const fileOperations = {
             expected.allow('rating', film, rating);
           } else if (old.stars !== row.stars && rating.at > old.at - DAY) {
             expected.allowToo('rating', film, rating);
+          }
+          if (withIds) {
+            expected.move(film, film);
           }
         });
     },
@@ -108,7 +107,7 @@ export const fileOperations = {
   },
 
   restore: {
-    weight: 4,
+    weight: 6,
     choose: chooseFile,
     says: ({ age }) => `restores the ${nameOfFile(age)} export`,
     async run(owner, { age }, { count }) {

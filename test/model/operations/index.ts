@@ -2,7 +2,7 @@
  * All that an owner can do. An operation has:
  *
  * - `weight`: how often it is tried.
- * - `choose(pick)`: its arguments, as plain data, so that it can be replayed.
+ * - `choose(pick, expected)`: its arguments, as plain data, so that it can be replayed.
  * - `says(args)`: the step in words, after the owner's name.
  * - `run(owner, args, world)`: acts on the phone, and returns a function that
  *   tells `Expected` what should have happened. That is not called if the disk

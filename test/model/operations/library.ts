@@ -77,11 +77,11 @@ export const libraryOperations = {
   },
 
   share: {
-    weight: 5,
-    choose: pick => ({
-      film: pick.filmOn('rating'),
-      shared: pick.one([true, false, false]),
-    }),
+    weight: 7,
+    choose(pick, { library }) {
+      const film = pick.filmOn('rating');
+      return { film, shared: !library.rating[film]?.shared };
+    },
     says: ({ film, shared }) =>
       `makes ${film} ${shared ? 'shared' : 'private'}`,
     async run(owner, { film, shared }) {

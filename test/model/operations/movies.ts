@@ -1,4 +1,5 @@
 import assert from 'node:assert';
+import { listOf } from '../../../src/lib/rows';
 import { isImdbId } from '../../../src/movies/movieId';
 import { LISTS } from '../expected';
 import { filmOf, FILMS, inEdition } from '../films';
@@ -10,9 +11,10 @@ function uncatalogued(owner, film, among) {
   return movie?.fetchedAt === null ? movie : undefined;
 }
 
-/** A join fills in a missing director, and so would turn a film into its namesake. */
+/** A join fills in a missing director, which would make the target a third film. */
 const wouldDisguise = (film, target) =>
-  FILMS[film].namesakeOf && target && !target.director;
+  target?.director === '' &&
+  FILMS[film].facts.director !== FILMS[filmOf(target)].facts.director;
 
 function expectMove(owner, from, to, count) {
   const { rating } = owner.expected.library;
@@ -45,11 +47,9 @@ export const movieOperations = {
       }
       const meant = inEdition(to, owner.edition);
       const other = film !== to && owner.find(meant, ['movies', 'catalogue']);
-      // An IMDb id says which film it is, whatever it is then called.
-      if (
-        (isImdbId(movie.id) && film !== to && !other) ||
-        wouldDisguise(film, other)
-      ) {
+      // A movie keeps an IMDb id, or the mark of a namesake, whatever facts it is given.
+      const keepsId = isImdbId(movie.id) || FILMS[film].namesakeOf === to;
+      if ((keepsId && film !== to && !other) || wouldDisguise(film, other)) {
         return;
       }
       const { facts } = FILMS[to];
@@ -76,8 +76,11 @@ export const movieOperations = {
   },
 
   join: {
-    weight: 2,
-    choose: pick => ({ film: pick.film(), to: pick.film() }),
+    weight: 5,
+    choose: pick => ({
+      film: pick.knownFilm('movies', 'peerMovies'),
+      to: pick.knownFilm('movies', 'catalogue'),
+    }),
     says: ({ film, to }) => `says that ${film} is the same movie as ${to}`,
     async run(owner, { film, to }, { count }) {
       const movie = uncatalogued(owner, film);
@@ -85,6 +88,10 @@ export const movieOperations = {
       if (movie && target && film !== to && !wouldDisguise(film, target)) {
         await owner.phone.search.joinMovies(movie, target);
         return () => {
+          assert(
+            listOf(owner.data.peerRatings).every(held => !held.has(movie.id)),
+            `A peer's rating has stayed on ${film}.`,
+          );
           expectMove(owner, film, to, count);
           owner.calledSame.push([film, to]);
         };

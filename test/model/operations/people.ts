@@ -47,10 +47,14 @@ const holdsNothing = (holder, other) =>
 
 export const peopleOperations = {
   exchange: {
-    weight: 7,
+    weight: 6,
     choose: chooseOther,
     says: ({ other }) => `exchanges with ${other}`,
     async run(owner, { other }, { owners, count }) {
+      // A handshake takes longer than twenty other steps.
+      if (owner.data.movies.size + owners[other].data.movies.size === 0) {
+        return;
+      }
       const sessions = await meet(owner, owners[other], count);
       return () =>
         sessions.forEach(({ state, error }) =>

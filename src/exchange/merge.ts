@@ -7,10 +7,13 @@ import type { Movie } from '../model/movie';
 import type { ExchangeSession, Peer, PeerRating } from '../model/people';
 import { hasSameSentFacts, partialMovie } from '../movies/movie';
 import {
+  heldAsOne,
   joinPeerMovies,
   placed,
   placeOf,
   sentIdOf,
+  versionsApartFrom,
+  versionsOf,
 } from '../people/peerMovies';
 import { ratingsOf } from '../people/ratingsOf';
 import { fail } from './channel/channelError';
@@ -96,18 +99,13 @@ function* updatedPeer(
   };
 }
 
-function ratingSentAs(
-  data: Data,
-  held: Pick<Rows<PeerRating>, 'get'>,
-  id: string,
-) {
-  const rating = held.get(placeOf(data.peerMovieAliases, id));
-  return rating && sentIdOf(rating) === id ? rating : undefined;
-}
-
 const isRatedAs = (data: Data, id: string, apartFrom?: Rows<PeerRating>) =>
   listOf(data.peerRatings).some(
-    held => held !== apartFrom && ratingSentAs(data, held, id),
+    held =>
+      held !== apartFrom &&
+      versionsOf(held.get(placeOf(data.peerMovieAliases, id))).some(
+        rating => sentIdOf(rating) === id,
+      ),
   );
 
 /** A peer may correct the facts of a movie that nobody else has sent. */
@@ -141,20 +139,21 @@ function* upsert(
   const held = draftOf(before);
   const updated = new Set<string>();
 
-  formerIds
-    .flatMap(id => ratingSentAs(data, before, id) ?? [])
-    .forEach(({ movieId }) => held.delete(movieId));
+  formerIds.forEach(id => {
+    const movieId = placeOf(data.peerMovieAliases, id);
+    held.put(movieId, heldAsOne(versionsApartFrom(id, held.get(movieId))));
+  });
 
   yield* eachInSteps(ratings, ({ movie, stars, updatedAt }) => {
     const movieId = placeOf(data.peerMovieAliases, movie.id);
     const old = held.get(movieId);
     const isUnsound = isFarAhead(updatedAt, now);
-    if (
+    const isOutranked =
       old &&
       (isUnsound || isFarAhead(old.peerUpdatedAt, now)
         ? stars === old.stars
-        : updatedAt <= old.peerUpdatedAt)
-    ) {
+        : updatedAt <= old.peerUpdatedAt);
+    if (isOutranked && sentIdOf(old) === movie.id) {
       return;
     }
     const previous = before.get(movieId);
@@ -166,8 +165,13 @@ function* upsert(
       stars,
       peerUpdatedAt: isUnsound ? now - CLOCK_SKEW_MS : updatedAt,
     };
-    held.set(movieId, placed(rating, data.peerMovieAliases, movie.id));
-    if (previous && previous.stars !== stars) {
+    const sent = [placed(rating, data.peerMovieAliases, movie.id)];
+    const others = versionsApartFrom(movie.id, old);
+    held.put(
+      movieId,
+      heldAsOne(isOutranked ? others.concat(sent) : sent.concat(others)),
+    );
+    if (previous && previous.stars !== held.get(movieId)!.stars) {
       updated.add(movieId);
     } else {
       // Two of their rows can be one movie here, and the second can undo the first.

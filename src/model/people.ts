@@ -20,8 +20,7 @@ export const peerSchema = z.object({
 });
 export type Peer = z.infer<typeof peerSchema>;
 
-/** Held under its peer's ID. */
-export const peerRatingSchema = z.object({
+const receivedRatingSchema = z.object({
   movieId: id,
   stars: starsSchema,
   peerUpdatedAt: instant,
@@ -30,6 +29,12 @@ export const peerRatingSchema = z.object({
   sentAs: id.optional(),
   /** What these stars replaced. */
   previousStars: starsSchema.optional(),
+});
+
+/** Held under its peer's ID. */
+export const peerRatingSchema = receivedRatingSchema.extend({
+  /** Their earlier ratings under other ids of this movie, in case the ids part again. */
+  outranked: z.array(receivedRatingSchema).optional(),
 });
 export type PeerRating = z.infer<typeof peerRatingSchema>;
 

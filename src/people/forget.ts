@@ -2,7 +2,7 @@ import { without } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
 import type { CollectedData } from '../model/data';
 import { mapRows, rowsWhere, withoutRow, withRow } from '../lib/rows';
-import { sentIdOf } from './peerMovies';
+import { sentIdOf, versionsOf } from './peerMovies';
 
 /**
  * Deletes a peer's ratings and whatever would still betray them: the movies
@@ -17,7 +17,9 @@ export function forgetPeer(
   const peerRatings = withoutRow(data.peerRatings, peerId);
   const stillRated = new Set<string>();
   peerRatings.forEach(ratings =>
-    ratings.forEach(rating => stillRated.add(sentIdOf(rating))),
+    ratings.forEach(held =>
+      versionsOf(held).forEach(rating => stillRated.add(sentIdOf(rating))),
+    ),
   );
   const peer = meetingsToo ? undefined : data.peers.get(peerId);
   return {

@@ -1,4 +1,6 @@
 /** Which of this phone's movies each of a peer's ids means. */
+import { compact, uniq } from 'es-toolkit/array';
+import { omit } from 'es-toolkit/object';
 import { changedKeys, draftOf, listOf, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
 import type { Data } from '../model/data';
@@ -39,6 +41,20 @@ export function placed(
   return rating;
 }
 
+/** A held rating and those that it outranks, the latest first. */
+export const versionsOf = (held?: PeerRating): PeerRating[] =>
+  held?.outranked
+    ? [omit(held, ['outranked']), ...held.outranked]
+    : compact([held]);
+
+export const heldAsOne = (versions: PeerRating[]) =>
+  versions.length > 1
+    ? { ...versions[0]!, outranked: versions.slice(1) }
+    : versions[0];
+
+export const versionsApartFrom = (sentId: string, held?: PeerRating) =>
+  versionsOf(held).filter(version => sentIdOf(version) !== sentId);
+
 /**
  * Works the aliases out afresh, and moves peers' ratings to match. So a peer's
  * word never changes the owner's movie, and a correction or a larger catalogue
@@ -73,23 +89,23 @@ export function* joinPeerMovies(
     }
   });
   const aliases = draft.rows();
-  const movedIds = changedKeys(before, aliases);
+  const oldPlaces = uniq(
+    changedKeys(before, aliases).map(id => placeOf(before, id)),
+  );
 
   const peerRatings = draftOf(data.peerRatings);
-  for (const [peerId, held] of movedIds.length > 0 ? data.peerRatings : []) {
-    const moving = movedIds.flatMap(id => {
-      const rating = held.get(placeOf(before, id));
-      return rating && sentIdOf(rating) === id ? rating : [];
-    });
+  for (const [peerId, held] of oldPlaces.length > 0 ? data.peerRatings : []) {
     const ratings = draftOf(held);
-    moving.forEach(({ movieId }) => ratings.delete(movieId));
-    moving.forEach(old => {
-      const rating = placed(old, aliases, sentIdOf(old));
-      const met = ratings.get(rating.movieId);
-      if (!met || met.peerUpdatedAt < rating.peerUpdatedAt) {
-        ratings.set(rating.movieId, rating);
-      }
-    });
+    oldPlaces.forEach(ratings.delete);
+    oldPlaces
+      .flatMap(id => versionsOf(held.get(id)))
+      .forEach(old => {
+        const rating = placed(old, aliases, sentIdOf(old));
+        const versions = versionsOf(ratings.get(rating.movieId))
+          .concat(rating)
+          .sort((a, b) => b.peerUpdatedAt - a.peerUpdatedAt);
+        ratings.put(rating.movieId, heldAsOne(versions));
+      });
     peerRatings.set(peerId, ratings.rows());
     yield;
   }

@@ -60,6 +60,19 @@ describe('a peer ends with the present stars, once', () => {
     expect(heldBy(bo, ana)).toEqual({ 'Abel 1986': 2 });
   });
 
+  test('for two films that were joined and have parted again', async () => {
+    const { ana, bo } = await anaAndBo();
+    await ana.library.rate(abel, 4);
+    await ana.library.rate(heat, 2);
+    await swap(ana, bo);
+    await bo.search.joinMovies(abel, heat);
+    const { undo } = bo.notice();
+    await swap(ana, bo);
+    expect(heldBy(bo, ana)).toEqual({ 'Heat 1995': 2 });
+    await undo();
+    expect(heldBy(bo, ana)).toEqual({ 'Abel 1986': 4, 'Heat 1995': 2 });
+  });
+
   test('after a correction away from an IMDb id', async () => {
     const { ana, bo } = await anaAndBo();
     await ana.library.rate(abel, 4);
@@ -143,16 +156,16 @@ test.each([
   ['keeps', phone => phone.library.rate(abel, 1), 1],
   ['does not bring back', phone => phone.library.removeFromWatchlist(abel), 0],
 ])(
-  'undoing an import that brought the IMDb id %s a watchlist entry',
+  'undoing stars that brought the IMDb id %s a watchlist entry',
   async (_, act, entries) => {
     const phone = await startPhone();
     await phone.library.addToWatchlist(
       await addAndRate(phone, facts('Abel', 1986), 2),
     );
-    await importRows(phone, [`Abel,1986,5,${abel.id}`], true, ['imdbID']);
-    await phone.library.addToWatchlist(abel);
+    await phone.library.rate(abel, 5);
+    const { undo } = phone.notice();
     await act(phone);
-    await phone.imports.undo();
+    await undo();
     expect(phone.data.get().watchlist.size).toBe(entries);
   },
 );

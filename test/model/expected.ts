@@ -37,6 +37,8 @@ export class Expected {
   /** Films, and ratings by their `origins`, that were private when last seen. */
   keptPrivate = new Set();
   everPrivate = new Set();
+  /** The origins of ratings that the owner made private, rather than an import. */
+  chosenPrivate = new Set();
   allowed = new Map();
 
   allow(list, film, ...values) {

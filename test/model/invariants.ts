@@ -41,8 +41,22 @@ export async function checkOwner(owner, others) {
   );
   if (owner.checked !== owner.data) {
     owner.checked = owner.data;
+    offersToShareOnlyImports(owner);
     holdsOnlyWhatWasShared(owner, others);
     await reopensTheSame(owner);
+  }
+}
+
+/** One tap shares every rating that is private only because it was imported. */
+function offersToShareOnlyImports(owner) {
+  const { library, chosenPrivate } = owner.expected;
+  for (const { movieId, privateByDefault } of listOf(owner.data.ratings)) {
+    const film = owner.filmAt(movieId);
+    assert(
+      !privateByDefault ||
+        !library.rating[film].origins.some(one => chosenPrivate.has(one)),
+      `${owner.name} chose to keep ${film} private, yet it counts as undecided.`,
+    );
   }
 }
 

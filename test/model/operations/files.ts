@@ -15,7 +15,8 @@ function isPlain(owner, film, withIds) {
   const twin = namesakeOf(film);
   return (
     !owner.calledSame.some(([from]) => from === film || from === twin) &&
-    (withIds ? id : !isTypo && !original && !(twin && owner.find(twin)))
+    (withIds ? id : !isTypo && !original) &&
+    (!owner.find(twin) || (withIds && listing(film, owner.edition)))
   );
 }
 

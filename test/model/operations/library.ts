@@ -28,6 +28,13 @@ export async function open(owner, film) {
   return movie && filmOf(movie) === film ? movie : undefined;
 }
 
+function expectChosen(expected, film, rating) {
+  expected.allow('rating', film, rating);
+  if (!rating.shared) {
+    rating.origins.forEach(origin => expected.chosenPrivate.add(origin));
+  }
+}
+
 const listing = (list, says, act, value) => ({
   weight: 1,
   choose: pick => ({ film: value ? pick.film() : pick.filmOn(list) }),
@@ -70,7 +77,7 @@ export const libraryOperations = {
           );
           expected.allow('rating', film, ...expected.unchosen(film, rating));
         } else {
-          expected.allow('rating', film, { ...rating, shared: share });
+          expectChosen(expected, film, { ...rating, shared: share });
         }
       };
     },
@@ -88,8 +95,7 @@ export const libraryOperations = {
       const rating = owner.expected.library.rating[film];
       if (rating && rating.shared !== shared) {
         await owner.phone.library.setShared([owner.find(film).id], shared);
-        return expected =>
-          expected.allow('rating', film, { ...rating, shared });
+        return expected => expectChosen(expected, film, { ...rating, shared });
       }
     },
   },

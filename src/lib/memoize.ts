@@ -16,15 +16,40 @@ export function memoizeWeak<Key extends object, Value>(
   };
 }
 
-/** `memoizeWeak`, for long work. A task that is cancelled leaves nothing behind. */
-export function memoizeWeakTask<Key extends object, Value>(
-  compute: (key: Key) => Task<Value>,
-): (key: Key) => Task<Value> {
-  const results = new WeakMap<Key, Value>();
-  return function* (key) {
-    const result = results.get(key) ?? (yield* compute(key));
-    results.set(key, result);
-    return result;
+/**
+ * `memoizeWeak`, for long work. A change in any further argument replaces the
+ * result. Callers share one task, so each carries on where another has got to.
+ */
+export function memoizeWeakTask<Args extends [object, ...unknown[]], Value>(
+  compute: (...args: Args) => Task<Value>,
+): (...args: Args) => Task<Value> {
+  interface Call {
+    args: Args;
+    task: Task<Value>;
+    step?: IteratorResult<number | void, Value>;
+  }
+  const calls = new WeakMap<object, Call>();
+
+  function advance(call: Call) {
+    try {
+      return (call.step = call.step?.done ? call.step : call.task.next());
+    } catch (error) {
+      call.task = compute(...call.args);
+      throw error;
+    }
+  }
+
+  return function* (...args) {
+    let call = calls.get(args[0]);
+    if (!call?.args.every((arg, at) => arg === args[at])) {
+      call = { args, task: compute(...args) };
+      calls.set(args[0], call);
+    }
+    let step = advance(call);
+    for (; !step.done; step = advance(call)) {
+      yield step.value;
+    }
+    return step.value;
   };
 }
 

@@ -44,18 +44,18 @@ export function App({ foyer }: { foyer: Foyer }) {
 }
 
 function Opened() {
-  const { data, movies } = useFoyer();
+  const { data, recommendations } = useFoyer();
   const ready = useStore(data.state, state => state.data !== null);
   const trouble = useStore(data.state, state => state.trouble);
   const settled = useCollectedReady();
 
-  // Last of all, so that the catalogue never delays the first screen.
+  // Last of all, so that reading the catalogue never delays the first screen.
   useEffect(() => {
     const frame = requestAnimationFrame(
-      () => settled && movies.loadCatalogue(),
+      () => settled && recommendations.warmUp(),
     );
     return () => cancelAnimationFrame(frame);
-  }, [settled, movies]);
+  }, [settled, recommendations]);
 
   if (trouble) {
     return <RecoveryScreen cause={trouble} onRetry={data.reopen} />;

@@ -21,8 +21,7 @@ export function newOwner(now: number, saved?: Partial<OwnData>): OwnData {
       alias: '',
       defaultShare: isFresh,
       captureLocation: isFresh,
-      // The one algorithm that works before anyone has been met.
-      algorithm: 'content',
+      algorithm: 'forYou',
       diagnosticsOptIn: false,
       mapStyle: null,
       createdAt: now,

@@ -67,9 +67,14 @@ const matches = memoizeWeak((mine: StarsByMovie) =>
 export const tasteMatch = (mine: StarsByMovie, theirs: StarsByMovie) =>
   matches(mine)(theirs);
 
+const MOSTLY_AGREE = 70;
+
+export const ratesAlike = (match: TasteMatch) =>
+  match.kind === 'scored' && match.percent >= MOSTLY_AGREE;
+
 const VERDICTS = [
   [85, 'Kindred spirits'],
-  [70, 'You mostly agree'],
+  [MOSTLY_AGREE, 'You mostly agree'],
   [58, 'Some common ground'],
   [42, 'Hit and miss'],
   [0, 'Opposite tastes'],

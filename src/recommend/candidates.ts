@@ -1,41 +1,110 @@
+/** Which movies may be suggested. */
+import { memoize } from 'es-toolkit/function';
+import { memoizeWeak } from '../lib/memoize';
 import type { Task } from '../lib/task';
+import { seenMovies } from '../library/diary';
+import { emptyLibrary } from '../model/data';
+import type { Movie } from '../model/movie';
+import { createMatcher } from '../movies/matcher/matcher';
 import { isImdbId, isKeptApart } from '../movies/movieId';
 import { namesakes } from '../movies/titleIndex';
-import { eachColumn, mapColumns } from './columns';
-import type { Corpus, Sources } from './corpus';
+import { likedFrom, type Rater } from './features/raters';
+import type { Trainset } from './features/trainset';
+import type { Sources } from './inputs';
+
+type Test = (item: number) => boolean;
 
 /**
- * Which movies may be suggested: none that `isRuledOut`. A movie that could be
- * either of two namesakes is never suggested, and its rating rules out both.
+ * What the owner has seen or ruled out. A movie with no IMDb id may be any with
+ * a near title and year, so it stands for them all, and is not suggested itself.
  */
-export function* openMovies(
-  corpus: Corpus,
-  { catalogue, peerMovies }: Sources,
-  isRuledOut: (movieId: string) => boolean,
-): Task<(column: number) => boolean> {
-  const { movies } = corpus;
-  const derived: number[] = [];
-  yield* eachColumn(
-    corpus,
-    column => isImdbId(movies[column]!.id) || derived.push(column),
-  );
+export function* exclusionsOf(
+  trainset: Trainset,
+  sources: Sources,
+): Task<{ isSeen: Test; isRuledOut: Test }> {
+  const { movies, owner, itemOf } = trainset;
+  const seen = new Uint8Array(movies.length);
+  const ruledOut = new Uint8Array(movies.length);
+  owner.items.forEach(item => (seen[item] = 1));
+  seenMovies(sources.diary).forEach(id => (seen[itemOf(id) ?? -1] = 1));
+  sources.hidden.forEach((_, id) => (ruledOut[itemOf(id) ?? -1] = 1));
 
-  const closed = new Set<string>();
-  for (const { id, title, year } of derived.map(column => movies[column]!)) {
-    for (const known of isKeptApart(id) ? [] : [catalogue, peerMovies]) {
-      (yield* namesakes(known, title, year))
-        .filter(
-          other =>
-            isImdbId(other.id) && corpus.index.canonicalId(other.id) !== id,
-        )
-        .forEach(other => closed.add(isRuledOut(id) ? other.id : id));
+  const lookalikesOf = lookalikeFinder(sources);
+  for (let item = sources.catalogue.size; item < movies.length; item++) {
+    const { id } = movies[item]!;
+    if (!isImdbId(id) && !isKeptApart(id)) {
+      const others = yield* lookalikesOf(movies[item]!);
+      others.forEach(other => {
+        seen[itemOf(other.id) ?? -1]! |= seen[item]!;
+        ruledOut[itemOf(other.id) ?? -1]! |= ruledOut[item]!;
+      });
+      ruledOut[item]! |= Number(others.length > 0);
+      yield;
     }
-    yield;
   }
-
-  const open = yield* mapColumns(corpus, column => {
-    const { id } = movies[column]!;
-    return closed.has(id) || isRuledOut(id) ? 0 : 1;
-  });
-  return column => open[column] === 1;
+  return {
+    isSeen: item => seen[item] === 1,
+    isRuledOut: item => ruledOut[item] === 1,
+  };
 }
+
+/** By catalogue, then by movie. The matcher's indexes are slow to build, and are not kept. */
+const knownMatches = memoizeWeak(
+  (_: Sources['catalogue']) => new WeakMap<Movie, Movie[]>(),
+);
+
+function lookalikeFinder({ catalogue, peerMovies }: Sources) {
+  const known = knownMatches(catalogue);
+  const { match } = createMatcher(catalogue, emptyLibrary);
+  return function* (movie: Movie): Task<Movie[]> {
+    const listed = known.get(movie) ?? (yield* match(movie)).movies;
+    known.set(movie, listed);
+    const sent = yield* namesakes(peerMovies, movie.title, movie.year);
+    return listed.concat(sent.filter(({ id }) => isImdbId(id)));
+  };
+}
+
+const FEATURE_MINUTES = { least: 40, most: 260 };
+
+/** Undefined for a feature. */
+export function formatOf({
+  runtime = FEATURE_MINUTES.least,
+  audiences = [],
+}: Movie) {
+  if (runtime < FEATURE_MINUTES.least || audiences.includes('short')) {
+    return 'short';
+  }
+  return runtime > FEATURE_MINUTES.most
+    ? 'serial'
+    : audiences.find(one => one === 'standup' || one === 'concert');
+}
+
+/**
+ * Leaves out what is known only from its announcement, and shorts, specials
+ * and mini-series unless each of `people` has liked one.
+ */
+export function suitableFor(
+  trainset: Trainset,
+  people: readonly Rater[],
+): Test {
+  const { movies, raterCounts } = trainset;
+  const isWelcome = memoize((format: string) =>
+    people.every(person =>
+      person.items.some(
+        (item, at) =>
+          person.stars[at]! >= likedFrom(person) &&
+          formatOf(movies[item]!) === format,
+      ),
+    ),
+  );
+  return item => {
+    const movie = movies[item]!;
+    const format = formatOf(movie);
+    const isAnnounced = !!movie.axes && !movie.runtime && !raterCounts[item];
+    return !isAnnounced && (!format || isWelcome(format));
+  };
+}
+
+/** A movie that came from a peer, and is not in the catalogue, has only its genres. */
+export const hasCredits = ({ movies, catalogue }: Trainset, item: number) =>
+  item < catalogue.movies.length || movies[item]!.director !== '';

@@ -1,31 +1,46 @@
 import { hashOf } from '../lib/random';
 import { listOf, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
-import type { Sources } from './corpus';
+import type { Data } from '../model/data';
+import type { Movie } from '../model/movie';
+
+export const INPUTS = [
+  'ratings',
+  'watchlist',
+  'hidden',
+  'diary',
+  'movies',
+  'peers',
+  'peerRatings',
+  'peerMovies',
+] as const;
+
+type Inputs = Pick<Data, (typeof INPUTS)[number]>;
+
+/** All that recommendations are made from. */
+export type Sources = Inputs & { catalogue: Rows<Movie> };
 
 /**
- * A digest that changes when a list's inputs do. It is made of sums, so the
- * order of the rows does not matter.
+ * A digest that changes when a list would be wrong. It is made of sums, so the
+ * order of the rows does not matter. Saving a pick leaves its list current.
  */
-export function* digestInputs({
-  ratings,
-  hidden,
-  diary,
-  peerRatings,
-}: Pick<
-  Sources,
-  'ratings' | 'hidden' | 'diary' | 'peerRatings'
->): Task<string> {
+export function* digestInputs(data: Inputs): Task<string> {
   let sum = 0;
-  const add = (value: number) => (sum = (sum + (value >>> 0)) >>> 0);
+  const add = (text: string) => (sum = (sum + hashOf(text)) >>> 0);
 
-  yield* eachInSteps(listOf(ratings), ({ movieId, stars }) =>
-    add(hashOf(`${stars} ${movieId}`)),
+  yield* eachInSteps(listOf(data.ratings), ({ movieId, stars }) =>
+    add(`${stars} ${movieId}`),
   );
-  yield* eachInSteps(listOf(hidden), ({ movieId }) => add(hashOf(movieId)));
-  yield* eachInSteps(listOf(diary), ({ movieId }) => add(hashOf(movieId)));
-  for (const [peerId, theirs] of peerRatings) {
-    add(hashOf(`${versionOf(theirs)} ${peerId}`));
+  yield* eachInSteps(listOf(data.hidden), ({ movieId }) => add(movieId));
+  yield* eachInSteps(listOf(data.diary), ({ movieId }) => add(movieId));
+  yield* eachInSteps(listOf(data.movies), movie => {
+    if (movie.fetchedAt === null && data.ratings.has(movie.id)) {
+      const { title, year, genres, director, actors } = movie;
+      add([title, year, genres, director, actors].join());
+    }
+  });
+  for (const [peerId, theirs] of data.peerRatings) {
+    add(`${versionOf(theirs)} ${peerId} ${data.peers.get(peerId)?.alias}`);
     yield;
   }
   return sum.toString(36);

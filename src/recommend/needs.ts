@@ -1,6 +1,7 @@
 import type { Algorithm } from '../model/runs';
 import { listOf } from '../lib/rows';
-import type { Sources } from './corpus';
+import { ALGORITHMS } from './algorithms';
+import type { Sources } from './inputs';
 
 export const MIN_RATINGS = 5;
 
@@ -18,7 +19,7 @@ export function shortfallOf(
 ): Shortfall | null {
   const ratings = Math.max(0, MIN_RATINGS - data.ratings.size);
   const peer =
-    algorithm !== 'content' &&
+    ALGORITHMS[algorithm].needsPeer &&
     listOf(data.peerRatings).every(theirs => theirs.size === 0);
   return ratings > 0 || peer ? { ratings, peer } : null;
 }

@@ -1,92 +1,101 @@
-import type { Algorithm, RecommendationRun } from '../model/runs';
-import type { Task } from '../lib/task';
-import { seenMovies } from '../library/diary';
-import { openMovies } from './candidates';
-import { bestColumns, type ByColumn } from './columns';
-import { content } from './content';
-import { gather, type Corpus, type Sources } from './corpus';
-import { weighEvidence } from './evidence';
-import { factorization } from './factorization';
-import { digestInputs } from './inputs';
-import { becauseOfEvidence, PASS_STARS } from './opinions';
-import type { Prediction, Predictor } from './predictor';
-import { LIST_LENGTH, shortlist } from './shortlist';
-import { userBased } from './userBased';
+/** The pipeline: features, candidates, a predictor, ranking, reasons. */
+import { eachInSteps, type Task } from '../lib/task';
+import type { RecommendationRun, Suggestion } from '../model/runs';
+import { matchesFilter, NO_FILTER, type MovieFilter } from '../movies/filter';
+import { ALGORITHMS } from './algorithms';
+import { exclusionsOf, hasCredits, suitableFor } from './candidates';
+import { trainsetOf } from './features/trainset';
+import type { Sources } from './inputs';
+import { fit } from './predictors/predictor';
+import { listsOver } from './ranking/lists';
+import { rankOf } from './ranking/ranker';
+import { LIST_LENGTH } from './ranking/shortlist';
+import { explainer } from './reasons/explain';
+import { sentenceFor } from './reasons/reason';
 
 export type Request = Pick<RecommendationRun, 'algorithm' | 'candidates'>;
-export type Suggestion = RecommendationRun['items'][number];
-type Suggestions = Pick<RecommendationRun, 'items' | 'inputs' | 'peerIds'>;
+export type Suggestions = Pick<
+  RecommendationRun,
+  'items' | 'lovedIds' | 'peerIds'
+>;
 
-/** `say` is what a unit of the algorithm's lift is worth, beside the evidence. */
-const ALGORITHMS: Record<Algorithm, { predict: Predictor; say: number }> = {
-  ucf: { predict: userBased, say: 0.7 },
-  content: { predict: content, say: 1.2 },
-  mf: { predict: factorization, say: 0.7 },
-};
+/** Does ahead of time the work that every list shares, most of it once for each catalogue. */
+export function* warmUp(sources: Sources): Task<void> {
+  const trainset = yield* trainsetOf(sources);
+  yield* rankOf(trainset);
+  yield* exclusionsOf(trainset, sources);
+}
 
 /** The list to show. Ask only if `shortfallOf` finds nothing lacking. */
 export function* recommend(
   sources: Sources,
-  { algorithm, candidates }: Request,
+  request: Request,
+  filter?: MovieFilter,
 ): Task<Suggestions> {
-  const { predict, say } = ALGORITHMS[algorithm];
-  const corpus = yield* gather(sources);
-  const prediction = yield* predict(corpus, corpus.table.owner);
-  const { score, lift } = prediction;
-  const seen = seenMovies(sources.diary);
-  const isOpen = yield* openMovies(
-    corpus,
+  const { trainset, prediction, picks, loved } = yield* pickItems(
     sources,
-    id => sources.ratings.has(id) || sources.hidden.has(id) || seen.has(id),
+    request,
+    filter,
   );
-  const evidence = yield* weighEvidence(corpus, isOpen);
+  const { movies, peers, raterCounts } = trainset;
+  const explain = yield* explainer(trainset, sources);
+  const kinds = ALGORITHMS[request.algorithm].reasons;
 
-  const support: ByColumn = column =>
-    !isOpen(column) || corpus.average(column) < PASS_STARS
-      ? NaN
-      : evidence[column]! + say * lift(column);
-
-  const likedButUnscored: ByColumn = column =>
-    Number.isNaN(score(column)) && corpus.average(column) >= PASS_STARS
-      ? evidence[column]!
-      : NaN;
-
-  function* top(count: number, valueOf: ByColumn): Task<number[]> {
-    const best = yield* bestColumns(corpus, count, column =>
-      isOpen(column) ? valueOf(column) : NaN,
-    );
-    return best.map(({ column }) => column);
+  function suggest(item: number): Suggestion {
+    const score = prediction.score(item);
+    const isScored = !Number.isNaN(score);
+    const among = isScored ? prediction.neighbourIds : undefined;
+    return {
+      movieId: movies[item]!.id,
+      score: isScored ? score : null,
+      reason: sentenceFor(explain(item, { kinds, among })),
+      raters: raterCounts[item] ?? 0,
+    };
   }
-
-  const picks =
-    candidates === 'safeBets'
-      ? yield* shortlist(corpus, support, score)
-      : yield* top(LIST_LENGTH, score);
-  const room = algorithm === 'ucf' ? LIST_LENGTH - picks.length : 0;
-  const rest = room > 0 ? yield* top(room, likedButUnscored) : [];
-
+  const items: Suggestion[] = [];
+  yield* eachInSteps(picks, item => items.push(suggest(item)), 4);
   return {
-    items: yield* explain(corpus, prediction, [...picks, ...rest]),
-    inputs: yield* digestInputs(sources),
-    peerIds: corpus.table.peers.map(peer => peer.peerId),
+    items,
+    lovedIds: loved.map(item => movies[item]!.id),
+    peerIds: peers.map(({ peerId }) => peerId),
   };
 }
 
-function* explain(
-  corpus: Corpus,
-  { score, because }: Prediction,
-  columns: number[],
-): Task<Suggestion[]> {
-  const items: Suggestion[] = [];
-  for (const column of columns) {
-    const scored = !Number.isNaN(score(column));
-    items.push({
-      movieId: corpus.movies[column]!.id,
-      score: scored ? score(column) : null,
-      reason: (scored && because(column)) || becauseOfEvidence(corpus, column),
-      raters: corpus.raters(column),
-    });
-    yield;
+/** Every stage but the reasons. */
+export function* pickItems(
+  sources: Sources,
+  { algorithm, candidates }: Request,
+  filter = NO_FILTER,
+) {
+  const { predictor, liftWeight, needsCredits, fallback } =
+    ALGORITHMS[algorithm];
+
+  const trainset = yield* trainsetOf(sources);
+  const { movies, owner } = trainset;
+
+  const { isSeen, isRuledOut } = yield* exclusionsOf(trainset, sources);
+  const onlyCredited = needsCredits && sources.catalogue.size > LIST_LENGTH;
+  const lists = listsOver(trainset, {
+    isOpen: item =>
+      !isSeen(item) &&
+      !isRuledOut(item) &&
+      matchesFilter(filter, movies[item]!) &&
+      (!onlyCredited || hasCredits(trainset, item)),
+    isSuitable: suitableFor(trainset, [owner]),
+    isSeen,
+    isOnWatchlist: item => sources.watchlist.has(movies[item]!.id),
+  });
+
+  const prediction = yield* fit(predictor, trainset);
+
+  const picks = yield* liftWeight
+    ? lists[candidates](prediction, liftWeight)
+    : lists.forYou();
+  const room = LIST_LENGTH - picks.length;
+  if (fallback && room > 0) {
+    const isUnscored = (item: number) => Number.isNaN(prediction.score(item));
+    picks.push(...(yield* lists[fallback](room, isUnscored)));
   }
-  return items;
+  const loved = liftWeight ? [] : yield* lists.lovedByPeers(picks);
+  return { trainset, prediction, picks, loved };
 }

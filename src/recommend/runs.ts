@@ -20,14 +20,14 @@ export const latestRun = (
   );
 
 /** A list names people and their stars, so it must not outlive their ratings. */
-export const keepRun = (
-  { runs, peerRatings }: Data,
-  run: RecommendationRun,
-): Partial<Data> =>
-  run.peerIds.every(peerId => peerRatings.get(peerId)?.size)
+export const holdsPeersOf = ({ peerRatings }: Data, run: RecommendationRun) =>
+  run.peerIds.every(peerId => peerRatings.get(peerId)?.size);
+
+export const keepRun = (data: Data, run: RecommendationRun): Partial<Data> =>
+  holdsPeersOf(data, run)
     ? {
         runs: withRow(
-          rowsWhere(runs, other => !answers(other, run)),
+          rowsWhere(data.runs, other => !answers(other, run)),
           run.id,
           run,
         ),

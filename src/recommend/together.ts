@@ -1,143 +1,145 @@
 /**
- * Movies for a group. A movie's appeal to each person runs from −1 to 1:
+ * Movies for a group. Each member's stars are their own, or else predicted. The
+ * group's score is the lowest of those (least misery) or their mean, and
  *
- *   content cosine + factorization lift ÷ 2   if they have not rated it
- *   (stars − 3) ÷ 2                           if they have
- *
- * Both predictors measure against the person's own mean, so that a hard marker
- * is not always the least happy. One that cannot score the movie counts as 0.
+ *   support = 3·score + 0.6·taste + 0.2·popularity
  */
-import { clamp } from 'es-toolkit/math';
+import { mean } from 'es-toolkit/math';
+import { memoizeWeakTask } from '../lib/memoize';
+import { mapInSteps, type Task } from '../lib/task';
 import type { Movie } from '../model/movie';
-import type { Task } from '../lib/task';
-import { seenMovies } from '../library/diary';
-import { openMovies } from './candidates';
-import { eachColumn, mapColumns, starsByColumn } from './columns';
-import { content } from './content';
-import { gather, type Corpus, type Sources } from './corpus';
-import { renownIn } from './evidence';
-import { factorization } from './factorization';
+import { matchesFilter, type MovieFilter } from '../movies/filter';
+import { exclusionsOf, suitableFor } from './candidates';
+import { mapItems, topItems } from './features/passes';
+import { starsOf } from './features/raters';
+import { trainsetOf, type Trainset } from './features/trainset';
+import type { Sources } from './inputs';
 import { MIN_RATINGS } from './needs';
-import { PASS_STARS } from './opinions';
-import { starsOf, type Rater } from './ratingTable';
-import { shortlist } from './shortlist';
+import { labelRegression } from './predictors/labelRegression';
+import { fit, type Prediction } from './predictors/predictor';
+import { diversify } from './ranking/diversify';
+import { tasteOf } from './ranking/taste';
+import { groupExplainer } from './reasons/forGroup';
+import { sentenceFor } from './reasons/reason';
 
 export interface Evening {
   /** The peers who are here, beside the owner. */
   guests: readonly string[];
   aim: 'leastHappy' | 'average';
-  /** Admits movies that some, but not all, have rated. */
-  rewatch: boolean;
-  genre: string | null;
-}
-
-export interface Reaction {
-  /** Null for the owner. */
-  peerId: string | null;
-  /** Their own stars, if they have rated it. */
-  stars: number | undefined;
-  /** NaN if their ratings show too little of their taste. They then have no vote. */
-  appeal: number;
+  /** How many of the group may have seen a movie. All of them is always too many. */
+  maxSeen: number;
+  filter: MovieFilter;
 }
 
 export interface GroupPick {
   movie: Movie;
+  /** In stars. */
   score: number;
-  reactions: Reaction[];
+  seenBy: number;
+  reason: string;
 }
 
-const STARS_PER_APPEAL = 2;
-/** What a unit of appeal is worth, beside the logarithm of a movie's renown. */
-const APPEAL_WEIGHT = 12;
+const WEIGHTS = { score: 3, taste: 0.6, popularity: 0.2 };
+/** Only this many are scored for each member. Until then acclaim stands in for the score. */
+const POOL = 250;
+const STARS_PER_ACCLAIM = 0.25;
+/** Twice what is shown, so that a vetoed movie's place is filled at once. */
+const PICKS = 40;
 
 export function* watchTogether(
   sources: Sources,
-  { guests, aim, rewatch, genre }: Evening,
+  { guests, aim, maxSeen, filter }: Evening,
 ): Task<GroupPick[]> {
-  const corpus = yield* gather(sources);
-  const { owner, peers } = corpus.table;
-  const seen = seenMovies(sources.diary);
-  const isOpen = yield* openMovies(
-    corpus,
-    sources,
-    id =>
-      sources.hidden.has(id) ||
-      (!rewatch && (sources.ratings.has(id) || seen.has(id))),
+  const trainset = yield* trainsetOf(sources);
+  const { movies } = trainset;
+  const group = yield* groupOf(trainset, guests);
+  const { isSeen, isRuledOut } = yield* exclusionsOf(trainset, sources);
+  const isSuitable = suitableFor(trainset, group.members);
+  const seenBy = (item: number) =>
+    group.guestsWhoRated[item]! + Number(isSeen(item));
+
+  const pool = yield* topItems(
+    trainset,
+    POOL,
+    item =>
+      group.appeal[item]! +
+      WEIGHTS.score * STARS_PER_ACCLAIM * trainset.acclaim[item]!,
+    item =>
+      seenBy(item) <= Math.min(maxSeen, group.members.length - 1) &&
+      !isRuledOut(item) &&
+      matchesFilter(filter, movies[item]!) &&
+      isSuitable(item),
+  );
+  const scoreOf = (item: number) =>
+    aim === 'average'
+      ? mean(group.starsFor(item))
+      : Math.min(...group.starsFor(item));
+  const supported = yield* mapInSteps(
+    pool,
+    ({ item }) => ({
+      item,
+      score: group.appeal[item]! + WEIGHTS.score * scoreOf(item),
+    }),
+    20,
+  );
+  const picks = yield* diversify(
+    trainset,
+    supported.sort((a, b) => b.score - a.score),
+    {
+      count: PICKS,
+      isSeen: item => 2 * seenBy(item) > group.members.length,
+    },
   );
 
-  const members = [yield* memberOf(corpus, owner)];
-  for (const peer of peers.filter(({ peerId }) => guests.includes(peerId))) {
-    members.push(yield* memberOf(corpus, peer));
-  }
-  const votes = yield* poll(corpus, members);
-  const score = votes[aim];
-  const renown = renownIn(corpus);
-
-  const picks = yield* shortlist(
-    corpus,
-    column =>
-      isOpen(column) &&
-      votes.ratedBy[column]! < (rewatch ? guests.length + 1 : 1) &&
-      (!genre || corpus.movies[column]!.genres.includes(genre))
-        ? Math.log1p(renown(column)) + APPEAL_WEIGHT * score(column)
-        : NaN,
-    score,
+  const nameOf = (peerId: string) => sources.peers.get(peerId)?.alias ?? '';
+  return yield* mapInSteps(
+    picks,
+    ({ item }) => ({
+      movie: movies[item]!,
+      score: scoreOf(item),
+      seenBy: seenBy(item),
+      reason: sentenceFor(group.explain(item, nameOf)),
+    }),
+    4,
   );
-  return picks.map(column => ({
-    movie: corpus.movies[column]!,
-    score: score(column),
-    reactions: members.map(({ person, appeal }) => ({
-      peerId: person.peerId,
-      stars: starsOf(person, column),
-      appeal: appeal[column]!,
-    })),
-  }));
 }
 
-interface Member {
-  person: Rater;
-  appeal: Float64Array;
-}
+/** What stays the same while the group changes its wishes. */
+const groupOf = memoizeWeakTask(function* (
+  trainset: Trainset,
+  guestIds: Evening['guests'],
+) {
+  const { owner, peers, movies, popularity } = trainset;
+  const guests = peers.filter(({ peerId }) => guestIds.includes(peerId));
+  const members = [owner, ...guests];
+  // Someone whose ratings say too little has no vote, unless that is everyone.
+  const known = members.filter(({ items }) => items.length >= MIN_RATINGS);
+  const voters = known.length > 0 ? known : members;
 
-function* memberOf(corpus: Corpus, person: Rater): Task<Member> {
-  const given = starsByColumn(corpus, person);
-  const taste = yield* content(corpus, person);
-  const model = yield* factorization(corpus, person);
-  const showsTaste =
-    person.stars.length >= MIN_RATINGS &&
-    person.stars.some(stars => stars !== person.mean);
-
-  const appeal = yield* mapColumns(corpus, column => {
-    if (given[column]) {
-      return bounded((given[column] - PASS_STARS) / STARS_PER_APPEAL);
-    }
-    const lift = (model.lift(column) || 0) / STARS_PER_APPEAL;
-    return showsTaste ? bounded((taste.lift(column) || 0) + lift) : NaN;
-  });
-  return { person, appeal };
-}
-
-const bounded = (appeal: number) => clamp(appeal, -1, 1);
-
-/** Goes person by person, so that no step grows with the size of the group. */
-function* poll(corpus: Corpus, members: Member[]) {
-  const zeros = () => new Float64Array(corpus.movies.length);
-  const [ratedBy, voters, total] = [zeros(), zeros(), zeros()];
-  const least = zeros().fill(1);
-  for (const { person, appeal } of members) {
-    person.columns.forEach(column => ratedBy[column]!++);
-    yield* eachColumn(corpus, column => {
-      const vote = appeal[column]!;
-      if (!Number.isNaN(vote)) {
-        voters[column]!++;
-        total[column]! += vote;
-        least[column] = Math.min(least[column]!, vote);
-      }
-    });
+  const guestsWhoRated = new Int32Array(movies.length);
+  for (const { items } of guests) {
+    items.forEach(item => guestsWhoRated[item]!++);
+    yield;
   }
+  const predictions: Prediction[] = [];
+  for (const voter of voters) {
+    predictions.push(yield* fit(labelRegression, trainset, voter));
+  }
+  const taste = yield* tasteOf(trainset, voters);
+  const appeal = yield* mapItems(
+    trainset,
+    item =>
+      WEIGHTS.taste * taste(item) + WEIGHTS.popularity * popularity[item]!,
+  );
+
   return {
-    ratedBy,
-    leastHappy: (column: number) => (voters[column] ? least[column]! : NaN),
-    average: (column: number) => total[column]! / voters[column]!,
+    members,
+    guestsWhoRated,
+    appeal,
+    explain: yield* groupExplainer(trainset, members),
+    starsFor: (item: number) =>
+      voters.map(
+        (voter, at) => starsOf(voter, item) ?? predictions[at]!.score(item),
+      ),
   };
-}
+});

@@ -1,36 +1,41 @@
-import { pick } from 'es-toolkit/object';
+import { omit, pick } from 'es-toolkit/object';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import type { Task } from '../lib/task';
 import type { RecommendationRun } from '../model/runs';
-import { runInSlices } from '../lib/task';
-import { digestInputs } from '../recommend/inputs';
+import { digestInputs, INPUTS, type Sources } from '../recommend/inputs';
 import { useData, useFoyer, useJob } from './hooks';
+import { shownRun } from './recommendationStore';
 
 /** Leaves out the progress, which changes many times a second. */
-export const useRecommendations = () =>
-  useStore(
+export function useRecommendations() {
+  const state = useStore(
     useFoyer().recommendations.state,
-    useShallow(({ algorithm, candidates, computing }) => ({
-      algorithm,
-      candidates,
-      computing,
-    })),
+    useShallow(all => omit(all, ['progress'])),
   );
+  return { ...state, run: useData(data => shownRun(state, data)) };
+}
 
-export function useOutOfDate(run: RecommendationRun) {
-  const sources = useData(
-    useShallow(data =>
-      pick(data, ['ratings', 'hidden', 'diary', 'peerRatings']),
-    ),
-  );
-  const { result } = useJob(
+/** Runs a task again whenever it or the data changes, so memoize it. */
+export function useRecommender<Result>(
+  task: (sources: Sources) => Task<Result>,
+) {
+  const { recommendations, movies } = useFoyer();
+  const inputs = useData(useShallow(data => pick(data, INPUTS)));
+  const listed = useStore(movies.state, ({ catalogue }) => catalogue.size);
+  return useJob(
     useCallback(
-      signal => runInSlices(digestInputs(sources), { signal }),
-      [sources],
+      signal => recommendations.ask(task, signal),
+      // eslint-disable-next-line react-hooks/exhaustive-deps -- `ask` reads the last two itself
+      [recommendations, task, inputs, listed],
     ),
   );
-  return result !== undefined && result !== run.inputs;
+}
+
+export function useOutOfDate(run: RecommendationRun | undefined) {
+  const { result } = useRecommender(digestInputs);
+  return !!run && result !== undefined && result !== run.inputs;
 }
 
 /** A saved list holds only ids, and the catalogue arrives after the first screen. */

@@ -1,40 +1,89 @@
-import { xor } from 'es-toolkit/array';
+import { without, xor } from 'es-toolkit/array';
 import { createStore } from 'zustand/vanilla';
-import { runInSlices } from '../lib/task';
-import { watchTogether, type Evening } from '../recommend/together';
+import type { Movie } from '../model/movie';
+import { NO_FILTER } from '../movies/filter';
+import type { Evening } from '../recommend/together';
+import { MAX_SHORTLIST, type Ballot } from '../recommend/vote';
 import type { Core } from './core';
 
-/** Tonight's group and wishes. They last until the app is closed. */
-export function createTogetherStore({ data, movies, lifetime }: Core) {
-  const state = createStore<Evening>(() => ({
+interface TogetherState extends Evening {
+  vetoed: readonly string[];
+  shortlist: readonly string[];
+  /** The owner's, then each guest's in turn. */
+  ballots: readonly Ballot[];
+}
+
+/** Tonight's group, wishes and vote. They last until the app is closed. */
+export function createTogetherStore({ data, notices, lifetime }: Core) {
+  const state = createStore<TogetherState>(() => ({
     guests: [],
     aim: 'leastHappy',
-    rewatch: false,
-    genre: null,
+    maxSeen: 0,
+    filter: NO_FILTER,
+    vetoed: [],
+    shortlist: [],
+    ballots: [],
   }));
 
+  const holdsRatingsOf = (peerId: string) =>
+    !!data.state.getState().data?.peerRatings.get(peerId)?.size;
+
+  /** Ballots cast by other people, or on other movies, no longer count. */
+  const change = (fields: Partial<TogetherState>) =>
+    state.setState({ ...fields, ballots: [] });
+
+  const plan = ({ guests, ...wishes }: Partial<Evening>) =>
+    guests
+      ? change({ ...wishes, guests: guests.filter(holdsRatingsOf) })
+      : state.setState(wishes);
+
   // Someone who is forgotten leaves the group.
-  const stopFollowing = data.state.subscribe(now => {
+  const stopFollowing = data.state.subscribe(() => {
     const { guests } = state.getState();
-    const held = guests.filter(id => now.data?.peerRatings.get(id)?.size);
-    if (held.length < guests.length) {
-      state.setState({ guests: held });
+    if (!guests.every(holdsRatingsOf)) {
+      plan({ guests });
     }
   });
   lifetime.addEventListener('abort', stopFollowing);
 
   return {
     state,
-    plan: (change: Partial<Evening>) => state.setState(change),
+    plan,
 
     toggleGuest: (peerId: string) =>
-      state.setState(({ guests }) => ({ guests: xor(guests, [peerId]) })),
+      plan({ guests: xor(state.getState().guests, [peerId]) }),
 
-    /** Rejects once `signal` aborts. */
-    async findMovies(signal: AbortSignal) {
-      await Promise.all([data.opened(), movies.loadCatalogue()]);
-      const sources = { ...data.get(), ...movies.state.getState() };
-      return runInSlices(watchTogether(sources, state.getState()), { signal });
+    veto({ id, title }: Movie) {
+      const { vetoed, shortlist } = state.getState();
+      change({
+        vetoed: [...without(vetoed, id), id],
+        shortlist: without(shortlist, id),
+      });
+      notices.show({
+        text: `${title} is out for tonight.`,
+        undo: () =>
+          state.setState(now => ({ vetoed: without(now.vetoed, id) })),
+      });
     },
+    liftVetoes: () => state.setState({ vetoed: [] }),
+
+    toggleShortlisted(movieId: string) {
+      const shortlist = xor(state.getState().shortlist, [movieId]);
+      if (shortlist.length > MAX_SHORTLIST) {
+        notices.show({
+          text: `A shortlist holds ${MAX_SHORTLIST} movies at most.`,
+        });
+      } else {
+        change({ shortlist });
+      }
+    },
+
+    /** `turn` counts from 0, so that a double tap cannot vote for the next person. */
+    vote: (turn: number, ballot: Ballot) =>
+      state.setState(({ ballots }) => ({
+        ballots: [...ballots.slice(0, turn), ballot],
+      })),
+    clearShortlist: () => change({ shortlist: [] }),
+    clearBallots: () => change({}),
   };
 }

@@ -30,7 +30,7 @@ export default async function journey() {
   }
 
   const sessions = await swap(ana, ben);
-  for (const algorithm of ['ucf', 'content', 'mf'] as const) {
+  for (const algorithm of ['forYou', 'ucf', 'content', 'mf'] as const) {
     ana.recommendations.choose({ algorithm });
     await ana.recommendations.compute();
   }

@@ -6,7 +6,7 @@ runOnHermes(require.resolve('./journey')).then(outcome => {
     found: 'The Matrix',
     sessions: ['done 50', 'done 10'],
     place: 'Berlin',
-    picks: [20, 20, 20],
+    picks: [100, 20, 20, 20],
     ratings: 13,
     imported: [4.5, 3],
     knownToBen: 'Ana 🎬',

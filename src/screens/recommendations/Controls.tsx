@@ -1,72 +1,73 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Users from 'lucide-react-native/icons/users';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../components/Announced';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Segments } from '../../components/Segments';
-import { Inline, Stack } from '../../components/Stack';
-import { useAppNavigation } from '../../navigation/routes';
+import { Icon } from '../../components/Icon';
+import { Inline } from '../../components/Stack';
+import { Tappable } from '../../components/Tappable';
+import { ALGORITHMS } from '../../recommend/algorithms';
 import { useFoyer } from '../../stores/hooks';
-import { useRecommendations } from '../../stores/recommendationHooks';
+import {
+  useOutOfDate,
+  useRecommendations,
+} from '../../stores/recommendationHooks';
 import { palette, space } from '../../theme';
-import { ALGORITHM_NAMES } from '../common/algorithmNames';
-import { CANDIDATE_NAMES } from './wording';
+import { AlgorithmDialog } from './AlgorithmDialog';
 
+/** The picker and Compute, which stay in view. A warning takes the subtitle's place, so no row moves. */
 export function Controls() {
-  const navigation = useAppNavigation();
-  const { choose, compute } = useFoyer().recommendations;
-  const { algorithm, candidates, computing } = useRecommendations();
+  const { compute } = useFoyer().recommendations;
+  const { algorithm, computing, run } = useRecommendations();
+  const [choosing, setChoosing] = useState(false);
+  const { name, subtitle } = ALGORITHMS[algorithm];
+  const outOfDate = useOutOfDate(run);
+  const trouble = run?.offline ? 'Made offline' : outOfDate && 'Out of date';
+  const warning =
+    trouble && !computing ? `${trouble}. Tap Compute.` : undefined;
+  useAnnouncement(warning);
   return (
-    <Stack style={styles.controls}>
-      <Segments
-        label="Algorithm"
-        options={ALGORITHM_NAMES}
-        chosen={algorithm}
-        onChoose={chosen => choose({ algorithm: chosen })}
+    <Inline style={styles.controls}>
+      <Tappable
+        label={`Algorithm: ${name}`}
+        accessibilityHint={warning ?? subtitle}
+        onPress={() => setChoosing(true)}
+        style={styles.picker}
+      >
+        <Inline gap="xs">
+          <AppText variant="strong" numberOfLines={1} style={styles.name}>
+            {name}
+          </AppText>
+          <Icon shape={ChevronDown} tone="gold" size={18} />
+        </Inline>
+        <AppText
+          variant="small"
+          tone={warning ? 'info' : 'soft'}
+          numberOfLines={1}
+        >
+          {warning ?? subtitle}
+        </AppText>
+      </Tappable>
+      <Button
+        label="Compute"
+        variant={run && !warning ? 'outlined' : 'filled'}
+        compact
+        disabled={computing}
+        onPress={compute}
       />
-      <Inline style={styles.compute}>
-        <Stack fill>
-          <Segments
-            label="Candidates"
-            options={CANDIDATE_NAMES}
-            chosen={candidates}
-            onChoose={chosen => choose({ candidates: chosen })}
-          />
-        </Stack>
-        <Button
-          label="Compute"
-          compact
-          disabled={computing}
-          onPress={compute}
-        />
-      </Inline>
-      <Inline wrap gap="xs" style={styles.links}>
-        <Button
-          label="Watch together"
-          icon={Users}
-          variant="plain"
-          compact
-          onPress={() => navigation.navigate('WatchTogether')}
-        />
-        <Button
-          label="Hidden"
-          spoken="Hidden movies"
-          icon={EyeOff}
-          variant="plain"
-          compact
-          onPress={() => navigation.navigate('HiddenMovies')}
-        />
-      </Inline>
-    </Stack>
+      {choosing && <AlgorithmDialog onClose={() => setChoosing(false)} />}
+    </Inline>
   );
 }
 
 const styles = StyleSheet.create({
   controls: {
-    paddingTop: space.m,
+    paddingVertical: space.s,
     paddingHorizontal: space.l,
     borderBottomWidth: 1,
     borderColor: palette.line,
   },
-  compute: { marginTop: space.s },
-  links: { justifyContent: 'space-between', marginHorizontal: -space.m },
+  picker: { flex: 1 },
+  name: { flexShrink: 1 },
 });

@@ -1,17 +1,22 @@
-import Equal from 'lucide-react-native/icons/equal';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Button } from '../../components/Button';
+import { Section } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import type { Algorithm } from '../../model/runs';
+import { Stack } from '../../components/Stack';
 import { counted } from '../../lib/text';
+import type { Algorithm, RecommendationRun } from '../../model/runs';
+import { isFiltering, NO_FILTER } from '../../movies/filter';
 import { useAppNavigation } from '../../navigation/routes';
-import { MIN_RATINGS, type Shortfall } from '../../recommend/needs';
-import type { Request } from '../../recommend/recommend';
-import { latestRun } from '../../recommend/runs';
+import { ALGORITHMS } from '../../recommend/algorithms';
+import {
+  MIN_RATINGS,
+  ratesAllAlike,
+  type Shortfall,
+} from '../../recommend/needs';
 import { useData, useFoyer } from '../../stores/hooks';
+import { useRecommendations } from '../../stores/recommendationHooks';
 import { GoToExchange } from '../common/GoToExchange';
-import { ALGORITHM_SUMMARIES } from './wording';
 
 export function NotEnough({
   algorithm,
@@ -24,13 +29,13 @@ export function NotEnough({
   const steps = [
     ratings > 0 &&
       `Rate ${counted(ratings, ratings < MIN_RATINGS ? 'more movie' : 'movie')}.`,
-    peer && 'Swap ratings with someone nearby.',
-    peer && 'Content works without anyone else.',
+    peer && 'Exchange ratings with someone nearby.',
+    peer && 'For you works without anyone else.',
   ];
   return (
     <EmptyState
       icon={Sparkles}
-      title={`Need at least ${MIN_RATINGS} of your ratings${algorithm === 'content' ? '' : ' and 1 peer'}`}
+      title={`Need at least ${MIN_RATINGS} of your ratings${ALGORITHMS[algorithm].needsPeer ? ' and 1 peer' : ''}`}
       text={steps.filter(Boolean).join(' ')}
     >
       {ratings > 0 ? (
@@ -42,74 +47,91 @@ export function NotEnough({
       ) : (
         <>
           <GoToExchange variant="outlined" />
-          <UseContent />
+          <UseForYou />
         </>
       )}
     </EmptyState>
   );
 }
 
-export function AllAlike() {
-  const navigation = useAppNavigation();
-  return (
-    <EmptyState
-      icon={Equal}
-      title="All your ratings are the same"
-      text="Content learns from what you like more and less than usual. Give a few movies different stars."
-    >
-      <Button
-        label="Go to Library"
-        variant="outlined"
-        onPress={() => navigation.popTo('Tabs', { screen: 'Library' })}
-      />
-    </EmptyState>
-  );
-}
-
-export function NotComputed({ algorithm }: Request) {
-  const { choose } = useFoyer().recommendations;
-  const last = useData(data => latestRun(data.runs));
+export function NotComputed({ algorithm }: { algorithm: Algorithm }) {
   return (
     <EmptyState
       icon={Sparkles}
       title="Tap Compute for your top 20"
-      text={ALGORITHM_SUMMARIES[algorithm]}
-    >
-      {last && (
-        <Button
-          label="Show your last list"
-          variant="plain"
-          onPress={() => choose(last)}
-        />
-      )}
-    </EmptyState>
+      text={ALGORITHMS[algorithm].summary}
+    />
   );
 }
 
-export function NothingToSuggest({ algorithm }: { algorithm: Algorithm }) {
-  const needsPeers = algorithm !== 'content';
+export function NothingToSuggest({ run }: { run: RecommendationRun }) {
+  const { setFilter } = useFoyer().recommendations;
+  const { filter } = useRecommendations();
+  if (run.items.length > 0) {
+    return (
+      <EmptyState
+        icon={Sparkles}
+        title="You have been through this list"
+        text="Tap Compute for more."
+      />
+    );
+  }
+  if (isFiltering(filter)) {
+    return (
+      <EmptyState icon={SearchX} title="Nothing fits those filters">
+        <Button
+          label="Clear filters"
+          variant="outlined"
+          onPress={() => setFilter(NO_FILTER)}
+        />
+      </EmptyState>
+    );
+  }
+  const { needsPeer } = ALGORITHMS[run.algorithm];
   return (
     <EmptyState
       icon={SearchX}
       title="Nothing to suggest"
       text={
-        needsPeers
-          ? 'These picks come from movies that your peers liked and you have not rated. Meet more people, then compute again.'
-          : 'Rate more movies, then compute again.'
+        needsPeer
+          ? 'These picks come from movies that people you met liked and you have not rated. Meet more people, then compute again.'
+          : 'Foyer knows of no movie that you have not seen or hidden.'
       }
     >
-      {needsPeers && <UseContent />}
+      {needsPeer && <UseForYou />}
     </EmptyState>
   );
 }
 
-function UseContent() {
+/** Stands above the picks that the algorithm could not score, and says why. */
+export function UnscoredHeading({ run }: { run: RecommendationRun }) {
+  const allAlike = useData(data => ratesAllAlike(data.ratings));
+  const cause = (otherwise: string) =>
+    allAlike ? 'all your ratings are the same' : otherwise;
+  return (
+    <Stack padded>
+      {ALGORITHMS[run.algorithm].fallback === 'likedByPeers' ? (
+        <Section
+          title="Liked by people you met"
+          note={`No predicted stars: ${cause('those who rated these have too few movies in common with you, or rate them differently')}.`}
+        />
+      ) : (
+        <Section
+          title={ALGORITHMS.forYou.name}
+          note={`No match percentage: ${cause('nothing known of these can be matched to your likes and dislikes')}.`}
+        />
+      )}
+    </Stack>
+  );
+}
+
+function UseForYou() {
   const { choose } = useFoyer().recommendations;
   return (
     <Button
-      label="Use Content"
+      label="Use For you"
       variant="plain"
-      onPress={() => choose({ algorithm: 'content' })}
+      onPress={() => choose({ algorithm: 'forYou' })}
     />
   );
 }

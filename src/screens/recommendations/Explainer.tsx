@@ -2,14 +2,15 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Dices from 'lucide-react-native/icons/dices';
 import Grid from 'lucide-react-native/icons/grid-3x3';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import { Dialog } from '../../components/Dialog';
 import { Point } from '../../components/Point';
+import { ALGORITHMS, CANDIDATE_NAMES } from '../../recommend/algorithms';
 import { MIN_RATINGS } from '../../recommend/needs';
-import { MIN_IN_COMMON } from '../../recommend/userBased';
-import { ALGORITHM_NAMES as names } from '../common/algorithmNames';
-import { ALGORITHM_SUMMARIES as summaries, CANDIDATE_NAMES } from './wording';
+import { MIN_IN_COMMON } from '../../recommend/predictors/userBased';
 
+const { forYou, ucf, content, mf } = ALGORITHMS;
 const NEEDS = `Needs ${MIN_RATINGS} of your ratings`;
 
 export function Explainer({ onDismiss }: { onDismiss: () => void }) {
@@ -20,24 +21,29 @@ export function Explainer({ onDismiss }: { onDismiss: () => void }) {
       onDismiss={onDismiss}
     >
       <Point
+        icon={Sparkles}
+        title={forYou.name}
+        text={`${forYou.summary} It is ordered for fit and variety, not by stars alone. ${NEEDS}.`}
+      />
+      <Point
         icon={Users}
-        title={names.ucf}
-        text={`${summaries.ucf} ${NEEDS}, and a peer with ${MIN_IN_COMMON} movies in common.`}
+        title={ucf.name}
+        text={`${ucf.summary} ${NEEDS}, and a peer with ${MIN_IN_COMMON} movies in common.`}
       />
       <Point
         icon={Clapperboard}
-        title={names.content}
-        text={`${summaries.content} A 50% match is neither for nor against. ${NEEDS}, and nobody else's.`}
+        title={content.name}
+        text={`${content.summary} A 50% match is neither for nor against. ${NEEDS}, and nobody else's.`}
       />
       <Point
         icon={Grid}
-        title={names.mf}
-        text={`${summaries.mf} ${NEEDS}, and a peer.`}
+        title={mf.name}
+        text={`${mf.summary} ${NEEDS}, and a peer.`}
       />
       <Point
         icon={ShieldCheck}
         title={CANDIDATE_NAMES.safeBets}
-        text="The picks with most behind them: well known, or liked by people who watch what you watch."
+        text="The picks with most behind them: your kind of movie, and well liked."
       />
       <Point
         icon={Dices}

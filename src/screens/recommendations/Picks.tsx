@@ -1,117 +1,96 @@
-import { partition } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Announced } from '../../components/Announced';
-import { Section } from '../../components/Card';
-import { Loading } from '../../components/Loading';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { List } from '../../components/List';
 import { Stack } from '../../components/Stack';
 import { formatDayAndTime } from '../../lib/dates';
-import type { RecommendationRun } from '../../model/runs';
-import type { Movie } from '../../model/movie';
 import { counted, dotted } from '../../lib/text';
-import { ratesAllAlike } from '../../recommend/needs';
+import type { Movie } from '../../model/movie';
+import type { RecommendationRun } from '../../model/runs';
+import { ALGORITHMS } from '../../recommend/algorithms';
+import { LIST_LENGTH } from '../../recommend/ranking/shortlist';
 import { useData, useResolver } from '../../stores/hooks';
-import {
-  useCatalogueSettled,
-  useOutOfDate,
-} from '../../stores/recommendationHooks';
-import { palette, space } from '../../theme';
-import { NothingToSuggest } from './EmptyStates';
-import { seenMovies } from '../../library/diary';
+import { useHasSeen } from '../common/useHasSeen';
+import { NothingToSuggest, UnscoredHeading } from './EmptyStates';
+import { LovedByPeers } from './LovedByPeers';
+import { Options } from './Options';
 import { HideDialog, RateDialog } from './PickDialogs';
 import { PickRow } from './PickRow';
 
-/** A saved list, less the movies rated or hidden since. */
+const PICKS_ABOVE_STRIP = 3;
+
+/** A computed list, less the movies rated, seen or hidden since. */
 export function Picks({ run }: { run: RecommendationRun }) {
-  const index = useResolver();
-  const settled = useCatalogueSettled();
-  const ratings = useData(data => data.ratings);
-  const seen = useData(data => seenMovies(data.diary));
-  const hidden = useData(data => data.hidden);
+  const findOpen = useOpenMovies();
+  const [length, setLength] = useState(LIST_LENGTH);
   const [rating, setRating] = useState<Movie | null>(null);
   const [hiding, setHiding] = useState<Movie | null>(null);
 
-  if (!settled && run.items.some(({ movieId }) => !index.find(movieId))) {
-    return <Loading text="Opening your last list…" />;
-  }
-
   const picks = run.items.flatMap(item => {
-    const movie = index.find(item.movieId);
-    return movie &&
-      !ratings.has(movie.id) &&
-      !hidden.has(movie.id) &&
-      !seen.has(movie.id)
-      ? [{ item, movie }]
-      : [];
+    const movie = findOpen(item.movieId);
+    return movie ? { item, movie } : [];
   });
-  const [scored, unscored] = partition(
-    picks,
-    ({ item }) => item.score !== null,
-  );
-  const rowsOf = (some: typeof picks) =>
-    some.map((pick, at) => (
-      <PickRow
-        key={pick.movie.id}
-        {...pick}
-        algorithm={run.algorithm}
-        place={at + 1}
-        onRate={setRating}
-        onHide={setHiding}
-      />
-    ));
+  const loved = compact((run.lovedIds ?? []).map(findOpen));
+  const firstUnscored = picks.findIndex(({ item }) => item.score === null);
+  const more = Math.min(LIST_LENGTH, picks.length - length);
+  const peers = run.peerIds.length;
 
   return (
-    <Stack style={styles.picks}>
-      <Status run={run} />
-      {picks.length === 0 && <NothingToSuggest algorithm={run.algorithm} />}
-      {rowsOf(scored)}
-      {unscored.length > 0 && (
-        <Stack style={styles.heading}>
-          <Section
-            title="Liked by people you met"
-            note={
-              ratesAllAlike(ratings)
-                ? 'No predicted stars: all your ratings are the same, so nobody can be matched to you.'
-                : 'No predicted stars: those who rated these have too few movies in common with you, or rate them differently.'
-            }
-          />
-        </Stack>
-      )}
-      {rowsOf(unscored)}
+    <>
+      <List
+        data={picks.slice(0, length)}
+        keyExtractor={({ movie }) => movie.id}
+        ListHeaderComponent={<Options />}
+        ListEmptyComponent={<NothingToSuggest run={run} />}
+        renderItem={({ item: pick, index }) => (
+          <>
+            {index === firstUnscored && <UnscoredHeading run={run} />}
+            <PickRow
+              {...pick}
+              unit={ALGORITHMS[run.algorithm].unit}
+              place={index + 1}
+              onRate={setRating}
+              onHide={setHiding}
+            />
+            {loved.length > 0 &&
+              index + 1 === Math.min(PICKS_ABOVE_STRIP, picks.length) && (
+                <LovedByPeers movies={loved} />
+              )}
+          </>
+        )}
+        ListFooterComponent={
+          <Stack gap="m" padded>
+            {more > 0 && (
+              <Button
+                label={`Show ${more} more`}
+                variant="outlined"
+                onPress={() => setLength(length + more)}
+              />
+            )}
+            <AppText variant="tiny" tone="quiet" centered>
+              {dotted(
+                `Computed ${formatDayAndTime(run.computedAt)}`,
+                peers > 0 && counted(peers, 'peer'),
+              )}
+            </AppText>
+          </Stack>
+        }
+      />
       {rating && <RateDialog movie={rating} onClose={() => setRating(null)} />}
       {hiding && <HideDialog movie={hiding} onClose={() => setHiding(null)} />}
-    </Stack>
+    </>
   );
 }
 
-/** One line either way, so that the rows do not jump under a thumb. */
-function Status({ run }: { run: RecommendationRun }) {
-  const outOfDate = useOutOfDate(run);
-  const peers = run.peerIds.length;
-  return (
-    <Announced
-      variant="tiny"
-      tone={outOfDate ? 'info' : 'quiet'}
-      style={[styles.status, outOfDate && styles.outOfDate]}
-    >
-      {outOfDate
-        ? 'Out of date. Tap Compute for a new list.'
-        : dotted(
-            `Computed ${formatDayAndTime(run.computedAt)}`,
-            peers > 0 && counted(peers, 'peer'),
-          )}
-    </Announced>
-  );
+function useOpenMovies() {
+  const resolver = useResolver();
+  const hidden = useData(data => data.hidden);
+  const hasSeen = useHasSeen();
+  return (movieId: string) => {
+    const movie = resolver.find(movieId);
+    return movie && !hidden.has(movie.id) && !hasSeen(movie)
+      ? movie
+      : undefined;
+  };
 }
-
-const styles = StyleSheet.create({
-  // Lets the last row scroll clear of a notice.
-  picks: { flexGrow: 1, paddingBottom: 88 },
-  status: {
-    paddingHorizontal: space.l,
-    paddingVertical: 6,
-    backgroundColor: palette.row,
-  },
-  outOfDate: { backgroundColor: palette.infoWash },
-  heading: { padding: space.l, paddingBottom: space.xs },
-});

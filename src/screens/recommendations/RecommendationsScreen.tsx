@@ -1,18 +1,21 @@
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Loading } from '../../components/Loading';
-import { ratesAllAlike, shortfallOf } from '../../recommend/needs';
-import { latestRun } from '../../recommend/runs';
+import { shortfallOf } from '../../recommend/needs';
 import { useCollectedReady, useData } from '../../stores/hooks';
-import { useRecommendations } from '../../stores/recommendationHooks';
+import {
+  useCatalogueSettled,
+  useRecommendations,
+} from '../../stores/recommendationHooks';
 import { TabScreen } from '../common/Screen';
 import { Computing } from './Computing';
 import { Controls } from './Controls';
-import { AllAlike, NotComputed, NotEnough } from './EmptyStates';
+import { NotComputed, NotEnough } from './EmptyStates';
 import { Explainer } from './Explainer';
+import { Options } from './Options';
 import { Picks } from './Picks';
+import { useRefreshOnArrival } from './useRefreshOnArrival';
 
 export function RecommendationsScreen() {
   const [explaining, setExplaining] = useState(false);
@@ -28,36 +31,44 @@ export function RecommendationsScreen() {
         />
       }
     >
-      <ScrollView contentContainerStyle={styles.content}>
-        <Controls />
-        <Results />
-      </ScrollView>
+      <Controls />
+      <Results />
       {explaining && <Explainer onDismiss={() => setExplaining(false)} />}
     </TabScreen>
   );
 }
 
 function Results() {
-  const { computing, ...request } = useRecommendations();
+  const { algorithm, computing, run } = useRecommendations();
   const ready = useCollectedReady();
+  const settled = useCatalogueSettled();
   const ratings = useData(data => data.ratings);
   const peerRatings = useData(data => data.peerRatings);
-  const run = useData(data => latestRun(data.runs, request));
-  const shortfall = shortfallOf({ ratings, peerRatings }, request.algorithm);
+  const shortfall = shortfallOf({ ratings, peerRatings }, algorithm);
+  useRefreshOnArrival(ready && !shortfall);
 
   if (!ready) {
     return <Loading text="Reading collected ratings…" />;
   }
   if (shortfall) {
-    return <NotEnough algorithm={request.algorithm} shortfall={shortfall} />;
+    return (
+      <>
+        <Options canCompute={false} />
+        <NotEnough algorithm={algorithm} shortfall={shortfall} />
+      </>
+    );
   }
-  if (request.algorithm === 'content' && ratesAllAlike(ratings)) {
-    return <AllAlike />;
+  if (computing || !run) {
+    return (
+      <>
+        <Options />
+        {computing ? <Computing /> : <NotComputed algorithm={algorithm} />}
+      </>
+    );
   }
-  if (computing) {
-    return <Computing />;
-  }
-  return run ? <Picks run={run} /> : <NotComputed {...request} />;
+  return settled ? (
+    <Picks key={run.id} run={run} />
+  ) : (
+    <Loading text="Opening your last list…" />
+  );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

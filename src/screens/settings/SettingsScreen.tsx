@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 import Trash from 'lucide-react-native/icons/trash';
 import { RowCard, Section } from '../../components/Card';
 import { PressRow, SwitchRow } from '../../components/CardRows';
@@ -8,7 +9,7 @@ import { listOf } from '../../lib/rows';
 import { counted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';
-import { ALGORITHM_NAMES } from '../common/algorithmNames';
+import { ALGORITHMS } from '../../recommend/algorithms';
 import { Page, PushedScreen } from '../common/Screen';
 import { FileSections } from '../files/FileSections';
 import { AliasSection } from './AliasSection';
@@ -38,7 +39,7 @@ export function SettingsScreen() {
         <Section title="Default algorithm">
           <Chips
             label="Default algorithm"
-            options={ALGORITHM_NAMES}
+            options={mapValues(ALGORITHMS, ({ name }) => name)}
             chosen={algorithm}
             onChoose={chosen => profile.prefer({ algorithm: chosen })}
           />

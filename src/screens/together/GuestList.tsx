@@ -1,8 +1,11 @@
+import { xor } from 'es-toolkit/array';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Chips } from '../../components/Chips';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Loading } from '../../components/Loading';
@@ -10,20 +13,20 @@ import { PixelAvatar } from '../../components/PixelAvatar';
 import { Stack } from '../../components/Stack';
 import { QueryField } from '../../components/TextField';
 import { TickBox } from '../../components/TickBox';
-import type { Peer } from '../../model/people';
 import { listOf } from '../../lib/rows';
 import { counted, fold } from '../../lib/text';
+import type { Peer } from '../../model/people';
 import { useCollectedReady, useData, useFoyer } from '../../stores/hooks';
 import { palette, space } from '../../theme';
 import { GoToExchange } from '../common/GoToExchange';
+import { PushedScreen } from '../common/Screen';
 
 const FILTER_FROM = 10;
 
-export function GuestList() {
-  const ready = useCollectedReady();
+export function GuestList({ onDone }: { onDone: () => void }) {
+  const guests = useStore(useFoyer().together.state, state => state.guests);
   const peers = useData(data => data.peers);
   const peerRatings = useData(data => data.peerRatings);
-  const [filter, setFilter] = useState('');
   const people = useMemo(
     () =>
       listOf(peers)
@@ -31,14 +34,25 @@ export function GuestList() {
         .sort((a, b) => b.lastSeen - a.lastSeen),
     [peers, peerRatings],
   );
+  return (
+    <PushedScreen
+      title="Watch together"
+      footer={
+        guests.length > 0 && (
+          <Button
+            label={`Find movies for the ${guests.length + 1} of you`}
+            onPress={onDone}
+          />
+        )
+      }
+    >
+      {people.length > 0 ? <People people={people} /> : <NobodyYet />}
+    </PushedScreen>
+  );
+}
 
-  if (people.length === 0) {
-    return ready ? (
-      <NobodyYet />
-    ) : (
-      <Loading text="Reading collected ratings…" />
-    );
-  }
+function People({ people }: { people: Peer[] }) {
+  const [filter, setFilter] = useState('');
   return (
     <List
       data={people.filter(({ alias }) => fold(alias).includes(fold(filter)))}
@@ -53,6 +67,7 @@ export function GuestList() {
             The ratings they shared are enough. Their phones can stay in their
             pockets.
           </AppText>
+          <Presets everyone={people.map(({ peerId }) => peerId)} />
           {people.length >= FILTER_FROM && (
             <QueryField
               label="Filter people"
@@ -67,6 +82,37 @@ export function GuestList() {
           Nobody by that name.
         </AppText>
       }
+    />
+  );
+}
+
+/** Everyone, or a club, in one tap. A second tap clears them. */
+function Presets({ everyone }: { everyone: string[] }) {
+  const { state, plan } = useFoyer().together;
+  const guests = useStore(state, now => now.guests);
+  const presets = [
+    { id: 'all', name: 'Select all', memberIds: everyone },
+    ...listOf(useData(data => data.clubs)).sort(
+      (a, b) => a.createdAt - b.createdAt,
+    ),
+  ]
+    .map(({ id, name, memberIds }) => {
+      const members = memberIds.filter(peerId => everyone.includes(peerId));
+      return { id, name, members, on: xor(members, guests).length === 0 };
+    })
+    .filter(({ members }) => members.length > 0);
+
+  function toggle(chosen: string) {
+    const { on, members } = presets.find(({ id }) => id === chosen)!;
+    plan({ guests: on ? [] : members });
+  }
+
+  return (
+    <Chips
+      label="Groups"
+      options={Object.fromEntries(presets.map(({ id, name }) => [id, name]))}
+      chosen={presets.filter(({ on }) => on).map(({ id }) => id)}
+      onChoose={toggle}
     />
   );
 }
@@ -89,14 +135,16 @@ function GuestRow({ peerId, alias }: Peer) {
 }
 
 function NobodyYet() {
-  return (
+  return useCollectedReady() ? (
     <EmptyState
       icon={Users}
       title="Nobody to watch with yet"
-      text="Swap ratings with your friends, then come back to find a movie for all of you."
+      text="Exchange ratings with your friends, then come back to find a movie for all of you."
     >
       <GoToExchange />
     </EmptyState>
+  ) : (
+    <Loading text="Reading collected ratings…" />
   );
 }
 

@@ -1,41 +1,28 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { Announced } from '../../components/Announced';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Chips } from '../../components/Chips';
-import { Dialog } from '../../components/Dialog';
+import { IconButton } from '../../components/IconButton';
 import { Segments } from '../../components/Segments';
 import { Inline, Stack } from '../../components/Stack';
-import { TickBox } from '../../components/TickBox';
-import { useLargeText } from '../../components/useLargeText';
-import { GENRES } from '../../movies/movie';
 import { useData, useFoyer } from '../../stores/hooks';
 import { palette, space } from '../../theme';
+import { FilterBar } from '../common/FilterBar';
 
 const AIMS = { leastHappy: 'Least happy person', average: 'Group average' };
-const ANY_GENRE = 'Any genre';
-const GENRE_OPTIONS = Object.fromEntries(
-  [ANY_GENRE, ...GENRES].map(genre => [genre, genre]),
-);
 
 export function Wishes({ onChangeGuests }: { onChangeGuests: () => void }) {
   const { state, plan } = useFoyer().together;
-  const { guests, aim, rewatch, genre } = useStore(state);
+  const { guests, aim, filter, ...wishes } = useStore(state);
   const peers = useData(data => data.peers);
-  const [pickingGenre, setPickingGenre] = useState(false);
-  const largeText = useLargeText();
-
-  function pickGenre(picked: string) {
-    setPickingGenre(false);
-    plan({ genre: picked === ANY_GENRE ? null : picked });
-  }
-
+  const maxSeen = Math.min(wishes.maxSeen, guests.length);
   return (
-    <Stack gap="xs" style={styles.wishes}>
+    <Stack style={styles.wishes}>
       <Inline style={styles.toEdge}>
-        <AppText variant="strong" numberOfLines={2} fill>
+        <AppText variant="strong" numberOfLines={1} fill>
           {['You', ...guests.map(id => peers.get(id)?.alias)].join(', ')}
         </AppText>
         <Button
@@ -52,33 +39,26 @@ export function Wishes({ onChangeGuests }: { onChangeGuests: () => void }) {
         chosen={aim}
         onChoose={chosen => plan({ aim: chosen })}
       />
-      <Inline wrap style={styles.toEdge}>
-        <Stack fill style={largeText && styles.wholeRow}>
-          <TickBox
-            label="Allow rewatches"
-            ticked={rewatch}
-            onChange={ticked => plan({ rewatch: ticked })}
-          />
-        </Stack>
-        <Button
-          label={genre ?? ANY_GENRE}
-          spoken={`Genre: ${genre ?? ANY_GENRE}`}
-          icon={ChevronDown}
-          variant="plain"
-          compact
-          onPress={() => setPickingGenre(true)}
+      <Inline style={styles.toEdge}>
+        <Announced fill>
+          {maxSeen === 0
+            ? 'Nobody has seen it'
+            : `At most ${maxSeen} ${maxSeen === 1 ? 'has' : 'have'} seen it`}
+        </Announced>
+        <IconButton
+          icon={Minus}
+          label="Fewer may have seen it"
+          disabled={maxSeen === 0}
+          onPress={() => plan({ maxSeen: maxSeen - 1 })}
+        />
+        <IconButton
+          icon={Plus}
+          label="More may have seen it"
+          disabled={maxSeen === guests.length}
+          onPress={() => plan({ maxSeen: maxSeen + 1 })}
         />
       </Inline>
-      {pickingGenre && (
-        <Dialog title="Genre" onDismiss={() => setPickingGenre(false)}>
-          <Chips
-            label="Genre"
-            options={GENRE_OPTIONS}
-            chosen={genre ?? ANY_GENRE}
-            onChoose={pickGenre}
-          />
-        </Dialog>
-      )}
+      <FilterBar filter={filter} onChange={next => plan({ filter: next })} />
     </Stack>
   );
 }
@@ -90,6 +70,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: palette.line,
   },
-  toEdge: { justifyContent: 'flex-end', marginRight: -space.m },
-  wholeRow: { minWidth: '100%' },
+  toEdge: { gap: 0, marginRight: -space.m },
 });

@@ -4,7 +4,7 @@ import { nothingCollected } from '../../../src/model/data';
 import { seededRandom } from '../../../src/lib/random';
 import { rowsBy } from '../../../src/lib/rows';
 import { GENRES, partialMovie } from '../../../src/movies/movie';
-import { gather } from '../../../src/recommend/corpus';
+import { trainsetOf } from '../../../src/recommend/features/trainset';
 import { recommend } from '../../../src/recommend/recommend';
 import { withMeetings, withRatings } from '../../support/history';
 
@@ -22,10 +22,21 @@ export const film = (title, facts = {}) => ({
   ...facts,
 });
 
-/** "Horror 1", "Horror 2" and so on. */
+/** Middling labels, for a movie that stands for one of the catalogue's. */
+export const LABELS = {
+  acclaim: 6,
+  popularity: 5,
+  axes: '55555555',
+  audiences: ['indie'],
+  tags: ['wry'],
+  runtime: 100,
+  language: 'en',
+};
+
+/** "Horror #1", "Horror #2" and so on. A bare number would make them a series. */
 export const filmsOf = (genre, count, facts = {}) =>
   Array.from({ length: count }, (_, at) =>
-    film(`${genre} ${at + 1}`, { genres: [genre], ...facts }),
+    film(`${genre} #${at + 1}`, { genres: [genre], ...facts }),
   );
 
 /** Pairs movies with stars. One number stands for all of them. */
@@ -36,7 +47,11 @@ export const gave = (movies, stars) =>
 export const withClub = (data, { own, peers = {} }) =>
   withMeetings(
     withRatings(data, own),
-    Object.entries(peers).map(([alias, opinions]) => ({ alias, opinions })),
+    Object.entries(peers).map(([alias, opinions]) => ({
+      alias,
+      opinions,
+      startedAt: 1,
+    })),
   );
 
 const freshInstall = { ...newOwner(0), ...nothingCollected };
@@ -70,20 +85,26 @@ export function randomClub(peerCount = 6) {
   return { catalogue, own: opinions(), peers: Object.fromEntries(peers) };
 }
 
-/** The list's items, each with its title. */
-export function listFor(sources, algorithm, candidates = 'safeBets') {
-  const { index } = finish(gather(sources));
-  return finish(recommend(sources, { algorithm, candidates })).items.map(
-    item => ({ ...item, title: index.get(item.movieId).title }),
-  );
+/** The list's items, each with its movie and title. */
+export function listFor(
+  sources,
+  algorithm,
+  candidates = 'safeBets',
+  filter = {},
+) {
+  const { movies, itemOf } = finish(trainsetOf(sources));
+  const request = { algorithm, candidates };
+  return finish(recommend(sources, request, filter)).items.map(item => {
+    const movie = movies[itemOf(item.movieId)];
+    return { ...item, movie, title: movie.title };
+  });
 }
 
 export const titles = list => list.map(({ title }) => title);
 
 /** What one algorithm makes of one movie, for the owner. */
 export function verdict(predictor, club, movie) {
-  const corpus = finish(gather(sourcesOf(club)));
-  const { score, because } = finish(predictor(corpus, corpus.table.owner));
-  const column = corpus.movies.findIndex(({ id }) => id === movie.id);
-  return { score: score(column), because: () => because(column) };
+  const trainset = finish(trainsetOf(sourcesOf(club)));
+  const { score } = finish(predictor(trainset, trainset.owner));
+  return { score: score(trainset.itemOf(movie.id)) };
 }

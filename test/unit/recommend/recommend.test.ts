@@ -1,11 +1,12 @@
-import { sum } from 'es-toolkit/math';
+import { range, sum } from 'es-toolkit/math';
 import { deriveId } from '../../../src/movies/movieId';
 import { hide } from '../../../src/library/changes';
-import { gather } from '../../../src/recommend/corpus';
+import { trainsetOf } from '../../../src/recommend/features/trainset';
 import { recommend } from '../../../src/recommend/recommend';
-import { ridgeBlend } from '../../../src/recommend/ridge';
+import { cholesky } from '../../../src/recommend/ranking/cholesky';
+import { ease } from '../../../src/recommend/ranking/ease';
 import { matchPercent, shownStars } from '../../../src/recommend/scores';
-import { shortlist } from '../../../src/recommend/shortlist';
+import { shortlist } from '../../../src/recommend/ranking/shortlist';
 import {
   film,
   filmsOf,
@@ -51,9 +52,9 @@ describe.each(REQUESTS)('$algorithm $candidates', request => {
     const reread = Object.fromEntries(
       reversed(new Map(Object.entries(sources))),
     );
-    expect(finish(recommend(reread, request))).toEqual(
-      finish(recommend(sources, request)),
-    );
+    expect(
+      finish(recommend({ ...reread, catalogue: sources.catalogue }, request)),
+    ).toEqual(finish(recommend(sources, request)));
   });
 
   test("is the same when the peers' part is reused after a new rating", () => {
@@ -83,10 +84,11 @@ describe.each(REQUESTS)('$algorithm $candidates', request => {
 });
 
 test('with no peers, Safe bets are famous and Long shots need not be', () => {
-  const famous = filmsOf('Comedy', 25, { popularity: 8, director: 'Ro Vance' });
+  const famous = filmsOf('Comedy', 25, { popularity: 8, actors: ['Mia Holt'] });
   const sources = sourcesOf({
     own,
     catalogue: [
+      ...rated.map(movie => ({ ...movie, popularity: 8 })),
       ...famous,
       ...filmsOf('War', 25, { popularity: 8 }),
       comedy('Obscure', { popularity: 2 }),
@@ -102,7 +104,7 @@ test('one small peer gives CF no scores, so what they liked follows unscored', (
   const Ada = gave([rated[0], film('Liked'), film('Disliked')], [5, 4.5, 2]);
   const sources = sourcesOf({ own, peers: { Ada }, catalogue: [film('Else')] });
   expect(listFor(sources, 'ucf')).toMatchObject([
-    { title: 'Liked', score: null, reason: 'Because Ada gave it 4.5 stars.' },
+    { title: 'Liked', score: null, reason: 'Ada gave it 4.5' },
   ]);
   expect(titles(listFor(sources, 'mf'))).toEqual(['Liked']);
 });
@@ -138,21 +140,57 @@ test("Safe bets prefer what many liked to one person's favourite", () => {
 });
 
 test('the shortlist asks more of a movie that would head the list', () => {
-  const corpus = finish(
-    gather(sourcesOf({ own: [], catalogue: filmsOf('War', 21) })),
-  );
-  const support = column => ({ 0: -1, 20: -1.1 })[column] ?? 0;
-  const picks = finish(shortlist(corpus, support, column => -column));
-  expect(picks).toEqual(Array.from({ length: 20 }, (_, at) => at + 1));
+  const contenders = range(21).map(item => ({
+    item,
+    score: { 0: -1, 20: -1.1 }[item] ?? 0,
+  }));
+  expect(shortlist(contenders, item => -item)).toEqual(range(1, 21));
 });
 
-test('the ridge blend solves its equations', () => {
+test('EASE solves its equations', () => {
   const [a, b] = filmsOf('War', 2);
   const peers = { Ada: gave([a, b], [2, 1]), Bo: gave([b], 3) };
-  const corpus = finish(gather(sourcesOf({ own: gave([a], 5), peers })));
+  const trainset = finish(trainsetOf(sourcesOf({ own: gave([a], 5), peers })));
   // [[5 + 1, 3], [3, 9 + 1]]·weights = [10, 0], so weights = [100, −30] ÷ 51.
-  const blend = finish(ridgeBlend(corpus, 1));
-  expect(blend[corpus.table.columnOf.get(b.id)]).toBeCloseTo(10 / 51, 10);
+  const blend = finish(ease(trainset, 1));
+  expect(blend[trainset.itemOf(b.id)]).toBeCloseTo(10 / 51, 10);
+});
+
+test('the Cholesky solver solves its equations', () => {
+  const rows = [
+    [4, 2, 0],
+    [2, 5, 1],
+    [0, 1, 3],
+  ].map(row => Float64Array.from(row));
+  const x = finish(cholesky(rows))(Float64Array.of(8, 15, 11));
+  expect([...x]).toEqual([1, 2, 3].map(value => expect.closeTo(value, 10)));
+});
+
+test('equal ratings give Content no percentages, so the picks of For you follow', () => {
+  const sources = sourcesOf({ ...randomClub(), own: gave(rated, 5) });
+  const list = listFor(sources, 'content');
+  expect(list.map(({ score }) => score)).toEqual(Array(20).fill(null));
+  expect(titles(list)).toEqual(titles(listFor(sources, 'forYou')).slice(0, 20));
+});
+
+test("Content's Long shots are not filled by a peer's movies of which only a genre is known", () => {
+  const sources = sourcesOf({
+    own,
+    catalogue: filmsOf('Comedy', 25, { director: 'Ro Vance' }),
+    peers: { Ada: gave([comedy('Bare')], 5) },
+  });
+  expect(titles(listFor(sources, 'content', 'longShots'))).not.toContain(
+    'Bare',
+  );
+});
+
+test('a movie that was rated under a near year is not suggested', () => {
+  const [listed, remake] = [2000, 2020].map(year => comedy('Tide', { year }));
+  const sources = sourcesOf({
+    catalogue: [listed, remake],
+    own: [...own, ...gave([sketchOf({ ...listed, year: 2002 })], 4)],
+  });
+  expect(listFor(sources, 'forYou')).toMatchObject([{ movieId: remake.id }]);
 });
 
 test('scores are shown within their scales', () => {

@@ -1,5 +1,6 @@
-import { listOf, withoutRow } from '../../../src/lib/rows';
+import { listOf, mapRows, withoutRow, withRow } from '../../../src/lib/rows';
 import { digestInputs } from '../../../src/recommend/inputs';
+import { shownRun } from '../../../src/stores/recommendationStore';
 import { fixedSource } from '../../stand-ins/movies';
 import { peerIdFor } from '../../support/history';
 import { startPhone } from '../../support/phone';
@@ -38,6 +39,7 @@ async function startTraining(phone) {
 
 test('keeps the latest list of each kind, and shows it after a restart', async () => {
   const phone = await clubPhone();
+  await phone.profile.prefer({ algorithm: 'content' });
   await compute(phone, 'mf');
   await compute(phone, 'mf');
   await compute(phone, 'content', 'longShots');
@@ -55,7 +57,7 @@ test('keeps the latest list of each kind, and shows it after a restart', async (
 
 test('the picker follows the default algorithm, and nothing else moves it', async () => {
   const phone = await clubPhone();
-  expect(pickerOf(phone).algorithm).toBe('content');
+  expect(pickerOf(phone).algorithm).toBe('forYou');
   await phone.profile.prefer({ algorithm: 'mf' });
   expect(pickerOf(phone).algorithm).toBe('mf');
 
@@ -113,7 +115,7 @@ test('nothing is computed if the peers were cleared while the catalogue was read
   expect(runsOn(phone)).toEqual([]);
 });
 
-test('a list goes out of date with ratings and hidden movies, not the watchlist', async () => {
+test('a list goes out of date with ratings, hidden movies, names and facts, not the watchlist', async () => {
   const phone = await clubPhone();
   const digest = () => finish(digestInputs(phone.data.get()));
   const digests = [digest()];
@@ -127,5 +129,61 @@ test('a list goes out of date with ratings and hidden movies, not the watchlist'
   const peers = { 'Peer 0': [{ ...club.peers['Peer 0'][0], stars: 1, at: 2 }] };
   await phone.data.changeAll(data => withClub(data, { own: [], peers }));
   digests.push(digest());
-  expect(new Set(digests).size).toBe(4);
+  await phone.data.changeAll(data => ({
+    peers: mapRows(data.peers, peer => ({ ...peer, alias: 'Renamed' })),
+  }));
+  digests.push(digest());
+  const added = film('Home movie');
+  await phone.library.rate(added, 4);
+  digests.push(digest());
+  await phone.data.change(({ movies }) => ({
+    movies: withRow(movies, added.id, { ...added, genres: ['War'] }),
+  }));
+  digests.push(digest());
+  expect(new Set(digests).size).toBe(7);
+});
+
+test('For you refreshes itself only when something has changed, and the others wait for Compute', async () => {
+  const phone = await clubPhone();
+  const { refresh, choose } = phone.recommendations;
+  await refresh();
+  const [first] = runsOn(phone);
+  await refresh();
+  expect(runsOn(phone)[0]).toBe(first);
+
+  await phone.library.rate(film('New'), 4);
+  await refresh();
+  expect(runsOn(phone)[0].id).not.toBe(first.id);
+
+  choose({ algorithm: 'mf' });
+  await refresh();
+  expect(runsOn(phone)).toHaveLength(1);
+});
+
+test('a filtered list is not saved, and goes when one of its peers is forgotten', async () => {
+  const phone = await clubPhone();
+  const shown = () => shownRun(pickerOf(phone), phone.data.get());
+  await phone.recommendations.setFilter({ decade: '1980' });
+  const years = shown().items.map(
+    ({ movieId }) => phone.movies.resolver().get(movieId).year,
+  );
+  expect(new Set(years.map(year => Math.floor(year / 10)))).toEqual(
+    new Set([198]),
+  );
+  expect(runsOn(phone)).toEqual([]);
+
+  await phone.profile.clearCollected();
+  expect(shown()).toBeUndefined();
+});
+
+test('a list made while the movie source was unreachable says so, and is made again', async () => {
+  const all = jest.fn(() => Promise.reject(new Error('Unreachable')));
+  const phone = await startPhone({ source: { ...source, all } });
+  await phone.data.changeAll(data => withClub(data, club));
+  await phone.recommendations.refresh();
+  expect(runsOn(phone)).toMatchObject([{ offline: true }]);
+
+  all.mockImplementation(source.all);
+  await phone.recommendations.refresh();
+  expect(runsOn(phone)).toMatchObject([{ offline: false }]);
 });

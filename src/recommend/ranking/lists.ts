@@ -1,0 +1,89 @@
+/** Each kind of list, as items in the order shown. */
+import { partition } from 'es-toolkit/array';
+import type { Task } from '../../lib/task';
+import { topItems, type ByItem, type Scored } from '../features/passes';
+import { LOVED_STARS, PASS_STARS } from '../features/raters';
+import { peerAverage, type Trainset } from '../features/trainset';
+import type { Prediction } from '../predictors/predictor';
+import { diversify } from './diversify';
+import { rankOf } from './ranker';
+import { LIST_LENGTH, shortlist } from './shortlist';
+
+const FOR_YOU_LENGTH = 100;
+const CONTENDERS = 30;
+const LOVED_LENGTH = 12;
+/** How many more movies than it keeps `diversify` has to choose among. */
+const SPARES = 80;
+
+type Test = (item: number) => boolean;
+type Tests = Record<'isOpen' | 'isSuitable' | 'isSeen' | 'isOnWatchlist', Test>;
+
+const itemsOf = (list: Scored[]) => list.map(({ item }) => item);
+
+export function listsOver(trainset: Trainset, tests: Tests) {
+  const { isOpen, isSuitable } = tests;
+  const isSafe: Test = item => isOpen(item) && isSuitable(item);
+
+  function* varied(
+    support: ByItem,
+    size: { count: number; pageLength?: number },
+    admits: Test,
+  ): Task<Scored[]> {
+    // A long watchlist, or many sequels, can leave too few of the best to pick.
+    for (let wanted = size.count + SPARES; ; wanted *= 4) {
+      const pool = yield* topItems(trainset, wanted, support, admits);
+      const picks = yield* diversify(trainset, pool, { ...tests, ...size });
+      if (picks.length === size.count || pool.length < wanted) {
+        return picks;
+      }
+    }
+  }
+
+  function* forYou(count = FOR_YOU_LENGTH, also: Test = () => true) {
+    const size = { count, pageLength: LIST_LENGTH };
+    const admits: Test = item => also(item) && isSafe(item);
+    return itemsOf(yield* varied(yield* rankOf(trainset), size, admits));
+  }
+
+  return {
+    forYou,
+
+    likedByPeers: (count: number, also: Test) =>
+      forYou(
+        count,
+        item => peerAverage(trainset, item) >= PASS_STARS && also(item),
+      ),
+
+    *safeBets({ score, lift }: Prediction, liftWeight: number) {
+      const rank = yield* rankOf(trainset);
+      const support: ByItem = item => rank(item) + liftWeight * lift(item);
+      const size = { count: CONTENDERS };
+      const admits: Test = item =>
+        !(peerAverage(trainset, item) < PASS_STARS) && isSafe(item);
+      return shortlist(yield* varied(support, size, admits), score);
+    },
+
+    *longShots({ score }: Prediction) {
+      return itemsOf(yield* topItems(trainset, LIST_LENGTH, score, isOpen));
+    },
+
+    /** Those that are not on the first page of `picks` come first. */
+    *lovedByPeers(picks: number[]) {
+      const rank = yield* rankOf(trainset);
+      const love: ByItem = item => {
+        const stars = peerAverage(trainset, item);
+        return stars >= LOVED_STARS ? rank(item) + 2 * stars : NaN;
+      };
+      const loved = yield* topItems(
+        trainset,
+        LOVED_LENGTH + LIST_LENGTH,
+        love,
+        isSafe,
+      );
+      const firstPage = picks.slice(0, LIST_LENGTH);
+      return partition(itemsOf(loved), item => !firstPage.includes(item))
+        .flat()
+        .slice(0, LOVED_LENGTH);
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import { maxBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+import type { Task } from '../../lib/task';
+import { LOVED_STARS } from '../features/raters';
+import type { Trainset } from '../features/trainset';
+import type { Sources } from '../inputs';
+import { reasonsFromFavourites } from './fromFavourites';
+import { reasonFromPeers } from './fromPeers';
+import { describedAs } from './likeness';
+import { wordCount } from './qualities';
+import type { Reason } from './reason';
+
+const PREFERRED_BONUS = 100;
+/** Taken from a reason's interest for each of the last few that was like it. */
+const REPEAT = { penalty: 0.7, memory: 4 };
+
+interface Preferences {
+  kinds?: readonly Reason['kind'][];
+  /** The only peers who may be named. */
+  among?: readonly string[];
+}
+
+/** Gives a function that finds a reason for each movie of a list in turn, and varies them. */
+export function* explainer(
+  trainset: Trainset,
+  sources: Sources,
+): Task<(item: number, preferences?: Preferences) => Reason> {
+  const fromFavourites = yield* reasonsFromFavourites(trainset);
+  let recent: Reason[] = [];
+
+  return (item, { kinds = [], among } = {}) => {
+    const movie = trainset.movies[item]!;
+    const reasons = fromFavourites(item).concat(
+      reasonFromPeers(sources, movie.id, among) ?? [],
+      describedAs(movie),
+    );
+    const best = maxBy(
+      reasons,
+      reason =>
+        interestOf(reason) +
+        (kinds.includes(reason.kind) ? PREFERRED_BONUS : 0) -
+        REPEAT.penalty * sumBy(recent, other => likeness(reason, other)),
+    )!;
+    recent = recent.concat(best).slice(-REPEAT.memory);
+    return best;
+  };
+}
+
+/** How much a reader learns from it. Faint praise is worth less than a description. */
+function interestOf(reason: Reason): number {
+  switch (reason.kind) {
+    case 'series':
+      return 6;
+    case 'peers':
+      return reason.named[0]!.stars < LOVED_STARS
+        ? -10
+        : 2 +
+            sumBy(reason.named, ({ stars }) => stars - 3.5) +
+            Number(reason.alike) -
+            (reason.critic ? 2 : 0);
+    case 'director':
+      return reason.favourite.stars - 0.5;
+    case 'similar':
+      return 1 + wordCount(reason.shared) - reason.shared.forms.length / 2;
+    case 'actor':
+      return reason.favourite.stars - 2.25;
+    case 'description':
+      return reason.favourite ? 1.5 : -1;
+    case 'against':
+      return -Infinity;
+  }
+}
+
+/** Half for being of one kind, and half for naming one movie. */
+const likeness = (a: Reason, b: Reason) =>
+  (Number(a.kind === b.kind) +
+    Number(
+      'favourite' in a && 'favourite' in b && a.favourite === b.favourite,
+    )) /
+  2;

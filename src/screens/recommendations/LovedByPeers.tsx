@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import type { Movie } from '../../model/movie';
+import { peerOpinions } from '../../people/peerOpinions';
+import { useData } from '../../stores/hooks';
+import { palette } from '../../theme';
+import { PosterStrip } from '../common/PosterStrip';
+
+export function LovedByPeers({ movies }: { movies: Movie[] }) {
+  const peers = useData(data => data.peers);
+  const peerRatings = useData(data => data.peerRatings);
+
+  function fondestOf({ id }: Movie) {
+    const [fondest] = peerOpinions({ peers, peerRatings }, id);
+    return fondest ? `${fondest.stars} from ${fondest.peer.alias}` : '';
+  }
+
+  return (
+    <View style={styles.strip}>
+      <PosterStrip
+        title="Loved by people you met"
+        movies={movies}
+        captionOf={fondestOf}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    borderBottomWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.row,
+  },
+});

@@ -1,0 +1,31 @@
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
+import { useFoyer } from '../../stores/hooks';
+import { useRecommendations } from '../../stores/recommendationHooks';
+
+/**
+ * Arriving is choosing this tab, or another algorithm. Coming back from a movie
+ * is not, so the owner keeps their place in the list.
+ */
+export function useRefreshOnArrival(canCompute: boolean) {
+  const { refresh } = useFoyer().recommendations;
+  const { algorithm, candidates, run } = useRecommendations();
+  const isChosenTab = useNavigationState(
+    ({ routes, index }) => routes[index]?.name === 'Recommendations',
+  );
+  const hasArrived = canCompute && isChosenTab;
+  const lacksList = useIsFocused() && canCompute && !run;
+
+  // Before the old list is drawn, so that none is swapped under a finger.
+  useLayoutEffect(() => {
+    if (hasArrived) {
+      refresh();
+    }
+  }, [hasArrived, algorithm, candidates, refresh]);
+
+  useLayoutEffect(() => {
+    if (lacksList) {
+      refresh();
+    }
+  }, [lacksList, refresh]);
+}

@@ -1,0 +1,122 @@
+import { xor } from 'es-toolkit/array';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { Announced } from '../../components/Announced';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { List } from '../../components/List';
+import { MovieRow } from '../../components/ListRow';
+import { PixelAvatar } from '../../components/PixelAvatar';
+import { Poster } from '../../components/poster/Poster';
+import { Inline, Stack } from '../../components/Stack';
+import { TickBox } from '../../components/TickBox';
+import { counted, dotted } from '../../lib/text';
+import { useAppNavigation } from '../../navigation/routes';
+import { tally } from '../../recommend/vote';
+import { useData, useFoyer, useResolver } from '../../stores/hooks';
+import { formatRuntime } from '../common/movieWords';
+import { Page, PushedScreen } from '../common/Screen';
+import { WatchlistButton } from '../common/WatchlistButton';
+
+export function Vote() {
+  const { guests, ballots } = useStore(useFoyer().together.state);
+  const turn = ballots.length;
+  return turn > guests.length ? (
+    <Result />
+  ) : (
+    <BallotPaper key={turn} turn={turn} />
+  );
+}
+
+function BallotPaper({ turn }: { turn: number }) {
+  const { state, vote } = useFoyer().together;
+  const { guests, shortlist } = useStore(state);
+  const movies = shortlist.map(useResolver().get);
+  const voter = useData(
+    data => data.peers.get(guests[turn - 1] ?? '') ?? data.profile,
+  );
+  const [ticked, setTicked] = useState<string[]>([]);
+  return (
+    <PushedScreen
+      title={`Vote ${turn + 1} of ${guests.length + 1}`}
+      footer={
+        <Button
+          label={ticked.length > 0 ? 'Cast my vote' : 'Skip my vote'}
+          variant={ticked.length > 0 ? 'filled' : 'neutral'}
+          spoken={`${ticked.length > 0 ? 'Cast' : 'Skip'} my vote, ${voter.alias}`}
+          onPress={() => vote(turn, ticked)}
+        />
+      }
+    >
+      <Page>
+        <Inline gap="m">
+          <PixelAvatar peerId={voter.peerId} size={48} />
+          <Stack fill>
+            <Announced variant="title">
+              {turn === 0
+                ? 'You vote first'
+                : `Pass the phone to ${voter.alias}`}
+            </Announced>
+            <AppText variant="small" tone="soft">
+              Tick all that you would watch. Only the totals are shown.
+            </AppText>
+          </Stack>
+        </Inline>
+        <Stack gap="m">
+          {movies.map(movie => (
+            <TickBox
+              key={movie.id}
+              label={movie.title}
+              detail={dotted(movie.year, formatRuntime(movie.runtime))}
+              picture={<Poster movie={movie} width={44} />}
+              ticked={ticked.includes(movie.id)}
+              onChange={() => setTicked(xor(ticked, [movie.id]))}
+            />
+          ))}
+        </Stack>
+      </Page>
+    </PushedScreen>
+  );
+}
+
+function Result() {
+  const navigation = useAppNavigation();
+  const { state, clearBallots } = useFoyer().together;
+  const { shortlist, ballots } = useStore(state);
+  const resolver = useResolver();
+  const totals = tally(shortlist, ballots);
+  const winners = totals.filter(({ votes }) => votes === totals[0]!.votes);
+  return (
+    <PushedScreen
+      title="The votes are in"
+      footer={
+        <Button label="Vote again" variant="neutral" onPress={clearBallots} />
+      }
+    >
+      <List
+        data={totals}
+        keyExtractor={({ movieId }) => movieId}
+        ListHeaderComponent={
+          <Stack gap="xs" padded>
+            <AppText variant="small" tone="gold">
+              {winners.length > 1 ? 'It is a tie' : "Tonight's movie"}
+            </AppText>
+            <Announced variant="display">
+              {winners
+                .map(({ movieId }) => resolver.get(movieId).title)
+                .join(' or ')}
+            </Announced>
+          </Stack>
+        }
+        renderItem={({ item: { movieId, votes } }) => (
+          <MovieRow
+            movie={resolver.get(movieId)}
+            detail={`${counted(votes, 'vote')} of ${ballots.length}`}
+            onPress={() => navigation.navigate('MovieDetail', { movieId })}
+            trailing={<WatchlistButton movie={resolver.get(movieId)} />}
+          />
+        )}
+      />
+    </PushedScreen>
+  );
+}

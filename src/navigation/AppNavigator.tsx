@@ -5,6 +5,7 @@ import { ExchangeResultScreen } from '../screens/exchange/ExchangeResultScreen';
 import { SendPreviewScreen } from '../screens/exchange/SendPreviewScreen';
 import { ImportScreen } from '../screens/files/ImportScreen';
 import { ImportSearchScreen } from '../screens/files/ImportSearchScreen';
+import { FilmographyScreen } from '../screens/movie/FilmographyScreen';
 import { MovieDetailScreen } from '../screens/movie/MovieDetailScreen';
 import { SameMovieScreen } from '../screens/movie/SameMovieScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
@@ -39,6 +40,7 @@ export function AppNavigator() {
         <Screen name="Tabs" component={Tabs} />
         <Screen name="MovieSearch" component={MovieSearchScreen} />
         <Screen name="MovieDetail" component={MovieDetailScreen} />
+        <Screen name="Filmography" component={FilmographyScreen} />
         <Screen name="MovieForm" component={MovieFormScreen} />
         <Screen name="SameMovie" component={SameMovieScreen} />
         <Screen name="SendPreview" component={SendPreviewScreen} />

@@ -19,6 +19,8 @@ export type AppRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   MovieSearch: undefined;
   MovieDetail: { movieId: string };
+  /** A director's or an actor's movies. */
+  Filmography: { name: string };
   /** Corrects a movie, or adds one that starts with this title. */
   MovieForm: { movieId: string } | { title: string };
   SameMovie: { movieId: string };

@@ -17,9 +17,11 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { peerOpinions } from '../../people/peerOpinions';
 import { useCollectedReady, useData, useFoyer } from '../../stores/hooks';
 import { PushedScreen } from '../common/Screen';
+import { MoreLikeThis } from './MoreLikeThis';
 import { MovieFacts } from './MovieFacts';
 import { MyRatingCard } from './MyRatingCard';
 import { SameMovieLink } from './SameMovieLink';
+import { Prediction } from './Prediction';
 import { useMovie } from './useMovie';
 
 export function MovieDetailScreen({ route }: ScreenProps<'MovieDetail'>) {
@@ -57,6 +59,7 @@ export function MovieDetailScreen({ route }: ScreenProps<'MovieDetail'>) {
         ListHeaderComponent={
           <Stack gap="l" padded>
             <MovieFacts movie={movie} />
+            <Prediction movieId={movie.id} />
             <MyRatingCard movie={movie} />
             <Button
               label={saved ? 'Remove from watchlist' : 'Add to watchlist'}
@@ -81,6 +84,7 @@ export function MovieDetailScreen({ route }: ScreenProps<'MovieDetail'>) {
             </Section>
           </Stack>
         }
+        ListFooterComponent={<MoreLikeThis movieId={movie.id} />}
         renderItem={({ item: { peer, stars } }) => (
           <ListRow
             picture={<PixelAvatar peerId={peer.peerId} />}

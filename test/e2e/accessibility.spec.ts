@@ -40,8 +40,10 @@ function spiltText() {
     const { left, right } = (
       isCut ? parentElement : letters
     ).getBoundingClientRect();
-    const isOnMap = parentElement.closest('[data-testid=offline-map]');
-    if (!isOnMap && (left < 0 || right > window.innerWidth)) {
+    const pans = parentElement.closest(
+      '[data-testid=offline-map], [data-testid=strip]',
+    );
+    if (!pans && (left < 0 || right > window.innerWidth)) {
       spilt.push(textContent);
     }
   }

@@ -77,6 +77,11 @@ export const goTo = (within: Page | Locator, tab: string) =>
 export const choose = (within: Page | Locator, name: string) =>
   within.getByRole('radio', { name, exact: true }).click();
 
+export async function chooseAlgorithm(page: Page, name: string) {
+  await button(page, /^Algorithm: /).click();
+  await choose(page, name);
+}
+
 export async function pickStars(slider: Locator, stars: number) {
   const { width, height } = (await slider.boundingBox())!;
   await slider.click({

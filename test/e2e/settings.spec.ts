@@ -31,9 +31,7 @@ test('the alias, the default share and the default algorithm take effect and las
     phone.getByRole('switch', { name: 'Share Alien' }),
   ).not.toBeChecked();
   await goTo(phone, 'Recommendations');
-  await expect(
-    phone.getByRole('radio', { name: 'Matrix factorization' }),
-  ).toBeChecked();
+  await expect(button(phone, 'Algorithm: Matrix factorization')).toBeVisible();
   await button(phone, 'Settings').click();
   await expect(button(phone, 'Change alias, Kestrel')).toBeVisible();
 });
@@ -121,7 +119,6 @@ test("clearing collected data takes peers and their lists, and leaves the owner'
       );
     });
   await goTo(phone, 'Recommendations');
-  await button(phone, 'Compute').click();
   await expect.poll(sizes).toEqual([80, 6, 7, 8, 1]);
   await phone.evaluate(() => {
     const { data, people } = window.phone.foyer;

@@ -14,17 +14,14 @@ import { counted } from '../../lib/text';
 import type { WatchlistItem } from '../../model/library';
 import type { Movie } from '../../model/movie';
 import { useAppNavigation } from '../../navigation/routes';
-import {
-  keyOfEntry,
-  watchlistOrders,
-  type Entry,
-} from '../../library/sortAndFilter';
+import { keyOfEntry, type Entry } from '../../library/sortAndFilter';
 import { useData, useFoyer } from '../../stores/hooks';
 import { NoMatches } from '../common/NoMatches';
 import { TabScreen } from '../common/Screen';
 import { FindMovieButton } from './FindMovieButton';
 import { ListHeader } from './ListHeader';
 import { useSortedList } from './useSortedList';
+import { useWatchlistOrders } from './useWatchlistOrders';
 
 export function WatchlistScreen() {
   const navigation = useAppNavigation();
@@ -54,7 +51,7 @@ function SavedMovies() {
   const watchlist = useData(data => data.watchlist);
   const { entries, controls } = useSortedList(
     watchlist,
-    watchlistOrders,
+    useWatchlistOrders(),
     'Filter your watchlist',
   );
   return (

@@ -1,5 +1,7 @@
 import { mapValues } from 'es-toolkit/object';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import Funnel from 'lucide-react-native/icons/funnel';
+import FunnelX from 'lucide-react-native/icons/funnel-x';
 import { useMemo, useState } from 'react';
 import { Chips } from '../../components/Chips';
 import { Dialog } from '../../components/Dialog';
@@ -8,7 +10,13 @@ import { Inline, Stack } from '../../components/Stack';
 import { QueryField } from '../../components/TextField';
 import type { Rows } from '../../lib/rows';
 import { sortAndFilter, type Order } from '../../library/sortAndFilter';
+import {
+  matchesFilter,
+  NO_FILTER,
+  type MovieFilter,
+} from '../../movies/filter';
 import { useResolver } from '../../stores/hooks';
+import { FilterBar } from '../common/FilterBar';
 import { useLagging } from '../common/useLagging';
 
 /** A list's entries, with the controls that filter and sort them. */
@@ -24,6 +32,8 @@ export function useSortedList<
   const [typed, setTyped] = useState('');
   const [sort, setSort] = useState<Name | 'recent'>('recent');
   const [choosing, setChoosing] = useState(false);
+  // Null while its bar is put away.
+  const [filter, setFilter] = useState<MovieFilter | null>(null);
   const order = orders[sort];
   // Sorting thousands of rows waits until the tap or key has been answered.
   const inputs = useLagging(
@@ -32,37 +42,57 @@ export function useSortedList<
       [rows, movies, typed, order],
     ),
   );
-  const entries = useMemo(() => sortAndFilter(...inputs), [inputs]);
+  const sorted = useMemo(() => sortAndFilter(...inputs), [inputs]);
+  const entries = useMemo(
+    () =>
+      filter
+        ? sorted.filter(({ movie }) => matchesFilter(filter, movie))
+        : sorted,
+    [sorted, filter],
+  );
 
   const controls = (
-    <Inline gap="xs">
-      <Stack fill>
-        <QueryField label={filterLabel} value={typed} onChangeText={setTyped} />
-      </Stack>
-      <IconButton
-        icon={ArrowDownUp}
-        label={`Sort: ${order.label}`}
-        tone={sort === 'recent' ? 'soft' : 'gold'}
-        onPress={() => setChoosing(true)}
-      />
-      {choosing && (
-        <Dialog
-          title="Sort by"
-          icon={ArrowDownUp}
-          onDismiss={() => setChoosing(false)}
-        >
-          <Chips
-            label="Order"
-            options={mapValues(orders, ({ label }) => label)}
-            chosen={sort}
-            onChoose={name => {
-              setSort(name);
-              setChoosing(false);
-            }}
+    <>
+      <Inline gap="xs">
+        <Stack fill>
+          <QueryField
+            label={filterLabel}
+            value={typed}
+            onChangeText={setTyped}
           />
-        </Dialog>
-      )}
-    </Inline>
+        </Stack>
+        <IconButton
+          icon={filter ? FunnelX : Funnel}
+          label={filter ? 'Clear filters' : 'More filters'}
+          tone={filter ? 'gold' : 'soft'}
+          onPress={() => setFilter(filter ? null : NO_FILTER)}
+        />
+        <IconButton
+          icon={ArrowDownUp}
+          label={`Sort: ${order.label}`}
+          tone={sort === 'recent' ? 'soft' : 'gold'}
+          onPress={() => setChoosing(true)}
+        />
+        {choosing && (
+          <Dialog
+            title="Sort by"
+            icon={ArrowDownUp}
+            onDismiss={() => setChoosing(false)}
+          >
+            <Chips
+              label="Order"
+              options={mapValues(orders, ({ label }) => label)}
+              chosen={sort}
+              onChoose={name => {
+                setSort(name);
+                setChoosing(false);
+              }}
+            />
+          </Dialog>
+        )}
+      </Inline>
+      {filter && <FilterBar filter={filter} onChange={setFilter} />}
+    </>
   );
   return { entries, controls };
 }

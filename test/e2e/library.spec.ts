@@ -87,8 +87,8 @@ test("a movie shows its facts, and each peer's stars under their count and avera
   });
   await button(phone, /^Alien/).click();
 
-  await expect(text(phone, 'Directed by Ridley Scott')).toBeVisible();
-  await expect(text(phone, /^With .*Sigourney Weaver/)).toBeVisible();
+  await expect(button(phone, 'Director: Ridley Scott')).toBeVisible();
+  await expect(button(phone, 'Actor: Sigourney Weaver')).toBeVisible();
   await expect(text(phone, '2 peer ratings · average 3.5')).toBeVisible();
   await expect(button(phone, '<b>Ben</b>, 2 stars')).toContainText(
     '<b>Ben</b>',

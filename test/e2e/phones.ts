@@ -77,9 +77,9 @@ export const goTo = (within: Page | Locator, tab: string) =>
 export const choose = (within: Page | Locator, name: string) =>
   within.getByRole('radio', { name, exact: true }).click();
 
-export async function chooseAlgorithm(page: Page, name: string) {
-  await button(page, /^Algorithm: /).click();
-  await choose(page, name);
+export async function chooseAlgorithm(within: Page | Locator, name: string) {
+  await button(within, /^Algorithm: /).click();
+  await choose(within, name);
 }
 
 export async function pickStars(slider: Locator, stars: number) {

@@ -163,7 +163,7 @@ test("a movie's page predicts stars, and leads to its director and its like", as
   await giveRatings(phone, ARTHOUSE);
   await button(phone, /^In the Mood for Love,/).click();
   await expect(text(phone, '2000 · 1h 38m · Chinese')).toBeVisible();
-  await button(phone, 'Directed by Wong Kar-wai').click();
+  await button(phone, 'Director: Wong Kar-wai').click();
   await expect(text(phone, /^Seen 1 of \d+$/)).toBeVisible();
   await button(phone, /^2046,/).click();
   await expect(text(phone, 'predicted for you')).toBeVisible();

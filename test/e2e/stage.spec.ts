@@ -1,4 +1,12 @@
-import { button, choose, expect, goTo, pickStars, test, text } from './phones';
+import {
+  button,
+  chooseAlgorithm,
+  expect,
+  goTo,
+  pickStars,
+  test,
+  text,
+} from './phones';
 
 test.use({ viewport: { width: 1280, height: 900 } });
 
@@ -15,7 +23,7 @@ test('on the two-phone page, a newcomer rates five movies, meets a sample person
     await pickStars(phone.getByRole('slider').nth(stars - 1), stars);
   }
   await button(phone, 'Get recommendations').click();
-  await choose(phone, 'Matrix factorization');
+  await chooseAlgorithm(phone, 'Matrix factorization');
 
   await button(phone, 'Go to Exchange').click();
   await button(phone, 'Start exchange').click();
@@ -25,6 +33,7 @@ test('on the two-phone page, a newcomer rates five movies, meets a sample person
   await button(phone, 'Done').click();
 
   await goTo(phone, 'Recommendations');
+  await button(phone, 'Compute').click();
   await expect(text(phone, /^Computed .* 1 peer$/)).toBeVisible();
   await expect(button(phone, /stars for you/).first()).toBeVisible();
 });

@@ -162,7 +162,7 @@ export const tours: Record<string, (open: Open, look: Look) => Promise<void>> =
       await press(phone, 'Close');
       await look('picks', text(phone, /^Computed/));
       await press(phone, /stars for you/);
-      await press(phone, /^Directed by/);
+      await press(phone, /^Director/);
       await look('filmography', text(phone, /^Seen \d/));
       await press(phone, 'Back');
       await press(phone, 'Back');

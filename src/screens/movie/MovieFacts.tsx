@@ -11,6 +11,7 @@ import type { Movie } from '../../model/movie';
 import { directorsOf } from '../../movies/credits';
 import { useAppNavigation } from '../../navigation/routes';
 import { moodsOf } from '../../recommend/reasons/qualities';
+import { corners, palette, space } from '../../theme';
 import { formatRuntime, languageName } from '../common/movieWords';
 
 const LONG_TITLE = 45;
@@ -49,42 +50,44 @@ export function MovieFacts({ movie }: { movie: Movie }) {
           </Inline>
         </Stack>
       </Inline>
-      <Stack>
-        {plot !== '' && <AppText>{plot}</AppText>}
-        <Credits lead="Directed by" names={directorsOf(movie)} />
-        <Credits lead="With" names={movie.actors} />
-      </Stack>
+      {plot !== '' && <AppText>{plot}</AppText>}
+      <Inline wrap>
+        {directorsOf(movie).map((name, at) => (
+          <Credit key={at} part="Director" name={name} />
+        ))}
+        {movie.actors.map((name, at) => (
+          <Credit key={at} part="Actor" name={name} />
+        ))}
+      </Inline>
     </Stack>
   );
 }
 
-function Credits({ lead, names }: { lead: string; names: string[] }) {
+function Credit({ part, name }: { part: string; name: string }) {
   const navigation = useAppNavigation();
   return (
-    names.length > 0 && (
-      <Inline wrap style={styles.credits}>
-        <AppText variant="small" tone="soft">
-          {lead}
-        </AppText>
-        {names.map((name, at) => (
-          <Tappable
-            key={at}
-            label={`${lead} ${name}`}
-            onPress={() => navigation.push('Filmography', { name })}
-            style={styles.name}
-          >
-            <AppText variant="small" tone="gold">
-              {at < names.length - 1 ? `${name},` : name}
-            </AppText>
-          </Tappable>
-        ))}
-      </Inline>
-    )
+    <Tappable
+      label={`${part}: ${name}`}
+      onPress={() => navigation.push('Filmography', { name })}
+      style={styles.credit}
+    >
+      <AppText variant="tiny" tone="quiet">
+        {part}
+      </AppText>
+      <AppText variant="small">{name}</AppText>
+    </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
-  credits: { rowGap: 0 },
-  name: { maxWidth: '100%' },
+  credit: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    paddingHorizontal: space.s,
+    borderRadius: corners.regular,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.row,
+  },
 });

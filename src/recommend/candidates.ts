@@ -8,11 +8,10 @@ import type { Movie } from '../model/movie';
 import { createMatcher } from '../movies/matcher/matcher';
 import { isImdbId, isKeptApart } from '../movies/movieId';
 import { namesakes } from '../movies/titleIndex';
+import type { ItemTest } from './features/passes';
 import { likedFrom, type Rater } from './features/raters';
 import type { Trainset } from './features/trainset';
 import type { Sources } from './inputs';
-
-type Test = (item: number) => boolean;
 
 /**
  * What the owner has seen or ruled out. A movie with no IMDb id may be any with
@@ -21,7 +20,7 @@ type Test = (item: number) => boolean;
 export function* exclusionsOf(
   trainset: Trainset,
   sources: Sources,
-): Task<{ isSeen: Test; isRuledOut: Test }> {
+): Task<{ isSeen: ItemTest; isRuledOut: ItemTest }> {
   const { movies, owner, itemOf } = trainset;
   const seen = new Uint8Array(movies.length);
   const ruledOut = new Uint8Array(movies.length);
@@ -86,7 +85,7 @@ export function formatOf({
 export function suitableFor(
   trainset: Trainset,
   people: readonly Rater[],
-): Test {
+): ItemTest {
   const { movies, raterCounts } = trainset;
   const isWelcome = memoize((format: string) =>
     people.every(person =>

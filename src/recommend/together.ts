@@ -15,7 +15,10 @@ import { starsOf } from './features/raters';
 import { trainsetOf, type Trainset } from './features/trainset';
 import type { Sources } from './inputs';
 import { MIN_RATINGS } from './needs';
-import { labelRegression } from './predictors/labelRegression';
+import {
+  labelRegression,
+  STARS_PER_ACCLAIM,
+} from './predictors/labelRegression';
 import { fit, type Prediction } from './predictors/predictor';
 import { diversify } from './ranking/diversify';
 import { tasteOf } from './ranking/taste';
@@ -42,7 +45,6 @@ export interface GroupPick {
 const WEIGHTS = { score: 3, taste: 0.6, popularity: 0.2 };
 /** Only this many are scored for each member. Until then acclaim stands in for the score. */
 const POOL = 250;
-const STARS_PER_ACCLAIM = 0.25;
 /** Twice what is shown, so that a vetoed movie's place is filled at once. */
 const PICKS = 40;
 

@@ -7,7 +7,7 @@ import { SparseMatrix } from './sparseMatrix';
 export interface Facet {
   matrix: SparseMatrix;
   width: number;
-  /** The names that its base lacks. */
+  /** Only the names that its base, if it has one, lacks. */
   ids: ReadonlyMap<string, number>;
 }
 

@@ -3,6 +3,7 @@ import type { Task } from '../../lib/task';
 import type { Items } from './items';
 
 export type ByItem = (item: number) => number;
+export type ItemTest = (item: number) => boolean;
 
 export interface Scored {
   item: number;
@@ -42,7 +43,7 @@ export function* topItems(
   items: Items,
   count: number,
   scoreOf: ByItem,
-  admits: (item: number) => boolean,
+  admits: ItemTest = () => true,
 ): Task<Scored[]> {
   const { popularity } = items;
   const best: Scored[] = [];

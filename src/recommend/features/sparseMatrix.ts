@@ -5,10 +5,11 @@
 export class SparseMatrix {
   private readonly firstRow: number;
   private readonly starts: Int32Array;
-  private features = new Int32Array(0);
+  private features: Uint16Array | Uint32Array = new Uint16Array(0);
   private values = new Float32Array(0);
   private rows = 0;
   private size = 0;
+  private isWide = false;
 
   constructor(
     rows: number,
@@ -21,8 +22,9 @@ export class SparseMatrix {
   /** Sets a cell of the row being built. */
   put(feature: number, value: number) {
     if (this.size === this.features.length) {
-      this.resize(2 * this.size + this.starts.length);
+      this.moveTo(new Uint32Array(2 * this.size + this.starts.length));
     }
+    this.isWide ||= feature > 0xffff;
     this.features[this.size] = feature;
     this.values[this.size++] = value;
   }
@@ -30,7 +32,7 @@ export class SparseMatrix {
   endRow() {
     this.starts[++this.rows] = this.size;
     if (this.rows + 1 === this.starts.length) {
-      this.resize(this.size);
+      this.moveTo(new (this.isWide ? Uint32Array : Uint16Array)(this.size));
     }
   }
 
@@ -74,7 +76,7 @@ export class SparseMatrix {
     return sum;
   }
 
-  cells(item: number): { features: Int32Array; values: Float32Array } {
+  cells(item: number): Record<'features' | 'values', ArrayLike<number>> {
     const row = item - this.firstRow;
     const { starts, features, values } = this;
     return row < 0
@@ -85,11 +87,11 @@ export class SparseMatrix {
         };
   }
 
-  private resize(capacity: number) {
-    const { features, values, size } = this;
-    this.features = new Int32Array(capacity);
-    this.values = new Float32Array(capacity);
-    this.features.set(features.subarray(0, size));
-    this.values.set(values.subarray(0, size));
+  private moveTo(features: Uint16Array | Uint32Array) {
+    const values = new Float32Array(features.length);
+    features.set(this.features.subarray(0, this.size));
+    values.set(this.values.subarray(0, this.size));
+    this.features = features;
+    this.values = values;
   }
 }

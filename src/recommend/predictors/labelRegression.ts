@@ -18,7 +18,7 @@ import type { Crowd } from '../features/trainset';
 import type { Predictor } from './predictor';
 
 const MEAN_STARS = 3.5;
-const STARS_PER_ACCLAIM = 0.3;
+export const STARS_PER_ACCLAIM = 0.3;
 const SHRINKAGE = { item: 10, person: 5 };
 /** The prior variance of each kind of weight, where a rating's noise has 1. */
 const VARIANCE = { label: 0.07, director: 0.2 };

@@ -5,7 +5,7 @@
 import { compact } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { eachInSteps, type Task } from '../../lib/task';
-import type { Scored } from '../features/passes';
+import type { ItemTest, Scored } from '../features/passes';
 import { starsOf } from '../features/raters';
 import { franchiseOf } from '../features/series';
 import type { Trainset } from '../features/trainset';
@@ -33,8 +33,8 @@ interface Rules {
   count: number;
   pageLength?: number;
   /** Given this, a sequel waits until its first part is seen or listed. */
-  isSeen?: (item: number) => boolean;
-  isOnWatchlist?: (item: number) => boolean;
+  isSeen?: ItemTest;
+  isOnWatchlist?: ItemTest;
 }
 
 /** Takes `pool` best first. */

@@ -60,11 +60,7 @@ const plus = (a: number[], times: number, b: number[]) =>
   a.map((x, at) => x + times * b[at]!);
 
 /** Xᵀa */
-export function* blend(
-  raters: readonly Rater[],
-  weights: number[],
-  width: number,
-) {
+function* blend(raters: readonly Rater[], weights: number[], width: number) {
   const sums = new Float64Array(width);
   yield* eachInSteps(
     raters,

@@ -1,7 +1,12 @@
 /** Each kind of list, as items in the order shown. */
 import { partition } from 'es-toolkit/array';
 import type { Task } from '../../lib/task';
-import { topItems, type ByItem, type Scored } from '../features/passes';
+import {
+  topItems,
+  type ByItem,
+  type ItemTest,
+  type Scored,
+} from '../features/passes';
 import { LOVED_STARS, PASS_STARS } from '../features/raters';
 import { peerAverage, type Trainset } from '../features/trainset';
 import type { Prediction } from '../predictors/predictor';
@@ -15,19 +20,21 @@ const LOVED_LENGTH = 12;
 /** How many more movies than it keeps `diversify` has to choose among. */
 const SPARES = 80;
 
-type Test = (item: number) => boolean;
-type Tests = Record<'isOpen' | 'isSuitable' | 'isSeen' | 'isOnWatchlist', Test>;
+type Tests = Record<
+  'isOpen' | 'isSuitable' | 'isSeen' | 'isOnWatchlist',
+  ItemTest
+>;
 
 const itemsOf = (list: Scored[]) => list.map(({ item }) => item);
 
 export function listsOver(trainset: Trainset, tests: Tests) {
   const { isOpen, isSuitable } = tests;
-  const isSafe: Test = item => isOpen(item) && isSuitable(item);
+  const isSafe: ItemTest = item => isOpen(item) && isSuitable(item);
 
   function* varied(
     support: ByItem,
     size: { count: number; pageLength?: number },
-    admits: Test,
+    admits: ItemTest,
   ): Task<Scored[]> {
     // A long watchlist, or many sequels, can leave too few of the best to pick.
     for (let wanted = size.count + SPARES; ; wanted *= 4) {
@@ -39,16 +46,16 @@ export function listsOver(trainset: Trainset, tests: Tests) {
     }
   }
 
-  function* forYou(count = FOR_YOU_LENGTH, also: Test = () => true) {
+  function* forYou(count = FOR_YOU_LENGTH, also: ItemTest = () => true) {
     const size = { count, pageLength: LIST_LENGTH };
-    const admits: Test = item => also(item) && isSafe(item);
+    const admits: ItemTest = item => also(item) && isSafe(item);
     return itemsOf(yield* varied(yield* rankOf(trainset), size, admits));
   }
 
   return {
     forYou,
 
-    likedByPeers: (count: number, also: Test) =>
+    likedByPeers: (count: number, also: ItemTest) =>
       forYou(
         count,
         item => peerAverage(trainset, item) >= PASS_STARS && also(item),
@@ -58,7 +65,7 @@ export function listsOver(trainset: Trainset, tests: Tests) {
       const rank = yield* rankOf(trainset);
       const support: ByItem = item => rank(item) + liftWeight * lift(item);
       const size = { count: CONTENDERS };
-      const admits: Test = item =>
+      const admits: ItemTest = item =>
         !(peerAverage(trainset, item) < PASS_STARS) && isSafe(item);
       return shortlist(yield* varied(support, size, admits), score);
     },

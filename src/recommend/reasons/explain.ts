@@ -8,7 +8,7 @@ import { reasonsFromFavourites } from './fromFavourites';
 import { reasonFromPeers } from './fromPeers';
 import { describedAs } from './likeness';
 import { wordCount } from './qualities';
-import type { Reason } from './reason';
+import { sentenceFor, type Reason } from './reason';
 
 const PREFERRED_BONUS = 100;
 /** Taken from a reason's interest for each of the last few that was like it. */
@@ -71,10 +71,12 @@ function interestOf(reason: Reason): number {
   }
 }
 
-/** Half for being of one kind, and half for naming one movie. */
-const likeness = (a: Reason, b: Reason) =>
-  (Number(a.kind === b.kind) +
-    Number(
-      'favourite' in a && 'favourite' in b && a.favourite === b.favourite,
-    )) /
-  2;
+/** Half for being of one kind, half for naming one movie, and much more for the very same words. */
+function likeness(a: Reason, b: Reason) {
+  const sameKind = a.kind === b.kind;
+  const sameMovie =
+    'favourite' in a && 'favourite' in b && a.favourite === b.favourite;
+  return sameKind && sameMovie && sentenceFor(a) === sentenceFor(b)
+    ? 4
+    : (Number(sameKind) + Number(sameMovie)) / 2;
+}

@@ -26,7 +26,6 @@ export function* groupExplainer(
     trainset,
     FAVOURITES,
     item => fanCounts[item] || NaN,
-    () => true,
   );
   const favourites = loved.map(({ item }) => ({
     item,

@@ -38,10 +38,11 @@ export function likenTo(
     .slice(0, NEAREST)
     .flatMap(({ favourite }): Reason[] => {
       const shared = sharedQualities(qualities, qualitiesOf(favourite.movie));
-      if (wordCount(shared) > 1) {
-        return [{ kind: 'similar', shared, favourite }];
-      }
-      // One word in common is too little to read, so the movie is described.
-      return wordCount(shared) ? [describedAs(movies[item]!, favourite)] : [];
+      const ways: Reason[] = [
+        describedAs(movies[item]!, favourite),
+        { kind: 'similar', shared, favourite },
+      ];
+      // One word in common is enough to link them, but too little to read.
+      return ways.slice(0, wordCount(shared));
     });
 }

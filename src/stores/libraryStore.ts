@@ -98,7 +98,9 @@ export function createLibraryStore({
   async function setShared(movieIds: readonly string[], shared: boolean) {
     const receipt = await chooseSharing(movieIds, shared);
     const ids = receipt
-      ? changedKeys(receipt.before.ratings, receipt.after.ratings)
+      ? changedKeys(receipt.before.ratings, receipt.after.ratings).filter(
+          id => receipt.before.ratings.get(id)?.shared === !shared,
+        )
       : [];
     if (receipt && ids.length > 0) {
       const subject =

@@ -204,6 +204,17 @@ describe('sharing', () => {
     },
   );
 
+  test('never comes from undoing "make all private"', async () => {
+    const phone = await phoneThatRatedHeat();
+    await importing(phone, file);
+    await phone.library.setShared([heat.id, jaws.id], false);
+    await phone.notice().undo();
+    expect([heat, jaws].map(movie => ratingOf(phone, movie).shared)).toEqual([
+      true,
+      false,
+    ]);
+  });
+
   test('is offered later only for ratings that the owner never made private', async () => {
     const phone = await phoneWithAPast();
     await importing(phone, file);

@@ -2,6 +2,7 @@ import { mapValues } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import Papa from 'papaparse';
 import { placesOf } from '../../src/files/import/table/columns';
+import { FILLER } from '../../src/files/import/table/csv';
 import { findHeadingRow } from '../../src/files/import/table/headingRow';
 import { cleanText, fold } from '../../src/lib/text';
 import { finish } from '../finish';
@@ -81,7 +82,7 @@ export function readSheet(saved: string) {
     .filter(
       ({ line, cells }) =>
         line > header.line &&
-        cells.some(Boolean) &&
+        cells.some(cell => !FILLER.test(cell)) &&
         !isEqual(cells, header.cells),
     )
     .map(({ line, cells, misquoted }): SheetRow => {

@@ -101,7 +101,7 @@ function* openText(
       return yield* scaleProgress(0.4, 1, readOwnFile(json));
     }
     raw = yield* scaleProgress(0.4, 0.6, readJson(json, name, answers));
-  } else if (opening.includes('\0')) {
+  } else if (opening.split('\0').length > 3) {
     throw new FileError(
       'This file is not text that Foyer can read. Choose a zip, a JSON file, or a CSV saved as UTF-8.',
     );

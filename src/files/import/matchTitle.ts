@@ -27,7 +27,7 @@ const REMARKS: Record<Doubt, (written: Movie) => string> = {
 };
 
 const GARBLED =
-  'Some letters of the title could not be read. Choose another text encoding.';
+  'Some letters of the title could not be read. Try another text encoding.';
 
 /** The row's own movie, under an id that is never joined to a namesake's. */
 const apart = ({ movie, key }: FileRow): Movie =>

@@ -1,4 +1,5 @@
 import { partition } from 'es-toolkit/array';
+import { dayOf, formatDay } from '../../lib/dates';
 import { copyOf, listOf, rowsWhere, type Rows } from '../../lib/rows';
 import { eachInSteps, type Task } from '../../lib/task';
 import { joinOwnMovies } from '../../library/normalize';
@@ -45,6 +46,14 @@ function* withIdsJoined(
   return { ...joined, movies: rowsWhere(joined.movies, isOwn) };
 }
 
+/** A club's sheet dates its coming screenings too. */
+const asYetToCome = (row: FileRow): FileRow => ({
+  ...row,
+  ...(row.stars === null && { list: 'watchlist', note: '' }),
+  watchedOn: null,
+  remark: `Its date, ${formatDay(row.watchedOn!)}, is still to come, so it is not in your diary.`,
+});
+
 /** Matches a file against the phone. */
 export function* prepare(
   rows: FileRow[],
@@ -58,8 +67,11 @@ export function* prepare(
       ? { ...row, movie: partialMovie(known) }
       : { ...row, flaw: row.flaw ?? 'It has no title.' };
   }
+  const today = dayOf(now);
   const [flawed, sound] = partition(
-    rows.map(row => (row.movie.title ? row : withTitle(row))),
+    rows
+      .map(row => (row.movie.title ? row : withTitle(row)))
+      .map(row => ((row.watchedOn ?? '') > today ? asYetToCome(row) : row)),
     ({ flaw }) => !!flaw,
   );
   const base = yield* withIdsJoined(sound, data, catalogue, now);

@@ -64,14 +64,16 @@ export function PreviewStep(step: StepNamed<'preview'>) {
                 chosen={shown}
                 onChoose={setWanted}
               />
-              {shown === 'doubtful' && unrivalled > 1 && (
+            </Section>
+            {shown === 'doubtful' && unrivalled > 1 && (
+              <Section note="Those are the ones that look like no other movie Foyer knows.">
                 <Button
-                  label={`Take ${formatCount(unrivalled)} with no look-alike as written`}
+                  label={`Add ${formatCount(unrivalled)} as written`}
                   variant="outlined"
                   onPress={imports.keepAllAsWritten}
                 />
-              )}
-            </Section>
+              </Section>
+            )}
           </Stack>
         }
       />

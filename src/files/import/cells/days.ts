@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { isExists } from 'date-fns/isExists';
+import { z } from 'zod';
 import type { Moment } from '../../../lib/dates';
 import { fold } from '../../../lib/text';
 import { optionsOf, Question, type Option } from '../question';
@@ -8,6 +8,7 @@ import { quoted } from '../../fileError';
 /** Midnight, in any zone, is how a day without a time gets written. */
 const INSTANT =
   /^20\d\d-\d\d-\d\dT(?!00:00(:00|[Z+-]))[\d:.]+(Z|[+-]\d\d:\d\d)$/;
+const ISO_DAY = /^(19|20)\d\d-\d\d-\d\d$/;
 const NUMERIC = /^(\d\d?)([ ./-])\s?(\d\d?)[ ./-]+\d+\.?$/;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,\s]+/i;
 const TIME =
@@ -71,6 +72,9 @@ export function readDay(
   if (text === '' || text === '1970-01-01' || text === '0000-00-00') {
     return null;
   }
+  if (ISO_DAY.test(text)) {
+    return ifItExists(text);
+  }
   if (INSTANT.test(text)) {
     return readInstant(text);
   }
@@ -119,7 +123,9 @@ const isName = (part: string) => Number.isNaN(Number(part));
 const monthOf = (part: string) =>
   Number(part) || MONTHS.findIndex(month => month.test(fold(part))) + 1;
 
-const calendarDay = (year: number, month: number, day: number) =>
-  year >= 1900 && year < 2100 && isExists(year, month - 1, day)
-    ? [year, month, day].map(part => String(part).padStart(2, '0')).join('-')
-    : undefined;
+/** By pattern, since making a Date is slow on Hermes. */
+const ifItExists = (day: string) =>
+  ISO_DAY.test(day) && z.regexes.date.test(day) ? day : undefined;
+
+const calendarDay = (...parts: [year: number, month: number, day: number]) =>
+  ifItExists(parts.map(part => String(part).padStart(2, '0')).join('-'));

@@ -26,8 +26,9 @@ function readImdbId(cell: string): string | null {
 }
 
 /** Undecodable bytes, UTF-8 saved again as Windows-1252, or letters replaced by "?". */
-export const isGarbled = (text: string) =>
-  /\ufffd|Ã[\u0080-\u00bf]|â€|^\?\?|[A-Za-z]\?[a-z]/.test(text);
+const GARBLED = /\ufffd|Ã[\u0080-\u00bf]|â€|^\?\?|[A-Za-z]\?[a-z]/;
+
+export const isGarbled = (text: string) => text !== '' && GARBLED.test(text);
 
 const ifIntact = (text = '') => (isGarbled(text) ? '' : sendableText(text));
 

@@ -2,8 +2,13 @@
 import { cleanText } from '../../../lib/text';
 import { isMovieYear, MOVIE_LIMITS } from '../../../movies/movie';
 
-export const sendableText = (text: string, limit = MOVIE_LIMITS.titleChars) =>
-  text && cleanText(text.trim().slice(0, limit));
+/** Most titles need no cleaning, which is slow on Hermes. */
+const NEEDS_CLEANING = /[^ -~]| {2}/;
+
+export function sendableText(text: string, limit = MOVIE_LIMITS.titleChars) {
+  const short = text && text.trim().slice(0, limit).trim();
+  return short && NEEDS_CLEANING.test(short) ? cleanText(short) : short;
+}
 
 export const sendableGenres = (genres: string[]) =>
   genres

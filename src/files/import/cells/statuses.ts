@@ -38,3 +38,7 @@ export function readStatus(cell: string, tick: Status): Status | undefined {
   const folded = fold(cell.slice(0, 80));
   return WORDS.find(([, words]) => words.test(folded))?.[0];
 }
+
+/** Whether a cell is a status, whatever its column is called. A tick could mean anything. */
+export const isStatusWord = (cell: string) =>
+  cell.length <= 20 && (readStatus(cell, 'silent') ?? 'silent') !== 'silent';

@@ -28,14 +28,16 @@ export function kindOf(type: string) {
     : KINDS.find(([, words]) => words.test(folded))?.[0];
 }
 
+export const isTypeWord = (cell: string) =>
+  cell.length <= 20 && !genreByName.has(fold(cell)) && !!kindOf(cell);
+
+const TYPE_IN_LINK = /\.\w+\/(tv|shows?|series?|serial|games?|books?)\//i;
+const EPISODE_TITLE =
+  /: ((Season|Series|Staffel|Saison|Temporada) \d+|Limited Series): |\bS\d\dE\d\d\b/;
+
 /** The type that a site's link or a streaming service's title gives away, if any. */
 export const typeImpliedBy = (link: string, title: string) =>
-  /\.\w+\/(tv|shows?|series?|serial|games?|books?)\//i.exec(link)?.[1] ??
-  (/: (Season \d+|Series \d+|Limited Series|Staffel \d+|Saison \d+|Temporada \d+): |\bS\d\dE\d\d\b/.test(
-    title,
-  )
-    ? 'episode'
-    : '');
+  TYPE_IN_LINK.exec(link)?.[1] ?? (EPISODE_TITLE.test(title) ? 'episode' : '');
 
 const OTHER_NAMES: Partial<Record<(typeof GENRES)[number], string>> = {
   Action: 'azione accion acao',

@@ -1,6 +1,8 @@
 /** Which column holds what: by the owner's answer, else its heading, else its values. */
 import { range } from 'es-toolkit/math';
 import { FileError } from '../../fileError';
+import { isStatusWord } from '../cells/statuses';
+import { isTypeWord } from '../cells/vocabulary';
 import {
   answerTo,
   NONE,
@@ -22,6 +24,8 @@ import {
 
 const NO_MOVIES =
   'No column of titles was found in this file, so it does not look like a list of movies. A spreadsheet must be saved as CSV, best with headings such as Title, Year and Rating.';
+
+const ABOUT_WATCHING = /watch(?!.?list)|seen|\bview|screen|finish|complet/i;
 
 /** Earlier dates under an unknown heading are likelier to be releases than viewings. */
 const BEFORE_TRACKERS = /\b(18|19)\d\d\b/;
@@ -95,7 +99,7 @@ export function chooseColumns(
     'year',
     () =>
       places.year[0] ??
-      spare('year').find(at => !/watch|seen/i.test(header[at]!)),
+      spare('year').find(at => !ABOUT_WATCHING.test(header[at]!)),
   );
   const rating = column('column', () =>
     ownRatingColumn(table, {
@@ -111,6 +115,7 @@ export function chooseColumns(
       places.watched.find(at =>
         samples[at]!.some(value => /\d\D*\d/.test(value)),
       ) ??
+      spare('date').find(at => ABOUT_WATCHING.test(header[at]!)) ??
       // In a plain history, such as Netflix's, "Date" can only be the viewing.
       (isHistory && source === SPREADSHEET && rating === undefined
         ? places.loggedOn.find(at => headingOf(header[at]!) === 'date')
@@ -128,6 +133,8 @@ export function chooseColumns(
   );
   const other = (...lists: number[][]) =>
     lists.flat().find(at => ![title, rating, watchedOn].includes(at));
+  const spelling = (isWord: (value: string) => boolean) =>
+    spare('text').filter(at => samples[at]!.every(isWord));
 
   const columns = {
     title,
@@ -138,9 +145,14 @@ export function chooseColumns(
     watchedOn,
     note: column('note', () => other(places.note)),
     status: column('status', () =>
-      other(places.status, places.wanted, places.watched),
+      other(
+        places.status,
+        places.wanted,
+        spelling(isStatusWord),
+        places.watched,
+      ),
     ),
-    type: column('type', () => other(places.type)),
+    type: column('type', () => other(places.type, spelling(isTypeWord))),
     // iCheckMovies has ticks for "seen" and for "to watch", side by side.
     ticked: answers.status ? undefined : other(places.watched),
     addedOn: answers.date ? undefined : places.loggedOn[0],

@@ -29,9 +29,9 @@ const HEADINGS = mapValues(
     rewatch: 'rewatch',
     note: 'review myreview minireview notes note comment comments memo thoughts',
     rater:
-      'ratedby rater reviewer member user username userid profilename person who name',
+      'ratedby rater reviewer member user username userid profilename person who name emailaddress',
     type: 'titletype mediatype type kind',
-    episode: 'seasonnumber season episodenumber',
+    episode: 'seasonnumber episodenumber',
     genres: 'genres genre',
     director: 'directors director regie regisseur realisateur regista',
     position: 'position',
@@ -80,7 +80,7 @@ export function countHeadings(row: string[]): number {
 }
 
 const ABOUT_THE_MOVIE =
-  /^(no|nr|rank|week|position|source|progress|plays)$|(tmdb|imdb|tvdb|trakt|simkl|slug|url|uri|count|votes|runtime|duration|release|average|global|poster|image|modified|updated|progressed)/;
+  /^(no|nr|rank|week|position|source|plays|image|poster)$|(url|slug|count|votes)$|^(tmdb|imdb|tvdb|trakt|simkl|runtime|duration|release|average|global|modified|updated|progress)|(tmdb|imdb|average|avg)$/;
 const AN_ID = /([^a-z]|^)id$|[a-z]I[dD]$|_ID$| I[dD]$/;
 
 /** Ids, counts and the crowd's opinion: nothing that the owner wrote, or would miss. */

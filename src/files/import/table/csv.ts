@@ -10,7 +10,7 @@ import { findHeadingRow } from './headingRow';
 import { sampleColumns, sampleOf, type Table } from './table';
 
 /** Blank, or the fence round a table that was pasted from a chat. */
-const FILLER = /^\s*(```\w*)?$/;
+export const FILLER = /^\s*(```\w*)?$/;
 const CHARS_A_CHUNK = 16 * 1024;
 
 const withoutFiller = (row: string[]) =>
@@ -131,18 +131,19 @@ export function* parseCsv(saved: string, answers: Answers): Task<Table> {
     1,
     readRows(text, found.delimiter, at),
   );
-  const header =
-    at < 0
-      ? range(
-          Math.max(0, ...found.rows.map(row => withoutFiller(row).length)),
-        ).map(() => '')
-      : read.header;
+  const header = at < 0 ? range(found.width).map(() => '') : read.header;
+  // In a bare list of titles, a comma is part of the title.
+  const rows =
+    found.width === 1 && header.length === 1
+      ? read.rows.map(row => [row.join(found.delimiter)])
+      : read.rows;
   const above = early.slice(0, Math.max(0, at));
   const skipped = above.filter(cells => cells.length > 1).length;
   return {
     ...read,
     header,
-    samples: yield* sampleColumns(header, read.rows),
+    rows,
+    samples: yield* sampleColumns(header, rows),
     preamble: above.flat().join('\n'),
     settings: [{ topic: 'headings', chosen, options }],
     leftBehind:

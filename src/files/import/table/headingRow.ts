@@ -50,6 +50,7 @@ function trySplitting(opening: string, delimiter: string) {
   return {
     delimiter,
     rows,
+    width,
     at: score > 0 ? scores.indexOf(score) : looksLikeHeadings() ? first : -1,
     // Known headings count most, then rows of one width.
     merit:
@@ -61,7 +62,7 @@ function trySplitting(opening: string, delimiter: string) {
 /** `at` is the heading row's place among the first `rows`, or -1 if there is none. */
 export function* findHeadingRow(
   text: string,
-): Task<{ delimiter: string; rows: string[][]; at: number }> {
+): Task<{ delimiter: string; rows: string[][]; width: number; at: number }> {
   const opening = text.slice(0, CHARS_SEARCHED);
   const tries = yield* mapInSteps(
     DELIMITERS.filter((mark, at) => at === 0 || opening.includes(mark)),

@@ -91,7 +91,7 @@ function readRow(cells: string[], table: Table, layout: Layout): RawRow {
       ? watchedOn || loggedOn
       : value(columns.date);
   const title = withoutGuard(text(columns.title));
-  const isEpisode = source !== SPREADSHEET && value(columns.episode) !== '';
+  const isEpisode = value(columns.episode) !== '';
   const isUnusable = !rating && !list && status !== 'silent';
   return {
     title,

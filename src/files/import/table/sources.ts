@@ -37,20 +37,26 @@ export function sourceOf(header: string[]): Source {
 
 const ONLY_OF_MOVIES =
   /movie|film|imdb|tmdb|^const$|letterboxd|director|watch|cinema/;
-const OTHER_THINGS = {
+/** These have titles, years and ratings too, and many share a name with a movie. */
+const OTHER_WORKS = {
   books: /isbn|^book(id|shelves)|^authors?$|^(numberof)?pages$/,
   music: /^(artist|album|track)(name)?s?$/,
-  contacts: /phone|^mobile$|^birthday$/,
-  payments: /^(amount|balance|debit|credit|iban|payee)$|^transaction/,
+};
+/** A club's sheet can have these beside its ratings. */
+const OTHER_RECORDS = {
+  contacts: /phone|^email|^(mobile|birthday|surname|(first|last|given)name)$/,
+  payments:
+    /^(amount|balance|debit|credit|iban|payee|(money|paid)(in|out))$|^transaction/,
 };
 
-/** Books have titles, years and ratings too, and many share a name with a movie. */
 export function refuseOtherThings(header: string[]) {
   const found = header.map(headingOf);
   if (found.some(heading => ONLY_OF_MOVIES.test(heading))) {
     return;
   }
-  Object.entries(OTHER_THINGS).forEach(([things, headings]) => {
+  const isRated = found.some(heading => /rating|score|stars/.test(heading));
+  const others = isRated ? OTHER_WORKS : { ...OTHER_WORKS, ...OTHER_RECORDS };
+  Object.entries(others).forEach(([things, headings]) => {
     const telling = header[found.findIndex(heading => headings.test(heading))];
     if (telling) {
       throw new FileError(

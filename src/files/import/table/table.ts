@@ -53,7 +53,10 @@ const KINDS = {
   link: (value: string) => /^https?:\/\//.test(value),
   email: (value: string) => /^[\w.+-]+@[\w-]+\.\w/.test(value),
   year: (value: string) => /^(18[89]|19\d|20\d)\d([.,]0)?$/.test(value),
-  score: (value: string) => (readScore(value)?.value ?? Infinity) <= 100,
+  // Nobody gives 12.99 out of anything.
+  score: (value: string) =>
+    !/^(?!10\D)\d{2,}[.,]\d\d$/.test(value) &&
+    (readScore(value)?.value ?? Infinity) <= 100,
   date: (value: string) =>
     /\d\D+\d/.test(value) &&
     !/^\d+[.,]\d+$/.test(value) &&

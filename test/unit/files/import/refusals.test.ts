@@ -17,6 +17,11 @@ function declaringSize(size, level) {
 }
 
 test.each([
+  [
+    'expenses in Finnish',
+    csv('Päivä;Saaja;Summa', '1.2.2024;Kino;12,50', '2.2.2024;Kauppa;43,99'),
+    'not look like a list of movies',
+  ],
   ['an empty file', '', 'is empty'],
   ['a header alone', csv('Title,Year,Rating'), 'lists no movies'],
   ['a line of prose', 'Buy popcorn', 'No column of titles'],
@@ -54,7 +59,7 @@ test.each([
     csv('Artist,Title,Year,Rating', 'Low,Heat,1995,4'),
     'list of music',
   ],
-  ['a photo', [0xff, 0xd8, 0xff, 0xe0, 0, 0x10, 0x22], 'not text'],
+  ['a photo', [0xff, 0xd8, 0xff, 0xe0, 0, 0x10, 0x22, 0, 1, 0], 'not text'],
   [
     'an .xlsx workbook',
     zipSync({ '[Content_Types].xml': strToU8('<Types/>') }),

@@ -41,6 +41,7 @@ test.each([
     Buffer.from(`\ufeff${CLEAN.replace(/,/g, '\t')}`, 'utf16le'),
   ],
   ['with a title and empty rows', `Club list\n\n${CLEAN},,,,\n`],
+  ['from a chat', `\`\`\`csv\n${CLEAN}\`\`\`\n`],
   ['twice over', CLEAN + CLEAN],
   [
     'by hand',

@@ -86,7 +86,9 @@ function filmsMeantBy({ id, title, year }: Facts, films: Rows<Movie>) {
 function faultsOf(film: Movie, cells: Cells): string[] {
   const garbled = Object.values(cells).find(isGarbled);
   if (garbled) {
-    return [`${quoted(garbled)} has lost letters; save the file as UTF-8`];
+    return [
+      `${quoted(garbled)} has lost letters; save the file as UTF-8, or give --encoding`,
+    ];
   }
   const issues = filmSchema.safeParse(film).error?.issues ?? [];
   return uniq(

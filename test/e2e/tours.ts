@@ -101,6 +101,10 @@ export const tours: Record<string, (open: Open, look: Look) => Promise<void>> =
       await pickStars(phone.getByRole('slider'), 3);
       await look('watched', dialog(phone));
       await press(phone, 'Keep');
+      await press(phone, /^Same movie as…/);
+      await phone.getByRole('searchbox').last().fill('Alien');
+      await look('same movie', button(phone, /^Aliens, 1986/));
+      await press(phone, 'Back');
       await press(phone, 'Back');
       await press(phone, 'Search');
       await phone.getByRole('searchbox').fill('Matrix');

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit/array';
 import { seenMark, type Viewing } from '../../model/library';
-import { isLogged, type FileRow } from './fileRow';
+import type { FileRow } from './fileRow';
 import type { Match } from './match';
 
 type IsSame = (held: Viewing, row: FileRow) => boolean;
@@ -12,6 +12,8 @@ const PAIRINGS: IsSame[] = [
   // The owner may have edited the note since.
   () => true,
 ];
+
+const dayKey = ({ watchedOn }: FileRow | Viewing) => watchedOn ?? '';
 
 /** Pairs the rows of one day with the diary's entries of that day. */
 function pairUp(rows: FileRow[], held: Viewing[]) {
@@ -39,27 +41,27 @@ export function weighViewings(
 ) {
   const viewings: Viewing[] = [];
   let keepsOwnNote = false;
-  const logged = rows.filter(isLogged);
-  Object.values(groupBy(logged, row => String(row.watchedOn))).forEach(
-    ofDay => {
-      const pairs = pairUp(
-        ofDay,
-        held.filter(one => one.watchedOn === ofDay[0]!.watchedOn),
-      );
-      ofDay.forEach(row => {
-        const { watchedOn, note, rewatch } = row;
-        const same = pairs.get(row);
-        if (!same || (note && !same.note)) {
-          viewings.push({
-            ...(same ?? { ...seenMark(movie.id), watchedOn, rewatch }),
-            note,
-          });
-        } else {
-          keepsOwnNote ||= note !== '' && note !== same.note;
-        }
-      });
-    },
+  // The owner may have given an undated review its day since.
+  const notes = held.filter(one => one.watchedOn).map(one => one.note);
+  const logged = rows.filter(
+    row => row.watchedOn || (row.note && !notes.includes(row.note)),
   );
+  const heldByDay = groupBy(held, dayKey);
+  Object.values(groupBy(logged, dayKey)).forEach(ofDay => {
+    const pairs = pairUp(ofDay, heldByDay[dayKey(ofDay[0]!)] ?? []);
+    ofDay.forEach(row => {
+      const { watchedOn, note, rewatch } = row;
+      const same = pairs.get(row);
+      if (!same || (note && !same.note)) {
+        viewings.push({
+          ...(same ?? { ...seenMark(movie.id), watchedOn, rewatch }),
+          note,
+        });
+      } else {
+        keepsOwnNote ||= note !== '' && note !== same.note;
+      }
+    });
+  });
   const isOnlySeen =
     !isRated &&
     logged.length + held.length === 0 &&

@@ -46,18 +46,11 @@ export function chooseColumns(
   const options = columnOptions(table, range(header.length)).concat(NO_COLUMN);
   const settings: Setting[] = [];
   function column(topic: Topic, guess: () => number | undefined) {
-    const answer = answerTo(topic, answers, options);
-    const at =
-      answer === undefined
-        ? guess()
-        : answer === NONE
-          ? undefined
-          : Number(answer) - 1;
-    settings.push({
-      topic,
-      options,
-      chosen: at === undefined ? NONE : String(at + 1),
-    });
+    const chosen =
+      answerTo(topic, answers, options) ??
+      (options[guess() ?? -1] ?? NO_COLUMN).value;
+    settings.push({ topic, options, chosen });
+    const at = chosen === NONE ? undefined : Number(chosen) - 1;
     taken.add(at ?? -1);
     return at;
   }
@@ -73,25 +66,22 @@ export function chooseColumns(
       holding('email').concat(holding('number')).length === 0);
 
   function guessTitle() {
-    const headed = places.title[0];
+    const headed = places.title[0] ?? places.originalTitle[0];
+    const texts = spare('text');
     const isVague =
       headed === undefined || headingOf(header[headed]!) === 'name';
-    const texts = spare('text');
-    if (
-      isVague &&
-      (!mayListMovies ||
-        (headed ?? texts[0] ?? imdbId ?? places.originalTitle[0]) === undefined)
-    ) {
+    const namesNothing = (headed ?? texts[0] ?? imdbId) === undefined;
+    if (namesNothing || (isVague && !mayListMovies)) {
       throw new FileError(NO_MOVIES);
     }
-    if ((headed ?? places.originalTitle[0]) === undefined && texts.length > 0) {
+    if (headed === undefined && texts.length > 0) {
       throw new Question(
         'title',
         'Which column holds the titles?',
         columnOptions(table, texts),
       );
     }
-    return headed ?? places.originalTitle[0];
+    return headed;
   }
 
   const title = column('title', guessTitle);

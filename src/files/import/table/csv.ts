@@ -61,6 +61,7 @@ function* readRows(text: string, delimiter: string, at: number) {
     chars: 0,
     cells: 0,
     lastWidth: 0,
+    widest: 0,
     narrowest: Infinity,
   };
 
@@ -69,7 +70,7 @@ function* readRows(text: string, delimiter: string, at: number) {
     read.cells += whole.length;
     const row = withoutFiller(whole);
     if (place === at) {
-      header = row;
+      header = whole;
     } else if (
       place > at &&
       row.some((cell, column) => cell !== header[column])
@@ -77,6 +78,7 @@ function* readRows(text: string, delimiter: string, at: number) {
       rows.push(row);
       read.narrowest = Math.min(read.narrowest, read.lastWidth || Infinity);
       read.lastWidth = whole.length;
+      read.widest = Math.max(read.widest, row.length);
     }
   }
 
@@ -99,6 +101,8 @@ function* readRows(text: string, delimiter: string, at: number) {
     checkCount(read.cells, IMPORT_LIMITS.cells, 'cells');
     yield read.chars / text.length;
   }
+  // A last column may have values and no heading.
+  header = header.slice(0, Math.max(withoutFiller(header).length, read.widest));
   const endsShort =
     !text.endsWith('\n') &&
     read.lastWidth < header.length &&

@@ -13,24 +13,27 @@ import { valueOf, type Table } from './table';
 const TOTAL = /^\s*(totals?|sum|average|avg|mean):?\s*$/i;
 const ZERO = /^0+([.,]0+)?$/;
 
+/** A column of watch dates can hold ticks and words too. */
+const isDate = (cell: string) =>
+  cell !== '' && (/\d\d/.test(cell) || !readStatus(cell, 'seen'));
+
 /** The status column speaks first: a tracker dates a planned movie too. */
 function statusOfRow(
   cells: string[],
   { columns, statusOf }: Layout,
 ): Status | undefined {
-  const { status = -1, ticked = -1, watchedOn = -1 } = columns;
-  const said = statusOf(valueOf(cells[status]));
+  const { status = -1, ticked = -1, watchedOn = -1, rating = -1 } = columns;
+  const ifUnknown = valueOf(cells[rating]) ? 'silent' : undefined;
+  const said = statusOf(valueOf(cells[status])) ?? ifUnknown;
   if (said !== 'silent') {
     return said;
   }
-  // These hold ticks, words or dates.
-  const watched = valueOf(cells[ticked]) || valueOf(cells[watchedOn]);
-  if (watched === '') {
-    return 'silent';
+  const tick = valueOf(cells[ticked]);
+  const day = valueOf(cells[watchedOn]);
+  if (tick) {
+    return readStatus(tick, 'seen') ?? ifUnknown;
   }
-  return /\d\d/.test(watched)
-    ? 'seen'
-    : (readStatus(watched, 'seen') ?? 'seen');
+  return day ? (isDate(day) ? 'seen' : readStatus(day, 'seen')) : 'silent';
 }
 
 function listOfRow(
@@ -80,18 +83,16 @@ function readRow(cells: string[], table: Table, layout: Layout): RawRow {
       ? ''
       : value(columns.rating);
   const list = listOfRow(status, rating !== '', layout);
-  const watched = list === 'seen' ? value(columns.watchedOn) : '';
-  const watchedOn =
-    /\d\d/.test(watched) || (watched && !readStatus(watched, 'seen'))
-      ? watched
-      : '';
+  const watchedOn = isDate(value(columns.watchedOn))
+    ? value(columns.watchedOn)
+    : '';
   const loggedOn = value(columns.addedOn);
   const date =
     columns.date === columns.watchedOn
       ? watchedOn || loggedOn
       : value(columns.date);
   const title = withoutGuard(text(columns.title));
-  const isEpisode = value(columns.episode) !== '';
+  const isEpisode = Number(value(columns.episode)) > 0;
   const isUnusable = !rating && !list && status !== 'silent';
   return {
     title,
@@ -110,7 +111,7 @@ function readRow(cells: string[], table: Table, layout: Layout): RawRow {
     // The day a movie was put on a watchlist is not the day it was rated.
     ratedOn: list === 'watchlist' && !layout.datesTheRating ? '' : date,
     addedOn: loggedOn || date,
-    watchedOn,
+    watchedOn: list === 'seen' ? watchedOn : '',
     note: withoutGuard(
       source.unrated ? text(columns.note) : value(columns.note),
     ),

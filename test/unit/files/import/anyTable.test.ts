@@ -120,6 +120,15 @@ test.each([
     csv('Film,Screening date', 'Heat,2024-03-25', 'Jaws,2099-01-01'),
     ['Jaws planned', 'Heat 2024-03-25', 'Heat seen'],
   ],
+  [
+    'a sheet with odd words, and a last column with no heading',
+    csv(
+      'Title,Rating,Status,Seen,Watched on,',
+      'Heat,4,On DVD,,2024-03-25,lent to Bo',
+      'Jaws,,,maybe,,',
+    ),
+    ['Heat 4', 'Heat 2024-03-25', 'Jaws left out'],
+  ],
 ])('status and type are read for each row of %s', async (_, file, expected) => {
   expect(await lists(file)).toEqual(expected);
 });

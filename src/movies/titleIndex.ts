@@ -4,8 +4,10 @@ import { groupInSteps, type Task } from '../lib/task';
 import type { Movie } from '../model/movie';
 import { titleKey } from './movieId';
 
-export const titlesOf = (movie: Movie) =>
-  [movie.title].concat(movie.originalTitle ?? [], movie.otherTitles ?? []);
+export function titlesOf({ title, originalTitle, otherTitles }: Movie) {
+  const titles = originalTitle ? [title, originalTitle] : [title];
+  return otherTitles?.length ? titles.concat(otherTitles) : titles;
+}
 
 const byYear = memoizeWeakTask((movies: Rows<Movie>) =>
   groupInSteps(listOf(movies), ({ year }) => [year]),

@@ -1,5 +1,4 @@
 /** When two spellings are the same words, for search, the filters and the matcher. */
-import { memoize } from 'es-toolkit/function';
 import { fold } from '../lib/text';
 
 /** Arabic and Persian keyboards give different letters that look the same. */
@@ -14,13 +13,18 @@ const MARKS = /[\u0300-\u036f\u05b0-\u05bd\u064b-\u065f]/g;
 /** Thai, Japanese, Chinese and Korean, where a word can start at any character. */
 const UNSPACED = /[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]/;
 
-const plainCharacter = memoize((character: string) => {
+function foldCharacter(character: string) {
   const plain = SPELT_AS[character] ?? fold(character).replace(MARKS, '');
   if (UNSPACED.test(character)) {
     return ` ${plain} `;
   }
   return plain || (character.match(MARKS) ? '' : ' ');
-});
+}
+
+// A bare table, because indexing asks it for every accent and comma in the catalogue.
+const folded: Partial<Record<string, string>> = {};
+const plainCharacter = (character: string) =>
+  (folded[character] ??= foldCharacter(character));
 
 const NOT_PLAIN = /[^a-z0-9 \v\f]/g;
 /** As in Se7en and M3GAN. */
@@ -30,7 +34,7 @@ const SPACES = / {2,}/g;
 
 /**
  * Folded words with one space between them. It keeps \v and \f, so that many
- * texts joined by them can be folded at once, which is twice as quick on Hermes.
+ * texts joined by them can be folded at once, which is quicker on Hermes.
  */
 export const plainText = (text: string) =>
   text

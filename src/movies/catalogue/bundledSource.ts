@@ -4,6 +4,7 @@ import { eachInSteps, runInSlices, yieldThread } from '../../lib/task';
 import type { MovieSource } from '../../ports/MovieSource';
 import { findMovies } from '../search/findMovies';
 import { createSearchIndex } from '../search/searchIndex';
+import { perScript } from '../titleIndex';
 import { CatalogueMovie } from './row';
 import { SHARDS, type Shard } from './shards';
 
@@ -31,16 +32,18 @@ export function createBundledSource(
     return movies;
   });
 
-  const indexed = onceResolved(async () => {
-    const index = createSearchIndex();
-    await runInSlices(index.add(await all()));
-    return index;
-  });
+  const indexedFor = perScript(titles =>
+    onceResolved(async () => {
+      const index = createSearchIndex(titles);
+      await runInSlices(index.add(await all()));
+      return index;
+    }),
+  );
 
   return {
     all,
     get: async id => (await byId()).get(id) ?? null,
     search: async query =>
-      runInSlices(findMovies(query, { indexes: [await indexed()] })),
+      runInSlices(findMovies(query, { indexes: [await indexedFor(query)()] })),
   };
 }

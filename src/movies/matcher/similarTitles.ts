@@ -19,7 +19,7 @@ const LAST_NUMBER = new RegExp(
   `[ ,:–—-]+(${INSTALMENT}\\.? (one|i|1)|i|1|\\d{4})$`,
   'i',
 );
-/** Rules most titles out in a tenth of the time. */
+/** Rules most titles out cheaply. */
 const MAY_HAVE_PARTS = /[-–—:(]| (One|I|1|\d{4})$/;
 
 /** The keys of "Dr. Strangelove" and of "How I Learned to Stop Worrying…". */

@@ -1,6 +1,7 @@
 import { maxBy, sortBy, uniq, uniqBy } from 'es-toolkit/array';
 import type { Movie } from '../../model/movie';
 import type { Task } from '../../lib/task';
+import { isArticle } from '../words';
 import { numberOf, readingsOf, shortened, termsOf, type Term } from './query';
 import { FIT, POINTS, relevanceTo, type Hit } from './relevance';
 import type { SearchIndex } from './searchIndex';
@@ -120,9 +121,10 @@ function* bestMatches(wordings: Term[][], scope: Scope): Task<Hit[]> {
 
 /** Every match holds every term. A long one is rare, and each spelling costs a scan. */
 const mostTelling = (terms: Term[]) =>
-  maxBy(
-    terms,
-    term => Math.min(...term.map(({ length }) => length)) - term.length / 4,
+  maxBy(terms, term =>
+    isArticle(term[0])
+      ? 1
+      : Math.min(...term.map(({ length }) => length)) - term.length / 4,
   )!;
 
 /** Equals go oldest first, which keeps a series in order. */

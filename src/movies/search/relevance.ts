@@ -118,7 +118,7 @@ export function relevanceTo(reading: Reading) {
     const end = match.index + match[0].length;
     return hit(
       movie,
-      words ? openingFit(title, titlesOf(movie)[at], end) : FIT.startOfTitle,
+      words ? openingFit(title, movie, end) : FIT.startOfTitle,
       forOther + (match.index > 0 ? POINTS.articleSkipped : 0),
     );
   }
@@ -167,15 +167,14 @@ export function relevanceTo(reading: Reading) {
   };
 }
 
-function openingFit(title: string, written = '', end: number) {
+function openingFit(title: string, movie: Movie, end: number) {
   if (end === title.length) {
     return FIT.wholeTitle;
   }
-  const colon = written.indexOf(':');
-  return colon > 0 &&
-    plainWords(written.slice(0, colon)) === title.slice(0, end).trim()
-    ? FIT.mainTitle
-    : FIT.firstWords;
+  const opening = title.slice(0, end).trim();
+  const endsAtColon = (written: string) =>
+    written.includes(':') && plainWords(written.split(':')[0]!) === opening;
+  return titlesOf(movie).some(endsAtColon) ? FIT.mainTitle : FIT.firstWords;
 }
 
 function extraPoints({ year }: Reading, movie: Movie) {

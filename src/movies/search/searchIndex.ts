@@ -17,12 +17,17 @@ interface Block {
   letters: Lines;
 }
 
+type Visitor = (line: string, movie: Movie) => void;
+
 const BLOCK_SIZE = 64;
+const SCANS_KEPT = 16;
 
-const lineOf = (movie: Movie) =>
-  ` ${titlesOf(movie).join(' \v ')} \v ${movie.director} \v ${movie.actors.join(' ')} `;
+const lineOf = (movie: Movie, titles: string[]) =>
+  titles.length === 0
+    ? ''
+    : ` ${titles.join(' \v ')} \v ${movie.director} \v ${movie.actors.join(' ')} `;
 
-/** Each field has a space at both ends. The titles are in the order of `titlesOf`. */
+/** Each field has a space at both ends. The main title comes first. */
 export function fieldsOf(line: string) {
   const titles = line.split('\v');
   const cast = titles.pop()!;
@@ -37,8 +42,9 @@ function linesIn(text: string): Lines {
   return { text, breaks };
 }
 
-function blockOf(movies: Movie[]): Block {
-  let text = plainText(`\f${movies.map(lineOf).join('\f')}\f`);
+function blockOf(movies: Movie[], titles: typeof titlesOf): Block {
+  const lines = movies.map(movie => lineOf(movie, titles(movie)));
+  let text = plainText(`\f${lines.join('\f')}\f`);
   // A title of symbols alone has no plain words, so it stands as it is.
   if (text.includes('\f \v')) {
     const { breaks } = linesIn(text);
@@ -52,6 +58,22 @@ function blockOf(movies: Movie[]): Block {
     words: linesIn(text),
     letters: linesIn(withoutSpaces(text)),
   };
+}
+
+function eachLineWith(clue: string, block: Block, visit: Visitor) {
+  const { movies, words, letters } = block;
+  let found = letters.text.indexOf(clue);
+  for (let at = 0; found >= 0 && at < movies.length; at++) {
+    const end = letters.breaks[at + 1]!;
+    if (found < end) {
+      const line = words.text.slice(
+        words.breaks[at]! + 1,
+        words.breaks[at + 1],
+      );
+      visit(line, movies[at]!);
+      found = letters.text.indexOf(clue, end);
+    }
+  }
 }
 
 /** Each word that starts so, after its space. A title run together counts as one. */
@@ -72,10 +94,12 @@ function eachWord(text: string, start: string, visit: (word: string) => void) {
  * Plain text to scan, not a tree of terms: Hermes scans strings natively, and
  * would have to interpret every step of building a tree.
  */
-export function createSearchIndex() {
+export function createSearchIndex(titles = titlesOf) {
   const blocks: Block[] = [];
-  /** By first letter, then length. Joined, the words take a third of the memory. */
+  /** By first letter, then length. Joined, the words take less memory. */
   const vocabularies = new Map<string, string[]>();
+  /** Where the latest clues were found. A clue that holds one of them can be nowhere else. */
+  let scans: { clue: string; blocks: Block[] }[] = [];
 
   function* vocabulary(initial: string) {
     const found = new Set<string>();
@@ -97,32 +121,23 @@ export function createSearchIndex() {
   return {
     *add(movies: readonly Movie[]): Task<void> {
       for (let at = 0; at < movies.length; at += BLOCK_SIZE) {
-        blocks.push(blockOf(movies.slice(at, at + BLOCK_SIZE)));
+        blocks.push(blockOf(movies.slice(at, at + BLOCK_SIZE), titles));
         vocabularies.clear();
+        scans = [];
         yield;
       }
     },
 
     /** Visits the movies whose letters include the clue. */
-    *scan(
-      clue: string,
-      visit: (line: string, movie: Movie) => void,
-    ): Task<void> {
-      for (let block = 0; block < blocks.length; block++) {
-        const { movies, words, letters } = blocks[block]!;
-        let found = letters.text.indexOf(clue);
-        if (found >= 0) {
-          for (let at = 0; found >= 0 && at < movies.length; at++) {
-            const end = letters.breaks[at + 1]!;
-            if (found < end) {
-              const { text, breaks } = words;
-              visit(text.slice(breaks[at]! + 1, breaks[at + 1]), movies[at]!);
-              found = letters.text.indexOf(clue, end);
-            }
-          }
-          yield;
-        }
-      }
+    *scan(clue: string, visit: Visitor): Task<void> {
+      const part = scans.find(earlier => clue.includes(earlier.clue));
+      const places = part?.blocks ?? blocks;
+      const holding = places.filter(({ letters }) =>
+        letters.text.includes(clue),
+      );
+      scans = [{ clue, blocks: holding }, ...scans.slice(0, SCANS_KEPT)];
+      yield;
+      yield* eachInSteps(holding, block => eachLineWith(clue, block, visit), 2);
     },
 
     /** The words, and the titles run together, of that first letter and those lengths. */

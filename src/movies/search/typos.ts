@@ -43,7 +43,8 @@ export const nearSpellings: Corrector = function* (typed, index) {
 /** Words whose first letter was typed wrong, left out, added or swapped with the second. */
 export const otherFirstLetters: Corrector = function* (typed, index) {
   const swapped = typed[1]! + typed[0]! + typed.slice(2);
-  const found = [swapped];
+  const known = yield* index.words(swapped[0]!, [swapped.length]);
+  const found = known.includes(swapped) ? [swapped] : [];
   if (typed.length >= MIN_FOR_FIRST_LETTER) {
     const rest = typed.slice(1);
     const meant = new RegExp(` (\\S?${rest}|\\S${typed})(?= )`, 'g');

@@ -4,9 +4,9 @@ import type { MyRating, WatchlistItem } from '../model/library';
 import type { Movie } from '../model/movie';
 import { STAR_STEPS } from '../model/values';
 import { memoizeWeak } from '../lib/memoize';
-import type { Rows } from '../lib/rows';
+import { changedKeys, listOf, type Rows } from '../lib/rows';
 import { titleKey } from '../movies/movieId';
-import type { MovieResolver } from '../movies/resolver';
+import { changedMovies, type MovieResolver } from '../movies/resolver';
 import { movieFilter } from '../movies/search/filterMovies';
 
 export interface Order<Row> {
@@ -30,7 +30,7 @@ const ratedInstant = memoizeWeak((rating: MyRating) =>
   instantOf(rating.ratedAt ?? 0),
 );
 
-const byMovie: Record<'title' | 'newest' | 'oldest', Order<unknown>> = {
+export const byMovie: Record<'title' | 'newest' | 'oldest', Order<unknown>> = {
   title: { label: 'Title', rank: (_, movie) => sortTitle(movie) },
   newest: { label: 'Newest movie', rank: (_, movie) => -(movie.year ?? 0) },
   oldest: { label: 'Oldest movie', rank: (_, movie) => movie.year ?? Infinity },
@@ -48,26 +48,84 @@ export const watchlistOrders = {
   ...byMovie,
 } satisfies Record<string, Order<WatchlistItem>>;
 
+interface Listed {
+  movieId: string;
+}
+
+function compare(a: Entry<Listed>, b: Entry<Listed>) {
+  if (a.rank !== b.rank) {
+    return a.rank < b.rank ? -1 : 1;
+  }
+  const by = a.movie.title === b.movie.title ? 'id' : 'title';
+  return a.movie[by] < b.movie[by] ? -1 : 1;
+}
+
+/** Up to this many changes are worked into the last sorted list. More, and it is sorted afresh. */
+const FEW = 8;
+
+interface Sorted<Row> {
+  rows: Rows<Row>;
+  movies: MovieResolver;
+  entries: readonly Entry<Row>[];
+}
+const lastSorted = new WeakMap<object, Sorted<Listed>>();
+
+function sorted<Row extends Listed>(
+  rows: Rows<Row>,
+  movies: MovieResolver,
+  order: Order<Row>,
+) {
+  function entryOf(row: Row): Entry<Row> {
+    const movie = movies.get(row.movieId);
+    return { row, movie, rank: order.rank(row, movie) };
+  }
+
+  function mended(last: Sorted<Row>) {
+    const keys = changedKeys(last.rows, rows);
+    const movieIds = new Set(changedMovies(last.movies, movies));
+    if (keys.length + movieIds.size > FEW) {
+      return undefined;
+    }
+    const gone = keys.flatMap(key => last.rows.get(key) ?? []);
+    const unplaced = keys.flatMap(key => rows.get(key) ?? []);
+    gone.forEach(({ movieId }) => movieIds.add(movieId));
+    const entries = last.entries.filter(({ row }) => {
+      const isOutdated = movieIds.has(row.movieId);
+      if (isOutdated && !gone.includes(row)) {
+        unplaced.push(row);
+      }
+      return !isOutdated;
+    });
+    unplaced.map(entryOf).forEach(entry => {
+      const at = entries.findIndex(other => compare(entry, other) < 0);
+      entries.splice(at < 0 ? entries.length : at, 0, entry);
+    });
+    return entries;
+  }
+
+  const last = lastSorted.get(order) as Sorted<Row> | undefined;
+  const entries =
+    (last && mended(last)) || listOf(rows).map(entryOf).sort(compare);
+  lastSorted.set(order, { rows, movies, entries });
+  return entries;
+}
+
 /** The rows that a search for `query` finds, each with its movie. */
-export function sortAndFilter<Row extends { movieId: string }>(
+export function sortAndFilter<Row extends Listed>(
   rows: Rows<Row>,
   movies: MovieResolver,
   query: string,
   order: Order<Row>,
+  /** Rows that the query finds some other way. */
+  alsoFound?: ReadonlySet<Row>,
 ) {
+  const entries = sorted(rows, movies, order);
   const isWanted = movieFilter(rows, movies, query);
-  const entries: Entry<Row>[] = [];
-  rows.forEach(row => {
-    const movie = movies.get(row.movieId);
-    if (isWanted(movie)) {
-      entries.push({ row, movie, rank: order.rank(row, movie) });
-    }
-  });
-  return entries.sort((a, b) =>
-    (a.rank === b.rank ? a.movie.title < b.movie.title : a.rank < b.rank)
-      ? -1
-      : 1,
-  );
+  return query === ''
+    ? entries
+    : entries.filter(
+        ({ row, movie }) => isWanted(movie) || alsoFound?.has(row),
+      );
 }
 
 /** How many ratings have each number of stars, and their mean. */

@@ -4,7 +4,7 @@ import type { Task } from '../lib/task';
 import type { Movie } from '../model/movie';
 import { directorsAgree } from './movie';
 import { isImdbId, isKeptApart, titleKey } from './movieId';
-import { namesakes } from './titleIndex';
+import { namesakes, titlesOf } from './titleIndex';
 
 /**
  * Finds which of `movies` are another of the same title and year: one in the
@@ -48,6 +48,20 @@ export function* findJoins(
     yield;
   }
   return joins;
+}
+
+/** False only if `findJoins` could not pair them. For one movie, a scan beats building an index. */
+export function couldJoinAny(movie: Movie, others: Rows<Movie>) {
+  const { id, year } = movie;
+  const keys = titlesOf(movie).map(titleKey);
+  const ofYear: Movie[] = [];
+  others.forEach(other => other.year === year && ofYear.push(other));
+  return ofYear.some(
+    other =>
+      other.id !== id &&
+      !(isImdbId(id) && isImdbId(other.id)) &&
+      titlesOf(other).some(title => keys.includes(titleKey(title))),
+  );
 }
 
 /** Of some namesakes, the only one by that director, or the only one whose main title it is. */

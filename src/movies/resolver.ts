@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit/array';
-import type { Rows } from '../lib/rows';
+import { changedKeys, type Rows } from '../lib/rows';
 import type { Data } from '../model/data';
 import type { Movie } from '../model/movie';
 import { lostMovie } from './movie';
@@ -23,6 +23,7 @@ export function createResolver(
   const resolve = (movie: Movie) => find(movie.id) ?? movie;
 
   return {
+    sources: [catalogue, movies, movieAliases, peerMovies, peerMovieAliases],
     /** The id under which this phone keeps that movie. */
     canonicalId,
     find,
@@ -34,3 +35,9 @@ export function createResolver(
       uniqBy(list.map(resolve), ({ id }) => id),
   };
 }
+
+/** The ids whose records or aliases differ between two resolvers. */
+export const changedMovies = (before: MovieResolver, after: MovieResolver) =>
+  after.sources.flatMap((rows, at) =>
+    changedKeys<unknown>(before.sources[at] ?? new Map(), rows ?? new Map()),
+  );

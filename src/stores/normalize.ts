@@ -1,4 +1,4 @@
-import { changedKeys, type Rows } from '../lib/rows';
+import { changedKeys, listOf, type Rows } from '../lib/rows';
 import type { Task } from '../lib/task';
 import {
   forgetUnlisted,
@@ -7,7 +7,9 @@ import {
 } from '../library/normalize';
 import type { Data } from '../model/data';
 import type { Movie } from '../model/movie';
-import { hasSameFacts } from '../movies/movie';
+import { couldJoinAny } from '../movies/joins';
+import { hasSameFacts, hasSameSentFacts } from '../movies/movie';
+import { idAgreeingWithName } from '../movies/movieId';
 import { joinPeerMovies } from '../people/peerMovies';
 
 /** Every change goes through this before it is written, so no caller has to remember it. */
@@ -18,14 +20,10 @@ export function* normalize(
   now: number,
 ): Task<Data> {
   const data = { ...edited, ...forgetUnlisted(before, edited) };
-  // Saving or dropping one of the catalogue's own movies can join nothing.
   const mayJoin =
     catalogue.isNew ||
     data.movieAliases !== before.movieAliases ||
-    changedKeys(before.movies, data.movies).some(id => {
-      const [saved, listed] = [data.movies.get(id), catalogue.movies.get(id)];
-      return !listed || (saved && !hasSameFacts(saved, listed));
-    });
+    changesIdentities(before, data, catalogue.movies);
   if (mayJoin) {
     Object.assign(data, yield* joinOwnMovies(data, catalogue.movies, now));
     Object.assign(data, yield* reviseCorrected(before, data, now));
@@ -34,4 +32,32 @@ export function* normalize(
     Object.assign(data, yield* joinPeerMovies(data, catalogue.movies));
   }
   return data;
+}
+
+/**
+ * Joining reads every stored movie, which a tap must not wait for. It is not
+ * needed after saving or dropping one of the catalogue's own movies, or after
+ * saving one that nothing else could be.
+ */
+function changesIdentities(before: Data, data: Data, catalogue: Rows<Movie>) {
+  const [id, ...more] = changedKeys(before.movies, data.movies).filter(key => {
+    const [saved, listed] = [data.movies.get(key), catalogue.get(key)];
+    return !listed || (saved && !hasSameFacts(saved, listed));
+  });
+  if (!id) {
+    return false;
+  }
+  const added =
+    more.length === 0 && !before.movies.has(id) && data.movies.get(id);
+  return (
+    !added ||
+    idAgreeingWithName(added) !== id ||
+    !hasSameSentFacts(added, data.peerMovies.get(id) ?? added) ||
+    listOf(data.movieAliases).some(alias =>
+      [alias.id, alias.movieId].includes(id),
+    ) ||
+    [catalogue, data.movies, data.peerMovies].some(others =>
+      couldJoinAny(added, others),
+    )
+  );
 }

@@ -1,12 +1,18 @@
-import { rowsBy } from '../../../src/lib/rows';
+import fc from 'fast-check';
+import '../../support/fastCheck';
+import { rowsBy, withRow } from '../../../src/lib/rows';
 import {
   sortAndFilter,
   libraryOrders,
   summarize,
 } from '../../../src/library/sortAndFilter';
+import { createResolver } from '../../../src/movies/resolver';
 import { films } from '../../stand-ins/movies';
 
-const movies = rowsBy(Object.values(films), 'id');
+const saved = rowsBy(Object.values(films), 'id');
+const resolverOf = own =>
+  createResolver(new Map(), { movies: own, movieAliases: new Map() });
+const movies = resolverOf(saved);
 const ratings = rowsBy(
   [
     {
@@ -61,4 +67,34 @@ test('the summary counts each half star', () => {
     counts: [0, 0, 0, 1, 0, 1, 0, 0, 2, 0],
     mean: 3.5,
   });
+});
+
+test('a list that is mended after each change is the list sorted afresh', () => {
+  const step = fc.record({
+    key: fc.constantFrom(...'abcdef'),
+    film: fc.constantFrom(films.alien, films.heat, films.up),
+    stars: fc.nat(3),
+    title: fc.option(fc.constantFrom('Aa', 'Zz')),
+  });
+  fc.assert(
+    fc.property(fc.array(step, { size: 'medium' }), steps => {
+      let [rows, own] = [new Map(), saved];
+      const listed = order =>
+        sortAndFilter(rows, resolverOf(own), '', order).map(
+          ({ row, movie }) => `${row.stars} ${movie.id} ${movie.title}`,
+        );
+      steps.forEach(({ key, film, stars, title }) => {
+        rows = withRow(
+          rows,
+          key,
+          stars ? { movieId: film.id, stars } : undefined,
+        );
+        own = title ? withRow(own, film.id, { ...film, title }) : own;
+        expect(listed(libraryOrders.best)).toEqual(
+          listed({ ...libraryOrders.best }),
+        );
+      });
+    }),
+    { numRuns: 20 },
+  );
 });

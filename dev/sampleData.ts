@@ -10,6 +10,7 @@ import {
   withRatings,
   type Opinion,
 } from '../test/support/history';
+import { withSampleDiary } from './sampleDiary';
 
 const DAY = 86_400_000;
 
@@ -69,16 +70,21 @@ const meetings: [
   ['Kestrel', 220, 1, 'Berlin'],
 ];
 
-/** Adds a library, a watchlist and some months of meetings. */
+/** Adds a library, a diary, a watchlist and some months of meetings. */
 export function withSampleLife(
   data: Data,
   catalogue: readonly Movie[],
   name: string,
 ): Data {
-  const opinions = sampleOpinions(name, catalogue, 86).filter(
-    ({ movie }) => !data.ratings.has(movie.id),
+  const watched = sampleOpinions(name, catalogue, 90);
+  const opinions = watched
+    .slice(0, 86)
+    .filter(({ movie }) => !data.ratings.has(movie.id));
+  let next = withSampleDiary(
+    withRatings(data, opinions.slice(6)),
+    opinions.slice(6),
+    watched.slice(86),
   );
-  let next = withRatings(data, opinions.slice(6));
   opinions.slice(0, 6).forEach(({ movie }, weeks) => {
     next = {
       ...next,

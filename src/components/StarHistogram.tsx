@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Inline } from './Stack';
 
 const BAR = 11;
-const HEIGHT = 32;
+const HEIGHT = 26;
 
 /** `counts` has one entry for each half star, from 0.5 to 5. */
 export function StarHistogram({ counts }: { counts: number[] }) {

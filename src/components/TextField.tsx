@@ -88,7 +88,7 @@ function OutlinedInput({
         {...input}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={styles.input}
+        style={[styles.input, input.multiline && styles.lines]}
       />
       {after}
     </Inline>
@@ -105,6 +105,12 @@ const styles = StyleSheet.create({
   },
   focused: { borderColor: palette.gold },
   invalid: { borderColor: palette.danger },
+  lines: {
+    minHeight: 200,
+    paddingVertical: space.m,
+    lineHeight: 20,
+    textAlignVertical: 'top',
+  },
   input: {
     flex: 1,
     minWidth: 0,

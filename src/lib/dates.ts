@@ -23,3 +23,7 @@ export const formatDay = (moment: Moment) =>
 
 export const formatDayAndTime = (instant: number) =>
   format(instant, 'd MMM yyyy, HH:mm');
+
+/** "January 2026", for `2026-01`. */
+export const formatMonth = (month: string) =>
+  format(parseISO(month), 'MMMM yyyy');

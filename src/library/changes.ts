@@ -1,11 +1,11 @@
 /** Changes to the owner's lists, other than the ratings. */
-import type { Moment } from '../lib/dates';
+import { dayOf, type Moment } from '../lib/dates';
 import { withoutRow, withRow } from '../lib/rows';
 import type { OwnData } from '../model/data';
-import { seenMark } from '../model/library';
+import { seenMark, type Viewing } from '../model/library';
 import type { Movie } from '../model/movie';
 import { partialMovie } from '../movies/movie';
-import { seenMovies } from './diary';
+import { isSeenMark, seenMovies, viewingsOf, wasSeenBefore } from './diary';
 
 type Change = Partial<OwnData>;
 
@@ -47,9 +47,33 @@ export const unhide = (data: OwnData, movie: Movie): Change => ({
   hidden: withoutRow(data.hidden, movie.id),
 });
 
-export function markSeen(data: OwnData, movie: Movie): Change {
-  const mark = seenMark(movie.id);
-  return seenMovies(data.diary).has(movie.id)
+export function saveViewing(
+  data: OwnData,
+  movie: Movie,
+  typed: Viewing,
+): Change {
+  const viewing = { ...typed, movieId: movie.id, note: typed.note.trim() };
+  const isSecondMark =
+    isSeenMark(viewing) &&
+    viewingsOf(data.diary, movie.id).some(
+      other => other.id !== viewing.id && isSeenMark(other),
+    );
+  return {
+    ...saveMovie(data, movie),
+    diary: withRow(data.diary, viewing.id, isSecondMark ? undefined : viewing),
+  };
+}
+
+export const markSeen = (data: OwnData, movie: Movie): Change =>
+  seenMovies(data.diary).has(movie.id)
     ? {}
-    : { ...saveMovie(data, movie), diary: withRow(data.diary, mark.id, mark) };
+    : saveViewing(data, movie, seenMark(movie.id));
+
+export function logToday(data: OwnData, movie: Movie, now: number): Change {
+  const watchedOn = dayOf(now);
+  const earlier = viewingsOf(data.diary, movie.id);
+  const rewatch = wasSeenBefore(earlier, watchedOn);
+  return earlier.some(viewing => viewing.watchedOn === watchedOn)
+    ? {}
+    : saveViewing(data, movie, { ...seenMark(movie.id), watchedOn, rewatch });
 }

@@ -61,6 +61,9 @@ export type WatchlistItem = z.infer<typeof watchlistItemSchema>;
 export const hiddenMovieSchema = z.object({ movieId: id, hiddenAt: instant });
 export type HiddenMovie = z.infer<typeof hiddenMovieSchema>;
 
+/** As much as one stored page is sure to hold. */
+export const MAX_NOTE_CHARS = 100_000;
+
 /** An entry of the diary. */
 export const viewingSchema = z.object({
   id,

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
+import { ViewingScreen } from '../screens/diary/ViewingScreen';
 import { ExchangeResultScreen } from '../screens/exchange/ExchangeResultScreen';
 import { SendPreviewScreen } from '../screens/exchange/SendPreviewScreen';
 import { ImportScreen } from '../screens/files/ImportScreen';
@@ -16,6 +17,8 @@ import { MovieSearchScreen } from '../screens/search/MovieSearchScreen';
 import { AboutFoyerScreen } from '../screens/settings/AboutFoyerScreen';
 import { DiagnosticsScreen } from '../screens/settings/DiagnosticsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TasteMoviesScreen } from '../screens/taste/TasteMoviesScreen';
+import { TasteScreen } from '../screens/taste/TasteScreen';
 import { WatchTogetherScreen } from '../screens/together/WatchTogetherScreen';
 import { useData } from '../stores/hooks';
 import { themeForNavigation } from '../theme/libraryThemes';
@@ -43,6 +46,9 @@ export function AppNavigator() {
         <Screen name="Filmography" component={FilmographyScreen} />
         <Screen name="MovieForm" component={MovieFormScreen} />
         <Screen name="SameMovie" component={SameMovieScreen} />
+        <Screen name="Viewing" component={ViewingScreen} />
+        <Screen name="Taste" component={TasteScreen} />
+        <Screen name="TasteMovies" component={TasteMoviesScreen} />
         <Screen name="SendPreview" component={SendPreviewScreen} />
         <Screen name="ExchangeResult" component={ExchangeResultScreen} />
         <Screen name="PeerDetail" component={PeerDetailScreen} />

@@ -24,6 +24,10 @@ export type AppRoutes = {
   /** Corrects a movie, or adds one that starts with this title. */
   MovieForm: { movieId: string } | { title: string };
   SameMovie: { movieId: string };
+  /** Edits an entry of the diary, or logs a new one. */
+  Viewing: { movieId: string; viewingId?: string };
+  Taste: undefined;
+  TasteMovies: { title: string; movieIds: string[] };
   SendPreview: undefined;
   ExchangeResult: { sessionId: string };
   PeerDetail: { peerId: string; view?: 'ratings' };

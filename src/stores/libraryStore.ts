@@ -1,32 +1,35 @@
 import { createStore } from 'zustand/vanilla';
-import { changedKeys } from '../lib/rows';
+import { changedKeys, withoutRow } from '../lib/rows';
 import { runInSlices } from '../lib/task';
 import { counted, spokenStars } from '../lib/text';
 import * as changes from '../library/changes';
 import { editRatings, type RatingEdit } from '../library/editRatings';
 import type { Receipt } from '../library/undo';
 import type { OwnData } from '../model/data';
+import type { Viewing } from '../model/library';
 import type { Movie } from '../model/movie';
 import type { Core } from './core';
 
 type Change = Partial<OwnData>;
+type MovieChange = (
+  own: OwnData,
+  movie: Movie,
+  now: number,
+) => Change | Promise<Change>;
 
-/** Rating, saving and hiding movies, from whichever screen. */
+/** Rating, logging, saving and hiding movies, from whichever screen. */
 export function createLibraryStore({
   ports: { clock },
   data,
   movies,
   notices,
 }: Core) {
-  /** A watchlisted movie that was just rated, while the owner is asked about it. */
+  /** A watchlisted movie that was just rated or logged, while the owner is asked about it. */
   const state = createStore(() => ({ watched: null as Movie | null }));
   const keptOnWatchlist = new Set<string>();
 
   /** A change can wait its turn while its movie is joined to another id. */
-  const change = (
-    movie: Movie,
-    edit: (own: OwnData, movie: Movie, now: number) => Change | Promise<Change>,
-  ) =>
+  const change = (movie: Movie, edit: MovieChange) =>
     data.change(own =>
       edit(own, movies.resolver().resolve(movie), clock.now()),
     );
@@ -64,6 +67,10 @@ export function createLibraryStore({
       };
     });
     data.offerUndo(receipt, `Gave ${movie.title} ${spokenStars(stars)}.`);
+    askIfOnWatchlist(receipt, movie);
+  }
+
+  function askIfOnWatchlist(receipt: Receipt | null, movie: Movie) {
     const id = movies.resolver().canonicalId(movie.id);
     if (receipt?.after.watchlist.has(id) && !keptOnWatchlist.has(id)) {
       state.setState({ watched: movie });
@@ -132,9 +139,22 @@ export function createLibraryStore({
     );
   }
 
+  /** False if it could not be saved. */
+  async function changeDiary(
+    movie: Movie,
+    apply: MovieChange,
+    outcome: string,
+  ) {
+    const receipt = await change(movie, apply);
+    data.offerUndo(receipt, outcome);
+    if (receipt && receipt.after.diary.size > receipt.before.diary.size) {
+      askIfOnWatchlist(receipt, movie);
+    }
+    return receipt !== null;
+  }
+
   const undoable =
-    (apply: Parameters<typeof change>[1], outcome: string) =>
-    async (movie: Movie) =>
+    (apply: MovieChange, outcome: string) => async (movie: Movie) =>
       data.offerUndo(await change(movie, apply), `${movie.title} ${outcome}.`);
 
   return {
@@ -151,6 +171,21 @@ export function createLibraryStore({
     ),
     hide: undoable(changes.hide, "won't be recommended"),
     unhide: undoable(changes.unhide, 'can be recommended again'),
-    markSeen: undoable(changes.markSeen, 'is marked as seen'),
+    markSeen: (movie: Movie) =>
+      changeDiary(movie, changes.markSeen, `${movie.title} is marked as seen.`),
+    logToday: (movie: Movie) =>
+      changeDiary(movie, changes.logToday, `Logged ${movie.title} for today.`),
+    saveViewing: (movie: Movie, viewing: Viewing) =>
+      changeDiary(
+        movie,
+        (own, known) => changes.saveViewing(own, known, viewing),
+        `Saved your entry for ${movie.title}.`,
+      ),
+    deleteViewing: (movie: Movie, { id }: Viewing) =>
+      changeDiary(
+        movie,
+        ({ diary }) => ({ diary: withoutRow(diary, id) }),
+        `Deleted your entry for ${movie.title}.`,
+      ),
   };
 }

@@ -119,6 +119,27 @@ export const tours: Record<string, (open: Open, look: Look) => Promise<void>> =
       await look('what you send', text(phone, 'About you'));
     },
 
+    async 'diary and taste'(open, look) {
+      const phone = await openCrowded(open);
+      await press(phone, /^Donau/);
+      await press(phone, /^Log a viewing/);
+      await choose(phone, 'Earlier');
+      await phone.getByLabel('Note (optional)').fill(`${TITLE}\n\n`.repeat(20));
+      await look('viewing', button(phone, 'Previous year'));
+      await press(phone, 'Save');
+      await press(phone, 'Keep');
+      await press(phone, 'Back');
+      await choose(phone, 'Diary');
+      await look('diary', button(phone, /^Edit entry for Donau/));
+      await choose(phone, 'Seen');
+      await look('seen', button(phone, /as not seen$/));
+      await choose(phone, 'Rated');
+      await press(phone, /^Your taste/);
+      await look('taste', text(phone, 'By genre'));
+      await press(phone, /^Horror|^Drama/);
+      await look('movies of a bar', button(phone, / · .*stars$/));
+    },
+
     async 'map and people'(open, look) {
       const phone = await openCrowded(open);
       await goTo(phone, 'Map');

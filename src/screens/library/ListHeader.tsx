@@ -1,11 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Stack } from '../../components/Stack';
 import { palette, space } from '../../theme';
 
-export function ListHeader({ children }: { children: ReactNode }) {
+export function ListHeader({
+  count,
+  children,
+}: {
+  count?: string;
+  children?: ReactNode;
+}) {
   return (
     <Stack gap="xs" style={styles.header}>
+      {!!count && (
+        <AppText variant="strong" style={styles.count}>
+          {count}
+        </AppText>
+      )}
       {children}
     </Stack>
   );
@@ -13,11 +25,10 @@ export function ListHeader({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   header: {
-    paddingTop: space.m,
-    paddingBottom: space.s,
-    paddingLeft: space.l,
-    paddingRight: space.s,
+    paddingVertical: space.s,
+    paddingHorizontal: space.l,
     borderBottomWidth: 1,
     borderColor: palette.line,
   },
+  count: { paddingVertical: space.xs },
 });

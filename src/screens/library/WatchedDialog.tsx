@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { Dialog } from '../../components/Dialog';
 import { useFoyer } from '../../stores/hooks';
 
-/** Follows the rating of a watchlisted movie, on whichever screen that happened. */
+/** Follows the rating or logging of a watchlisted movie, on whichever screen that happened. */
 export function WatchedDialog() {
   const { library } = useFoyer();
   const movie = useStore(library.state, state => state.watched);
@@ -12,7 +12,7 @@ export function WatchedDialog() {
       <Dialog
         icon={Bookmark}
         title="Remove from your watchlist?"
-        text={`You have now rated ${movie.title}.`}
+        text={`You have now seen ${movie.title}.`}
         dismissLabel="Keep"
         onDismiss={() => library.answerWatched('keep')}
         confirm={{

@@ -60,8 +60,7 @@ function SavedMovies() {
       keyExtractor={keyOfEntry}
       renderItem={savedRow}
       ListHeaderComponent={
-        <ListHeader>
-          <AppText variant="strong">{counted(entries.length, 'movie')}</AppText>
+        <ListHeader count={counted(entries.length, 'movie')}>
           {controls}
         </ListHeader>
       }

@@ -9,13 +9,14 @@ import { IconButton } from '../../components/IconButton';
 import { Inline, Stack } from '../../components/Stack';
 import { QueryField } from '../../components/TextField';
 import type { Rows } from '../../lib/rows';
+import { rowsNoted } from '../../library/diary';
 import { sortAndFilter, type Order } from '../../library/sortAndFilter';
 import {
   matchesFilter,
   NO_FILTER,
   type MovieFilter,
 } from '../../movies/filter';
-import { useResolver } from '../../stores/hooks';
+import { useData, useResolver } from '../../stores/hooks';
 import { FilterBar } from '../common/FilterBar';
 import { useLagging } from '../common/useLagging';
 
@@ -29,6 +30,7 @@ export function useSortedList<
   filterLabel: string,
 ) {
   const movies = useResolver();
+  const diary = useData(data => data.diary);
   const [typed, setTyped] = useState('');
   const [sort, setSort] = useState<Name | 'recent'>('recent');
   const [choosing, setChoosing] = useState(false);
@@ -36,13 +38,22 @@ export function useSortedList<
   const [filter, setFilter] = useState<MovieFilter | null>(null);
   const order = orders[sort];
   // Sorting thousands of rows waits until the tap or key has been answered.
-  const inputs = useLagging(
+  const { list } = useLagging(
     useMemo(
-      () => [rows, movies, typed, order] as const,
-      [rows, movies, typed, order],
+      () => ({
+        list: () =>
+          sortAndFilter(
+            rows,
+            movies,
+            typed,
+            order,
+            rowsNoted(rows, diary, typed),
+          ),
+      }),
+      [rows, movies, typed, order, diary],
     ),
   );
-  const sorted = useMemo(() => sortAndFilter(...inputs), [inputs]);
+  const sorted = useMemo(list, [list]);
   const entries = useMemo(
     () =>
       filter
@@ -67,12 +78,14 @@ export function useSortedList<
           tone={filter ? 'gold' : 'soft'}
           onPress={() => setFilter(filter ? null : NO_FILTER)}
         />
-        <IconButton
-          icon={ArrowDownUp}
-          label={`Sort: ${order.label}`}
-          tone={sort === 'recent' ? 'soft' : 'gold'}
-          onPress={() => setChoosing(true)}
-        />
+        {Object.keys(orders).length > 1 && (
+          <IconButton
+            icon={ArrowDownUp}
+            label={`Sort: ${order.label}`}
+            tone={sort === 'recent' ? 'soft' : 'gold'}
+            onPress={() => setChoosing(true)}
+          />
+        )}
         {choosing && (
           <Dialog
             title="Sort by"

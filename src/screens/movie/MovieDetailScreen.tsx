@@ -17,6 +17,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { peerOpinions } from '../../people/peerOpinions';
 import { useCollectedReady, useData, useFoyer } from '../../stores/hooks';
 import { PushedScreen } from '../common/Screen';
+import { DiaryCard } from './DiaryCard';
 import { MoreLikeThis } from './MoreLikeThis';
 import { MovieFacts } from './MovieFacts';
 import { MyRatingCard } from './MyRatingCard';
@@ -72,6 +73,7 @@ export function MovieDetailScreen({ route }: ScreenProps<'MovieDetail'>) {
               }
             />
             {movie.fetchedAt === null && <SameMovieLink movieId={movie.id} />}
+            <DiaryCard movie={movie} />
             <Section title="People you met">
               <AppText tone={opinions.length > 0 ? 'text' : 'soft'}>
                 {opinions.length > 0

@@ -1,17 +1,16 @@
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
+import { useMemo } from 'react';
 import { Section } from '../../components/Card';
+import { Shortlist } from '../../components/Shortlist';
 import { compareTastes, type Opinions } from '../../people/comparison';
 import { ratingsOf } from '../../people/ratingsOf';
 import { useData, useResolver } from '../../stores/hooks';
-import { palette, space } from '../../theme';
 import { TasteHeadline } from '../common/TasteHeadline';
 import { OpinionRow } from './OpinionRow';
 import { StarPlot } from './StarPlot';
 
-const AT_FIRST = 5;
-const AT_A_TIME = 20;
+const row = (opinions: Opinions) => (
+  <OpinionRow key={opinions.movieId} {...opinions} />
+);
 
 export function TasteComparison({ peerId }: { peerId: string }) {
   const index = useResolver();
@@ -39,42 +38,17 @@ export function TasteComparison({ peerId }: { peerId: string }) {
       <TasteHeadline peerId={peerId}>
         {tallies.length > 0 && <StarPlot tallies={tallies} />}
       </TasteHeadline>
-      <Shortlist title="Their best that you haven't seen" rows={unseen} />
-      <Shortlist title="Shared favourites" rows={favourites} />
-      <Shortlist title="Biggest disagreements" rows={disagreements} />
+      <Shortlist
+        title="Their best that you haven't seen"
+        items={unseen}
+        row={row}
+      />
+      <Shortlist title="Shared favourites" items={favourites} row={row} />
+      <Shortlist
+        title="Biggest disagreements"
+        items={disagreements}
+        row={row}
+      />
     </>
   );
 }
-
-function Shortlist({ title, rows }: { title: string; rows: Opinions[] }) {
-  const [shown, setShown] = useState(AT_FIRST);
-  const more = `Show ${Math.min(rows.length - shown, AT_A_TIME)} more`;
-  return (
-    rows.length > 0 && (
-      <Section title={title}>
-        <View role="group" aria-label={title} style={styles.edgeToEdge}>
-          {rows.slice(0, shown).map(row => (
-            <OpinionRow key={row.movieId} {...row} />
-          ))}
-        </View>
-        {rows.length > shown && (
-          <Button
-            label={more}
-            spoken={`${more}: ${title}`}
-            variant="plain"
-            compact
-            onPress={() => setShown(shown + AT_A_TIME)}
-          />
-        )}
-      </Section>
-    )
-  );
-}
-
-const styles = StyleSheet.create({
-  edgeToEdge: {
-    marginHorizontal: -space.l,
-    borderTopWidth: 1,
-    borderColor: palette.line,
-  },
-});

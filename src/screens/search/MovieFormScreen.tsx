@@ -4,7 +4,6 @@ import { Announced } from '../../components/Announced';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
-import { Dialog } from '../../components/Dialog';
 import { Stack } from '../../components/Stack';
 import { TextField } from '../../components/TextField';
 import { GENRES } from '../../movies/movie';
@@ -85,16 +84,7 @@ export function MovieFormScreen({ route }: ScreenProps<'MovieForm'>) {
         )}
       </Page>
       {namesakeQuestion && <NamesakeDialog {...namesakeQuestion} />}
-      {discardQuestion && (
-        <Dialog
-          title="Discard what you typed?"
-          text="It has not been saved."
-          danger
-          dismissLabel="Keep editing"
-          onDismiss={discardQuestion.keep}
-          confirm={{ label: 'Discard', onPress: discardQuestion.discard }}
-        />
-      )}
+      {discardQuestion}
     </PushedScreen>
   );
 }

@@ -1,7 +1,3 @@
-import {
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
 import { isEqual } from 'es-toolkit/predicate';
 import { useEffect, useRef, useState } from 'react';
 import { z } from 'zod';
@@ -16,6 +12,7 @@ import {
 import { useAppNavigation, type AppRoutes } from '../../navigation/routes';
 import { useFoyer } from '../../stores/hooks';
 import type { EditOutcome } from '../../stores/movieEdits';
+import { useDiscardQuestion } from '../common/useDiscardQuestion';
 
 /** The form's fields, its saving, and the questions that it may have to ask. */
 export function useMovieForm(start: AppRoutes['MovieForm']) {
@@ -32,15 +29,13 @@ export function useMovieForm(start: AppRoutes['MovieForm']) {
   const [draft, setDraft] = useState(untouched);
   const [tried, setTried] = useState(false);
   const [outcome, setOutcome] = useState<EditOutcome | null>(null);
-  const [wayOut, setWayOut] = useState<NavigationAction | null>(null);
   const [isDeleted, setDeleted] = useState(false);
   const saving = useRef(false);
   const checked = draftSchemaAt(now).safeParse(tidy(draft));
 
   const movieId = outcome?.kind === 'open' ? outcome.movieId : null;
-  usePreventRemove(
+  const discardQuestion = useDiscardQuestion(
     !movieId && !isDeleted && !isEqual(draft, untouched),
-    ({ data }) => setWayOut(data.action),
   );
   useEffect(() => {
     if (isDeleted) {
@@ -94,12 +89,6 @@ export function useMovieForm(start: AppRoutes['MovieForm']) {
         ),
       onDismiss: () => setOutcome(null),
     },
-    discardQuestion: wayOut && {
-      keep: () => setWayOut(null),
-      discard() {
-        setWayOut(null);
-        navigation.dispatch(wayOut);
-      },
-    },
+    discardQuestion,
   };
 }

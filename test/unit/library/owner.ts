@@ -1,4 +1,5 @@
 /** What an owner does, in as few words as a test can say it. */
+import { seenMark } from '../../../src/model/library';
 import { partialMovie } from '../../../src/movies/movie';
 import { csv, pick } from '../files/import/reading';
 
@@ -19,6 +20,9 @@ export async function addAndRate(phone, movieFacts, stars, shared?) {
   await phone.library.rate(movie, stars, shared);
   return movie;
 }
+
+export const logViewing = (phone, movie, watchedOn, note = '') =>
+  phone.library.saveViewing(movie, { ...seenMark(movie.id), watchedOn, note });
 
 /** Each row is `Title,Year,Rating`, then any `more` columns. It is dated after any rating made so far. */
 export async function importRows(phone, rows, share = false, more = []) {

@@ -1,5 +1,4 @@
-import fc from 'fast-check';
-import '../../support/fastCheck';
+import fc from '../../support/fastCheck';
 import { rowsBy, withRow } from '../../../src/lib/rows';
 import {
   sortAndFilter,

@@ -1,7 +1,5 @@
 import { formatCount } from '../../../lib/text';
-
-/** As much as one stored page is sure to hold. */
-const MAX_NOTE_CHARS = 100_000;
+import { MAX_NOTE_CHARS } from '../../../model/library';
 
 /** Control characters other than tabs and line breaks, and direction overrides. */
 // eslint-disable-next-line no-control-regex

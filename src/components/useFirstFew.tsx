@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import { Button } from './Button';
+
+const AT_FIRST = 5;
+const AT_A_TIME = 20;
+
+/** The start of a long list, and the button that shows more of it. */
+export function useFirstFew<Item>(items: readonly Item[], title: string) {
+  const [count, setCount] = useState(AT_FIRST);
+  const label = `Show ${Math.min(items.length - count, AT_A_TIME)} more`;
+  return {
+    shown: items.slice(0, count),
+    more: items.length > count && (
+      <Button
+        label={label}
+        spoken={`${label}: ${title}`}
+        variant="plain"
+        compact
+        onPress={() => setCount(count + AT_A_TIME)}
+      />
+    ),
+  };
+}

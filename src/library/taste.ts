@@ -1,0 +1,200 @@
+/** What the owner's ratings and diary add up to. */
+import { uniq } from 'es-toolkit/array';
+import { range, sumBy } from 'es-toolkit/math';
+import { listOf, type Rows } from '../lib/rows';
+import { eachInSteps, groupInSteps, mapInSteps, type Task } from '../lib/task';
+import type { Data } from '../model/data';
+import type { Viewing } from '../model/library';
+import type { Movie } from '../model/movie';
+import type { MovieResolver } from '../movies/resolver';
+
+export interface Watched {
+  movie: Movie;
+  stars?: number;
+  /** From the diary, within the period. */
+  days: string[];
+}
+
+/** The movies that share a year, a genre or a director. */
+export interface Group {
+  name: string;
+  /** Best first. */
+  movies: Watched[];
+  rated: number;
+  /** NaN if none is rated. */
+  mean: number;
+}
+
+export interface Difference {
+  movie: Movie;
+  stars: number;
+  theirMean: number;
+  people: number;
+}
+
+export type Taste =
+  ReturnType<typeof tasteOf> extends Task<infer Result> ? Result : never;
+
+const LEAST_DIFFERENCE = 1;
+
+/** Of all time, or of the movies that the diary has in one year. */
+export function* tasteOf(
+  data: Pick<Data, 'ratings' | 'diary' | 'peerRatings'>,
+  movies: MovieResolver,
+  year: string | null,
+) {
+  const watched = yield* bestFirst(yield* watchedIn(data, movies, year));
+  const all = groupOf('', watched);
+
+  function* by(namesOf: (one: Watched) => string[]): Task<Group[]> {
+    const groups = yield* groupInSteps(watched, namesOf);
+    return yield* mapInSteps(
+      Array.from(groups),
+      ([name, ofName]) => groupOf(name, ofName),
+      5,
+    );
+  }
+
+  const periods = yield* by(({ days }) =>
+    days.map(day => day.slice(0, year ? 7 : 4)),
+  );
+  const decades = yield* by(({ movie }) =>
+    movie.year ? [`${movie.year - (movie.year % 10)}s`] : [],
+  );
+  const genres = yield* by(({ movie }) => movie.genres);
+  const languages = yield* by(({ movie }) =>
+    movie.language ? [movie.language] : [],
+  );
+  const directors = yield* by(({ movie }) =>
+    movie.director ? movie.director.split(', ') : [],
+  );
+  return {
+    year,
+    all,
+    undated: watched.filter(({ days }) => days.length === 0).length,
+    hours: Math.round(
+      sumBy(
+        watched,
+        ({ movie, days }) => (movie.runtime ?? 0) * (days.length || 1),
+      ) / 60,
+    ),
+    /** Years, or within one year its months, as `2026-01`. */
+    periods: year ? everyMonthOf(year, periods) : periods.sort(byName),
+    decades: decades.sort(byName),
+    genres: genres.sort(largestFirst),
+    /** By code, as `fr`. */
+    languages: languages.sort(largestFirst),
+    directors: favouritesAmong(directors, all.mean),
+    differences: yield* differencesFrom(data.peerRatings, watched),
+  };
+}
+
+/** Latest first. */
+export const diaryYears = (diary: Rows<Viewing>) =>
+  uniq(listOf(diary).flatMap(({ watchedOn }) => watchedOn?.slice(0, 4) ?? []))
+    .sort()
+    .reverse();
+
+/** Among equal stars, the better known first. Sorted a few at a time, so that it can pause. */
+function* bestFirst(watched: readonly Watched[]): Task<Watched[]> {
+  const byStars = yield* groupInSteps(watched, ({ stars }) => [stars ?? 0]);
+  const sorted = yield* mapInSteps(
+    Array.from(byStars).sort(([a], [b]) => b - a),
+    ([, equals]) =>
+      equals.sort(
+        ({ movie: a }, { movie: b }) =>
+          (b.popularity ?? 0) - (a.popularity ?? 0) || (a.id < b.id ? -1 : 1),
+      ),
+    1,
+  );
+  return sorted.flat();
+}
+
+const byName = (a: Group, b: Group) => (a.name < b.name ? -1 : 1);
+const largestFirst = (a: Group, b: Group) =>
+  b.movies.length - a.movies.length || byName(a, b);
+
+const everyMonthOf = (year: string, months: Group[]) =>
+  range(1, 13)
+    .map(month => `${year}-${String(month).padStart(2, '0')}`)
+    .map(
+      name => months.find(month => month.name === name) ?? groupOf(name, []),
+    );
+
+function* watchedIn(
+  { ratings, diary }: Pick<Data, 'ratings' | 'diary'>,
+  movies: MovieResolver,
+  year: string | null,
+): Task<Watched[]> {
+  const watched = new Map<string, Watched>();
+  function add(movieId: string, day?: string | null) {
+    const one = watched.get(movieId) ?? {
+      movie: movies.get(movieId),
+      stars: ratings.get(movieId)?.stars,
+      days: [],
+    };
+    watched.set(movieId, day ? { ...one, days: [...one.days, day] } : one);
+  }
+  yield* eachInSteps(year ? [] : listOf(ratings), ({ movieId }) =>
+    add(movieId),
+  );
+  yield* eachInSteps(listOf(diary), ({ movieId, watchedOn }) => {
+    if (!year || watchedOn?.startsWith(year)) {
+      add(movieId, watchedOn);
+    }
+  });
+  return listOf(watched);
+}
+
+function groupOf(name: string, movies: Watched[]): Group {
+  const rated = movies.filter(({ stars }) => stars).length;
+  return {
+    name,
+    movies,
+    rated,
+    mean: sumBy(movies, ({ stars }) => stars ?? 0) / rated,
+  };
+}
+
+/** A mean of `n` ratings counts for n / (n + 2) of itself, so that a few weigh less than many. */
+const shrunk = (mean: number, n: number) => (mean * n) / (n + 2);
+
+/** Those with two rated movies or more, by how far they lie above the owner's own mean. */
+function favouritesAmong(groups: Group[], usual: number) {
+  const lead = ({ mean, rated }: Group) => shrunk(mean - usual, rated);
+  return groups
+    .filter(({ rated, mean }) => rated >= 2 && mean >= usual)
+    .sort((a, b) => lead(b) - lead(a) || largestFirst(a, b));
+}
+
+function* differencesFrom(
+  peerRatings: Data['peerRatings'],
+  watched: readonly Watched[],
+): Task<Difference[]> {
+  const found = new Map<string, Difference>();
+  yield* eachInSteps(
+    watched,
+    ({ movie, stars }) =>
+      stars && found.set(movie.id, { movie, stars, theirMean: 0, people: 0 }),
+  );
+  yield* eachInSteps(
+    listOf(peerRatings),
+    theirs =>
+      theirs.forEach(({ stars }, movieId) => {
+        const one = found.get(movieId);
+        if (one) {
+          one.theirMean += (stars - one.theirMean) / ++one.people;
+        }
+      }),
+    1,
+  );
+  const gap = ({ stars, theirMean }: Difference) => Math.abs(stars - theirMean);
+  return listOf(found)
+    .filter(one => one.people > 0 && gap(one) >= LEAST_DIFFERENCE)
+    .map(one => ({ one, weight: shrunk(gap(one), one.people) }))
+    .sort(
+      (a, b) =>
+        b.weight - a.weight || (a.one.movie.id < b.one.movie.id ? -1 : 1),
+    )
+    .map(({ one }) => one);
+}

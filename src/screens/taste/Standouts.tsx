@@ -1,0 +1,77 @@
+import { AppText } from '../../components/AppText';
+import { ListRow, MovieRow } from '../../components/ListRow';
+import { Poster } from '../../components/poster/Poster';
+import { Shortlist } from '../../components/Shortlist';
+import { Inline } from '../../components/Stack';
+import { Stars } from '../../components/Stars';
+import { counted, spokenStars } from '../../lib/text';
+import type { Taste } from '../../library/taste';
+import { useAppNavigation } from '../../navigation/routes';
+import { useData } from '../../stores/hooks';
+import { useGroupLink } from './useGroupLink';
+
+export function FavouriteDirectors({ taste }: { taste: Taste }) {
+  const linkTo = useGroupLink(taste);
+  return (
+    <Shortlist
+      title="Favourite directors"
+      items={taste.directors}
+      whenEmpty="Rate two movies by one director above your average, and they show here."
+      row={director => (
+        <ListRow
+          key={director.name}
+          picture={<Poster movie={director.movies[0]!.movie} width={44} />}
+          title={director.name}
+          detail={counted(director.movies.length, 'movie')}
+          spoken={`${spokenStars(director.mean)} on average`}
+          onPress={linkTo(director).onPress}
+        >
+          <Stars stars={director.mean} />
+        </ListRow>
+      )}
+    />
+  );
+}
+
+export function Differences({ taste }: { taste: Taste }) {
+  const navigation = useAppNavigation();
+  const hasMetPeople = useData(data => data.peerRatings.size > 0);
+  return (
+    <Shortlist
+      title="Where you differ most"
+      items={taste.differences}
+      whenEmpty={
+        hasMetPeople
+          ? 'On none of these are you a star or more from the people you met.'
+          : 'Exchange ratings with someone to see where you disagree.'
+      }
+      row={({ movie, stars, theirMean, people }) => {
+        const they = counted(people, 'person', 'people');
+        return (
+          <MovieRow
+            key={movie.id}
+            movie={movie}
+            spoken={`you gave ${spokenStars(stars)}, ${they} gave ${spokenStars(theirMean)}`}
+            onPress={() =>
+              navigation.navigate('MovieDetail', { movieId: movie.id })
+            }
+          >
+            <Verdict stars={stars} from="you" />
+            <Verdict stars={theirMean} from={they} />
+          </MovieRow>
+        );
+      }}
+    />
+  );
+}
+
+function Verdict({ stars, from }: { stars: number; from: string }) {
+  return (
+    <Inline wrap>
+      <Stars stars={stars} />
+      <AppText variant="small" tone="soft">
+        · {from}
+      </AppText>
+    </Inline>
+  );
+}

@@ -1,0 +1,53 @@
+import { useMemo } from 'react';
+import { AppText } from '../../components/AppText';
+import { List } from '../../components/List';
+import { MovieRow } from '../../components/ListRow';
+import { Stars } from '../../components/Stars';
+import { counted, spokenStars } from '../../lib/text';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useData, useResolver } from '../../stores/hooks';
+import { PushedScreen } from '../common/Screen';
+import { ListHeader } from '../library/ListHeader';
+
+export function TasteMoviesScreen({ route }: ScreenProps<'TasteMovies'>) {
+  const navigation = useAppNavigation();
+  const { title, movieIds } = route.params;
+  const resolver = useResolver();
+  const ratings = useData(data => data.ratings);
+  // One of them can be joined to another, or deleted, while this list is open.
+  const movies = useMemo(
+    () => resolver.resolveAll(movieIds.flatMap(id => resolver.find(id) ?? [])),
+    [resolver, movieIds],
+  );
+  return (
+    <PushedScreen title={title}>
+      <List
+        data={movies}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={
+          <ListHeader count={counted(movies.length, 'movie')} />
+        }
+        renderItem={({ item: movie }) => {
+          const stars = ratings.get(movie.id)?.stars;
+          return (
+            <MovieRow
+              movie={movie}
+              spoken={stars ? spokenStars(stars) : 'Not rated'}
+              onPress={() =>
+                navigation.navigate('MovieDetail', { movieId: movie.id })
+              }
+            >
+              {stars ? (
+                <Stars stars={stars} />
+              ) : (
+                <AppText variant="small" tone="quiet">
+                  Not rated
+                </AppText>
+              )}
+            </MovieRow>
+          );
+        }}
+      />
+    </PushedScreen>
+  );
+}

@@ -8,13 +8,13 @@ import { useFirstFew } from './useFirstFew';
 export function Shortlist<Item>({
   title,
   items,
-  row,
+  renderItem,
   whenEmpty,
 }: {
   title: string;
   items: readonly Item[];
   /** Gives each row its key. */
-  row: (item: Item) => ReactElement;
+  renderItem: (item: Item) => ReactElement;
   /** Without this, an empty section is left out. */
   whenEmpty?: string;
 }) {
@@ -24,7 +24,7 @@ export function Shortlist<Item>({
   ) : (
     <Section title={title}>
       <View role="group" aria-label={title} style={styles.edgeToEdge}>
-        {shown.map(row)}
+        {shown.map(renderItem)}
       </View>
       {more}
     </Section>

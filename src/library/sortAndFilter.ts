@@ -1,4 +1,5 @@
 /** Narrowing and ordering the owner's lists. */
+import { difference } from 'es-toolkit/array';
 import { instantOf } from '../lib/dates';
 import type { MyRating, WatchlistItem } from '../model/library';
 import type { Movie } from '../model/movie';
@@ -82,20 +83,24 @@ function sorted<Row extends Listed>(
 
   function mended(last: Sorted<Row>) {
     const keys = changedKeys(last.rows, rows);
-    const movieIds = new Set(changedMovies(last.movies, movies));
-    if (keys.length + movieIds.size > FEW) {
+    const movieIds = changedMovies(last.movies, movies);
+    if (keys.length + movieIds.length > FEW) {
       return undefined;
     }
     const gone = keys.flatMap(key => last.rows.get(key) ?? []);
     const unplaced = keys.flatMap(key => rows.get(key) ?? []);
-    gone.forEach(({ movieId }) => movieIds.add(movieId));
-    const entries = last.entries.filter(({ row }) => {
-      const isOutdated = movieIds.has(row.movieId);
+    const outdated = difference(movieIds, keys).concat(
+      gone.map(row => row.movieId),
+    );
+    function stays({ row }: Entry<Row>) {
+      const isOutdated = outdated.includes(row.movieId);
       if (isOutdated && !gone.includes(row)) {
         unplaced.push(row);
       }
       return !isOutdated;
-    });
+    }
+    const entries =
+      outdated.length > 0 ? last.entries.filter(stays) : last.entries.slice();
     unplaced.map(entryOf).forEach(entry => {
       const at = entries.findIndex(other => compare(entry, other) < 0);
       entries.splice(at < 0 ? entries.length : at, 0, entry);

@@ -50,12 +50,10 @@ export function* findJoins(
   return joins;
 }
 
-/** False only if `findJoins` could not pair them. For one movie, a scan beats building an index. */
-export function couldJoinAny(movie: Movie, others: Rows<Movie>) {
-  const { id, year } = movie;
+/** False only if `findJoins` could pair it with none of these movies of its year. */
+export function couldJoinAny(movie: Movie, ofYear: readonly Movie[]) {
+  const { id } = movie;
   const keys = titlesOf(movie).map(titleKey);
-  const ofYear: Movie[] = [];
-  others.forEach(other => other.year === year && ofYear.push(other));
   return ofYear.some(
     other =>
       other.id !== id &&

@@ -9,7 +9,7 @@ export function titlesOf({ title, originalTitle, otherTitles }: Movie) {
   return otherTitles?.length ? titles.concat(otherTitles) : titles;
 }
 
-const byYear = memoizeWeakTask((movies: Rows<Movie>) =>
+export const byYear = memoizeWeakTask((movies: Rows<Movie>) =>
   groupInSteps(listOf(movies), ({ year }) => [year]),
 );
 

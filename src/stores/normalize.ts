@@ -10,6 +10,7 @@ import type { Movie } from '../model/movie';
 import { couldJoinAny } from '../movies/joins';
 import { hasSameFacts, hasSameSentFacts } from '../movies/movie';
 import { idAgreeingWithName } from '../movies/movieId';
+import { byYear } from '../movies/titleIndex';
 import { joinPeerMovies } from '../people/peerMovies';
 
 /** Every change goes through this before it is written, so no caller has to remember it. */
@@ -23,13 +24,18 @@ export function* normalize(
   const mayJoin =
     catalogue.isNew ||
     data.movieAliases !== before.movieAliases ||
-    changesIdentities(before, data, catalogue.movies);
+    (yield* changesIdentities(before, data, catalogue.movies));
   if (mayJoin) {
     Object.assign(data, yield* joinOwnMovies(data, catalogue.movies, now));
     Object.assign(data, yield* reviseCorrected(before, data, now));
   }
   if (mayJoin || data.peerMovies !== before.peerMovies) {
     Object.assign(data, yield* joinPeerMovies(data, catalogue.movies));
+  }
+  if (catalogue.isNew) {
+    // Now, rather than under the first tap that needs them.
+    yield* byYear(catalogue.movies);
+    yield* byYear(data.peerMovies);
   }
   return data;
 }
@@ -39,7 +45,11 @@ export function* normalize(
  * needed after saving or dropping one of the catalogue's own movies, or after
  * saving one that nothing else could be.
  */
-function changesIdentities(before: Data, data: Data, catalogue: Rows<Movie>) {
+function* changesIdentities(
+  before: Data,
+  data: Data,
+  catalogue: Rows<Movie>,
+): Task<boolean> {
   const [id, ...more] = changedKeys(before.movies, data.movies).filter(key => {
     const [saved, listed] = [data.movies.get(key), catalogue.get(key)];
     return !listed || (saved && !hasSameFacts(saved, listed));
@@ -49,15 +59,22 @@ function changesIdentities(before: Data, data: Data, catalogue: Rows<Movie>) {
   }
   const added =
     more.length === 0 && !before.movies.has(id) && data.movies.get(id);
-  return (
+  if (
     !added ||
     idAgreeingWithName(added) !== id ||
     !hasSameSentFacts(added, data.peerMovies.get(id) ?? added) ||
     listOf(data.movieAliases).some(alias =>
       [alias.id, alias.movieId].includes(id),
-    ) ||
-    [catalogue, data.movies, data.peerMovies].some(others =>
-      couldJoinAny(added, others),
     )
-  );
+  ) {
+    return true;
+  }
+  const { year } = added;
+  const ofYear = [
+    yield* byYear(catalogue),
+    yield* byYear(data.peerMovies),
+  ].flatMap(index => index.get(year) ?? []);
+  // These change with every movie saved, so an index of them would never be used twice.
+  data.movies.forEach(own => own.year === year && ofYear.push(own));
+  return couldJoinAny(added, ofYear);
 }

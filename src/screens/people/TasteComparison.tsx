@@ -41,13 +41,17 @@ export function TasteComparison({ peerId }: { peerId: string }) {
       <Shortlist
         title="Their best that you haven't seen"
         items={unseen}
-        row={row}
+        renderItem={row}
       />
-      <Shortlist title="Shared favourites" items={favourites} row={row} />
+      <Shortlist
+        title="Shared favourites"
+        items={favourites}
+        renderItem={row}
+      />
       <Shortlist
         title="Biggest disagreements"
         items={disagreements}
-        row={row}
+        renderItem={row}
       />
     </>
   );

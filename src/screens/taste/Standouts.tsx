@@ -17,7 +17,7 @@ export function FavouriteDirectors({ taste }: { taste: Taste }) {
       title="Favourite directors"
       items={taste.directors}
       whenEmpty="Rate two movies by one director above your average, and they show here."
-      row={director => (
+      renderItem={director => (
         <ListRow
           key={director.name}
           picture={<Poster movie={director.movies[0]!.movie} width={44} />}
@@ -45,7 +45,7 @@ export function Differences({ taste }: { taste: Taste }) {
           ? 'On none of these are you a star or more from the people you met.'
           : 'Exchange ratings with someone to see where you disagree.'
       }
-      row={({ movie, stars, theirMean, people }) => {
+      renderItem={({ movie, stars, theirMean, people }) => {
         const they = counted(people, 'person', 'people');
         return (
           <MovieRow

@@ -153,14 +153,14 @@ export function wasPrivate({ ratings, tombstones }: Omit<Ratings, 'profile'>) {
     const add = ({ movieId, shared, sharedAs = [], name }: Tombstone) =>
       shared ||
       sharedAs.concat(movieId, name ?? []).forEach(id => names.add(id));
-    ratings.forEach(add);
+    ratings.forEach(rating => rating.sharedAs && add(rating));
     tombstones.forEach((tombstone, id) => ratings.has(id) || add(tombstone));
     return names;
   });
   return (movie: MovieName, formerIds: string[] = []) =>
     formerIds
       .concat(movie.id, nameOf(movie))
-      .some(id => privateNames().has(id));
+      .some(id => ratings.get(id)?.shared === false || privateNames().has(id));
 }
 
 const nameOf = ({ title, year }: MovieName) => deriveId(title, year);

@@ -52,12 +52,12 @@ export function* findJoins(
 
 /** False only if `findJoins` could pair it with none of these movies of its year. */
 export function couldJoinAny(movie: Movie, ofYear: readonly Movie[]) {
-  const { id } = movie;
+  const hasId = isImdbId(movie.id);
   const keys = titlesOf(movie).map(titleKey);
   return ofYear.some(
     other =>
-      other.id !== id &&
-      !(isImdbId(id) && isImdbId(other.id)) &&
+      other.id !== movie.id &&
+      !(hasId && isImdbId(other.id)) &&
       titlesOf(other).some(title => keys.includes(titleKey(title))),
   );
 }

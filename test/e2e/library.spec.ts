@@ -129,7 +129,7 @@ test('a correction asks before it joins two movies, and an added movie can be de
   });
   await button(phone, /^Alien/).click();
   await button(phone, 'Correct this movie').click();
-  await phone.getByLabel('Year').fill('1979');
+  await phone.getByRole('textbox', { name: 'Year' }).fill('1979');
   await button(phone, 'Save changes').click();
   await expect(phone.getByRole('dialog')).toContainText('Ridley Scott');
   await button(phone, 'Cancel').click();

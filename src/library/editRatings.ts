@@ -7,7 +7,7 @@ import { eachInSteps, type Task } from '../lib/task';
 import type { OwnData } from '../model/data';
 import { oldestFirst, type MyRating, type Tombstone } from '../model/library';
 import { lostMovie, type MovieName } from '../movies/movie';
-import { deriveId, isImdbId } from '../movies/movieId';
+import { isImdbId, nameOf } from '../movies/movieId';
 
 type Ratings = Pick<OwnData, 'ratings' | 'tombstones' | 'profile'>;
 
@@ -162,8 +162,6 @@ export function wasPrivate({ ratings, tombstones }: Omit<Ratings, 'profile'>) {
       .concat(movie.id, nameOf(movie))
       .some(id => ratings.get(id)?.shared === false || privateNames().has(id));
 }
-
-const nameOf = ({ title, year }: MovieName) => deriveId(title, year);
 
 export const whenGiven = ({ givenAt, updatedAt }: MyRating) =>
   givenAt ?? updatedAt;

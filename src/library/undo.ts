@@ -3,7 +3,7 @@ import { changedKeys, draftOf, type Rows } from '../lib/rows';
 import { mapInSteps, type Task } from '../lib/task';
 import type { OwnData } from '../model/data';
 import type { MyRating } from '../model/library';
-import { directorsAgree } from '../movies/movie';
+import { nameOf } from '../movies/movieId';
 import { editRatings, whenGiven, type RatingEdit } from './editRatings';
 
 /** The owner's data on either side of a change. */
@@ -29,20 +29,19 @@ export function* undo(
   const hasSameStars = (id: string) =>
     starsOf(ratingIn(data, id)) === starsOf(ratingIn(after, id));
 
-  // A correction or a deletion goes back whole or not at all, and never onto a namesake.
-  const freed = changedKeys(before.movies, after.movies)
-    .filter(id => !after.movies.has(idIn(after, id)))
-    .map(id => before.movies.get(id)!);
   const rated = changedKeys(before.ratings, after.ratings).filter(
     id =>
       before.ratings.get(id)?.updatedAt !== after.ratings.get(id)?.updatedAt,
   );
-  if (
-    (freed.length > 0 && !rated.every(hasSameStars)) ||
-    freed.some(
-      old => !directorsAgree(old, data.movies.get(idIn(data, old.id)) ?? old),
-    )
-  ) {
+  // A correction or a deletion goes back whole, and only while its old name is free.
+  const freedNames = changedKeys(before.movies, after.movies)
+    .filter(id => !after.movies.has(idIn(after, id)))
+    .map(id => nameOf(before.movies.get(id)!));
+  const isNameTaken = () =>
+    changedKeys(after.movies, data.movies)
+      .flatMap(id => data.movies.get(id) ?? [])
+      .some(movie => freedNames.includes(nameOf(movie)));
+  if (freedNames.length > 0 && (!rated.every(hasSameStars) || isNameTaken())) {
     return {};
   }
 

@@ -15,6 +15,9 @@ export function deriveId(title: string, year: number | null): string {
   return `${key.length > MAX_KEY_IN_ID ? `#${hashOf(key)}` : key}-${year ?? ''}`;
 }
 
+/** What namesakes have in common, whatever their ids. */
+export const nameOf = ({ title, year }: MovieName) => deriveId(title, year);
+
 /** For a movie that the owner says is not its namesake of the same year. */
 export const idApartFromNamesakes = (derivedId: string, mark: string) =>
   `${derivedId}~${mark}`;

@@ -37,6 +37,8 @@ export class Expected {
   /** Films, and ratings by their `origins`, that were private when last seen. */
   keptPrivate = new Set();
   everPrivate = new Set();
+  /** By origin: the film that the rating was last seen on. */
+  lastSeenOn = {};
   /** The origins of ratings that the owner made private, rather than an import. */
   chosenPrivate = new Set();
   allowed = new Map();
@@ -101,7 +103,10 @@ export class Expected {
       );
       this.allow(list, to, ...outcomes);
     }
-    if (this.keptPrivate.delete(from)) {
+    // A private past follows a movie that has stayed on the phone under one id.
+    const hasStayed =
+      !FILMS[from].id && LISTS.some(list => this.library[list][from]);
+    if (from !== to && this.keptPrivate.delete(from) && hasStayed) {
       this.keptPrivate.add(to);
     }
   }
@@ -132,16 +137,19 @@ export class Expected {
   }
 
   rememberSharing() {
-    for (const [film, rating] of Object.entries(this.library.rating)) {
-      for (const one of [film, ...rating.origins]) {
-        if (rating.shared) {
-          this.keptPrivate.delete(one);
-          // By name alone, the last word on a namesake is the last word on both.
-          this.keptPrivate.delete(namesakeOf(film));
-        } else {
-          this.keptPrivate.add(one);
-          this.everPrivate.add(one);
-        }
+    const { library, lastSeenOn, keptPrivate, everPrivate } = this;
+    for (const [film, { shared, origins }] of Object.entries(library.rating)) {
+      origins.forEach(origin => (lastSeenOn[origin] = film));
+      if (shared) {
+        // It is the last word on the film's earlier ratings too, and by name on its namesake.
+        Object.keys(lastSeenOn)
+          .filter(origin => lastSeenOn[origin] === film)
+          .concat(film, namesakeOf(film))
+          .forEach(one => keptPrivate.delete(one));
+        origins.forEach(origin => this.chosenPrivate.delete(origin));
+      } else {
+        [film, ...origins].forEach(one => keptPrivate.add(one));
+        everPrivate.add(film);
       }
     }
   }
@@ -160,5 +168,7 @@ function meet(a, b) {
     ...winner,
     shared: a.shared && b.shared,
     origins: union(a.origins, b.origins),
+    // Equal stars do not show which of the two won.
+    ...(!isClear && a.stars === b.stars && { at: NaN, isTapped: false }),
   }));
 }

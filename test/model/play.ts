@@ -1,3 +1,4 @@
+import { filmOf } from './films';
 import { checkOwner } from './invariants';
 import { OPERATIONS } from './operations';
 import { startOwners } from './world';
@@ -39,6 +40,7 @@ async function take({ name, operation, args, isDiskFull }, world) {
     before: expected.library,
     keptPrivate: new Set(expected.keptPrivate),
   };
+  const { movies } = owner.data;
   const importReceipt = () => phone.imports.state.getState().receipt;
   const [notice, receipt] = [phone.notice(), importReceipt()];
 
@@ -60,6 +62,11 @@ async function take({ name, operation, args, isDiskFull }, world) {
     );
   }
 
+  owner.data.movies.forEach((movie, id) => {
+    if (movie !== movies.get(id)) {
+      owner.savedAt[filmOf(movie)] = act.step;
+    }
+  });
   act.after = expected.library;
   if (phone.notice() !== notice && phone.notice()?.undo) {
     owner.undos.push({ ...act, undo: phone.notice().undo });

@@ -12,6 +12,8 @@ class Owner {
   edition = SMALL;
   /** Exports and backups, oldest first. */
   files = [];
+  /** By film: the last step that added or corrected its movie. */
+  savedAt = {};
   /** Every `[film, film]` that the owner has called one movie. */
   calledSame = [];
   /** By the other's name: each `{ film, stars }` that was shared when they met. */

@@ -85,7 +85,7 @@ export const fileOperations = {
             expected.allow('rating', film, ...expected.unchosen(film, rating));
           } else if (old.stars !== row.stars && rating.at > old.at + DAY) {
             expected.allow('rating', film, rating);
-          } else if (old.stars !== row.stars && rating.at > old.at - DAY) {
+          } else if (old.stars !== row.stars && !(rating.at < old.at - DAY)) {
             expected.allowToo('rating', film, rating);
           }
           if (withIds) {

@@ -2,7 +2,7 @@ import assert from 'node:assert';
 import { listOf } from '../../../src/lib/rows';
 import { isImdbId } from '../../../src/movies/movieId';
 import { LISTS } from '../expected';
-import { filmOf, FILMS, inEdition } from '../films';
+import { filmOf, FILMS, inEdition, namesakeOf } from '../films';
 import { isNoneOf, open } from './library';
 
 /** Only a movie that the catalogue lacks can be corrected, joined or deleted. */
@@ -47,8 +47,8 @@ export const movieOperations = {
       }
       const meant = inEdition(to, owner.edition);
       const other = film !== to && owner.find(meant, ['movies', 'catalogue']);
-      // A movie keeps an IMDb id, or the mark of a namesake, whatever facts it is given.
-      const keepsId = isImdbId(movie.id) || FILMS[film].namesakeOf === to;
+      // With an IMDb id, or with only a new director, it is still the same film.
+      const keepsId = isImdbId(movie.id) || namesakeOf(film) === to;
       if ((keepsId && film !== to && !other) || wouldDisguise(film, other)) {
         return;
       }

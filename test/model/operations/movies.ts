@@ -35,11 +35,15 @@ export const movieOperations = {
   },
 
   correct: {
-    weight: 6,
-    choose: pick => ({ film: pick.filmOn(...LISTS), to: pick.film() }),
+    weight: 8,
+    choose(pick) {
+      const film = pick.filmOn(...LISTS);
+      const to = pick.one([film, pick.film(), pick.film(), pick.film()]);
+      return { film, to, genre: pick.one(['Drama', 'Crime', 'War']) };
+    },
     says: ({ film, to }) =>
       `corrects ${film === to ? `the genres of ${film}` : `${film} to ${to}`}`,
-    async run(owner, { film, to }, { count }) {
+    async run(owner, { film, to, genre }, { count }) {
       const { search } = owner.phone;
       const movie = uncatalogued(owner, film, ['movies']);
       if (!movie) {
@@ -56,7 +60,7 @@ export const movieOperations = {
       const typed = {
         ...facts,
         title: other && meant === to ? other.title : facts.title,
-        genres: [...facts.genres, 'Drama'],
+        genres: [...facts.genres, genre],
       };
       const { kind, namesakes } = await search.correctMovie(movie, typed);
       if (other) {

@@ -3,7 +3,7 @@ const base = ['ports', 'model', 'lib'];
 /** What each topic may import. It names only topics above it, so there is no cycle. */
 const topicImports = {
   movies: base,
-  storage: ['movies/movieId.ts', ...base],
+  storage: ['movies/movieId.ts', 'people/identity.ts', ...base],
   library: ['movies', ...base],
   people: ['library', 'movies', ...base],
   map: ['people', ...base],

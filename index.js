@@ -8,6 +8,7 @@ import { createBundledSource } from './src/movies/catalogue/bundledSource';
 import { createBluetoothLink } from './src/native/bluetoothLink';
 import { clearSharedFiles, files } from './src/native/files';
 import { foreground } from './src/native/foreground';
+import { keyStore } from './src/native/keyStore';
 import { locator } from './src/native/locator';
 import { permissions } from './src/native/permissions';
 import { screenWake } from './src/native/screenWake';
@@ -22,6 +23,7 @@ const foyer = createFoyer({
   link: createBluetoothLink(),
   streetMap: createStreetMap({ MapView, Marker }, canShowStreetMap),
   clock: Date,
+  keyStore,
   permissions,
   locator,
   screenWake,

@@ -56,6 +56,7 @@ export function PhoneControls({
           ))}
         </select>
       </label>
+      <button onClick={phone.loseKey}>Empty the key store</button>
       <button className="danger" onClick={phone.reset}>
         Reset to a fresh install
       </button>

@@ -20,9 +20,10 @@ export function createDevPhone(name: string) {
     ...JSON.parse(sessionStorage.getItem(key) ?? '{}'),
   };
   const disk = createAsyncStorage(key);
+  const keys = createAsyncStorage(`keys-of-${key}`);
   const storage = androidLike(disk);
   const catalogue = createBundledSource();
-  const { ports, seen, leaveApp } = standInDevice(catalogue, conditions);
+  const { ports, seen, leaveApp } = standInDevice(catalogue, conditions, keys);
   const radio = createBrowserRadio();
   radio.setOn(conditions.radioOn);
   const foyer = createFoyer({
@@ -53,6 +54,12 @@ export function createDevPhone(name: string) {
     async loadSample() {
       const movies = await catalogue.all();
       await foyer.data.changeAll(data => withSampleLife(data, movies, name));
+    },
+
+    async loseKey() {
+      await foyer.identity.checked();
+      await keys.clear();
+      window.location.reload();
     },
 
     async reset() {

@@ -2,10 +2,16 @@ import { z } from 'zod';
 import { algorithmSchema } from './runs';
 import { count, id, instant } from './values';
 
-export const identitySchema = z.object({
+export const keySchema = z.object({
   /** The X25519 secret key, in hex. Only an encrypted backup may hold it. */
   secretKey: z.hex().length(64),
 });
+
+/** The secret key or, while that is only in the key store, the peer ID that it lies under. */
+export const identitySchema = keySchema
+  .extend({ peerId: z.uuid() })
+  .partial()
+  .refine(({ secretKey, peerId }) => !secretKey !== !peerId);
 export type Identity = z.infer<typeof identitySchema>;
 
 export const profileSchema = z.object({

@@ -12,6 +12,7 @@ import { SameMovieScreen } from '../screens/movie/SameMovieScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PeerDetailScreen } from '../screens/people/PeerDetailScreen';
 import { HiddenMoviesScreen } from '../screens/recommendations/HiddenMoviesScreen';
+import { KeyDialog } from '../screens/recovery/KeyDialog';
 import { MovieFormScreen } from '../screens/search/MovieFormScreen';
 import { MovieSearchScreen } from '../screens/search/MovieSearchScreen';
 import { AboutFoyerScreen } from '../screens/settings/AboutFoyerScreen';
@@ -60,6 +61,7 @@ export function AppNavigator() {
         <Screen name="Diagnostics" component={DiagnosticsScreen} />
         <Screen name="About" component={AboutFoyerScreen} />
       </Navigator>
+      <KeyDialog />
     </NavigationContainer>
   );
 }

@@ -3,16 +3,19 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { v4 as uuid } from 'uuid';
 import { memoizeWeak } from '../lib/memoize';
-import type { Identity } from '../model/owner';
+import { keySchema, type Identity } from '../model/owner';
 
 export const newIdentity = (): Identity => ({
   secretKey: bytesToHex(x25519.utils.randomSecretKey()),
 });
 
 /** The same array each time, so that its public key is worked out once. */
-export const secretOf = memoizeWeak(({ secretKey }: Identity) =>
-  hexToBytes(secretKey),
-);
+export const secretOf = memoizeWeak(({ secretKey }: Identity) => {
+  if (!secretKey) {
+    throw new Error('The secret key has not been read.');
+  }
+  return hexToBytes(secretKey);
+});
 
 /**
  * A v4 uuid whose random bytes are the hash of the key, so claiming an ID
@@ -21,5 +24,13 @@ export const secretOf = memoizeWeak(({ secretKey }: Identity) =>
 export const peerIdOfKey = (publicKey: Uint8Array) =>
   uuid({ random: sha256(publicKey).slice(0, 16) });
 
-export const peerIdOf = (identity: Identity) =>
-  peerIdOfKey(x25519.getPublicKey(secretOf(identity)));
+export const peerIdOf = memoizeWeak(
+  (identity: Identity) =>
+    identity.peerId ?? peerIdOfKey(x25519.getPublicKey(secretOf(identity))),
+);
+
+/** The identity of `peerId`, if this is indeed its key. */
+export function provenBy(secretKey: string | null, peerId: string) {
+  const identity = keySchema.safeParse({ secretKey }).data;
+  return identity && peerIdOf(identity) === peerId ? identity : null;
+}

@@ -5,7 +5,10 @@ import { newIdentity, peerIdOf } from './identity';
 
 /** A new owner's data, built around whatever was `saved` of a damaged store. */
 export function newOwner(now: number, saved?: Partial<OwnData>): OwnData {
-  const identity = saved?.identity ?? newIdentity();
+  // Damage makes no new key: that is for the owner to choose.
+  const identity = saved
+    ? (saved.identity ?? { peerId: saved.profile?.peerId ?? uuid() })
+    : newIdentity();
   // Settings that were lost may have been the discreet ones.
   const isFresh = !saved;
   const highest = (field: 'updatedAt' | 'revision') =>

@@ -6,6 +6,7 @@ import type {
   ScreenWake,
 } from './device';
 import type { Files } from './Files';
+import type { KeyStore } from './KeyStore';
 import type { KeyValueStore } from './KeyValueStore';
 import type { MovieSource } from './MovieSource';
 import type { PeerLink } from './PeerLink';
@@ -14,6 +15,7 @@ import type { StreetMap } from './StreetMap';
 /** Everything outside the app. An entry point hands these in. */
 export interface Ports {
   storage: KeyValueStore;
+  keyStore: KeyStore;
   movieSource: MovieSource;
   link: PeerLink;
   permissions: Permissions;

@@ -80,7 +80,8 @@ export function createBackupStore(core: Core) {
         runInSlices(writeLetterboxdCsv(all), watch('Writing your ratings…')),
       ),
 
-    exportEncrypted: (passphrase: string) =>
+    exportEncrypted: async (passphrase: string) =>
+      (await core.identity.requireKey()) &&
       handOver('backup', 'json', async (all, watch) => {
         const kdf = newKdf();
         const key = await deriveKey(passphrase, kdf, watch('Making the key…'));

@@ -1,5 +1,6 @@
 import type { Ports } from '../ports';
 import { createDataStore } from './dataStore';
+import { createIdentityStore } from './identityStore';
 import { createLogStore } from './logStore';
 import { createMovieStore } from './movieStore';
 import { createNoticeStore } from './noticeStore';
@@ -13,6 +14,7 @@ export function createCore(ports: Ports, lifetime: AbortSignal) {
     lifetime,
     notices,
     data,
+    identity: createIdentityStore(ports, data),
     movies: createMovieStore(ports, data),
     log: createLogStore(ports, data, notices),
   };

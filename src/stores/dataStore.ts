@@ -8,16 +8,18 @@ import type { Rows } from '../lib/rows';
 import { runInSlices } from '../lib/task';
 import { undo, type Receipt } from '../library/undo';
 import type { Movie } from '../model/movie';
+import type { Identity } from '../model/owner';
 import type { Ports } from '../ports';
 import { COLLECTED, OWN } from '../storage/collections';
 import { openDatabase } from '../storage/database';
 import { NewerFormatError } from '../storage/readLayout';
+import { withKeyStore, type Database } from '../storage/secretKey';
 import { normalize } from './normalize';
 import type { NoticeStore } from './noticeStore';
 
 export type Trouble = 'unreadable' | 'damaged' | 'newerFormat';
 
-interface DataState {
+export interface DataState {
   /** Exactly what is stored. Null until the owner's part has been read. */
   data: Data | null;
   /** Until this is true, the collected part of `data` is empty. */
@@ -35,10 +37,10 @@ const SAVE_FAILED =
   'That could not be saved, so nothing has changed. Free some space on your phone and try again.';
 
 export function createDataStore(
-  { storage, clock }: Ports,
+  { storage, keyStore, clock }: Ports,
   notices: NoticeStore,
 ) {
-  const database = openDatabase(storage);
+  const database = withKeyStore(openDatabase(storage), keyStore);
   const writing = new Mutex();
   const state = createStore<DataState>(() => ({
     data: null,
@@ -61,8 +63,13 @@ export function createDataStore(
 
   async function install() {
     const data = { ...newOwner(clock.now()), ...nothingCollected };
-    await database.write(data);
-    state.setState({ data, collectedReady: true, trouble: null });
+    await inTurn(async () => {
+      // Shown first, because this write waits for the key store.
+      state.setState({ data, collectedReady: true, trouble: null });
+      await database
+        .write(data)
+        .catch(() => state.setState({ trouble: 'unreadable' }));
+    });
   }
 
   async function read() {
@@ -189,6 +196,16 @@ export function createDataStore(
         catalogue = { movies, isNew: true };
         return {};
       }),
+
+    /** Takes the secret key once the key store has given it. */
+    holdKey: (identity: Identity) =>
+      state.setState({ data: { ...get(), identity } }),
+
+    /** Work that changes no data, and that the next launch repeats if it fails. */
+    maintain: (work: (opened: Database) => Promise<void>) =>
+      inTurn(
+        async () => state.getState().trouble ?? work(database).catch(noop),
+      ),
 
     reopen: () =>
       (opening = opening.then(() =>

@@ -66,8 +66,9 @@ export function createExchangeStore(core: Core) {
     const isGranted = await askPermission();
     // "Met before" needs the peers, which are read after the first screen.
     await data.opened();
+    const hasKey = await core.identity.requireKey();
     stopWatching();
-    if (data.state.getState().trouble) {
+    if (data.state.getState().trouble || !hasKey) {
       stop();
     } else if (getState().mode === 'starting') {
       return isGranted ? goOnAir() : stop('refused');

@@ -3,6 +3,8 @@ import { createNanoEvents } from 'nanoevents';
 import type { Spot } from '../../src/model/values';
 import type { Ports } from '../../src/ports';
 import type { MovieSource } from '../../src/ports/MovieSource';
+import { standInKeyStore, type KeyStoreCondition } from './keyStore';
+import { memoryStore } from './storage';
 
 export const usualConditions = () => ({
   nearbyAllowed: true,
@@ -14,6 +16,7 @@ export const usualConditions = () => ({
   sourceDelay: 0,
   /** How far the clock is from the true time, in ms. */
   clockShift: 0,
+  keyStore: 'open' as KeyStoreCondition,
 });
 
 export type Conditions = ReturnType<typeof usualConditions>;
@@ -24,6 +27,7 @@ const wait = (ms: number) => ms > 0 && delay(ms);
 export function standInDevice(
   source: MovieSource,
   conditions = usualConditions(),
+  keys = memoryStore(),
 ) {
   const events = createNanoEvents<{ leave(): void; return(): void }>();
   const seen = { awake: false, fixesAsked: 0, settingsOpened: [] as string[] };
@@ -38,6 +42,7 @@ export function standInDevice(
 
   const ports = {
     clock: { now: () => Date.now() + conditions.clockShift },
+    keyStore: standInKeyStore(keys, () => conditions.keyStore),
     screenWake: { keepAwake: on => (seen.awake = on) },
     foreground: {
       onLeave: listener => events.on('leave', listener),

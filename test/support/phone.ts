@@ -10,6 +10,7 @@ import { standInFiles } from '../stand-ins/files';
 import { loneLink } from '../stand-ins/link';
 import { fixedSource } from '../stand-ins/movies';
 import { androidLike, memoryStore } from '../stand-ins/storage';
+import { keysOf } from './keysOf';
 
 export interface PhoneOptions {
   /** Finishes onboarding under this name. */
@@ -34,10 +35,14 @@ export async function startPhone(options: PhoneOptions = {}) {
   storage.failReads = options.failReads ?? false;
   storage.writesLeft = options.writesLeft ?? Infinity;
   const files = standInFiles();
-  const { ports, ...device } = standInDevice(options.source ?? fixedSource(), {
-    ...usualConditions(),
-    ...options.conditions,
-  });
+  const { ports, ...device } = standInDevice(
+    options.source ?? fixedSource(),
+    {
+      ...usualConditions(),
+      ...options.conditions,
+    },
+    memoryStore(keysOf(disk)),
+  );
   const foyer = createFoyer({
     ...ports,
     storage,
@@ -46,6 +51,7 @@ export async function startPhone(options: PhoneOptions = {}) {
     streetMap: null,
   });
   await foyer.data.opened();
+  await foyer.identity.checked();
   await foyer.movies.loadCatalogue();
   if (alias) {
     await foyer.profile.setAlias(alias);

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 import { isPlainObject } from 'es-toolkit/predicate';
 import { FileError } from '../fileError';
 import { peerSchema } from '../../model/people';
-import { identitySchema } from '../../model/owner';
+import { keySchema } from '../../model/owner';
 import { type Task, mapInSteps, scaleProgress } from '../../lib/task';
 import { formatCount } from '../../lib/text';
 import { collections, type Row, type RowKind } from '../../storage/collections';
@@ -52,8 +52,7 @@ export function* readOwnFile(json: Row): Task<OwnFile> {
 
 /** Reads what an encrypted backup turned out to hold. */
 export function* readDecrypted(json: unknown): Task<Snapshot> {
-  const identity =
-    isOwnFile(json) && identitySchema.safeParse(json.identity).data;
+  const identity = isOwnFile(json) && keySchema.safeParse(json.identity).data;
   if (!identity) {
     throw damaged('its identity');
   }

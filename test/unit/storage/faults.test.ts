@@ -68,6 +68,7 @@ test('a failed read is not a fresh install, and can be tried again', async () =>
 
   phone.storage.failReads = false;
   await phone.data.reopen();
+  await phone.identity.checked();
   expect(troubleOf(phone)).toBeNull();
   expect(digest(phone)).toBe(digest(original));
 });
@@ -102,7 +103,8 @@ test.each([
       const mended = await startPhone({ disk: phone.disk });
       expect([key, troubleOf(mended)]).toEqual([key, null]);
       expect([...mended.disk.values()].includes(spoilt)).toBe(
-        spoilt !== undefined,
+        // A damaged copy of the identity could hold the key.
+        spoilt !== undefined && !key.startsWith('identity'),
       );
       for (const name of [
         'identity',
@@ -115,7 +117,7 @@ test.each([
         expect([key, name, whole]).toEqual([
           key,
           name,
-          !key.startsWith(`${name}/`),
+          name === 'identity' || !key.startsWith(`${name}/`),
         ]);
       }
     }

@@ -6,7 +6,7 @@ import { App } from './App';
 import { name } from './app.json';
 import { createBundledSource } from './src/movies/catalogue/bundledSource';
 import { createBluetoothLink } from './src/native/bluetoothLink';
-import { clearSharedFiles, files } from './src/native/files';
+import { files } from './src/native/files';
 import { foreground } from './src/native/foreground';
 import { keyStore } from './src/native/keyStore';
 import { locator } from './src/native/locator';
@@ -30,7 +30,7 @@ const foyer = createFoyer({
   foreground,
   files,
 });
-clearSharedFiles();
+files.clearShared();
 
 const Root = () => <App foyer={foyer} />;
 AppRegistry.registerComponent(name, () => Root);

@@ -33,5 +33,9 @@ export const browserFiles: Files = {
       download: name,
     }).click();
     setTimeout(() => URL.revokeObjectURL(href), 60_000);
+    return 'shared';
   },
+
+  // A download leaves no copy behind.
+  async clearShared() {},
 };

@@ -1,9 +1,11 @@
 import Info from 'lucide-react-native/icons/info';
+import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 import { palette, sizes, space } from '../theme';
 import { Announced } from './Announced';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconShape } from './Icon';
+import { IconButton } from './IconButton';
 import { Inline } from './Stack';
 
 /** A strip under the header, for a state that lasts. */
@@ -11,10 +13,12 @@ export function Banner({
   text,
   icon = Info,
   action,
+  close,
 }: {
   text: string;
   icon?: IconShape;
   action?: ButtonProps;
+  close?: Pick<ButtonProps, 'label' | 'onPress'>;
 }) {
   return (
     <Inline style={[styles.strip, action && styles.withAction]}>
@@ -23,6 +27,7 @@ export function Banner({
         {text}
       </Announced>
       {action && <Button variant="plain" compact {...action} />}
+      {close && <IconButton icon={X} {...close} />}
     </Inline>
   );
 }

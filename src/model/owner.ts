@@ -30,5 +30,9 @@ export const profileSchema = z.object({
   lastRevision: count,
   /** Revisions compare only within an epoch. A restore starts a new one. */
   epoch: id,
+  /** Of the latest encrypted backup that is known to have been saved. */
+  backedUpAt: instant.optional(),
+  /** When the owner last put off the reminder to make one. */
+  remindedAt: instant.optional(),
 });
 export type Profile = z.infer<typeof profileSchema>;

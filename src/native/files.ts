@@ -16,6 +16,7 @@ import {
   releaseSecureAccess,
 } from '@react-native-documents/picker';
 import { noop } from 'es-toolkit/function';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { v4 as uuid } from 'uuid';
 import { OPENING_BYTES, type Files } from '../ports/Files';
@@ -23,6 +24,7 @@ import { OPENING_BYTES, type Files } from '../ports/Files';
 // Of the app's own folders, Android can share only from the cache.
 const SCRATCH = `${CachesDirectoryPath}/files`;
 const BYTES_A_READ = 192 * 1024;
+const NO_SUCCESS = Platform.OS === 'android' ? 'unknown' : 'cancelled';
 
 async function scratchPath(name: string) {
   const folder = `${SCRATCH}/${uuid()}`;
@@ -93,16 +95,14 @@ export const files: Files = {
     for (const piece of pieces) {
       await appendFile(path, piece);
     }
-    await Share.open({
+    const { success } = await Share.open({
       url: `file://${path}`,
       type: mimeType,
       failOnCancel: false,
     });
+    // The file stays, because the app that was handed it may read it late.
+    return success ? 'shared' : NO_SUCCESS;
   },
-};
 
-/**
- * Deletes the files that were shared, if there are any. It waits for the next
- * launch because the app that was handed a file may read it late.
- */
-export const clearSharedFiles = () => unlink(SCRATCH).catch(noop);
+  clearShared: () => unlink(SCRATCH).catch(noop),
+};

@@ -33,7 +33,7 @@ export type AppRoutes = {
   PeerDetail: { peerId: string; view?: 'ratings' };
   WatchTogether: undefined;
   HiddenMovies: undefined;
-  Settings: undefined;
+  Settings: { opensOn: 'backup' } | undefined;
   /** One picker for other apps' exports, and for Foyer's own exports and backups. */
   Import: undefined;
   ImportSearch: { rowKey: string };

@@ -16,9 +16,14 @@ export interface OutgoingFile {
   pieces: readonly string[];
 }
 
+/** Android answers alike for most files that were sent and for a sheet that was closed. */
+export type ShareOutcome = 'shared' | 'cancelled' | 'unknown';
+
 export interface Files {
   /** Null if the owner closed the picker. */
   pick(): Promise<PickedFile | null>;
   /** Hands a file to the owner, to save or send where they like. */
-  share(file: OutgoingFile): Promise<void>;
+  share(file: OutgoingFile): Promise<ShareOutcome>;
+  /** Deletes the app's own copies of the files that it shared. Never rejects. */
+  clearShared(): Promise<void>;
 }

@@ -11,8 +11,10 @@ import { dayOf } from '../lib/dates';
 import { rowsWhere } from '../lib/rows';
 import { runInSlices } from '../lib/task';
 import { digestInputs } from '../recommend/inputs';
+import type { ShareOutcome } from '../ports/Files';
 import type { Core } from './core';
 import { createJob, type Progress, type Watch } from './job';
+import { createLastBackupStore } from './lastBackupStore';
 
 const MIME_TYPES = { json: 'application/json', csv: 'text/csv' };
 const TOO_LARGE =
@@ -24,6 +26,7 @@ const NOT_MADE =
 export function createBackupStore(core: Core) {
   const { ports, data, notices, log } = core;
   const state = createStore(() => ({ progress: null as Progress | null }));
+  const last = createLastBackupStore(core);
   const job = createJob(core.lifetime, progress =>
     state.setState({ progress }),
   );
@@ -39,23 +42,26 @@ export function createBackupStore(core: Core) {
     kind: string,
     extension: keyof typeof MIME_TYPES,
     write: (all: Data, watch: Watch) => Promise<string[]>,
+    onOutcome?: (outcome: ShareOutcome, madeAt: number) => Promise<void>,
   ) =>
     job.start(
       async watch => {
         watch('Gathering your data…');
         await data.opened();
+        const madeAt = ports.clock.now();
         const pieces = await write(await exportable(), watch);
         const length = sumBy(pieces, piece => piece.length);
         if (length > MAX_BACKUP_CHARS) {
           throw new FileError(TOO_LARGE);
         }
         watch('Handing the file over…').onProgress(1);
-        await ports.files.share({
-          name: `foyer-${kind}-${dayOf(ports.clock.now())}.${extension}`,
+        const outcome = await ports.files.share({
+          name: `foyer-${kind}-${dayOf(madeAt)}.${extension}`,
           mimeType: MIME_TYPES[extension],
           pieces,
         });
         log.note(`File made: ${kind}, ${length} characters`);
+        await onOutcome?.(outcome, madeAt);
       },
       error => {
         notices.fail(messageOf(error, NOT_MADE));
@@ -65,6 +71,7 @@ export function createBackupStore(core: Core) {
 
   return {
     state,
+    last,
     cancel: job.cancel,
 
     exportJson: () =>
@@ -82,14 +89,23 @@ export function createBackupStore(core: Core) {
 
     exportEncrypted: async (passphrase: string) =>
       (await core.identity.requireKey()) &&
-      handOver('backup', 'json', async (all, watch) => {
-        const kdf = newKdf();
-        const key = await deriveKey(passphrase, kdf, watch('Making the key…'));
-        const pieces = await runInSlices(
-          writeExport(all, ports.clock.now(), all.identity),
-          watch('Writing your data…'),
-        );
-        return runInSlices(seal(pieces, kdf, key), watch('Encrypting…'));
-      }),
+      handOver(
+        'backup',
+        'json',
+        async (all, watch) => {
+          const kdf = newKdf();
+          const key = await deriveKey(
+            passphrase,
+            kdf,
+            watch('Making the key…'),
+          );
+          const pieces = await runInSlices(
+            writeExport(all, ports.clock.now(), all.identity),
+            watch('Writing your data…'),
+          );
+          return runInSlices(seal(pieces, kdf, key), watch('Encrypting…'));
+        },
+        last.record,
+      ),
   };
 }

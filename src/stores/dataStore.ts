@@ -37,7 +37,7 @@ const SAVE_FAILED =
   'That could not be saved, so nothing has changed. Free some space on your phone and try again.';
 
 export function createDataStore(
-  { storage, keyStore, clock }: Ports,
+  { storage, keyStore, files, clock }: Ports,
   notices: NoticeStore,
 ) {
   const database = withKeyStore(openDatabase(storage), keyStore);
@@ -182,11 +182,13 @@ export function createDataStore(
       }
     },
 
-    /** Changes what was collected, and leaves no damaged copy of it behind. */
+    /** Changes what was collected, and leaves no damaged or exported copy of it behind. */
     async erase(edit: Edit<Data>) {
       const receipt = await changeAll(edit);
-      await (receipt &&
-        inTurn(() => database.discardDamage(COLLECTED)).catch(noop));
+      if (receipt) {
+        await inTurn(() => database.discardDamage(COLLECTED)).catch(noop);
+        await files.clearShared();
+      }
       return receipt;
     },
 

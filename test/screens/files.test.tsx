@@ -1,7 +1,7 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { pick, releaseSecureAccess } from '@react-native-documents/picker';
 import Share from 'react-native-share';
-import { clearSharedFiles, files } from '../../src/native/files';
+import { files } from '../../src/native/files';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
@@ -76,13 +76,15 @@ test('a file of unknown size is measured, and no copy outlasts a failure', async
 
 test('a file is written in pieces, in the folder that the next launch clears', async () => {
   fs.unlink.mockRejectedValue(new Error('ENOENT'));
-  await clearSharedFiles();
-  await files.share({
+  Share.open.mockResolvedValue({ success: false });
+  await files.clearShared();
+  const outcome = await files.share({
     name: 'a.csv',
     mimeType: 'text/csv',
     pieces: ['one', 'two'],
   });
 
+  expect(outcome).toBe('cancelled');
   const [path] = fs.writeFile.mock.lastCall;
   expect(path).toMatch(
     new RegExp(`^${fs.unlink.mock.lastCall[0]}/.+/a\\.csv$`),

@@ -69,7 +69,7 @@ export function* restored(
 /** Of each privacy setting, the stricter stays. */
 const restoredProfile = (
   mine: Profile,
-  { profile, identity }: Snapshot,
+  { profile, identity, exportedAt }: Snapshot,
 ): Profile => ({
   ...profile,
   peerId: identity ? peerIdOf(identity) : mine.peerId,
@@ -81,4 +81,5 @@ const restoredProfile = (
   lastUpdatedAt: Math.max(profile.lastUpdatedAt, mine.lastUpdatedAt),
   lastRevision: 0,
   epoch: uuid(),
+  ...(identity && { backedUpAt: exportedAt }),
 });

@@ -8,14 +8,17 @@ import { Dialog } from '../../components/Dialog';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';
 import { ExportProgressDialog } from '../common/ExportProgressDialog';
+import { LastBackupRow } from './LastBackup';
 import { NewPassphraseDialog } from './NewPassphraseDialog';
 
 /** The part of Settings that moves data in and out as files. */
-export function FileSections() {
+export function FileSections({ opensOn }: { opensOn?: 'backup' }) {
   const navigation = useAppNavigation();
   const { backup } = useFoyer();
   const isEmpty = useData(data => data.ratings.size + data.diary.size === 0);
-  const [asking, setAsking] = useState<'backup' | 'json' | 'csv' | null>(null);
+  const [asking, setAsking] = useState<'backup' | 'json' | 'csv' | null>(
+    opensOn ?? null,
+  );
   const close = () => setAsking(null);
   const start = (makeFile: () => void) => {
     close();
@@ -29,6 +32,7 @@ export function FileSections() {
         note="Foyer has no cloud. If you lose this phone, a backup kept somewhere else is the only way back."
       >
         <RowCard>
+          <LastBackupRow />
           <PressRow
             label="Encrypted backup"
             icon={KeyRound}

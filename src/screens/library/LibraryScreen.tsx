@@ -9,6 +9,7 @@ import { useData } from '../../stores/hooks';
 import { TabScreen } from '../common/Screen';
 import { Diary } from '../diary/Diary';
 import { SeenMovies } from '../diary/SeenMovies';
+import { BackupReminder } from '../files/LastBackup';
 import { UnansweredBanner } from '../files/UnansweredBanner';
 import { FindMovieButton } from './FindMovieButton';
 import { Ratings } from './Ratings';
@@ -39,6 +40,7 @@ export function LibraryScreen() {
         />
       )}
       <UnansweredBanner />
+      <BackupReminder />
       <Body />
     </TabScreen>
   );

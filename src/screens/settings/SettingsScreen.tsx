@@ -7,7 +7,7 @@ import { ConfirmedRow } from '../../components/ConfirmedRow';
 import { useQuestion } from '../../components/useQuestion';
 import { listOf } from '../../lib/rows';
 import { counted } from '../../lib/text';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';
 import { ALGORITHMS } from '../../recommend/algorithms';
 import { Page, PushedScreen } from '../common/Screen';
@@ -15,7 +15,7 @@ import { FileSections } from '../files/FileSections';
 import { AliasSection } from './AliasSection';
 import { SharingSection } from './SharingSection';
 
-export function SettingsScreen() {
+export function SettingsScreen({ route }: ScreenProps<'Settings'>) {
   const navigation = useAppNavigation();
   const { profile } = useFoyer();
   const { captureLocation, algorithm } = useData(data => data.profile);
@@ -44,7 +44,7 @@ export function SettingsScreen() {
             onChoose={chosen => profile.prefer({ algorithm: chosen })}
           />
         </Section>
-        <FileSections />
+        <FileSections {...route.params} />
         <DiagnosticsSection />
         <RowCard>
           <PressRow

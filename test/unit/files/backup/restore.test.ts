@@ -24,7 +24,12 @@ function edited(file, edit) {
 /** A restore gives out versions of its own, and leaves outdated lists behind. */
 const contentOf = ({ profile, ratings, runs: _, ...rest }) => ({
   ...rest,
-  profile: omit(profile, ['epoch', 'lastUpdatedAt', 'lastRevision']),
+  profile: omit(profile, [
+    'epoch',
+    'lastUpdatedAt',
+    'lastRevision',
+    'backedUpAt',
+  ]),
   ratings: mapRows(ratings, rating =>
     omit(rating, ['updatedAt', 'givenAt', 'revision']),
   ),

@@ -1,0 +1,79 @@
+import { pick } from 'es-toolkit/object';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { Banner } from '../../components/Banner';
+import { FactRow } from '../../components/CardRows';
+import { Dialog } from '../../components/Dialog';
+import {
+  describeUnsaved,
+  isMuchToLose,
+  isTooSoonToRemind,
+  sinceBackup,
+} from '../../files/backup/reminder';
+import { formatDay } from '../../lib/dates';
+import { useAppNavigation } from '../../navigation/routes';
+import { useData, useFoyer } from '../../stores/hooks';
+
+function useUnsaved() {
+  const data = useData(
+    useShallow(all => pick(all, ['profile', 'ratings', 'sessions'])),
+  );
+  return useMemo(() => sinceBackup(data), [data]);
+}
+
+export function LastBackupRow() {
+  const { last } = useFoyer().backup;
+  const backedUpAt = useData(data => data.profile.backedUpAt);
+  const { unconfirmedAt } = useStore(last.state);
+  return (
+    <>
+      <FactRow
+        label="Last backup"
+        value={backedUpAt === undefined ? 'Never' : formatDay(backedUpAt)}
+      />
+      {unconfirmedAt !== null && (
+        <Dialog
+          insistent
+          icon={KeyRound}
+          title="Did you save the backup?"
+          text="This phone doesn't tell Foyer. A backup counts once it is somewhere other than here."
+          confirm={{
+            label: 'I saved it',
+            onPress: () => last.record('shared', unconfirmedAt),
+          }}
+          dismissLabel="No"
+          onDismiss={() => last.record('cancelled', unconfirmedAt)}
+        />
+      )}
+    </>
+  );
+}
+
+export function BackupReminder() {
+  const { clock } = useFoyer().ports;
+  const isTooSoon = useData(data =>
+    isTooSoonToRemind(data.profile, clock.now()),
+  );
+  return !isTooSoon && <UnsavedBanner />;
+}
+
+function UnsavedBanner() {
+  const navigation = useAppNavigation();
+  const { last } = useFoyer().backup;
+  const unsaved = useUnsaved();
+  return (
+    isMuchToLose(unsaved) && (
+      <Banner
+        icon={KeyRound}
+        text={`${describeUnsaved(unsaved)} are in no backup.`}
+        action={{
+          label: 'Back up',
+          onPress: () => navigation.navigate('Settings', { opensOn: 'backup' }),
+        }}
+        close={{ label: 'Remind me later', onPress: last.postponeReminder }}
+      />
+    )
+  );
+}

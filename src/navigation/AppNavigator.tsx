@@ -6,6 +6,7 @@ import { ExchangeResultScreen } from '../screens/exchange/ExchangeResultScreen';
 import { SendPreviewScreen } from '../screens/exchange/SendPreviewScreen';
 import { ImportScreen } from '../screens/files/ImportScreen';
 import { ImportSearchScreen } from '../screens/files/ImportSearchScreen';
+import { ExchangeHelpScreen } from '../screens/help/ExchangeHelpScreen';
 import { FilmographyScreen } from '../screens/movie/FilmographyScreen';
 import { MovieDetailScreen } from '../screens/movie/MovieDetailScreen';
 import { SameMovieScreen } from '../screens/movie/SameMovieScreen';
@@ -58,6 +59,7 @@ export function AppNavigator() {
         <Screen name="Settings" component={SettingsScreen} />
         <Screen name="Import" component={ImportScreen} />
         <Screen name="ImportSearch" component={ImportSearchScreen} />
+        <Screen name="ExchangeHelp" component={ExchangeHelpScreen} />
         <Screen name="Diagnostics" component={DiagnosticsScreen} />
         <Screen name="About" component={AboutFoyerScreen} />
       </Navigator>

@@ -28,6 +28,7 @@ export type AppRoutes = {
   Viewing: { movieId: string; viewingId?: string };
   Taste: undefined;
   TasteMovies: { title: string; movieIds: string[] };
+  ExchangeHelp: undefined;
   SendPreview: undefined;
   ExchangeResult: { sessionId: string };
   PeerDetail: { peerId: string; view?: 'ratings' };

@@ -7,6 +7,7 @@ import { createImportStore } from './importStore';
 import { createLibraryStore } from './libraryStore';
 import { createPeopleStore } from './peopleStore';
 import { createProfileStore } from './profileStore';
+import { createRadioCheckStore } from './radioCheckStore';
 import { createRecommendationStore } from './recommendationStore';
 import { createSearchStore } from './searchStore';
 import { createTogetherStore } from './togetherStore';
@@ -26,6 +27,7 @@ export function createFoyer(ports: Ports) {
     search: createSearchStore(core),
     exchange,
     clubNight: createClubNightStore(core, exchange),
+    radioCheck: createRadioCheckStore(core, exchange),
     people: createPeopleStore(core),
     recommendations: createRecommendationStore(core),
     together: createTogetherStore(core),

@@ -2,6 +2,7 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import { Button } from '../../components/Button';
 import { useFoyer } from '../../stores/hooks';
 import { TabScreen } from '../common/Screen';
+import { HelpButton } from '../help/HelpButton';
 import { EncounterSheet } from './EncounterSheet';
 import { Invitation } from './Invitation';
 import { NearbyPeers } from './NearbyPeers';
@@ -26,6 +27,7 @@ export function ExchangeScreen() {
   return (
     <TabScreen
       title="Exchange"
+      action={<HelpButton />}
       footer={
         mode === 'on' ? (
           <Button

@@ -11,7 +11,7 @@ import { MISSED_CALLS } from '../../exchange/throttle';
 import { useFoyer } from '../../stores/hooks';
 import { useExchange } from './useExchange';
 
-function permissionCure() {
+export function permissionCure() {
   if (Platform.OS !== 'android') {
     return 'Allow Bluetooth, then start again.';
   }

@@ -1,6 +1,7 @@
 /**
  * Builds the release bundles for Android and iOS, compiles them to Hermes
- * bytecode, and fails if either holds anything but the app and its libraries.
+ * bytecode, and runs each as two phones over a fake native layer. It also
+ * fails if either holds anything but the app and its libraries.
  */
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
@@ -19,7 +20,7 @@ for (const platform of ['android', 'ios']) {
   const bundle = `dist/${platform}/index.bundle`;
   run(
     'npx',
-    `react-native bundle --platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${bundle} --sourcemap-output ${bundle}.map`,
+    `react-native bundle --platform ${platform} --dev false --minify false --max-workers 2 --entry-file index.js --bundle-output ${bundle} --sourcemap-output ${bundle}.map`,
   );
   run(hermesc, `-O -w -verify-ir -emit-binary -out ${bundle}.hbc ${bundle}`);
 
@@ -35,8 +36,10 @@ for (const platform of ['android', 'ios']) {
       `The ${platform} bundle should be the app alone, and holds: ${strays.join(', ')}`,
     );
   }
+  run('npx', `tsx test/bundles/run.ts ${platform}`);
+
   const megabytes = (statSync(`${bundle}.hbc`).size / 2 ** 20).toFixed(1);
   console.log(
-    `${platform}: ${files.length} modules, ${megabytes} MB of bytecode`,
+    `${platform}: ${files.length} modules, ${megabytes} MB of bytecode, and two phones ran it`,
   );
 }

@@ -76,7 +76,7 @@ export const journey: Record<string, (phones: Phones) => Promise<void>> = {
     await ana.taps('Accept');
     moveApp(ana.handset, 'background');
     await releasesRadio(ana);
-    await bo.sees('Retry with Ana');
+    await bo.sees(/^The exchange was interrupted/);
     moveApp(ana.handset, 'active');
   },
 

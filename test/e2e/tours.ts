@@ -91,6 +91,29 @@ export const tours: Record<string, (open: Open, look: Look) => Promise<void>> =
       await look('result', button(phone, 'View on map'));
     },
 
+    async 'help, reminder and key'(open, look) {
+      const phone = await open('Ana', 'sample');
+      await phone.evaluate(() =>
+        window.phone.set({ nearbyAllowed: false, clockShift: 2e9 }),
+      );
+      await phone.evaluate(() => window.phone.loseKey());
+      await look(
+        'lost key',
+        phone.getByRole('button', { name: 'Not now', disabled: false }),
+      );
+      await press(phone, /^Take a new peer ID/);
+      await look('new peer ID', button(phone, 'Take a new ID'));
+      await press(phone, 'Take a new ID');
+      await look('reminder', button(phone, 'Remind me later'));
+      await press(phone, 'Back up');
+      await press(phone, 'Cancel');
+      await press(phone, 'Back');
+      await goTo(phone, 'Exchange');
+      await press(phone, 'Exchange help');
+      await press(phone, 'Check my radio');
+      await look('radio check', button(phone, 'Share the report'));
+    },
+
     async movies(open, look) {
       const phone = await openCrowded(open);
       await look('library', button(phone, /^Donau/));

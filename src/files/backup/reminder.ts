@@ -1,5 +1,4 @@
 import { listOf } from '../../lib/rows';
-import { counted } from '../../lib/text';
 import { whenGiven } from '../../library/editRatings';
 import type { Data } from '../../model/data';
 import type { Profile } from '../../model/owner';
@@ -7,7 +6,7 @@ import type { Profile } from '../../model/owner';
 const MUCH = { ratings: 50, meetings: 5 };
 const QUIET_MS = 14 * 24 * 3_600_000;
 
-export type Unsaved = typeof MUCH;
+type Unsaved = typeof MUCH;
 
 /** What would go with the phone. */
 export function sinceBackup({
@@ -35,12 +34,3 @@ export const isTooSoonToRemind = (
   [createdAt, backedUpAt, remindedAt].some(
     at => at !== undefined && Math.abs(now - at) < QUIET_MS,
   );
-
-/** "52 ratings and 1 meeting", or nothing. */
-export const describeUnsaved = ({ ratings, meetings }: Unsaved) =>
-  [
-    ratings > 0 && counted(ratings, 'rating'),
-    meetings > 0 && counted(meetings, 'meeting'),
-  ]
-    .filter(Boolean)
-    .join(' and ');

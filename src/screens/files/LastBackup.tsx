@@ -7,7 +7,6 @@ import { Banner } from '../../components/Banner';
 import { FactRow } from '../../components/CardRows';
 import { Dialog } from '../../components/Dialog';
 import {
-  describeUnsaved,
   isMuchToLose,
   isTooSoonToRemind,
   sinceBackup,
@@ -15,13 +14,6 @@ import {
 import { formatDay } from '../../lib/dates';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';
-
-function useUnsaved() {
-  const data = useData(
-    useShallow(all => pick(all, ['profile', 'ratings', 'sessions'])),
-  );
-  return useMemo(() => sinceBackup(data), [data]);
-}
 
 export function LastBackupRow() {
   const { last } = useFoyer().backup;
@@ -62,12 +54,20 @@ export function BackupReminder() {
 function UnsavedBanner() {
   const navigation = useAppNavigation();
   const { last } = useFoyer().backup;
-  const unsaved = useUnsaved();
+  const data = useData(
+    useShallow(all => pick(all, ['profile', 'ratings', 'sessions'])),
+  );
+  const unsaved = useMemo(() => sinceBackup(data), [data]);
+  const { backedUpAt } = data.profile;
   return (
     isMuchToLose(unsaved) && (
       <Banner
         icon={KeyRound}
-        text={`${describeUnsaved(unsaved)} are in no backup.`}
+        text={
+          backedUpAt === undefined
+            ? 'Your data is only on this phone.'
+            : `Your last backup was on ${formatDay(backedUpAt)}.`
+        }
         action={{
           label: 'Back up',
           onPress: () => navigation.navigate('Settings', { opensOn: 'backup' }),

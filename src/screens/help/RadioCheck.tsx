@@ -19,7 +19,7 @@ export function Findings({ trial }: { trial: RadioTrial }) {
   return (
     <RowCard>
       {findings.map(finding => (
-        <Stack key={finding.check} gap="xs" padded>
+        <Stack key={finding.check} gap="s" padded>
           <Inline accessible>
             <AppText fill>{CHECKS[finding.check]}</AppText>
             <StatusDot {...VERDICTS[finding.verdict]} />

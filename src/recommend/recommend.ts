@@ -14,10 +14,7 @@ import { explainer } from './reasons/explain';
 import { sentenceFor } from './reasons/reason';
 
 export type Request = Pick<RecommendationRun, 'algorithm' | 'candidates'>;
-export type Suggestions = Pick<
-  RecommendationRun,
-  'items' | 'lovedIds' | 'peerIds'
->;
+type Suggestions = Pick<RecommendationRun, 'items' | 'lovedIds' | 'peerIds'>;
 
 /** Does ahead of time the work that every list shares, most of it once for each catalogue. */
 export function* warmUp(sources: Sources): Task<void> {

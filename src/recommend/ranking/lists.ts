@@ -28,7 +28,7 @@ type Tests = Record<
 const itemsOf = (list: Scored[]) => list.map(({ item }) => item);
 
 export function listsOver(trainset: Trainset, tests: Tests) {
-  const { isOpen, isSuitable } = tests;
+  const { isOpen, isSuitable, isOnWatchlist } = tests;
   const isSafe: ItemTest = item => isOpen(item) && isSuitable(item);
 
   function* varied(
@@ -37,12 +37,17 @@ export function listsOver(trainset: Trainset, tests: Tests) {
     admits: ItemTest,
   ): Task<Scored[]> {
     // A long watchlist, or many sequels, can leave too few of the best to pick.
-    for (let wanted = size.count + SPARES; ; wanted *= 4) {
-      const pool = yield* topItems(trainset, wanted, support, admits);
+    // The pool then grows, but takes in no more of the watchlist.
+    let floor = -Infinity;
+    const isUseful: ItemTest = item =>
+      !(isOnWatchlist(item) && support(item) < floor) && admits(item);
+    for (let wanted = size.count + SPARES; ; wanted *= 2) {
+      const pool = yield* topItems(trainset, wanted, support, isUseful);
       const picks = yield* diversify(trainset, pool, { ...tests, ...size });
       if (picks.length === size.count || pool.length < wanted) {
         return picks;
       }
+      floor = Math.max(floor, pool[wanted - 1]!.score);
     }
   }
 

@@ -29,8 +29,10 @@ export function* findFirstParts(movies: readonly Movie[]): Task<Int32Array> {
   });
 
   // Only the latest movie with the same key is compared, which keeps this linear.
-  const latest = new Map<string, number>();
+  // One map of every key would take too long to grow without a pause.
+  const byLength: Map<string, number>[] = [];
   function link(item: number, key: string, continues?: typeof sharesEnough) {
+    const latest = (byLength[key.length] ??= new Map<string, number>());
     const earlier = latest.get(key);
     latest.set(key, item);
     if (

@@ -4,7 +4,8 @@ import { mapInSteps, type Task } from '../lib/task';
 import type { OwnData } from '../model/data';
 import type { MyRating } from '../model/library';
 import { nameOf } from '../movies/movieId';
-import { editRatings, whenGiven, type RatingEdit } from './editRatings';
+import { editRatings, type RatingEdit } from './editRatings';
+import { whenGiven } from './ratingRules';
 
 /** The owner's data on either side of a change. */
 export interface Receipt {

@@ -1,5 +1,5 @@
 import { listOf } from '../../lib/rows';
-import { whenGiven } from '../../library/editRatings';
+import { whenGiven } from '../../library/ratingRules';
 import type { Data } from '../../model/data';
 import type { Profile } from '../../model/owner';
 

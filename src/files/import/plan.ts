@@ -7,7 +7,7 @@ import {
   type Task,
 } from '../../lib/task';
 import { spokenStars } from '../../lib/text';
-import { wasPrivate } from '../../library/editRatings';
+import { wasPrivate } from '../../library/ratingRules';
 import type { UnansweredRow } from '../../model/imports';
 import type { ImportMatch, MyRating, Viewing } from '../../model/library';
 import { settler, type Choice, type Settled } from './answers';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { wasPrivate } from '../../library/editRatings';
+import { wasPrivate } from '../../library/ratingRules';
 import { useData, useResolver } from '../../stores/hooks';
 
 /** Whether the next rating of an unrated movie would be shared, and the owner's say in that. */

@@ -2,7 +2,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { spokenStars } from '../../lib/text';
-import { laterGiven } from '../../library/editRatings';
+import { laterGiven } from '../../library/ratingRules';
 import type { MyRating } from '../../model/library';
 import type { Movie } from '../../model/movie';
 import { titleAndYear } from '../../movies/movie';

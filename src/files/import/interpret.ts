@@ -18,6 +18,8 @@ import { kindOf, readGenres } from './cells/vocabulary';
 import type { FileRow, ImportFile, RawFile, RawRow } from './fileRow';
 import { answerTo, type Answers, type Setting } from './question';
 
+const YEAR_FIRST = /^\d{4}/;
+
 const NOT_MOVIES = {
   movie: undefined,
   series: 'A series, not a movie.',
@@ -65,7 +67,7 @@ function* chooseDateOrder(
 ): Task<Setting | undefined> {
   const found = new Set<string>();
   const take = (cell: string) =>
-    cell === '' || /^\d{4}/.test(cell) || found.add(dayPart(cell));
+    cell === '' || YEAR_FIRST.test(cell) || found.add(dayPart(cell));
   yield* eachInSteps(rows, row =>
     [row.ratedOn, row.addedOn, row.watchedOn].forEach(take),
   );

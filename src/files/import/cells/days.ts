@@ -10,6 +10,12 @@ const INSTANT =
   /^20\d\d-\d\d-\d\dT(?!00:00(:00|[Z+-]))[\d:.]+(Z|[+-]\d\d:\d\d)$/;
 const ISO_DAY = /^(19|20)\d\d-\d\d-\d\d$/;
 const NUMERIC = /^(\d\d?)([ ./-])\s?(\d\d?)[ ./-]+\d+\.?$/;
+/** Seconds or milliseconds since 1970. */
+const UNIX_TIME = /^(\d{9,10}|\d{12,13})$/;
+/** The number that a spreadsheet keeps behind a date. */
+const DAY_NUMBER = /^\d{5}([.,]\d+)?$/;
+const UNSEPARATED = /^(\d{4})(\d\d)(\d\d)$/;
+const PARTS = /\d+|[A-Za-zäçéûÄÇÉÛ]{3,}/g;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,\s]+/i;
 const TIME =
   /(T|,?\s(at\s)?)\d\d?:\d\d[\d:.]*(\s?[ap]\.?m\.?)?\s?(Z|UTC|GMT)?([+-]\d\d(:?\d\d)?)?/i;
@@ -78,12 +84,10 @@ export function readDay(
   if (INSTANT.test(text)) {
     return readInstant(text);
   }
-  // Seconds or milliseconds since 1970.
-  if (/^(\d{9,10}|\d{12,13})$/.test(text)) {
+  if (UNIX_TIME.test(text)) {
     return Number(text) * (text.length <= 10 ? 1000 : 1);
   }
-  // The number that a spreadsheet keeps behind a date.
-  if (/^\d{5}([.,]\d+)?$/.test(text)) {
+  if (DAY_NUMBER.test(text)) {
     const date = addDays(SPREADSHEET_EPOCH, parseInt(text, 10));
     return calendarDay(date.getFullYear(), date.getMonth() + 1, date.getDate());
   }
@@ -99,14 +103,12 @@ function readInstant(text: string): Moment | undefined {
 
 /** By its parts, since date-fns's `parse` throws on Hermes. */
 function readSpelling(text: string, dayFirst: boolean) {
-  const parts = text
-    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3')
-    .match(/\d+|[a-zäçéû]{3,}/gi);
+  const parts = text.replace(UNSEPARATED, '$1 $2 $3').match(PARTS);
   if (parts?.length !== 3) {
     return undefined;
   }
   const [first = '', second = '', third = ''] = parts;
-  if (/^\d{4}/.test(first)) {
+  if (Number(first) > 999) {
     return calendarDay(Number(first), monthOf(second), Number(third));
   }
   const startsWithDay =

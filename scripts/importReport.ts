@@ -1,8 +1,8 @@
 /** What `import:preview` prints: where everything in a file would go in an empty library. */
-import { isLogged } from '../src/files/import/fileRow';
 import type { Plan } from '../src/files/import/plan';
 import { dayOf } from '../src/lib/dates';
 import { listOf } from '../src/lib/rows';
+import { isSeenMark } from '../src/library/diary';
 import type { OwnData } from '../src/model/data';
 import { lostMovie } from '../src/movies/movie';
 
@@ -31,7 +31,7 @@ export function reportOf(
     })),
     watchlist: listOf(watchlist).map(nameOf),
     diary: listOf(diary)
-      .filter(isLogged)
+      .filter(viewing => !isSeenMark(viewing))
       .map(viewing => ({
         ...nameOf(viewing),
         watchedOn: viewing.watchedOn,

@@ -6,6 +6,11 @@ import { unstable_LowPriority, unstable_scheduleCallback } from 'scheduler';
  */
 export type Task<Result> = Generator<number | void, Result, void>;
 
+export interface RunOptions {
+  signal?: AbortSignal;
+  onProgress?: (done: number) => void;
+}
+
 const SLICE_MS = 10;
 /** A report redraws the screen, which can cost more than a slice of work. */
 const REPORT_EVERY_MS = 150;
@@ -25,7 +30,7 @@ export const yieldThread = () =>
  */
 export async function runInSlices<Result>(
   task: Task<Result>,
-  options: { signal?: AbortSignal; onProgress?: (done: number) => void } = {},
+  options: RunOptions = {},
 ): Promise<Result> {
   let nextReport = 0;
   while (!options.signal?.aborted) {

@@ -2,8 +2,9 @@
 import { compact, groupBy } from 'es-toolkit/array';
 import { memoizeWeak } from '../lib/memoize';
 import { listOf, type Rows } from '../lib/rows';
+import { groupInSteps } from '../lib/task';
 import type { Viewing } from '../model/library';
-import { plainWords } from '../movies/words';
+import { plainWords, wordsOf } from '../movies/words';
 import type { Entry, Order } from './sortAndFilter';
 
 export const seenMovies = memoizeWeak(
@@ -15,8 +16,10 @@ export const seenMovies = memoizeWeak(
 );
 
 /** It says only that the movie was seen. */
-export const isSeenMark = ({ watchedOn, note }: Viewing) =>
-  watchedOn === null && note === '';
+export const isSeenMark = ({
+  watchedOn,
+  note,
+}: Pick<Viewing, 'watchedOn' | 'note'>) => watchedOn === null && note === '';
 
 /** Lower is later, and a viewing with no day comes last. */
 const lateness = ({ watchedOn }: Viewing) =>
@@ -31,6 +34,9 @@ export const viewingsOf = (diary: Rows<Viewing>, movieId: string) =>
   listOf(diary)
     .filter(viewing => viewing.movieId === movieId)
     .sort((a, b) => lateness(a) - lateness(b));
+
+export const viewingsByMovie = (diary: Rows<Viewing>) =>
+  groupInSteps(listOf(diary), ({ movieId }) => [movieId]);
 
 /** A viewing with no day is taken to be long ago. */
 export const wasSeenBefore = (
@@ -82,10 +88,7 @@ export function rowsNoted<Row>(
   diary: Rows<Viewing>,
   query: string,
 ) {
-  const starts = plainWords(query)
-    .split(' ')
-    .filter(Boolean)
-    .map(word => ` ${word}`);
+  const starts = wordsOf(query).map(word => ` ${word}`);
   const isFound = (viewing: Viewing) =>
     viewing.note !== '' &&
     starts.every(start => noteWords(viewing).includes(start));

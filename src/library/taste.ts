@@ -6,9 +6,10 @@ import { eachInSteps, groupInSteps, mapInSteps, type Task } from '../lib/task';
 import type { Data } from '../model/data';
 import type { Viewing } from '../model/library';
 import type { Movie } from '../model/movie';
+import { directorsOf } from '../movies/credits';
 import type { MovieResolver } from '../movies/resolver';
 
-export interface Watched {
+interface Watched {
   movie: Movie;
   stars?: number;
   /** From the diary, within the period. */
@@ -25,7 +26,7 @@ export interface Group {
   mean: number;
 }
 
-export interface Difference {
+interface Difference {
   movie: Movie;
   stars: number;
   theirMean: number;
@@ -65,9 +66,7 @@ export function* tasteOf(
   const languages = yield* by(({ movie }) =>
     movie.language ? [movie.language] : [],
   );
-  const directors = yield* by(({ movie }) =>
-    movie.director ? movie.director.split(', ') : [],
-  );
+  const directors = yield* by(({ movie }) => directorsOf(movie));
   return {
     year,
     all,

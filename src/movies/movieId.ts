@@ -16,7 +16,8 @@ export function deriveId(title: string, year: number | null): string {
 }
 
 /** What namesakes have in common, whatever their ids. */
-export const nameOf = ({ title, year }: MovieName) => deriveId(title, year);
+export const nameOf = ({ title, year }: Omit<MovieName, 'id'>) =>
+  deriveId(title, year);
 
 /** For a movie that the owner says is not its namesake of the same year. */
 export const idApartFromNamesakes = (derivedId: string, mark: string) =>

@@ -4,7 +4,6 @@ import type { Data } from '../model/data';
 import type { Movie } from '../model/movie';
 import { lostMovie } from './movie';
 
-/** Leave the peers' part out where a peer's word must not count. */
 export type SavedMovies = Pick<Data, 'movies' | 'movieAliases'> &
   Partial<Pick<Data, 'peerMovies' | 'peerMovieAliases'>>;
 
@@ -35,6 +34,12 @@ export function createResolver(
       uniqBy(list.map(resolve), ({ id }) => id),
   };
 }
+
+/** For wherever a peer's word must not count. */
+export const ownResolver = (
+  catalogue: Rows<Movie>,
+  { movies, movieAliases }: SavedMovies,
+) => createResolver(catalogue, { movies, movieAliases });
 
 /** The ids whose records or aliases differ between two resolvers. */
 export const changedMovies = (before: MovieResolver, after: MovieResolver) =>

@@ -4,7 +4,9 @@ import { groupInSteps, type Task } from '../lib/task';
 import type { Movie } from '../model/movie';
 import { titleKey } from './movieId';
 
-export function titlesOf({ title, originalTitle, otherTitles }: Movie) {
+type Titled = Partial<Movie> & Pick<Movie, 'title'>;
+
+export function titlesOf({ title, originalTitle, otherTitles }: Titled) {
   const titles = originalTitle ? [title, originalTitle] : [title];
   return otherTitles?.length ? titles.concat(otherTitles) : titles;
 }

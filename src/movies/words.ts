@@ -1,4 +1,5 @@
 /** When two spellings are the same words, for search, the filters and the matcher. */
+import { compact } from 'es-toolkit/array';
 import { fold } from '../lib/text';
 
 /** Arabic and Persian keyboards give different letters that look the same. */
@@ -49,6 +50,8 @@ const NEEDS_FOLDING = /[^A-Za-z ]| {2}/;
 export const plainWords = (text: string) =>
   (NEEDS_FOLDING.test(text) ? plainText(text) : text.toLowerCase()).trim() ||
   text.trim();
+
+export const wordsOf = (text: string) => compact(plainWords(text).split(' '));
 
 export const withoutSpaces = (words: string) => words.split(' ').join('');
 

@@ -7,7 +7,7 @@ import type { Data } from '../model/data';
 import type { Movie } from '../model/movie';
 import type { PeerRating } from '../model/people';
 import { findJoins } from '../movies/joins';
-import { createResolver } from '../movies/resolver';
+import { ownResolver } from '../movies/resolver';
 
 export const sentIdOf = (rating: PeerRating) => rating.sentAs ?? rating.movieId;
 
@@ -64,8 +64,7 @@ export function* joinPeerMovies(
   data: Data,
   catalogue: Rows<Movie>,
 ): Task<Pick<Data, 'peerMovieAliases' | 'peerRatings'>> {
-  const { movies, movieAliases } = data;
-  const own = createResolver(catalogue, { movies, movieAliases });
+  const own = ownResolver(catalogue, data);
   const targets = new Map<string, Movie>();
   const unknown: Movie[] = [];
   yield* eachInSteps(listOf(data.peerMovies), movie => {
@@ -76,7 +75,7 @@ export function* joinPeerMovies(
       targets.set(movie.id, known);
     }
   });
-  (yield* findJoins(unknown, [catalogue, movies])).forEach((to, id) =>
+  (yield* findJoins(unknown, [catalogue, data.movies])).forEach((to, id) =>
     targets.set(id, to),
   );
 

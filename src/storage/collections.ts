@@ -26,7 +26,7 @@ import type { Rows } from '../lib/rows';
 export type Row = Record<string, unknown>;
 
 /** A collection is stored in parts: one for each peer's ratings, else just one. */
-export type Parts = Rows<Rows<Row>>;
+type Parts = Rows<Rows<Row>>;
 const ONLY = 'all';
 
 export interface RowKind {

@@ -4,7 +4,7 @@ import { omit } from 'es-toolkit/object';
 import type { Data } from '../model/data';
 import { hashOf } from '../lib/random';
 import { mapRows } from '../lib/rows';
-import { runInSlices, type Task } from '../lib/task';
+import { runInSlices } from '../lib/task';
 import type { KeyValueStore } from '../ports/KeyValueStore';
 import { collections } from './collections';
 import { collectionsV1, upgradeFromV1 } from './format1';
@@ -16,7 +16,7 @@ import {
   type Layout,
 } from './layout';
 import { formatOf, readLayout } from './readLayout';
-import { repage, type Rewrite } from './repage';
+import { repage } from './repage';
 
 type Name = keyof Data;
 type Entry = [key: string, value: string];
@@ -58,10 +58,7 @@ export function openDatabase(store: KeyValueStore) {
     };
   }
 
-  function* plan(change: Partial<Data>): Task<{
-    next: Map<Name, Layout & { indexText: string }>;
-    rewrites: (Rewrite & { name: Name; partName: string })[];
-  }> {
+  function* plan(change: Partial<Data>) {
     const next = new Map<Name, Layout & { indexText: string }>();
     const rewrites = [];
     for (const name of Object.keys(change) as Name[]) {

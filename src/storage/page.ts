@@ -8,13 +8,13 @@ import type { Row, RowKind } from './collections';
 /** Small, because changing one row rewrites its whole page. */
 export const FULL_PAGE_CHARS = 12_000;
 
-/** Takes rows off the end of `pile` until the page is full. */
-export function fillPage({ fields }: RowKind, pile: Row[]) {
+/** Takes rows off the end of `unplaced` until the page is full. */
+export function fillPage({ fields }: RowKind, unplaced: Row[]) {
   const rows: Row[] = [];
   let text = `[${JSON.stringify(fields)}`;
   let above: Row = {};
   while (text.length < FULL_PAGE_CHARS) {
-    const row = pile.pop();
+    const row = unplaced.pop();
     if (!row) {
       break;
     }

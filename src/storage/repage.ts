@@ -24,34 +24,34 @@ export function* repage(
     return { part: stored, rewrites: [] };
   }
   const current = (row: Row) => rows.get(kind.keyOf(row));
-  const homeless: Row[] = [];
+  const unplaced: Row[] = [];
   const outdated = new Set<Row>();
   changedKeys(stored.rows, rows).forEach(key => {
     const old = stored.rows.get(key);
-    return old ? outdated.add(old) : homeless.push(rows.get(key)!);
+    return old ? outdated.add(old) : unplaced.push(rows.get(key)!);
   });
-  homeless.reverse();
+  unplaced.reverse();
   yield;
 
   // `includes` is native, so for a few rows it beats a look-up for each of the page's.
   const few = outdated.size < 10 && Array.from(outdated);
   const canStay = (page: StoredPage) =>
     !page.damaged &&
-    (homeless.length === 0 || page.chars > FULL_PAGE_CHARS) &&
+    (unplaced.length === 0 || page.chars > FULL_PAGE_CHARS) &&
     !(few
       ? few.some(row => page.rows.includes(row))
       : page.rows.some(row => outdated.has(row)));
 
   const pages: StoredPage[] = [];
   const rewrites: Rewrite[] = [];
-  while (pages.length < stored.pages.length || homeless.length > 0) {
+  while (pages.length < stored.pages.length || unplaced.length > 0) {
     const old = stored.pages[pages.length];
     if (old && canStay(old)) {
       pages.push(old);
     } else {
       const kept = compact((old?.rows ?? []).map(current));
-      homeless.push(...kept.reverse());
-      const { text, rows: placed } = fillPage(kind, homeless);
+      unplaced.push(...kept.reverse());
+      const { text, rows: placed } = fillPage(kind, unplaced);
       const page = { slot: old?.slot ?? 'a', rows: placed, chars: text.length };
       rewrites.push({ number: pages.length, page, text });
       pages.push(page);

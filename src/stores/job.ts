@@ -1,3 +1,5 @@
+import type { RunOptions } from '../lib/task';
+
 export interface Progress {
   label: string;
   /** From 0 to 1. */
@@ -8,10 +10,7 @@ export interface Progress {
  * Names the next stage of a job, and gives the options to run that stage with.
  * It throws if the job has been cancelled.
  */
-export type Watch = (label?: string) => {
-  signal: AbortSignal;
-  onProgress: (done: number) => void;
-};
+export type Watch = (label?: string) => Required<RunOptions>;
 
 /** Long work that can be cancelled, one run at a time. A cancelled run reports nothing. */
 export function createJob(

@@ -1,8 +1,8 @@
 import { chunk, sortBy, union } from 'es-toolkit/array';
 import Papa from 'papaparse';
 import { dayOf } from '../../lib/dates';
-import { listOf } from '../../lib/rows';
-import { groupInSteps, mapInSteps, type Task } from '../../lib/task';
+import { mapInSteps, type Task } from '../../lib/task';
+import { viewingsByMovie } from '../../library/diary';
 import type { OwnData } from '../../model/data';
 import type { Viewing } from '../../model/library';
 import { lostMovie } from '../../movies/movie';
@@ -19,9 +19,7 @@ export function* writeLetterboxdCsv({
   diary,
   movies,
 }: OwnData): Task<string[]> {
-  const viewingsOf = yield* groupInSteps(listOf(diary), ({ movieId }) => [
-    movieId,
-  ]);
+  const viewingsOf = yield* viewingsByMovie(diary);
 
   function linesOf(movieId: string) {
     const { title, year } = movies.get(movieId) ?? lostMovie(movieId);

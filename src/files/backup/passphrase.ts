@@ -2,6 +2,7 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { bytesToHex, hexToBytes, randomBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
+import type { RunOptions } from '../../lib/task';
 import { codePoints } from '../../lib/text';
 
 export const MIN_PASSPHRASE_CHARS = 12;
@@ -35,7 +36,7 @@ export const newKdf = (): Kdf => ({
 export function deriveKey(
   passphrase: string,
   { N, r, p, salt }: Kdf,
-  watch: { signal?: AbortSignal; onProgress?: (done: number) => void } = {},
+  { signal, onProgress }: RunOptions = {},
 ) {
   // Keyboards differ in how they compose accents, and add a space after a word.
   const secret = utf8fromStringLoose(passphrase.trim().normalize('NFKC'));
@@ -46,13 +47,13 @@ export function deriveKey(
     p,
     dkLen: 32,
     onProgress(done) {
-      if (watch.signal?.aborted) {
+      if (signal?.aborted) {
         throw new Error('Cancelled');
       }
       // It is called ten thousand times, which is too often to redraw.
       if (done - reported >= 0.01) {
         reported = done;
-        watch.onProgress?.(done);
+        onProgress?.(done);
       }
     },
   });

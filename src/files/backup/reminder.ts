@@ -1,10 +1,11 @@
+import { millisecondsInWeek } from 'date-fns/constants';
 import { listOf } from '../../lib/rows';
 import { whenGiven } from '../../library/ratingRules';
 import type { Data } from '../../model/data';
 import type { Profile } from '../../model/owner';
 
 const MUCH = { ratings: 50, meetings: 5 };
-const QUIET_MS = 14 * 24 * 3_600_000;
+const QUIET_MS = 2 * millisecondsInWeek;
 
 type Unsaved = typeof MUCH;
 

@@ -4,7 +4,7 @@ import type { Rows } from '../../lib/rows';
 import type { ImportMatch } from '../../model/library';
 import type { Movie } from '../../model/movie';
 import { titleAndYear } from '../../movies/movie';
-import { createResolver } from '../../movies/resolver';
+import { ownResolver } from '../../movies/resolver';
 import type { Match } from './match';
 import type { Prepared } from './prepare';
 
@@ -31,8 +31,8 @@ const answerOf = (choice: Choice, { row, movie }: Match): ImportMatch => ({
 });
 
 export function settler({ base, catalogue }: Prepared, choices: Rows<Choice>) {
-  const { movies, movieAliases, importMatches } = base;
-  const known = createResolver(catalogue, { movies, movieAliases });
+  const { movies, importMatches } = base;
+  const known = ownResolver(catalogue, base);
 
   return (guess: Match): Settled => {
     const { row, rows, options } = guess;

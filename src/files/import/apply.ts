@@ -3,7 +3,7 @@ import { mapInSteps, type Task } from '../../lib/task';
 import { editRatings, type RatingEdit } from '../../library/editRatings';
 import type { OwnData } from '../../model/data';
 import { partialMovie } from '../../movies/movie';
-import type { Plan } from './plan';
+import { entriesToWrite, type Plan } from './plan';
 
 /** The data once the plan is carried out. */
 export function* applyPlan(
@@ -19,7 +19,7 @@ export function* applyPlan(
   const importMatches = draftOf(data.importMatches);
 
   plan.answers.forEach(answer => importMatches.set(answer.row, answer));
-  yield* mapInSteps(plan.new.concat(plan.changed), entry => {
+  yield* mapInSteps(entriesToWrite(plan), entry => {
     const { row, movie } = entry.match;
     const movieId = movie.id;
     if (!movies.get(movieId)) {

@@ -1,19 +1,20 @@
 /** What an import does, in numbers for the owner. */
+import { partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { memoizeWeak } from '../../lib/memoize';
 import { changedKeys } from '../../lib/rows';
 import { counted } from '../../lib/text';
+import { isSeenMark } from '../../library/diary';
 import type { Receipt } from '../../library/undo';
-import { isLogged } from './fileRow';
 import { sentences } from './match';
-import type { Entry, Plan } from './plan';
+import { entriesToWrite, type Entry, type Plan } from './plan';
 
 export const effectsOf = memoizeWeak((plan: Plan) => {
-  const entries = plan.new.concat(plan.changed);
+  const entries = entriesToWrite(plan);
   const count = (does: (entry: Entry) => unknown) =>
     entries.filter(does).length;
   const viewings = entries.flatMap(entry => entry.viewings);
-  const diary = viewings.filter(isLogged);
+  const [seen, diary] = partition(viewings, isSeenMark);
   const garbled = plan.doubtful.filter(({ match }) => match.row.garbled).length;
   return {
     movies: entries.length,
@@ -26,7 +27,7 @@ export const effectsOf = memoizeWeak((plan: Plan) => {
     stayPrivate: count(({ staysShared }) => staysShared === false),
     diary: diary.length,
     notes: diary.filter(({ note }) => note).length,
-    seen: viewings.length - diary.length,
+    seen: seen.length,
     listed: count(({ lists }) => lists),
     unlisted: count(({ unlists }) => unlists),
     waiting: plan.doubtful.length - garbled,
@@ -41,7 +42,7 @@ export const isUncatalogued = ({ match, outcome }: Entry) =>
 
 /** The outcomes, and the entries among them in which a wrong movie would go unseen. */
 export function groupsOf(plan: Plan) {
-  const written = plan.new.concat(plan.changed);
+  const written = entriesToWrite(plan);
   return {
     ...plan,
     guessed: written.filter(({ match }) => match.note),
@@ -51,11 +52,9 @@ export function groupsOf(plan: Plan) {
 
 export const hasGarbledText = (plan: Plan) =>
   effectsOf(plan).garbled > 0 ||
-  plan.new
-    .concat(plan.changed)
-    .some(({ viewings }) =>
-      viewings.some(({ note }) => note.includes('\ufffd')),
-    );
+  entriesToWrite(plan).some(({ viewings }) =>
+    viewings.some(({ note }) => note.includes('\ufffd')),
+  );
 
 /** The ratings whose sharing an import has no say in. */
 export function sharingExceptions(plan: Plan) {

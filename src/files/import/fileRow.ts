@@ -57,10 +57,4 @@ export interface RawFile extends ImportFile<RawRow> {
 /** Whether a site gave the row a link, and so holds it apart from its namesakes. */
 export const hasOwnLink = ({ key }: Pick<FileRow, 'key'>) => key.includes('/');
 
-/** Whether the row is an entry for the diary, and not just a mark of "seen". */
-export const isLogged = ({
-  watchedOn,
-  note,
-}: Pick<FileRow, 'watchedOn' | 'note'>) => watchedOn !== null || note !== '';
-
 export const WATCHLIST_NOTES = 'Notes on movies that you have yet to watch';

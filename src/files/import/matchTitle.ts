@@ -12,7 +12,7 @@ import {
 } from '../../movies/matcher/matcher';
 import { titleAndYear } from '../../movies/movie';
 import { idApartFromNamesakes, isImdbId } from '../../movies/movieId';
-import { createResolver } from '../../movies/resolver';
+import { ownResolver } from '../../movies/resolver';
 import { quoted } from '../fileError';
 import type { FileRow } from './fileRow';
 import { certain, doubtful, sentences, type Guess } from './match';
@@ -99,18 +99,15 @@ function reissueOf(
 }
 
 /** Finds a row's movie by its id, or else by its title. */
-export function createGuesser(
-  catalogue: Rows<Movie>,
-  { movies, movieAliases }: OwnData,
-) {
-  const known = createResolver(catalogue, { movies, movieAliases });
-  const amongAll = createMatcher(catalogue, { movies, movieAliases });
+export function createGuesser(catalogue: Rows<Movie>, data: OwnData) {
+  const known = ownResolver(catalogue, data);
+  const amongAll = createMatcher(catalogue, data);
   // Two IMDb ids are two movies, so a row that has one can only be a movie that has none.
   const lacksId = ({ id }: Movie) => !isImdbId(id);
   const amongIdless = once(() =>
     createMatcher(rowsWhere(catalogue, lacksId), {
-      movies: rowsWhere(movies, lacksId),
-      movieAliases,
+      ...data,
+      movies: rowsWhere(data.movies, lacksId),
     }),
   );
 

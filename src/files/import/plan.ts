@@ -1,17 +1,13 @@
 /** What importing each of a file's movies would do. Nothing here changes any data. */
-import { listOf, type Rows } from '../../lib/rows';
-import {
-  eachInSteps,
-  groupInSteps,
-  mapInSteps,
-  type Task,
-} from '../../lib/task';
+import type { Rows } from '../../lib/rows';
+import { eachInSteps, mapInSteps, type Task } from '../../lib/task';
 import { spokenStars } from '../../lib/text';
+import { isSeenMark, viewingsByMovie } from '../../library/diary';
 import { wasPrivate } from '../../library/ratingRules';
 import type { UnansweredRow } from '../../model/imports';
 import type { ImportMatch, MyRating, Viewing } from '../../model/library';
 import { settler, type Choice, type Settled } from './answers';
-import { isLogged, type FileRow } from './fileRow';
+import type { FileRow } from './fileRow';
 import { sentences, type Match } from './match';
 import { laterRated } from './matchRows';
 import type { Prepared } from './prepare';
@@ -43,6 +39,8 @@ export interface Plan extends Record<Outcome, Entry[]> {
   unanswered: Rows<UnansweredRow>;
 }
 
+export const entriesToWrite = (plan: Plan) => plan.new.concat(plan.changed);
+
 /** A doubt for which Foyer knows no other movie than the one in hand. */
 export const hasNoAlternative = ({ match: { doubt, options, movie } }: Entry) =>
   !!doubt && options.length === 1 && options[0] === movie;
@@ -51,12 +49,7 @@ const withoutEffect = (
   match: Match,
   outcome: Outcome,
   remark: string,
-): Entry => ({
-  match,
-  outcome,
-  remark,
-  viewings: [],
-});
+): Entry => ({ match, outcome, remark, viewings: [] });
 
 const skipped = (row: FileRow, flaw: string) =>
   withoutEffect(
@@ -67,9 +60,7 @@ const skipped = (row: FileRow, flaw: string) =>
 
 /** Returns what weighs one settled movie against the library. */
 function* weigher({ base }: Prepared, now: number) {
-  const diary = yield* groupInSteps(listOf(base.diary), ({ movieId }) => [
-    movieId,
-  ]);
+  const diary = yield* viewingsByMovie(base.diary);
   const staysPrivate = wasPrivate(base);
 
   return ({ match, choice, remark }: Settled, latest: FileRow): Entry => {
@@ -147,20 +138,16 @@ export function* planImport(
 
   function entriesOf(one: Settled): Entry[] {
     const { match, choice } = one;
-    if (!isTaken(one)) {
-      return choice.movie === null
-        ? [
-            withoutEffect(
-              match,
-              'skipped',
-              sentences('You left it out.', one.remark),
-            ),
-          ]
-        : [withoutEffect(match, 'doubtful', match.doubt!)];
+    if (choice.movie === null) {
+      const remark = sentences('You left it out.', one.remark);
+      return [withoutEffect(match, 'skipped', remark)];
+    }
+    if (match.doubt) {
+      return [withoutEffect(match, 'doubtful', match.doubt)];
     }
     const latest = latestRows.get(match.movie.id)!;
     const outdated = match.rows.filter(
-      row => row.stars !== null && row !== latest && !isLogged(row),
+      row => row.stars !== null && row !== latest && isSeenMark(row),
     );
     return [weigh(one, latest)].concat(
       outdated.map(row =>

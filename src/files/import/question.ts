@@ -36,6 +36,8 @@ export interface Option {
   sample?: string;
 }
 
+export const NONE_OPTION: Option = { value: NONE, label: 'None' };
+
 export interface Setting {
   topic: Topic;
   chosen: string;

@@ -5,13 +5,13 @@ import type { Movie } from '../../model/movie';
 import { theOneMeant } from '../joins';
 import { directorsAgree } from '../movie';
 import { deriveId, titleKey } from '../movieId';
-import { createResolver, type SavedMovies } from '../resolver';
+import { ownResolver, type SavedMovies } from '../resolver';
 import { namesakes, perScript, titlesOf } from '../titleIndex';
-import { articleFirst, isArticle, plainWords } from '../words';
+import { articleFirst, isArticle, wordsOf } from '../words';
 import { similarTitles, type Likeness } from './similarTitles';
 
 /** What a file or a form says of a movie. */
-export interface Written {
+interface Written {
   title: string;
   year: number | null;
   director?: string;
@@ -42,9 +42,7 @@ interface Tier {
 
 /** One word is too little to go by: 2020 has both Father and The Father. */
 const hasSeveralWords = (title: string) =>
-  plainWords(title)
-    .split(' ')
-    .filter(word => !isArticle(word)).length > 1;
+  wordsOf(title).filter(word => !isArticle(word)).length > 1;
 
 const isDistinct = (title: string, movie: Movie) =>
   hasSeveralWords(title) ||
@@ -68,27 +66,21 @@ const TIERS: Tier[] = [
 /** Another name, as in "City of God (Cidade de Deus)". */
 const BRACKETED = / \((?!\d{4}\)).*\)$/;
 
-const titlesIn = ({ title, originalTitle }: Written) =>
-  originalTitle ? [title, originalTitle] : [title];
-
 /** Matches against the catalogue and the owner's movies. A peer's word does not count. */
-export function createMatcher(
-  catalogue: Rows<Movie>,
-  { movies, movieAliases }: SavedMovies,
-) {
-  const own = createResolver(catalogue, { movies, movieAliases });
+export function createMatcher(catalogue: Rows<Movie>, saved: SavedMovies) {
+  const own = ownResolver(catalogue, saved);
   const similar = perScript(titles =>
-    similarTitles([catalogue, movies], titles),
+    similarTitles([catalogue, saved.movies], titles),
   );
 
   /** The movies of just that title and year, or that the owner said the name means. */
   function* named(written: Written): Task<Movie[]> {
     const { year } = written;
     let found: Movie[] = [];
-    for (const title of titlesIn(written).map(articleFirst)) {
+    for (const title of titlesOf(written).map(articleFirst)) {
       found = found.concat(
         yield* namesakes(catalogue, title, year),
-        yield* namesakes(movies, title, year),
+        yield* namesakes(saved.movies, title, year),
       );
     }
     return own.resolveAll(
@@ -98,7 +90,7 @@ export function createMatcher(
 
   function* foundBy(tier: Tier, written: Written): Task<TitleMatch | null> {
     const { year, director = '' } = written;
-    for (const whole of titlesIn(written)) {
+    for (const whole of titlesOf(written)) {
       const title = articleFirst(whole.replace(BRACKETED, ''));
       const near = (yield* similar(title)[tier.likeness](title)).filter(
         movie =>

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
-import { formsOf, isArticle, plainWords } from '../words';
+import { formsOf, isArticle, wordsOf } from '../words';
 
 export const MAX_QUERY_CHARS = 100;
 
@@ -17,9 +17,7 @@ export interface Reading {
 }
 
 export function termsOf(query: string): Term[] {
-  const words = plainWords(query.slice(0, MAX_QUERY_CHARS))
-    .split(' ')
-    .filter(Boolean);
+  const words = wordsOf(query.slice(0, MAX_QUERY_CHARS));
   return words.map(word => [
     word,
     // On its own, "2" would otherwise list every sequel.

@@ -26,7 +26,7 @@ const SHORTLIST = 10 * BATCH;
 const PER_AUDIENCE = 40;
 /** The k above. */
 const SHRINKAGE = 1.5;
-const WEIGHTS = { popularity: 0.5, acclaim: 0.15, lot: 0.3, repeat: 0.1 };
+const WEIGHTS = { popularity: 0.5, acclaim: 0.15, jitter: 0.3, repeat: 0.1 };
 
 interface Candidate {
   movie: Movie;
@@ -65,7 +65,7 @@ export function* starterPool(
         const score =
           WEIGHTS.popularity * popularity +
           WEIGHTS.acclaim * (movie.acclaim ?? 0) +
-          WEIGHTS.lot * random();
+          WEIGHTS.jitter * random();
         pool.push({ movie, features: featuresOf(movie), score });
       }
     });

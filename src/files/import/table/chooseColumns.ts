@@ -5,6 +5,7 @@ import { isStatusWord } from '../cells/statuses';
 import { isTypeWord } from '../cells/vocabulary';
 import {
   answerTo,
+  NONE_OPTION,
   NONE,
   Question,
   type Answers,
@@ -14,13 +15,7 @@ import {
 import { headingOf, isBookkeeping, placesOf } from './columns';
 import { ownRatingColumn } from './ownRatings';
 import { SPREADSHEET, type Source } from './sources';
-import {
-  columnOptions,
-  columnsByKind,
-  NO_COLUMN,
-  type Kind,
-  type Table,
-} from './table';
+import { columnOptions, columnsByKind, type Kind, type Table } from './table';
 
 const NO_MOVIES =
   'No column of titles was found in this file, so it does not look like a list of movies. A spreadsheet must be saved as CSV, best with headings such as Title, Year and Rating.';
@@ -43,12 +38,14 @@ export function chooseColumns(
   const spare = (kind: Kind) =>
     holding(kind).filter(at => !taken.has(at) && !isBookkeeping(header[at]!));
 
-  const options = columnOptions(table, range(header.length)).concat(NO_COLUMN);
+  const options = columnOptions(table, range(header.length)).concat(
+    NONE_OPTION,
+  );
   const settings: Setting[] = [];
   function column(topic: Topic, guess: () => number | undefined) {
     const chosen =
       answerTo(topic, answers, options) ??
-      (options[guess() ?? -1] ?? NO_COLUMN).value;
+      (options[guess() ?? -1] ?? NONE_OPTION).value;
     settings.push({ topic, options, chosen });
     const at = chosen === NONE ? undefined : Number(chosen) - 1;
     taken.add(at ?? -1);

@@ -1,4 +1,5 @@
 /** The headings that are known on sight. Any other column is told by its values, or asked about. */
+import { uniq } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import { fold } from '../../../lib/text';
 
@@ -73,7 +74,7 @@ export function placesOf(header: string[]): Record<Heading, number[]> {
 
 /** How many known headings a row has. Zero unless one of them tells the movie. */
 export function countHeadings(row: string[]): number {
-  const found = Array.from(new Set(row.map(headingOf)));
+  const found = uniq(row.map(headingOf));
   return found.some(heading => NAMES_THE_MOVIE.has(heading))
     ? found.filter(heading => KNOWN.has(heading)).length
     : 0;

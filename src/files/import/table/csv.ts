@@ -5,7 +5,13 @@ import { mapInSteps, scaleProgress, type Task } from '../../../lib/task';
 import { counted, formatCount } from '../../../lib/text';
 import { FileError } from '../../fileError';
 import { checkCount, checkRowCount, IMPORT_LIMITS } from '../limits';
-import { answerTo, NONE, type Answers, type Option } from '../question';
+import {
+  answerTo,
+  NONE,
+  NONE_OPTION,
+  type Answers,
+  type Option,
+} from '../question';
 import { findHeadingRow } from './headingRow';
 import { sampleColumns, sampleOf, type Table } from './table';
 
@@ -124,7 +130,7 @@ export function* parseCsv(saved: string, answers: Answers): Task<Table> {
           }
         : [],
     )
-    .concat({ value: NONE, label: 'None' });
+    .concat(NONE_OPTION);
   const chosen =
     answerTo('headings', answers, options) ??
     (found.at < 0 ? NONE : String(found.at + 1));

@@ -7,6 +7,7 @@ import type { FileRow } from '../fileRow';
 import {
   answerTo,
   NONE,
+  NONE_OPTION,
   optionsOf,
   Question,
   type Answers,
@@ -30,7 +31,7 @@ export function statusReader(
   const options = uniq(unknown.map(row => valueOf(row[status])))
     .slice(0, MAX_STATUSES)
     .map(value => ({ value, label: quoted(value) }))
-    .concat({ value: NONE, label: 'None' });
+    .concat(NONE_OPTION);
 
   function ask(topic: 'planned' | 'seen', message: string): Setting {
     const open = options.filter(

@@ -3,9 +3,15 @@ import { uniq, uniqBy } from 'es-toolkit/array';
 import { mean, sum } from 'es-toolkit/math';
 import { quoted } from '../../fileError';
 import { readScore } from '../cells/stars';
-import { answerTo, Question, type Answers, type Setting } from '../question';
+import {
+  answerTo,
+  NONE_OPTION,
+  Question,
+  type Answers,
+  type Setting,
+} from '../question';
 import type { Heading } from './columns';
-import { columnOptions, NO_COLUMN, type Table } from './table';
+import { columnOptions, type Table } from './table';
 
 const ROWS_SAMPLED = 50;
 const MAX_RATERS = 200;
@@ -69,7 +75,7 @@ export function ownRatingColumn(
     columnOptions(
       table,
       offered.sort((a, b) => a - b),
-    ).concat(NO_COLUMN),
+    ).concat(NONE_OPTION),
   );
 }
 

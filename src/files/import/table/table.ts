@@ -5,7 +5,7 @@ import { excerpt, quoted } from '../../fileError';
 import { dayPart, readDay } from '../cells/days';
 import { readScore } from '../cells/stars';
 import { checkCount, IMPORT_LIMITS } from '../limits';
-import { NONE, type Option, type Setting } from '../question';
+import type { Option, Setting } from '../question';
 
 export interface Table {
   header: string[];
@@ -96,5 +96,3 @@ export const columnOptions = (table: Table, columns: number[]): Option[] =>
     label: columnName(table, at),
     sample: sampleOf(table.samples[at]),
   }));
-
-export const NO_COLUMN: Option = { value: NONE, label: 'None' };

@@ -1,11 +1,13 @@
-/** Changes to the owner's lists, other than the ratings. */
+/** What the owner can do with one movie. */
 import { dayOf, type Moment } from '../lib/dates';
-import { withoutRow, withRow } from '../lib/rows';
+import { rowsWhere, withoutRow, withRow } from '../lib/rows';
+import type { Task } from '../lib/task';
 import type { OwnData } from '../model/data';
 import { seenMark, type Viewing } from '../model/library';
 import type { Movie } from '../model/movie';
 import { partialMovie } from '../movies/movie';
 import { isSeenMark, seenMovies, viewingsOf, wasSeenBefore } from './diary';
+import { editRatings } from './editRatings';
 
 type Change = Partial<OwnData>;
 
@@ -46,6 +48,40 @@ export const hide = (
 export const unhide = (data: OwnData, movie: Movie): Change => ({
   hidden: withoutRow(data.hidden, movie.id),
 });
+
+/** `shareIfNew` is the owner's choice for this movie, where they made one. */
+export function* rate(
+  data: OwnData,
+  movie: Movie,
+  { stars, shareIfNew }: { stars: number; shareIfNew?: boolean },
+  now: number,
+): Task<Change> {
+  const sharing = !data.ratings.has(movie.id) && {
+    shared: shareIfNew ?? data.profile.defaultShare,
+    ownersChoice: shareIfNew !== undefined,
+  };
+  const edit = { movieId: movie.id, stars, ratedAt: now, ...sharing };
+  const saved = { ...data, ...saveMovie(data, movie), ...unhide(data, movie) };
+  return { ...saved, ...(yield* editRatings(saved, [edit], now)) };
+}
+
+export const deleteRating = (data: OwnData, { id }: Movie, now: number) =>
+  editRatings(data, [{ movieId: id, remove: 'deleted' }], now);
+
+/** With the owner's rating and viewings of it. Peers' ratings stay. */
+export function* deleteMovie(
+  data: OwnData,
+  movie: Movie,
+  now: number,
+): Task<Change> {
+  return {
+    ...(yield* deleteRating(data, movie, now)),
+    ...removeFromWatchlist(data, movie),
+    ...unhide(data, movie),
+    diary: rowsWhere(data.diary, ({ movieId }) => movieId !== movie.id),
+    movies: withoutRow(data.movies, movie.id),
+  };
+}
 
 export function saveViewing(
   data: OwnData,

@@ -3,7 +3,7 @@ import { changedKeys, withoutRow } from '../lib/rows';
 import { runInSlices } from '../lib/task';
 import { counted, spokenStars } from '../lib/text';
 import * as changes from '../library/changes';
-import { editRatings, type RatingEdit } from '../library/editRatings';
+import { editRatings } from '../library/editRatings';
 import type { Receipt } from '../library/undo';
 import type { OwnData } from '../model/data';
 import type { Viewing } from '../model/library';
@@ -34,9 +34,6 @@ export function createLibraryStore({
       edit(own, movies.resolver().resolve(movie), clock.now()),
     );
 
-  const edit = (own: OwnData, edits: RatingEdit[]) =>
-    runInSlices(editRatings(own, edits, clock.now()));
-
   /** Empty for an owner who has met nobody. */
   const copiesNote = () =>
     !data.state.getState().collectedReady || data.get().sessions.size > 0
@@ -50,22 +47,10 @@ export function createLibraryStore({
       ? copiesNote()
       : '';
 
-  /** `shareIfNew` is the owner's choice for this movie, where they made one. */
   async function rate(movie: Movie, stars: number, shareIfNew?: boolean) {
-    const receipt = await change(movie, async (own, known, ratedAt) => {
-      const sharing = !own.ratings.has(known.id) && {
-        shared: shareIfNew ?? own.profile.defaultShare,
-        ownersChoice: shareIfNew !== undefined,
-      };
-      const saved = { ...own, ...changes.saveMovie(own, known) };
-      return {
-        ...saved,
-        ...changes.unhide(own, known),
-        ...(await edit(saved, [
-          { movieId: known.id, stars, ratedAt, ...sharing },
-        ])),
-      };
-    });
+    const receipt = await change(movie, (own, known, now) =>
+      runInSlices(changes.rate(own, known, { stars, shareIfNew }, now)),
+    );
     data.offerUndo(receipt, `Gave ${movie.title} ${spokenStars(stars)}.`);
     askIfOnWatchlist(receipt, movie);
   }
@@ -92,15 +77,13 @@ export function createLibraryStore({
     shared: boolean,
     isWanted: (own: OwnData, id: string) => boolean = () => true,
   ) =>
-    data.change(own =>
-      edit(
-        own,
-        movieIds
-          .map(movies.resolver().canonicalId)
-          .filter(id => isWanted(own, id))
-          .map(movieId => ({ movieId, shared, ownersChoice: true })),
-      ),
-    );
+    data.change(own => {
+      const edits = movieIds
+        .map(movies.resolver().canonicalId)
+        .filter(id => isWanted(own, id))
+        .map(movieId => ({ movieId, shared, ownersChoice: true }));
+      return runInSlices(editRatings(own, edits, clock.now()));
+    });
 
   async function setShared(movieIds: readonly string[], shared: boolean) {
     const receipt = await chooseSharing(movieIds, shared);
@@ -130,8 +113,8 @@ export function createLibraryStore({
 
   async function deleteRating(movieId: string) {
     const movie = movies.resolver().get(movieId);
-    const receipt = await change(movie, (own, { id }) =>
-      edit(own, [{ movieId: id, remove: 'deleted' }]),
+    const receipt = await change(movie, (own, known, now) =>
+      runInSlices(changes.deleteRating(own, known, now)),
     );
     data.offerUndo(
       receipt,

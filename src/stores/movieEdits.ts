@@ -1,14 +1,13 @@
-import { rowsWhere, withoutRow, withRow } from '../lib/rows';
+import { withRow } from '../lib/rows';
 import { runInSlices } from '../lib/task';
-import { saveMovie } from '../library/changes';
-import { editRatings } from '../library/editRatings';
+import * as changes from '../library/changes';
 import { moveMovies } from '../library/moveMovies';
 import type { OwnData } from '../model/data';
 import type { Movie } from '../model/movie';
 import { createMatcher } from '../movies/matcher/matcher';
 import { directorsAgree, partialMovie, titleAndYear } from '../movies/movie';
 import { idForNewMovie, type DraftFacts } from '../movies/movieDraft';
-import { deriveId, isImdbId } from '../movies/movieId';
+import { isImdbId, nameOf } from '../movies/movieId';
 import type { Core } from './core';
 
 export type EditOutcome =
@@ -43,7 +42,10 @@ export function createMovieEdits({ ports, data, movies, notices }: Core) {
   async function addAnother(facts: DraftFacts) {
     const id = await unusedId(facts);
     const movie = partialMovie({ ...facts, id });
-    return outcomeOf(await data.changeAll(all => saveMovie(all, movie)), id);
+    return outcomeOf(
+      await data.changeAll(all => changes.saveMovie(all, movie)),
+      id,
+    );
   }
 
   async function addMovie(facts: DraftFacts): Promise<EditOutcome> {
@@ -79,13 +81,10 @@ export function createMovieEdits({ ports, data, movies, notices }: Core) {
     return outcomeOf(receipt, to.id);
   }
 
-  const hasNewName = (movie: Movie, { title, year }: DraftFacts) =>
-    deriveId(title, year) !== deriveId(movie.title, movie.year);
-
   /** Corrects the movie even if others have its new title and year. */
   async function correctApart(movie: Movie, facts: DraftFacts) {
     const id =
-      hasNewName(movie, facts) && !isImdbId(movie.id)
+      nameOf(facts) !== nameOf(movie) && !isImdbId(movie.id)
         ? await unusedId(facts, movie.id)
         : movie.id;
     const corrected = { ...partialMovie(movie), ...facts, id };
@@ -98,7 +97,7 @@ export function createMovieEdits({ ports, data, movies, notices }: Core) {
   ): Promise<EditOutcome> {
     const isNewRival = (other: Movie) =>
       other.id !== movie.id &&
-      (hasNewName(movie, facts) ||
+      (nameOf(facts) !== nameOf(movie) ||
         (directorsAgree(other, facts) && !directorsAgree(other, movie)));
     const namesakes = (await lookUp(facts)).movies.filter(isNewRival);
     return namesakes.length > 0
@@ -119,22 +118,11 @@ export function createMovieEdits({ ports, data, movies, notices }: Core) {
       `${titleAndYear(movie)} is now ${titleAndYear(target)}.`,
     );
 
-  /** With the owner's rating and viewings of it. Peers' ratings stay. */
-  async function deleteMovie({ id, title }: Movie) {
-    const receipt = await data.changeAll(async all => ({
-      ...(await runInSlices(
-        editRatings(
-          all,
-          [{ movieId: id, remove: 'deleted' }],
-          ports.clock.now(),
-        ),
-      )),
-      watchlist: withoutRow(all.watchlist, id),
-      hidden: withoutRow(all.hidden, id),
-      diary: rowsWhere(all.diary, ({ movieId }) => movieId !== id),
-      movies: withoutRow(all.movies, id),
-    }));
-    data.offerUndo(receipt, `Deleted ${title}.`);
+  async function deleteMovie(movie: Movie) {
+    const receipt = await data.changeAll(all =>
+      runInSlices(changes.deleteMovie(all, movie, ports.clock.now())),
+    );
+    data.offerUndo(receipt, `Deleted ${movie.title}.`);
     return receipt !== null;
   }
 

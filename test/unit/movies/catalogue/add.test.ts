@@ -49,7 +49,7 @@ test.each([
   ],
 ])('a list saved %s puts one line on its year’s shard', async (_, csv) => {
   expect(await add(csv)).toBe('Added 1 film and updated 0 films.');
-  expect(readFileSync(join(folder, '1950.json'), 'utf8')).toBe(
+  expect(readFileSync(join(folder, '1960.json'), 'utf8')).toBe(
     '[\n["tt0054215","Psycho",1960,"","","","",0,"Horror|Sci-Fi","","Zoë Ré|Al Bo","",0,1,"","",""]\n]\n',
   );
 });

@@ -2,7 +2,8 @@ import { createStore } from 'zustand/vanilla';
 import { newIdentity, peerIdOf, provenBy } from '../people/identity';
 import type { Ports } from '../ports';
 import { copyToKeyStore } from '../storage/secretKey';
-import type { DataState, DataStore } from './dataStore';
+import type { DataStore } from './dataStore';
+import type { DataState } from './storedData';
 
 export type KeyProblem = 'locked' | 'missing';
 

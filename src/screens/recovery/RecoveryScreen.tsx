@@ -6,8 +6,8 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { counted } from '../../lib/text';
-import type { Trouble } from '../../stores/dataStore';
 import { useFoyer } from '../../stores/hooks';
+import type { Trouble } from '../../stores/storedData';
 import { ExportProgressDialog } from '../common/ExportProgressDialog';
 
 const WORDING: Record<Trouble | 'crashed', { title: string; text: string }> = {

@@ -13,8 +13,9 @@ import { chunk } from 'es-toolkit/array';
 import { listOf } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
 import type { Data } from '../model/data';
+import type { PeerRating } from '../model/people';
 import { secretOf } from '../people/identity';
-import { sentIdOf } from '../people/peerMovies';
+import { sentIdOf, versionsOf } from '../people/peerMovies';
 import { ratingsOf } from '../people/ratingsOf';
 
 /** A range that is dropped is only sent again. */
@@ -61,9 +62,11 @@ export function readCursor(issuer: Issuer, cursor = ''): Ranges {
 
 /** How many of a peer's ratings are here along with their movies. */
 export function* countIntact(data: Data, peerId: string): Task<number> {
+  const hasMovie = (rating: PeerRating) =>
+    data.peerMovies.has(sentIdOf(rating));
   let count = 0;
-  yield* eachInSteps(listOf(ratingsOf(data, peerId)), rating => {
-    count += Number(data.peerMovies.has(sentIdOf(rating)));
+  yield* eachInSteps(listOf(ratingsOf(data, peerId)), held => {
+    count += versionsOf(held).filter(hasMovie).length;
   });
   return count;
 }

@@ -5,7 +5,6 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { parse as uuidBytes } from 'uuid';
 import { mapInSteps, type Task } from '../lib/task';
-import { cleanText } from '../lib/text';
 import { fail } from './channel/channelError';
 import type { SecureChannel } from './channel/secureChannel';
 import type { Body } from './messages';
@@ -20,10 +19,13 @@ export interface Greeter extends Sender {
   phraseKey?: Uint8Array;
 }
 
-export interface Introduction {
+export interface Person {
   /** Null for someone new. Until both have accepted, it is only a claim. */
   peerId: string | null;
   alias: string;
+}
+
+export interface Introduction extends Person {
   code: string | null;
   knowsPhrase: boolean;
 }
@@ -57,7 +59,7 @@ export function* readHello(
   const tokens = yield* mapInSteps(knownIds, id => theirs(uuidBytes(id)), 10);
   return {
     peerId: knownIds[tokens.indexOf(idToken)] ?? null,
-    alias: cleanText(alias) || fail('garbled'),
+    alias,
     code,
     knowsPhrase: !!me.phraseKey && phraseToken === theirs(me.phraseKey),
   };

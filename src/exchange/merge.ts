@@ -17,7 +17,7 @@ import {
 } from '../people/peerMovies';
 import { ratingsOf } from '../people/ratingsOf';
 import { fail } from './channel/channelError';
-import { countIntact, heldCursor } from './cursor';
+import { countIntact } from './cursor';
 import type { ProvedPeer, Received } from './payload';
 import { withSession } from './session';
 
@@ -75,26 +75,30 @@ export function* merge(
     .filter(id => !isRatedAs(merged, id))
     .forEach(peerMovies.delete);
   const after = { ...merged, peerMovies: peerMovies.rows() };
-  const row = yield* updatedPeer(before, after, delivery);
+  const row = yield* updatedPeer(after, delivery);
   return { ...after, peers: withRow(data.peers, peerId, row) };
 }
 
 function* updatedPeer(
-  before: Data,
-  after: Data,
-  { peer: { peerId, alias, publicKey }, cursor, sentAt, now }: Delivery,
+  data: Data,
+  {
+    peer: { peerId, alias, publicKey },
+    cursor,
+    sentAt,
+    session,
+    now,
+  }: Delivery,
 ): Task<Peer> {
-  const known = before.peers.get(peerId);
-  const text = cursor ?? (yield* heldCursor(before, peerId));
-  const ratings = yield* countIntact(after, peerId);
+  const known = data.peers.get(peerId);
+  const ratings = yield* countIntact(data, peerId);
   return {
     ...(known && omit(known, ['cursor'])),
-    ...(text && { cursor: { text, ratings } }),
+    ...(cursor && { cursor: { text: cursor, ratings } }),
     peerId,
     alias,
     publicKey,
     firstSeen: Math.min(known?.firstSeen ?? now, now),
-    lastSeen: now,
+    lastSeen: known && session.byFile ? known.lastSeen : now,
     lastSentAt: sentAt,
   };
 }

@@ -4,7 +4,7 @@ import type { Peer } from '../model/people';
 import type { NearbyPhone } from '../ports/PeerLink';
 import { couldBeLabelOf } from './bluetooth/advert';
 import type { Encounter } from './encounter';
-import type { Introduction } from './hello';
+import type { Person } from './hello';
 
 export interface NearbyPeer extends NearbyPhone {
   inRange: boolean;
@@ -48,10 +48,7 @@ export function likelyPeer(label: string | null, peers: Rows<Peer>) {
 }
 
 /** Anyone can take any alias, so the owner is told when a name and an ID disagree. */
-export function aliasCaution(
-  { peerId, alias }: Introduction,
-  peers: Rows<Peer>,
-) {
+export function aliasCaution({ peerId, alias }: Person, peers: Rows<Peer>) {
   const known = peers.get(peerId ?? '');
   if (known) {
     return known.alias === alias ? null : `You knew them as ${known.alias}.`;

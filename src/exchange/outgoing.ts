@@ -5,7 +5,7 @@ import { memoizeWeak } from '../lib/memoize';
 import { listOf, type Rows } from '../lib/rows';
 import { codePoints } from '../lib/text';
 import { isMovieYear, lostMovie, MOVIE_LIMITS } from '../movies/movie';
-import { MAX_RATINGS, tidy, type PayloadRow } from './payload';
+import { PAYLOAD_LIMITS, tidy, type PayloadRow } from './payload';
 
 export const isOutgoing = ({ shared, movieId }: MyRating) =>
   shared && canTravel(movieId);
@@ -22,7 +22,7 @@ export const outgoingRatings = memoizeWeak((ratings: Rows<MyRating>) =>
 export const tallyOutgoing = memoizeWeak((ratings: Rows<MyRating>) => {
   const all = listOf(ratings);
   const outgoing = all.filter(isOutgoing).length;
-  const sent = Math.min(outgoing, MAX_RATINGS);
+  const sent = Math.min(outgoing, PAYLOAD_LIMITS.ratings);
   const kept = all.filter(({ shared }) => !shared).length;
   return { sent, kept, later: outgoing - sent };
 });

@@ -10,7 +10,7 @@ import { covers, extend, readCursor, writeCursor, type Ranges } from './cursor';
 import { fitsOnAir } from './messages';
 import { formerIdsOf, isOutgoing, latestFirst, outgoingRow } from './outgoing';
 import {
-  MAX_RATINGS,
+  PAYLOAD_LIMITS,
   PAYLOAD_VERSION,
   TRAILER_MARK,
   type Trailer,
@@ -33,23 +33,24 @@ export function* pack(
   library: Library,
   now: number,
   cursor?: string,
-): Task<EncodedPayload> {
+): Task<EncodedPayload & Trailer> {
   const delivered = readCursor(library, cursor);
   const due = yield* undelivered(library, delivered);
-  let sent = due.slice(0, MAX_RATINGS);
+  let sent = due.slice(0, PAYLOAD_LIMITS.ratings);
   for (;;) {
     yield;
     const remaining = due.length - sent.length;
     const from = (due[sent.length]?.revision ?? -1) + 1;
     const covered = extend(delivered, from, library.profile.lastRevision);
-    const json = yield* writeJson(library, sent, now, {
+    const trailer = {
       formerIds: formerIdsOf(sent, library.ratings),
       cursor: writeCursor(library, covered),
       remaining,
-    });
+    };
+    const json = yield* writeJson(library, sent, now, trailer);
     const bytes = json.length <= MAX_BYTES_INFLATED && (yield* deflate(json));
     if (bytes && fitsOnAir(bytes)) {
-      return { bytes, count: sent.length, remaining };
+      return { ...trailer, bytes, count: sent.length };
     }
     // Only thousands of very long titles get here.
     sent = sent.slice(0, Math.floor(sent.length * 0.75));

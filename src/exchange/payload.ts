@@ -15,9 +15,13 @@ import { isMovieYear, MOVIE_LIMITS } from '../movies/movie';
 import { idAgreeingWithName } from '../movies/movieId';
 
 export const PAYLOAD_VERSION = 1;
-export const MAX_RATINGS = 5000;
+export const PAYLOAD_LIMITS = { ratings: 5000, formerIds: 20_000 };
 
-export const aliasSchema = z.string().max(MAX_ALIAS_LENGTH);
+export const aliasSchema = z
+  .string()
+  .max(MAX_ALIAS_LENGTH)
+  .overwrite(cleanText)
+  .min(1);
 
 const rowSchema = z.object({
   movieId: z.string().max(MOVIE_LIMITS.idChars),
@@ -39,7 +43,7 @@ const envelopeSchema = versionSchema.extend({
   alias: aliasSchema,
   sentAt: z.iso.datetime(),
   ratings: z.custom<unknown[]>(
-    rows => Array.isArray(rows) && rows.length <= MAX_RATINGS,
+    rows => Array.isArray(rows) && rows.length <= PAYLOAD_LIMITS.ratings,
   ),
 });
 
@@ -49,7 +53,7 @@ const trailerSchema = z.object({
   /** Ids that the sender has since corrected or joined. Their ratings come under new ones. */
   formerIds: z
     .array(rowSchema.shape.movieId)
-    .max(4 * MAX_RATINGS)
+    .max(PAYLOAD_LIMITS.formerIds)
     .default([]),
   cursor: cursorSchema.optional(),
   /** How many more ratings the sender has for us. */
@@ -75,6 +79,7 @@ interface ReceivedRating {
 }
 
 export interface Received extends Trailer {
+  alias: string;
   ratings: ReceivedRating[];
   /** By the sender's clock. */
   sentAt: number;
@@ -93,7 +98,7 @@ export function* unpack(
   if (check(versionSchema, json).v !== PAYLOAD_VERSION) {
     fail('unknownVersion');
   }
-  const { peerId, sentAt, ratings } = check(envelopeSchema, json);
+  const { peerId, alias, sentAt, ratings } = check(envelopeSchema, json);
   if (peerId !== provedPeerId) {
     refuse();
   }
@@ -110,7 +115,7 @@ export function* unpack(
     received.push(rating);
   });
   return ids.size === received.length
-    ? { ...extras, ratings: received, sentAt: Date.parse(sentAt) }
+    ? { ...extras, alias, ratings: received, sentAt: Date.parse(sentAt) }
     : refuse();
 }
 

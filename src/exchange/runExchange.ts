@@ -98,8 +98,8 @@ export async function runExchange(
   }
 
   async function give(channel: SecureChannel, theirCursor?: string) {
-    const { bytes, ...counts } = await me.release(theirCursor);
-    emit({ type: 'sending', ...counts });
+    const { bytes, count, remaining } = await me.release(theirCursor);
+    emit({ type: 'sending', count, remaining });
     await sendBytes(channel, 'payload', bytes);
     emit({ type: 'sent' });
   }

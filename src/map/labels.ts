@@ -1,4 +1,5 @@
 import { codePoints } from '../lib/text';
+import { titleOf } from '../people/occasions';
 import type { CountryRecord } from './atlas';
 import {
   isInView,
@@ -101,14 +102,14 @@ export function layOutLabels(
     !towns.some(town => town.name === name && !isWithin(2 * PIN, pin, town));
 
   pins.forEach(pin => {
-    const { peer, session } = pin.group.members[0]!;
-    const name = placesIn(pin.group).length === 1 && session.placeLabel;
+    const first = pin.group.members[0]!;
+    const name = placesIn(pin.group).length === 1 && first.session.placeLabel;
     if (name && carries(pin, name)) {
       carried.add(name);
       place([label('city', name, pin, BESIDE_PIN)], 0);
     }
     if (pin.group.members.length === 1) {
-      place([label('alias', shortened(peer.alias), pin, -BESIDE_PIN)], 0);
+      place([label('alias', shortened(titleOf(first)), pin, -BESIDE_PIN)], 0);
     }
   });
   countryLabels(named.countries, camera, size).forEach(positions =>

@@ -4,6 +4,7 @@ import { formatDay } from '../lib/dates';
 import { memoizeWeak } from '../lib/memoize';
 import { counted } from '../lib/text';
 import { newestFirst, type Meeting } from '../people/meetings';
+import { titleOf, type Occasion } from '../people/occasions';
 import { describePlace, spotOf } from './places/placeLabel';
 import {
   CITY_ZOOM,
@@ -16,20 +17,20 @@ import {
 import { CELL, gapBetween, spotsOf, type Cluster } from './clusters';
 import { project, type Point } from './mercator';
 
-export type Pin = Meeting & Point;
+export type Pin = Occasion & Point;
 export type PinCluster = Cluster<Pin>;
 
 /** A pin for each meeting that has a location, and the rest. */
-export function pinUp(meetings: readonly Meeting[]) {
+export function pinUp(meetings: readonly Occasion[]) {
   const pins: Pin[] = [];
-  const unplaced: Meeting[] = [];
-  meetings.forEach(({ session, peer }) => {
+  const unplaced: Occasion[] = [];
+  meetings.forEach(({ session, peer, clubNight }) => {
     const spot = spotOf(session);
     if (spot) {
       const { x, y } = project(spot);
-      pins.push({ session, peer, x, y });
+      pins.push({ session, peer, clubNight, x, y });
     } else {
-      unplaced.push({ session, peer });
+      unplaced.push({ session, peer, clubNight });
     }
   });
   return { pins, unplaced };
@@ -77,8 +78,8 @@ export const placesIn = memoizeWeak(({ members }: PinCluster) =>
 export const describeCluster = memoizeWeak((group: PinCluster) => {
   const places = placesIn(group);
   const where = places.length > 1 ? counted(places.length, 'place') : places[0];
-  const { peer, session } = group.members[0]!;
+  const first = group.members[0]!;
   return group.members.length > 1
     ? `${counted(group.members.length, 'meeting')}, ${where}`
-    : `${peer.alias}, ${where}, ${formatDay(session.startedAt)}`;
+    : `${titleOf(first)}, ${where}, ${formatDay(first.session.startedAt)}`;
 });

@@ -1,4 +1,5 @@
 import { cleanText, codePoints } from '../lib/text';
+import type { Peer } from '../model/people';
 
 export const MAX_ALIAS_LENGTH = 24;
 
@@ -9,12 +10,16 @@ const INVISIBLE = /^[\s\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]*$/u;
 export const aliasLength = (typed: string) =>
   codePoints(cleanText(typed)).length;
 
-/** What is wrong with an alias, or null. */
-export function aliasProblem(typed: string): string | null {
+/** What is wrong with an alias or another short name, or null. */
+export function aliasProblem(typed: string, what = 'an alias'): string | null {
   if (INVISIBLE.test(cleanText(typed))) {
-    return 'Enter an alias.';
+    return `Enter ${what}.`;
   }
   return aliasLength(typed) > MAX_ALIAS_LENGTH
     ? `Use at most ${MAX_ALIAS_LENGTH} characters.`
     : null;
 }
+
+/** What the owner calls someone. */
+export const nameOf = (peer?: Pick<Peer, 'alias' | 'nickname'>) =>
+  peer?.nickname ?? peer?.alias ?? '';

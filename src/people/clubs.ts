@@ -1,13 +1,13 @@
 import { union } from 'es-toolkit/array';
 import { v4 as uuid } from 'uuid';
 import { withRow } from '../lib/rows';
-import { cleanText } from '../lib/text';
 import type { Data } from '../model/data';
-import type { Club } from '../model/people';
+import type { Club, ExchangeSession } from '../model/people';
 
-export const newClub = (name: string, createdAt: number): Club => ({
+/** A new club, under a name that needs no typing. */
+export const nextClub = ({ size }: Data['clubs'], createdAt: number): Club => ({
   id: uuid(),
-  name: cleanText(name),
+  name: size > 0 ? `Film club ${size + 1}` : 'Film club',
   memberIds: [],
   createdAt,
 });
@@ -22,3 +22,9 @@ export function withMembers(
   const memberIds = union(held.memberIds, peerIds);
   return { clubs: withRow(clubs, club.id, { ...held, memberIds }) };
 }
+
+/** An evening outlives its club. */
+export const nameOfEvening = (
+  clubs: Data['clubs'],
+  session?: ExchangeSession,
+) => clubs.get(session?.evening?.clubId ?? '')?.name ?? 'Club night';

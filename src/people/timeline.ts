@@ -1,20 +1,21 @@
 import { startOfDay } from 'date-fns/startOfDay';
-import type { Meeting } from './meetings';
+import { sumBy } from 'es-toolkit/math';
+import { meetingsAt, type Occasion } from './occasions';
 
 export interface Day {
   /** Its first instant, in the phone's time zone. */
   start: number;
-  meetings: Meeting[];
+  meetings: Occasion[];
   /** How many were new. */
   ratings: number;
 }
 
 /** Takes meetings newest first, and keeps that order. */
-export function byDay(meetings: readonly Meeting[]): Day[] {
+export function byDay(meetings: readonly Occasion[]): Day[] {
   const days: Day[] = [];
   let day: Day | undefined;
   meetings.forEach(meeting => {
-    const { startedAt, newCount } = meeting.session;
+    const { startedAt } = meeting.session;
     if (!day || startedAt < day.start) {
       day = {
         start: startOfDay(startedAt).getTime(),
@@ -24,7 +25,7 @@ export function byDay(meetings: readonly Meeting[]): Day[] {
       days.push(day);
     }
     day.meetings.push(meeting);
-    day.ratings += newCount;
+    day.ratings += sumBy(meetingsAt(meeting), one => one.session.newCount);
   });
   return days;
 }

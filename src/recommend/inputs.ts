@@ -3,6 +3,7 @@ import { listOf, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
 import type { Data } from '../model/data';
 import type { Movie } from '../model/movie';
+import { nameOf } from '../people/alias';
 
 export const INPUTS = [
   'ratings',
@@ -40,7 +41,7 @@ export function* digestInputs(data: Inputs): Task<string> {
     }
   });
   for (const [peerId, theirs] of data.peerRatings) {
-    add(`${versionOf(theirs)} ${peerId} ${data.peers.get(peerId)?.alias}`);
+    add(`${versionOf(theirs)} ${peerId} ${nameOf(data.peers.get(peerId))}`);
     yield;
   }
   return sum.toString(36);

@@ -9,6 +9,7 @@ import { memoizeWeakTask } from '../lib/memoize';
 import { mapInSteps, type Task } from '../lib/task';
 import type { Movie } from '../model/movie';
 import { matchesFilter, type MovieFilter } from '../movies/filter';
+import { nameOf } from '../people/alias';
 import { exclusionsOf, suitableFor } from './candidates';
 import { mapItems, topItems } from './features/passes';
 import { starsOf } from './features/raters';
@@ -93,14 +94,15 @@ export function* watchTogether(
     },
   );
 
-  const nameOf = (peerId: string) => sources.peers.get(peerId)?.alias ?? '';
   return yield* mapInSteps(
     picks,
     ({ item }) => ({
       movie: movies[item]!,
       score: scoreOf(item),
       seenBy: seenBy(item),
-      reason: sentenceFor(group.explain(item, nameOf)),
+      reason: sentenceFor(
+        group.explain(item, id => nameOf(sources.peers.get(id))),
+      ),
     }),
     4,
   );

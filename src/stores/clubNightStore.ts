@@ -9,11 +9,13 @@ import {
   verdictOn,
   withCall,
   type Evening,
-  type Person,
   type Terms,
 } from '../exchange/club/evening';
 import { keyOfPhrase, tidyPhrase } from '../exchange/club/phrase';
 import { isUnderWay, type Encounter } from '../exchange/encounter';
+import type { Person } from '../exchange/hello';
+import { explain } from '../exchange/outcomes';
+import { listOf } from '../lib/rows';
 import type { Club } from '../model/people';
 import type { Core } from './core';
 import type { ExchangeStore } from './exchangeStore';
@@ -24,7 +26,7 @@ const LISTEN_TICKS = 6;
 
 /** Works through everyone at a club night, with no owner at the screen. */
 export function createClubNightStore(core: Core, exchange: ExchangeStore) {
-  const { data, lifetime, ports } = core;
+  const { data, lifetime, notices, ports } = core;
   const { clock, foreground } = ports;
   const state = createStore(() => ({ evening: null as Evening | null }));
   const current = () => state.getState().evening;
@@ -67,9 +69,10 @@ export function createClubNightStore(core: Core, exchange: ExchangeStore) {
       () => clearInterval(ticker),
       exchange.onChange(follow),
       // Leaving the app takes the phone off the air, but not out of the evening.
-      foreground.onReturn(() =>
-        hasExpired(evening, clock.now()) ? end() : exchange.start(),
-      ),
+      foreground.onReturn(() => {
+        tick();
+        return current() && exchange.start();
+      }),
     ];
     await exchange.start();
   }
@@ -111,8 +114,19 @@ export function createClubNightStore(core: Core, exchange: ExchangeStore) {
     });
   }
 
+  function reportIfCutShort({ outcome, stage, peer, outgoing }: Encounter) {
+    if (!outcome && stage === 'transferring') {
+      const { advice } = explain('cancelled', outgoing);
+      notices.show({
+        text: `You had not finished with ${peer?.alias}. ${advice}`,
+      });
+    }
+  }
+
   function end() {
-    if (current()) {
+    const evening = current();
+    if (evening) {
+      listOf(evening.calls).forEach(({ latest }) => reportIfCutShort(latest));
       stops.splice(0).forEach(stop => stop());
       exchange.invite(null);
       // A refused permission stays on screen.

@@ -1,5 +1,6 @@
 import { fail } from '../exchange/channel/channelError';
 import type { Evening } from '../exchange/club/evening';
+import { heldCursor } from '../exchange/cursor';
 import type { Encounter } from '../exchange/encounter';
 import { merge } from '../exchange/merge';
 import { explain, type Outcome } from '../exchange/outcomes';
@@ -28,6 +29,7 @@ export function openRecord(
     ? { evening: { id: evening.id, clubId: evening.club.id } }
     : {};
   const session = () => ({ ...sessionOf(encounter()), ...added });
+  let presented: string | undefined;
 
   async function save(edit: (all: Data) => Promise<Partial<Data>>) {
     await movies.loadCatalogue();
@@ -47,6 +49,9 @@ export function openRecord(
     /** Leaves a trace for the next launch, in case the app is killed. */
     begin: () => data.changeAll(all => withSession(all, session())),
 
+    cursorOf: async ({ peerId }: ProvedPeer) =>
+      (presented = await runInSlices(heldCursor(data.get(), peerId))),
+
     /** Packs behind the queued changes, since one of them may make a rating private. */
     async release(theirCursor?: string) {
       let payload!: EncodedPayload;
@@ -59,8 +64,11 @@ export function openRecord(
 
     keep: (peer: ProvedPeer, received: Received) =>
       save(async all => {
+        // The new cursor builds on rows that a Forget or a restore may just have removed.
+        const held = await runInSlices(heldCursor(all, peer.peerId));
+        const cursor = held === presented ? received.cursor : undefined;
         const now = clock.now();
-        const delivery = { ...received, peer, session: session(), now };
+        const delivery = { ...received, cursor, peer, session: session(), now };
         const merged = await runInSlices(
           merge(all, movies.catalogue(), delivery),
         );

@@ -9,7 +9,6 @@ import {
 import type { Origin } from '../exchange/channel/secureChannel';
 import type { Wire } from '../exchange/channel/wire';
 import type { Evening } from '../exchange/club/evening';
-import { heldCursor } from '../exchange/cursor';
 import type { Dialer } from '../exchange/dialer';
 import {
   isProved,
@@ -21,7 +20,6 @@ import {
 import type { Introduction } from '../exchange/hello';
 import type { Outcome } from '../exchange/outcomes';
 import { runExchange, type Party, type Verdict } from '../exchange/runExchange';
-import { runInSlices } from '../lib/task';
 import type { NearbyPhone } from '../ports/PeerLink';
 import type { Core } from './core';
 import { openRecord } from './exchangeRecord';
@@ -104,7 +102,7 @@ export function createSession(core: Core, dialer: Dialer, call: Call) {
         return mayAsk ? null : 'busy';
       },
       decide,
-      cursorOf: ({ peerId }) => runInSlices(heldCursor(data.get(), peerId)),
+      cursorOf: record.cursorOf,
       release: cursor =>
         isStillAccepted() ? record.release(cursor) : fail('cancelled'),
       keep: record.keep,

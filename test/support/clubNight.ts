@@ -1,7 +1,7 @@
 import { delay } from 'es-toolkit/promise';
 import { attendanceOf } from '../../src/exchange/club/attendance';
 import { listOf } from '../../src/lib/rows';
-import { newClub } from '../../src/people/clubs';
+import { nextClub } from '../../src/people/clubs';
 import type { Foyer } from '../../src/stores/foyer';
 
 /** What the club night's screen shows. Null once it has ended. */
@@ -13,7 +13,7 @@ export function attendanceOn({ clubNight, data, exchange }: Foyer) {
 
 /** The phone's one club, or a new one. */
 export const clubOf = ({ data }: Foyer) =>
-  listOf(data.get().clubs)[0] ?? newClub('Film club', Date.now());
+  listOf(data.get().clubs)[0] ?? nextClub(data.get().clubs, Date.now());
 
 /** Looks once a second, as an owner might. */
 export async function until(isSo: () => unknown) {

@@ -2,11 +2,12 @@
 import { listOf } from '../../lib/rows';
 import type { Data } from '../../model/data';
 import type { ExchangeSession } from '../../model/people';
-import { meetingsOfEvening } from '../../people/meetings';
+import { meetingsOf } from '../../people/meetings';
 import type { NearbyPhone } from '../../ports/PeerLink';
 import { statusOf, type Encounter } from '../encounter';
+import type { Person } from '../hello';
 import { likelyPeer } from '../nearby';
-import { isLeftOut, membersOf, type Evening, type Person } from './evening';
+import { isLeftOut, membersOf, type Evening } from './evening';
 
 export interface Attendee extends Person {
   key: string;
@@ -23,7 +24,7 @@ export function attendanceOf(
   data: Pick<Data, 'clubs' | 'peers' | 'sessions'>,
   nearby: readonly NearbyPhone[],
 ) {
-  const meetings = meetingsOfEvening(data, evening.id);
+  const meetings = meetingsOf(data, evening.id);
   const people = new Map<string, Person & { encounter?: Encounter }>();
   membersOf(evening, data.clubs)
     .flatMap(peerId => data.peers.get(peerId) ?? [])

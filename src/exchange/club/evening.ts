@@ -3,14 +3,11 @@ import { withRow, type Rows } from '../../lib/rows';
 import type { Club } from '../../model/people';
 import type { NearbyPhone } from '../../ports/PeerLink';
 import type { Encounter } from '../encounter';
-import type { Introduction } from '../hello';
+import type { Introduction, Person } from '../hello';
 import type { Outcome } from '../outcomes';
 import type { Verdict } from '../runExchange';
 
 export const EVENING_HOURS = 3;
-
-/** Someone new has only an alias, until both phones have accepted. */
-export type Person = Pick<Introduction, 'peerId' | 'alias'>;
 
 export interface Terms {
   phrase: string | null;
@@ -56,7 +53,7 @@ const FIRST_BACK_OFF_MS = 8000;
 export const hasExpired = ({ startedAt }: Evening, now: number) =>
   Math.abs(now - startedAt) >= EVENING_HOURS * 3_600_000;
 
-/** Whether `person` is the one who was `named`. */
+/** Someone new can only be `named` by their alias. */
 export const isSamePerson = (named: Person, person: Person) =>
   named.peerId ? named.peerId === person.peerId : named.alias === person.alias;
 

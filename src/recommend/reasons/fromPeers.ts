@@ -1,3 +1,4 @@
+import { nameOf } from '../../people/alias';
 import { peerOpinions } from '../../people/peerOpinions';
 import { ratingsOf } from '../../people/ratingsOf';
 import { ratesAlike, tasteMatch } from '../../people/tasteMatch';
@@ -13,7 +14,11 @@ export function reasonFromPeers(
 ): (Reason & { kind: 'peers' }) | null {
   const opinions = peerOpinions(sources, movieId)
     .filter(({ peer }) => !among || among.includes(peer.peerId))
-    .map(({ peer: { peerId, alias }, stars }) => ({ peerId, alias, stars }));
+    .map(({ peer, stars }) => ({
+      peerId: peer.peerId,
+      alias: nameOf(peer),
+      stars,
+    }));
   const fans = opinions.filter(({ stars }) => stars >= LOVED_STARS);
   const named = (fans.length > 0 ? fans : opinions).slice(0, 2);
   const critics = opinions

@@ -9,7 +9,7 @@ import { MovieRow } from '../../components/ListRow';
 import { Stack } from '../../components/Stack';
 import { Stars } from '../../components/Stars';
 import { outgoingRatings, outgoingRow } from '../../exchange/outgoing';
-import { MAX_RATINGS } from '../../exchange/payload';
+import { PAYLOAD_LIMITS } from '../../exchange/payload';
 import { formatDay } from '../../lib/dates';
 import type { MyRating } from '../../model/library';
 import { dotted, formatCount } from '../../lib/text';
@@ -55,9 +55,9 @@ function noteOn(count: number) {
   if (count === 0) {
     return 'Share a rating in your library and it will be listed here.';
   }
-  return count <= MAX_RATINGS
+  return count <= PAYLOAD_LIMITS.ratings
     ? 'Each goes to whoever lacks it, with the time you last changed it. Take one off the list to make it private.'
-    : `Each exchange carries the next ${formatCount(MAX_RATINGS)} that the other phone lacks, in this order, with the time you last changed each.`;
+    : `Each exchange carries the next ${formatCount(PAYLOAD_LIMITS.ratings)} that the other phone lacks, in this order, with the time you last changed each.`;
 }
 
 function OutgoingRating({ rating }: { rating: MyRating }) {

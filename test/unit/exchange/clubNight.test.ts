@@ -194,6 +194,17 @@ test('a drop is retried, and a library over the limit goes in two exchanges', ()
     expect(bo.data.get().peerRatings.get(idOf(ana)).size).toBe(5002);
   }));
 
+test('ending the evening in the middle of a transfer says what had gone', () =>
+  inFakeTime(async () => {
+    const { ana, bo } = await members();
+    bo.radio.faults.payload = 'stall';
+    await Promise.all([start(ana), start(ana), start(bo)]);
+    await pass(10_000);
+    ana.clubNight.end();
+
+    expect(ana.notice().text).toMatch(/with Bo\. .* already sent 1 rating/);
+  }));
+
 test('a refused permission ends the evening, and stays on screen', () =>
   inFakeTime(async () => {
     const { ana } = await pair({ conditions: { nearbyAllowed: false } });

@@ -5,7 +5,7 @@ import { restored } from '../../../src/files/backup/restore';
 import { runInSlices } from '../../../src/lib/task';
 import { films, manyFilms } from '../../stand-ins/movies';
 import { withRatings } from '../../support/history';
-import { swap } from '../../support/swap';
+import { swap, when } from '../../support/swap';
 import { fillDiskAtSaving, idOf, pair, starsFrom } from './meeting';
 
 const { matrix, heat, alien } = films;
@@ -75,6 +75,16 @@ test.each([
   await expectCatchUp(ana, bo, 2);
   await remove(bo, bo.data.get().peers.get(idOf(ana)));
   expect((await swap(bo, ana))[0].newCount).toBe(2);
+});
+
+test('a Clear in the middle of a repeat leaves no cursor over the lost rows', async () => {
+  const { ana, bo } = await acquainted();
+  when(bo, ({ encounter }) => !encounter?.outcome && encounter?.outgoing).then(
+    bo.profile.clearCollected,
+  );
+  await swap(ana, bo);
+  expect(starsFrom(bo, idOf(ana))).toEqual({});
+  await expectCatchUp(ana, bo, 2);
 });
 
 test('a receiver that restores gets what its backup lacks', async () => {

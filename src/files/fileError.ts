@@ -3,6 +3,9 @@ import { cleanText } from '../lib/text';
 /** Why a file cannot be read or made, in words for the owner. */
 export class FileError extends Error {}
 
+export const NEWER_VERSION =
+  'This file was made by a newer version of Foyer. Update the app, then try again.';
+
 export const messageOf = (error: unknown, otherwise: string) =>
   error instanceof FileError ? error.message : otherwise;
 

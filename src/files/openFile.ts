@@ -23,8 +23,12 @@ import { parseCsv } from './import/table/csv';
 import { tableOfJson } from './import/table/jsonTable';
 import { readTable } from './import/table/readTable';
 import { listZip, unzip, type ZipEntry } from './import/zip';
+import { isSealedRatings } from './sealed/sealedRatings';
 
-export type OpenedFile = OwnFile | { kind: 'ratings'; file: ImportFile };
+export type OpenedFile =
+  | OwnFile
+  | { kind: 'sealed'; json: Record<string, unknown> }
+  | { kind: 'ratings'; file: ImportFile };
 
 /** Under a chat's fence or a comment too, so that it is never taken for a table. */
 const JSON_OPENING = /^\s*((```|\/\/).*\r?\n\s*)?(\{|\[\s*[{[\]])/;
@@ -99,6 +103,9 @@ function* openText(
     const json = yield* scaleProgress(0, 0.4, parseJsonInSteps(text, limit));
     if (isOwnFile(json)) {
       return yield* scaleProgress(0.4, 1, readOwnFile(json));
+    }
+    if (isSealedRatings(json)) {
+      return { kind: 'sealed', json };
     }
     raw = yield* scaleProgress(0.4, 0.6, readJson(json, name, answers));
   } else if (opening.split('\0').length > 3) {

@@ -6,6 +6,7 @@ import { deriveKey, newKdf } from '../files/backup/passphrase';
 import { seal } from '../files/backup/seal';
 import { writeExport } from '../files/backup/writeExport';
 import { messageOf, FileError } from '../files/fileError';
+import { sealRatings } from '../files/sealed/sealedRatings';
 import type { Data } from '../model/data';
 import { dayOf } from '../lib/dates';
 import { rowsWhere } from '../lib/rows';
@@ -86,6 +87,16 @@ export function createBackupStore(core: Core) {
       handOver('ratings', 'csv', (all, watch) =>
         runInSlices(writeLetterboxdCsv(all), watch('Writing your ratings…')),
       ),
+
+    /** Seals the shared ratings for the owners of these public keys. */
+    sendSealed: async (readerKeys: string[]) =>
+      (await core.identity.requireKey()) &&
+      handOver('sealed', 'json', async (_, watch) => {
+        // Behind the queued changes, since one of them may make a rating private.
+        await data.change(() => ({}));
+        const sealing = sealRatings(data.get(), readerKeys, ports.clock.now());
+        return [await runInSlices(sealing, watch('Sealing your ratings…'))];
+      }),
 
     exportEncrypted: async (passphrase: string) =>
       (await core.identity.requireKey()) &&

@@ -7,6 +7,7 @@ import type { Plan } from '../files/import/plan';
 import type { Prepared } from '../files/import/prepare';
 import type { Answers, Question } from '../files/import/question';
 import { messageOf } from '../files/fileError';
+import type { SealedRatings } from '../files/sealed/sealedRatings';
 import type { Receipt } from '../library/undo';
 import type { Data } from '../model/data';
 import type { Rows } from '../lib/rows';
@@ -41,6 +42,8 @@ export type Step =
       share: boolean;
     }
   | { name: 'imported'; plan: Plan; share: boolean }
+  | { name: 'sealed'; file: SealedRatings }
+  | { name: 'received'; sessionId: string }
   | { name: 'locked'; sealed: Sealed; wrongPassphrase?: boolean }
   | { name: 'restorable'; snapshot: Snapshot }
   | { name: 'restored'; withIdentity: boolean };

@@ -12,6 +12,7 @@ import {
 } from './importFlow';
 import type { Watch } from './job';
 import { createRatingsImport } from './importRatings';
+import { createSealedImport } from './importSealed';
 
 const READING = 'Reading the file…';
 
@@ -27,6 +28,7 @@ const previewBefore = (step: Step): StepNamed<'preview'> | null =>
 export function createImportStore(core: Core) {
   const flow = createImportFlow(core);
   const ratings = createRatingsImport(core, flow);
+  const sealed = createSealedImport(core, flow);
 
   async function open(
     reading: Reading,
@@ -44,6 +46,8 @@ export function createImportStore(core: Core) {
             ...previewBefore(previous),
             reading,
           });
+        case 'sealed':
+          return await sealed.open(opened.json, watch);
         case 'export':
           return { name: 'restorable', snapshot: opened.snapshot };
         case 'backup':
@@ -99,6 +103,7 @@ export function createImportStore(core: Core) {
           : step;
       }),
 
+    acceptSealed: sealed.accept,
     ...ratings.actions,
     ...createRestore(core, flow),
   };

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 import { isPlainObject } from 'es-toolkit/predicate';
-import { FileError } from '../fileError';
+import { FileError, NEWER_VERSION } from '../fileError';
 import { peerSchema } from '../../model/people';
 import { keySchema } from '../../model/owner';
 import { type Task, mapInSteps, scaleProgress } from '../../lib/task';
@@ -34,9 +34,7 @@ export const isOwnFile = (json: unknown): json is Row =>
 export function* readOwnFile(json: Row): Task<OwnFile> {
   if (json.version !== FORMAT_VERSION && json.version !== 1) {
     throw Number(json.version) > FORMAT_VERSION
-      ? new FileError(
-          'This file was made by a newer version of Foyer. Update the app, then try again.',
-        )
+      ? new FileError(NEWER_VERSION)
       : damaged('its version');
   }
   if (json.format === EXPORT_FORMAT) {

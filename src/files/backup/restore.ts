@@ -60,6 +60,11 @@ export function* restored(
     peers: mapRows(snapshot.peers, peer => ({
       ...peer,
       alias: cleanText(peer.alias),
+      ...(peer.nickname && { nickname: cleanText(peer.nickname) }),
+    })),
+    clubs: mapRows(snapshot.clubs, club => ({
+      ...club,
+      name: cleanText(club.name),
     })),
     identity: snapshot.identity ?? data.identity,
     log: profile.diagnosticsOptIn ? data.log : new Map(),

@@ -1,7 +1,11 @@
 import { useEffect, useState } from 'react';
 import type { DevPhone } from './devPhone';
 import { PhoneControls, Tick } from './PhoneControls';
-import { bringSamplePeople } from './samplePeople';
+import {
+  bringSampleClub,
+  bringSamplePeople,
+  SAMPLE_PHRASE,
+} from './samplePeople';
 import './stage.css';
 
 const NAMES = ['A', 'B'];
@@ -11,14 +15,6 @@ export function Stage() {
   const [phones, setPhones] = useState<Record<string, DevPhone | undefined>>(
     {},
   );
-  const [company, setCompany] = useState(false);
-
-  useEffect(() => {
-    const arrived = company ? bringSamplePeople() : null;
-    return () => {
-      arrived?.then(sendHome => sendHome());
-    };
-  }, [company]);
 
   return (
     <div className="stage">
@@ -43,11 +39,12 @@ export function Stage() {
         </p>
         <fieldset>
           <legend>Nearby</legend>
-          <Tick
-            label="Sample people nearby"
-            on={company}
-            onChange={setCompany}
-          />
+          <Company label="Sample people nearby" bring={bringSamplePeople} />
+          <Company label="Sample club nearby" bring={bringSampleClub} />
+          <p>
+            To join the club, tap New club on the Exchange tab and type “
+            {SAMPLE_PHRASE}”. Tick it again for next week's evening.
+          </p>
         </fieldset>
         {NAMES.map(
           name =>
@@ -58,4 +55,21 @@ export function Stage() {
       </aside>
     </div>
   );
+}
+
+function Company({
+  label,
+  bring,
+}: {
+  label: string;
+  bring: typeof bringSamplePeople;
+}) {
+  const [isHere, setHere] = useState(false);
+  useEffect(() => {
+    const arrived = isHere ? bring() : null;
+    return () => {
+      arrived?.then(sendHome => sendHome());
+    };
+  }, [isHere, bring]);
+  return <Tick label={label} on={isHere} onChange={setHere} />;
 }

@@ -7,7 +7,11 @@ import * as history from '../test/support/history';
 import { browserFiles } from './browserFiles';
 import { createBrowserRadio } from './radio';
 import { sampleOpinions, withSampleLife } from './sampleData';
-import { bringSamplePeople } from './samplePeople';
+import {
+  bringSampleClub,
+  bringSamplePeople,
+  SAMPLE_PHRASE,
+} from './samplePeople';
 
 const usual = () => ({ ...usualConditions(), radioOn: true });
 export type DevConditions = ReturnType<typeof usual>;
@@ -44,6 +48,8 @@ export function createDevPhone(name: string) {
     catalogue,
     history: { ...history, sampleOpinions },
     bringSamplePeople,
+    bringSampleClub,
+    samplePhrase: SAMPLE_PHRASE,
 
     set(changed: Partial<DevConditions>) {
       Object.assign(conditions, changed);

@@ -1,5 +1,8 @@
+import { mapValues } from 'es-toolkit/object';
+import { WORDS } from '../src/exchange/club/words';
 import { createBundledSource } from '../src/movies/catalogue/bundledSource';
 import type { Movie } from '../src/model/movie';
+import { clubOf } from '../test/support/clubNight';
 import {
   peerIdFor,
   sampleIdentities,
@@ -12,16 +15,43 @@ import { sampleOpinions } from './sampleData';
 
 /** The sample history has met the first two, when they had seen fewer movies. */
 const RATING_COUNTS = { Kestrel: 260, Wren: 235, Juniper: 310 };
+const CLUB = { Agnès: 320, Bruno: 140, Chantal: 260, Idris: 90, Yasujiro: 210 };
+const VISITS_KEY = 'foyer-sample-club-visits';
+
+export const SAMPLE_PHRASE = [100, 300, 500, 700, 900]
+  .map(at => WORDS[at])
+  .join(' ');
 
 /** Puts sample people in range of this browser's phones. Returns how to send them home. */
 export async function bringSamplePeople(): Promise<() => void> {
+  const phones = await arriveAll(RATING_COUNTS);
+  phones.forEach(acceptEveryone);
+  await Promise.all(phones.map(phone => phone.exchange.start()));
+  return () => phones.forEach(phone => phone.dispose());
+}
+
+/** The same for a club in the middle of an evening. At each visit they have seen more. */
+export async function bringSampleClub(): Promise<() => void> {
+  const visits = Number(localStorage.getItem(VISITS_KEY));
+  localStorage.setItem(VISITS_KEY, String(visits + 1));
+  const phones = await arriveAll(mapValues(CLUB, count => count + 3 * visits));
+  for (const phone of phones) {
+    await phone.clubNight.start(clubOf(phone), { phrase: SAMPLE_PHRASE });
+    phone.clubNight.beginExchanging();
+    // They remember nobody between visits, so they take every caller for a member.
+    const { invitation } = phone.exchange.state.getState();
+    phone.exchange.invite({ ...invitation!, verdictOn: () => 'accept' });
+  }
+  return () => phones.forEach(phone => phone.dispose());
+}
+
+async function arriveAll(ratingCounts: Record<string, number>) {
   const catalogue = await createBundledSource().all();
-  const phones = await Promise.all(
-    Object.entries(RATING_COUNTS).map(([alias, count]) =>
+  return Promise.all(
+    Object.entries(ratingCounts).map(([alias, count]) =>
       arrive(alias, catalogue, count),
     ),
   );
-  return () => phones.forEach(phone => phone.dispose());
 }
 
 async function arrive(
@@ -30,8 +60,10 @@ async function arrive(
   count: number,
 ) {
   const phone = await startPhone({ link: createBrowserRadio().link });
+  await phone.data.changeAll(data =>
+    withRatings(data, sampleOpinions(alias, catalogue, count)),
+  );
   await phone.data.changeAll(data => ({
-    ...withRatings(data, sampleOpinions(alias, catalogue, count)),
     identity: sampleIdentities.get(alias),
     profile: {
       ...data.profile,
@@ -40,7 +72,5 @@ async function arrive(
       captureLocation: false,
     },
   }));
-  acceptEveryone(phone);
-  await phone.exchange.start();
   return phone;
 }

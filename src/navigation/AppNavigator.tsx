@@ -1,9 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
+import { ClubFormScreen } from '../screens/club/ClubFormScreen';
+import { ClubPhraseScreen } from '../screens/club/ClubPhraseScreen';
+import { ClubScreen } from '../screens/club/ClubScreen';
+import { EveningScreen } from '../screens/club/EveningScreen';
 import { ViewingScreen } from '../screens/diary/ViewingScreen';
 import { ExchangeResultScreen } from '../screens/exchange/ExchangeResultScreen';
+import { SendFileScreen } from '../screens/exchange/SendFileScreen';
 import { SendPreviewScreen } from '../screens/exchange/SendPreviewScreen';
+import { FeedScreen } from '../screens/feed/FeedScreen';
 import { ImportScreen } from '../screens/files/ImportScreen';
 import { ImportSearchScreen } from '../screens/files/ImportSearchScreen';
 import { ExchangeHelpScreen } from '../screens/help/ExchangeHelpScreen';
@@ -12,6 +18,7 @@ import { MovieDetailScreen } from '../screens/movie/MovieDetailScreen';
 import { SameMovieScreen } from '../screens/movie/SameMovieScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PeerDetailScreen } from '../screens/people/PeerDetailScreen';
+import { PeopleScreen } from '../screens/people/PeopleScreen';
 import { HiddenMoviesScreen } from '../screens/recommendations/HiddenMoviesScreen';
 import { KeyDialog } from '../screens/recovery/KeyDialog';
 import { MovieFormScreen } from '../screens/search/MovieFormScreen';
@@ -54,6 +61,13 @@ export function AppNavigator() {
         <Screen name="SendPreview" component={SendPreviewScreen} />
         <Screen name="ExchangeResult" component={ExchangeResultScreen} />
         <Screen name="PeerDetail" component={PeerDetailScreen} />
+        <Screen name="People" component={PeopleScreen} />
+        <Screen name="Feed" component={FeedScreen} />
+        <Screen name="SendFile" component={SendFileScreen} />
+        <Screen name="Club" component={ClubScreen} />
+        <Screen name="ClubForm" component={ClubFormScreen} />
+        <Screen name="ClubPhrase" component={ClubPhraseScreen} />
+        <Screen name="Evening" component={EveningScreen} />
         <Screen name="WatchTogether" component={WatchTogetherScreen} />
         <Screen name="HiddenMovies" component={HiddenMoviesScreen} />
         <Screen name="Settings" component={SettingsScreen} />

@@ -32,6 +32,15 @@ export type AppRoutes = {
   SendPreview: undefined;
   ExchangeResult: { sessionId: string };
   PeerDetail: { peerId: string; view?: 'ratings' };
+  People: undefined;
+  /** `within` narrows it to one session or one club night. */
+  Feed: { within: string } | undefined;
+  SendFile: { peerIds: string[] } | undefined;
+  Club: { clubId: string };
+  /** These two make a new club if none is named. */
+  ClubForm: { clubId: string } | undefined;
+  ClubPhrase: { clubId: string } | undefined;
+  Evening: { eveningId: string };
   WatchTogether: undefined;
   HiddenMovies: undefined;
   Settings: { opensOn: 'backup' } | undefined;

@@ -31,3 +31,10 @@ export async function exchangeBetween(caller: Page, callee: Page) {
   await expect(button(caller, 'View on map')).toBeVisible();
   await expect(button(callee, 'View on map')).toBeVisible();
 }
+
+export async function joinClub(page: Page, phrase: string) {
+  await goTo(page, 'Exchange');
+  await button(page, /^New club/).click();
+  await page.getByLabel("Tonight's phrase").fill(phrase);
+  await button(page, 'Join').click();
+}

@@ -89,6 +89,52 @@ export const tours: Record<string, (open: Open, look: Look) => Promise<void>> =
       );
       await press(phone, 'Accept');
       await look('result', button(phone, 'View on map'));
+
+      await press(other, 'Done');
+      await press(other, 'Stop exchange');
+      await press(other, /^Send as a file/);
+      await other.getByRole('checkbox').click();
+      const sealed = await downloadFrom(button(other, /^Seal for/));
+      await press(phone, 'Done');
+      await press(phone, 'Settings');
+      await press(phone, 'Import or restore');
+      await chooseFile(phone, 'sealed.json', sealed);
+      await look('sealed file', button(phone, 'Accept'));
+    },
+
+    async 'club night'(open, look) {
+      const phone = await openCrowded(open);
+      const phrase = await phone.evaluate(async () => {
+        await window.phone.bringSampleClub();
+        return window.phone.samplePhrase;
+      });
+      await goTo(phone, 'Exchange');
+      await press(phone, /^New club/);
+      await press(phone, 'Join');
+      await look('phrase', phone.getByRole('alert'));
+      await phone.getByLabel("Tonight's phrase").fill(phrase);
+      await press(phone, 'Join');
+      await press(phone, 'Leave Idris out');
+      await look('who has joined', text(phone, '4 here'));
+      await press(phone, 'Start exchanging');
+      await look('club night', text(phone, /^That is everyone/));
+      await press(phone, 'End club night');
+      await look('evening', button(phone, /^See all/));
+      await press(phone, 'Done');
+      await look('clubs', button(phone, /^Start club night/));
+      await press(phone, /^Since last time/);
+      await look('feed', button(phone, /stars/));
+      await press(phone, 'Back');
+      await press(phone, /^Film club/);
+      await look('club', text(phone, 'Most divisive'));
+      await press(phone, 'Edit club');
+      await phone.getByLabel('Club name').fill(ALIAS);
+      await look('club form', phone.getByRole('checkbox'));
+      await press(phone, 'Save');
+      await choose(phone, 'Members');
+      await look('members', button(phone, /^Welcome newcomers/));
+      await press(phone, /^Send as a file/);
+      await look('send as a file', phone.getByRole('checkbox'));
     },
 
     async 'help, reminder and key'(open, look) {

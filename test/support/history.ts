@@ -16,11 +16,11 @@ export interface Opinion {
 }
 
 /** The sample people can be met for real, so their IDs have keys behind them. */
-export const sampleIdentities = new Map<string, Identity>([
-  ['Kestrel', { secretKey: '11'.repeat(32) }],
-  ['Wren', { secretKey: '22'.repeat(32) }],
-  ['Juniper', { secretKey: '33'.repeat(32) }],
-]);
+export const sampleIdentities = new Map<string, Identity>(
+  'Kestrel Wren Juniper Agnès Bruno Chantal Idris Yasujiro'
+    .split(' ')
+    .map((alias, at) => [alias, { secretKey: `${at + 1}`.repeat(64) }]),
+);
 
 export function peerIdFor(alias: string) {
   const identity = sampleIdentities.get(alias);

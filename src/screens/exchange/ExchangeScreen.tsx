@@ -1,6 +1,8 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import { Button } from '../../components/Button';
 import { useFoyer } from '../../stores/hooks';
+import { ClubNight } from '../club/ClubNight';
+import { useEvening, useEveningOutcome } from '../club/useClubNight';
 import { TabScreen } from '../common/Screen';
 import { HelpButton } from '../help/HelpButton';
 import { EncounterSheet } from './EncounterSheet';
@@ -19,10 +21,21 @@ const BODIES = {
 };
 
 export function ExchangeScreen() {
+  const evening = useEvening();
+  useExchangeOutcome();
+  useEveningOutcome();
+  return (
+    <>
+      {evening ? <ClubNight evening={evening} /> : <OneToOne />}
+      <EncounterSheet />
+    </>
+  );
+}
+
+function OneToOne() {
   const { exchange } = useFoyer();
   const mode = useExchange(state => state.mode);
   const Body = BODIES[mode];
-  useExchangeOutcome();
 
   return (
     <TabScreen
@@ -47,7 +60,6 @@ export function ExchangeScreen() {
       }
     >
       <Body />
-      <EncounterSheet />
     </TabScreen>
   );
 }

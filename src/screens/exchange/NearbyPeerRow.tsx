@@ -36,7 +36,10 @@ export function NearbyPeerRow({
   const largeText = useLargeText();
   const lastMet = useData(data => likelyPeer(label, data.peers)?.lastSeen);
   const peer = encounter?.peer;
-  const name = peer?.alias ?? label ?? 'Nearby phone';
+  const nickname = useData(
+    data => data.peers.get(peer?.peerId ?? '')?.nickname,
+  );
+  const name = nickname ?? peer?.alias ?? label ?? 'Nearby phone';
   const status = statusOf(encounter);
   const isLive = isUnderWay(encounter);
   const failure = encounter && failureOf(encounter);

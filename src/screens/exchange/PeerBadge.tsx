@@ -2,12 +2,12 @@ import { AppText } from '../../components/AppText';
 import { Inline, Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { aliasCaution } from '../../exchange/nearby';
-import type { Introduction } from '../../exchange/hello';
+import type { Person } from '../../exchange/hello';
 import { formatDay } from '../../lib/dates';
 import { useData } from '../../stores/hooks';
 import { PeerFace } from './PeerFace';
 
-export function PeerBadge({ peer }: { peer: Introduction }) {
+export function PeerBadge({ peer }: { peer: Person }) {
   const known = useData(data => data.peers.get(peer.peerId ?? ''));
   const caution = useData(data => aliasCaution(peer, data.peers));
   return (
@@ -16,7 +16,7 @@ export function PeerBadge({ peer }: { peer: Introduction }) {
         <PeerFace peerId={peer.peerId} size={56} />
         <Stack fill gap="xs">
           <AppText variant="heading" numberOfLines={3}>
-            {peer.alias}
+            {known?.nickname ?? peer.alias}
           </AppText>
           <Inline wrap>
             <Tag

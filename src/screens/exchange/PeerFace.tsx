@@ -1,6 +1,6 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
+import { Icon, type IconShape } from '../../components/Icon';
 import { PixelAvatar } from '../../components/PixelAvatar';
 import { corners, palette } from '../../theme';
 
@@ -8,15 +8,17 @@ import { corners, palette } from '../../theme';
 export function PeerFace({
   peerId,
   size = 40,
+  icon = Smartphone,
 }: {
   peerId?: string | null;
   size?: number;
+  icon?: IconShape;
 }) {
   return peerId ? (
     <PixelAvatar peerId={peerId} size={size} />
   ) : (
     <View style={[styles.faceless, { width: size, height: size }]}>
-      <Icon shape={Smartphone} tone="quiet" />
+      <Icon shape={icon} tone="soft" />
     </View>
   );
 }
@@ -28,5 +30,6 @@ const styles = StyleSheet.create({
     borderRadius: corners.regular,
     borderWidth: 1,
     borderColor: palette.line,
+    backgroundColor: palette.page,
   },
 });

@@ -9,11 +9,13 @@ import { LockedStep } from './LockedStep';
 import { PreviewStep } from './PreviewStep';
 import { QuestionStep } from './QuestionStep';
 import { RestoreStep } from './RestoreStep';
+import { ReceivedStep, SealedStep } from './SealedSteps';
 import { StartStep } from './StartStep';
 
 const HOLDING_A_FILE: Step['name'][] = [
   'question',
   'preview',
+  'sealed',
   'locked',
   'restorable',
 ];
@@ -64,6 +66,10 @@ function CurrentStep({ step }: { step: Step }) {
       return <PreviewStep {...step} />;
     case 'imported':
       return <ImportedStep {...step} />;
+    case 'sealed':
+      return <SealedStep {...step} />;
+    case 'received':
+      return <ReceivedStep {...step} />;
     case 'locked':
       return <LockedStep {...step} />;
     case 'restorable':

@@ -1,6 +1,7 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Film from 'lucide-react-native/icons/film';
+import Lock from 'lucide-react-native/icons/lock';
 import Sheet from 'lucide-react-native/icons/sheet';
 import Star from 'lucide-react-native/icons/star';
 import Tv from 'lucide-react-native/icons/tv';
@@ -25,6 +26,11 @@ export function Sources() {
             icon={ArchiveRestore}
             title="A backup or a JSON export"
             text="Brings back your ratings, diary, watchlist and the people you met."
+          />
+          <Point
+            icon={Lock}
+            title="A file sealed for you"
+            text="Brings its sender's shared ratings, as an exchange would."
           />
         </Card>
       </Section>

@@ -6,10 +6,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { Loading } from '../../components/Loading';
 import { Segments } from '../../components/Segments';
 import type { ScreenProps } from '../../navigation/routes';
-import { meetingsOf } from '../../people/meetings';
+import { occasionsOf } from '../../people/occasions';
 import { useCollectedReady, useData } from '../../stores/hooks';
 import { GoToExchange } from '../common/GoToExchange';
 import { TabScreen } from '../common/Screen';
+import { useMeetings } from '../common/useMeetings';
 import { PeopleList } from '../people/PeopleList';
 import { MeetingMap } from './MeetingMap';
 import { Timeline } from './Timeline';
@@ -38,12 +39,10 @@ const NOTHING_YET = {
 
 export function MapScreen({ route: { params } }: ScreenProps<'Map'>) {
   const ready = useCollectedReady();
-  const sessions = useData(data => data.sessions);
   const peers = useData(data => data.peers);
-  const meetings = useMemo(
-    () => meetingsOf({ sessions, peers }),
-    [sessions, peers],
-  );
+  const clubs = useData(data => data.clubs);
+  const all = useMeetings();
+  const meetings = useMemo(() => occasionsOf(all, clubs), [all, clubs]);
 
   const lastView = useRef<LastView>(null);
   const [{ view, landing }, show] = useState<{

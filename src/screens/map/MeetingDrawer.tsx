@@ -5,15 +5,14 @@ import { AppText } from '../../components/AppText';
 import { Icon, type IconShape } from '../../components/Icon';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
-import { PixelAvatar } from '../../components/PixelAvatar';
 import { Inline } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { useLargeText } from '../../components/useLargeText';
 import { formatDayAndTime } from '../../lib/dates';
 import { counted, dotted } from '../../lib/text';
-import { useAppNavigation } from '../../navigation/routes';
-import type { Meeting } from '../../people/meetings';
+import { countsOf, titleOf, type Occasion } from '../../people/occasions';
 import { palette, space } from '../../theme';
+import { OccasionFace, useOpenOccasion } from './OccasionFace';
 import { useAndroidBack } from './useAndroidBack';
 
 const ROW_HEIGHT = 65;
@@ -30,13 +29,13 @@ export function MeetingDrawer({
 }: {
   icon: IconShape;
   title: string;
-  meetings: readonly Meeting[];
+  meetings: readonly Occasion[];
   /** The session that the list opens on. */
   landedId?: string;
   open: boolean;
   onToggle: () => void;
 }) {
-  const navigation = useAppNavigation();
+  const openOccasion = useOpenOccasion();
   const window = useWindowDimensions();
   const largeText = useLargeText();
   const count = counted(meetings.length, 'meeting');
@@ -72,19 +71,17 @@ export function MeetingDrawer({
             data={meetings}
             initialScrollIndex={Math.max(landed, 0)}
             keyExtractor={({ session }) => session.id}
-            renderItem={({ item: { session, peer }, index }) => (
+            renderItem={({ item, index }) => (
               <>
                 <ListRow
-                  picture={<PixelAvatar peerId={peer.peerId} />}
-                  title={peer.alias}
+                  picture={<OccasionFace occasion={item} />}
+                  title={titleOf(item)}
                   detail={dotted(
-                    formatDayAndTime(session.startedAt),
-                    !largeText && counted(session.receivedCount, 'rating'),
+                    formatDayAndTime(item.session.startedAt),
+                    !largeText && countsOf(item)[0],
                   )}
                   spoken={index === landed ? 'highlighted' : undefined}
-                  onPress={() =>
-                    navigation.navigate('PeerDetail', { peerId: peer.peerId })
-                  }
+                  onPress={() => openOccasion(item)}
                 />
                 {index === landed && <View style={styles.landed} />}
               </>

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { PixelAvatar } from '../../components/PixelAvatar';
 import type { PinCluster } from '../../map/pins';
 import { corners, palette, sizes } from '../../theme';
+import { OccasionFace } from './OccasionFace';
 
-/** The person met, or the number of meetings. */
+/** The person or club met, or the number of meetings. */
 export function PinFace({
   group: { members },
   marked,
@@ -19,7 +19,7 @@ export function PinFace({
     >
       {alone ? (
         <View style={styles.frame}>
-          <PixelAvatar peerId={members[0]!.peer.peerId} size={28} />
+          <OccasionFace occasion={members[0]!} size={28} />
         </View>
       ) : (
         <View style={[styles.count, styles.round]}>

@@ -4,19 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { List } from '../../components/List';
-import { PixelAvatar } from '../../components/PixelAvatar';
 import { Inline, Stack } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { counted, dotted } from '../../lib/text';
-import { useAppNavigation } from '../../navigation/routes';
-import type { Meeting } from '../../people/meetings';
+import { countsOf, titleOf, type Occasion } from '../../people/occasions';
 import { byDay, type Day } from '../../people/timeline';
 import { describePlace } from '../../map/places/placeLabel';
 import { corners, palette, space } from '../../theme';
+import { OccasionFace, useOpenOccasion } from './OccasionFace';
 
 const AXIS_WIDTH = 16;
 
-export function Timeline({ meetings }: { meetings: readonly Meeting[] }) {
+export function Timeline({ meetings }: { meetings: readonly Occasion[] }) {
   const rows = useMemo(
     () => byDay(meetings).flatMap(day => [day, ...day.meetings]),
     [meetings],
@@ -48,7 +47,7 @@ function DayHeader({ day, first }: { day: Day; first: boolean }) {
         <AppText variant="small" tone="quiet">
           {dotted(
             counted(day.meetings.length, 'meeting'),
-            counted(day.ratings, 'rating'),
+            counted(day.ratings, 'new rating'),
           )}
         </AppText>
       </Stack>
@@ -56,34 +55,27 @@ function DayHeader({ day, first }: { day: Day; first: boolean }) {
   );
 }
 
-function Entry({
-  meeting: { session, peer },
-  last,
-}: {
-  meeting: Meeting;
-  last: boolean;
-}) {
-  const navigation = useAppNavigation();
+function Entry({ meeting, last }: { meeting: Occasion; last: boolean }) {
+  const openOccasion = useOpenOccasion();
+  const { session } = meeting;
   const time = format(session.startedAt, 'HH:mm');
   const facts = [
-    counted(session.receivedCount, 'rating'),
-    describePlace(session),
+    ...countsOf(meeting),
+    session.byFile ? 'By file' : describePlace(session),
   ];
   return (
     <View style={styles.row}>
       <Axis to={last ? '50%' : '100%'} />
       <Tappable
-        label={[peer.alias, ...facts, time].join(', ')}
-        onPress={() =>
-          navigation.navigate('PeerDetail', { peerId: peer.peerId })
-        }
+        label={[titleOf(meeting), ...facts, time].join(', ')}
+        onPress={() => openOccasion(meeting)}
         style={styles.card}
       >
-        <PixelAvatar peerId={peer.peerId} />
+        <OccasionFace occasion={meeting} />
         <Stack fill>
           <Inline>
             <AppText variant="strong" numberOfLines={1} fill>
-              {peer.alias}
+              {titleOf(meeting)}
             </AppText>
             <AppText variant="small" tone="quiet">
               {time}

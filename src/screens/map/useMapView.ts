@@ -20,8 +20,8 @@ import {
 import { cluster, clusterLevel, spotsOf } from '../../map/clusters';
 import { closeUp, overview, type Pin, type PinCluster } from '../../map/pins';
 import { sheetSize } from '../../map/sheet';
-import { useAppNavigation } from '../../navigation/routes';
 import type { Steerable } from '../../ports/StreetMap';
+import { useOpenOccasion } from './OccasionFace';
 
 /** What the street map and the offline map are both given. */
 export interface MapProps {
@@ -57,7 +57,7 @@ export function useMapView({
   onMark: (sessionId: string) => void;
   lastView: RefObject<LastView | null>;
 }) {
-  const navigation = useAppNavigation();
+  const open = useOpenOccasion();
   const ref = useRef<Steerable<Camera>>(null);
   const [camera, setCamera] = useState(
     () =>
@@ -91,11 +91,11 @@ export function useMapView({
   useEffect(() => showMarked(), [marked]);
 
   function onPress({ members }: PinCluster) {
-    const { peer, session } = members[0]!;
+    const first = members[0]!;
     if (members.length === 1) {
-      navigation.navigate('PeerDetail', { peerId: peer.peerId });
+      open(first);
     } else if (spotsOf(members).length === 1) {
-      onMark(session.id);
+      onMark(first.session.id);
     } else {
       glideTo(fitted(members, size, CLOSEST_ZOOM));
     }

@@ -14,6 +14,7 @@ import { Stack } from '../../components/Stack';
 import { Stars } from '../../components/Stars';
 import { counted, dotted, spokenStars } from '../../lib/text';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { nameOf } from '../../people/alias';
 import { peerOpinions } from '../../people/peerOpinions';
 import { useCollectedReady, useData, useFoyer } from '../../stores/hooks';
 import { PushedScreen } from '../common/Screen';
@@ -90,7 +91,7 @@ export function MovieDetailScreen({ route }: ScreenProps<'MovieDetail'>) {
         renderItem={({ item: { peer, stars } }) => (
           <ListRow
             picture={<PixelAvatar peerId={peer.peerId} />}
-            title={peer.alias}
+            title={nameOf(peer)}
             spoken={spokenStars(stars)}
             onPress={() =>
               navigation.navigate('PeerDetail', { peerId: peer.peerId })

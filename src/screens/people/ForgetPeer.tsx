@@ -7,6 +7,7 @@ import { TickBox } from '../../components/TickBox';
 import type { Peer } from '../../model/people';
 import { counted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
+import { nameOf } from '../../people/alias';
 import { ratingsOf } from '../../people/ratingsOf';
 import { useData, useFoyer } from '../../stores/hooks';
 
@@ -47,7 +48,7 @@ function Question({ peer, onClose }: { peer: Peer; onClose: () => void }) {
     <Dialog
       danger
       icon={UserX}
-      title={`Forget ${peer.alias}?`}
+      title={`Forget ${nameOf(peer)}?`}
       text={
         ratings > 0
           ? `This deletes their ${counted(ratings, 'rating')} and any saved recommendations built on them. It can't be undone.`

@@ -3,9 +3,9 @@ import { AppText } from '../../components/AppText';
 import { MovieRow } from '../../components/ListRow';
 import { Inline } from '../../components/Stack';
 import { Stars } from '../../components/Stars';
-import { spokenStars } from '../../lib/text';
+import { dotted, spokenStars } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
-import type { Opinions } from '../../people/comparison';
+import type { NewsItem } from '../../people/news';
 import { useResolver } from '../../stores/hooks';
 
 /** A peer's stars for a movie, with the owner's beside them. */
@@ -13,22 +13,31 @@ export const OpinionRow = memo(function OpinionRowOf({
   movieId,
   theirs,
   mine,
-}: Opinions) {
+  was,
+  by,
+}: NewsItem & { by?: string }) {
   const navigation = useAppNavigation();
   const movie = useResolver().get(movieId);
   return (
     <MovieRow
       movie={movie}
+      detail={dotted(movie.year, by ? `from ${by}` : movie.director)}
       spoken={
-        spokenStars(theirs) + (mine ? `, you gave ${spokenStars(mine)}` : '')
+        spokenStars(theirs) +
+        (was ? `, was ${was}` : '') +
+        (mine ? `, you gave ${spokenStars(mine)}` : '')
       }
       onPress={() => navigation.navigate('MovieDetail', { movieId })}
     >
       <Inline wrap>
         <Stars stars={theirs} />
-        {!!mine && (
+        {!!(was || mine) && (
           <AppText variant="small" tone="soft">
-            · you {mine.toFixed(1)}
+            ·{' '}
+            {dotted(
+              was && `was ${was.toFixed(1)}`,
+              mine && `you ${mine.toFixed(1)}`,
+            )}
           </AppText>
         )}
       </Inline>

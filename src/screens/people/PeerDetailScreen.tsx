@@ -4,10 +4,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { Segments } from '../../components/Segments';
 import type { Peer } from '../../model/people';
 import type { ScreenProps } from '../../navigation/routes';
+import { nameOf } from '../../people/alias';
 import { sessionsWith } from '../../people/meetings';
 import { useData } from '../../stores/hooks';
 import { Page, PushedScreen } from '../common/Screen';
 import { ForgetPeer } from './ForgetPeer';
+import { NicknameButton } from './Nickname';
 import { PeerRatings } from './PeerRatings';
 import { PeerSessions } from './PeerSessions';
 import { PeerSummary } from './PeerSummary';
@@ -22,7 +24,10 @@ const VIEWS = {
 export function PeerDetailScreen({ route }: ScreenProps<'PeerDetail'>) {
   const peer = useData(data => data.peers.get(route.params.peerId));
   return (
-    <PushedScreen title={peer?.alias ?? 'Peer'}>
+    <PushedScreen
+      title={peer ? nameOf(peer) : 'Peer'}
+      action={peer && <NicknameButton peer={peer} />}
+    >
       {peer ? (
         <Views key={peer.peerId} peer={peer} first={route.params.view} />
       ) : (

@@ -11,6 +11,7 @@ import type { ExchangeSession } from '../../model/people';
 import { dotted, formatCount } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { describePlace, spotOf } from '../../map/places/placeLabel';
+import { useMeetings } from '../common/useMeetings';
 
 export function PeerSessions({
   sessions,
@@ -36,6 +37,9 @@ export function PeerSessions({
 function Finished({ session }: { session: ExchangeSession }) {
   const navigation = useAppNavigation();
   const { id, sentCount, receivedCount, newCount, updatedCount } = session;
+  // A club night's pin is its first meeting's.
+  const sessionId =
+    useMeetings(session.evening?.id ?? id).at(-1)?.session.id ?? id;
   const counts = [
     dotted(
       `${formatCount(receivedCount)} received`,
@@ -55,7 +59,7 @@ function Finished({ session }: { session: ExchangeSession }) {
       detail={describePlace(session)}
       spoken={[...counts, 'view on map'].join(', ')}
       onPress={() =>
-        navigation.popTo('Tabs', { screen: 'Map', params: { sessionId: id } })
+        navigation.popTo('Tabs', { screen: 'Map', params: { sessionId } })
       }
     >
       <AppText variant="small" tone="quiet">
@@ -66,7 +70,7 @@ function Finished({ session }: { session: ExchangeSession }) {
 }
 
 function Unfinished({
-  session: { state, startedAt, error },
+  session: { state, startedAt, error, sentCount },
 }: {
   session: ExchangeSession;
 }) {
@@ -78,7 +82,11 @@ function Unfinished({
       title={formatDayAndTime(startedAt)}
     >
       <AppText variant="small" tone={tone}>
-        {dotted(failed ? 'Failed' : 'Cancelled', error)}
+        {dotted(
+          failed ? 'Failed' : 'Cancelled',
+          error,
+          sentCount > 0 && `${formatCount(sentCount)} sent`,
+        )}
       </AppText>
     </ListRow>
   );

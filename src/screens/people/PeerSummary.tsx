@@ -25,6 +25,7 @@ export function PeerSummary({
           {dotted(counted(ratings, 'rating'), counted(meetings, 'meeting'))}
         </AppText>
         <AppText variant="small" tone="soft">
+          {!!peer.nickname && `Goes by ${peer.alias}\n`}
           {first === last
             ? `Met ${last}`
             : `First met ${first}\nLast seen ${last}`}

@@ -9,6 +9,7 @@ import { Tappable } from '../../components/Tappable';
 import { formatDay } from '../../lib/dates';
 import { counted, dotted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
+import { nameOf } from '../../people/alias';
 import { everyoneMet, type PeopleOrder } from '../../people/everyone';
 import { useData } from '../../stores/hooks';
 import { palette, space } from '../../theme';
@@ -49,7 +50,7 @@ export function PeopleList() {
   );
 }
 
-function Person({
+export function Person({
   peer,
   ratings,
   match,
@@ -59,14 +60,14 @@ function Person({
   const day = formatDay(peer.lastSeen);
   return (
     <Tappable
-      label={`${peer.alias}, ${spokenMatch(match)}, ${held}, last seen ${day}`}
+      label={`${nameOf(peer)}, ${spokenMatch(match)}, ${held}, last seen ${day}`}
       onPress={() => navigation.navigate('PeerDetail', { peerId: peer.peerId })}
       style={[styles.row, styles.person]}
     >
       <PixelAvatar peerId={peer.peerId} size={40} />
       <Stack fill>
         <AppText variant="strong" numberOfLines={2}>
-          {peer.alias}
+          {nameOf(peer)}
         </AppText>
         <AppText variant="small" tone="soft">
           {dotted(held, day)}

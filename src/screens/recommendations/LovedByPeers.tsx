@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { Movie } from '../../model/movie';
+import { nameOf } from '../../people/alias';
 import { peerOpinions } from '../../people/peerOpinions';
 import { useData } from '../../stores/hooks';
 import { palette } from '../../theme';
@@ -11,7 +12,7 @@ export function LovedByPeers({ movies }: { movies: Movie[] }) {
 
   function fondestOf({ id }: Movie) {
     const [fondest] = peerOpinions({ peers, peerRatings }, id);
-    return fondest ? `${fondest.stars} from ${fondest.peer.alias}` : '';
+    return fondest ? `${fondest.stars} from ${nameOf(fondest.peer)}` : '';
   }
 
   return (

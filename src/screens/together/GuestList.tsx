@@ -16,6 +16,7 @@ import { TickBox } from '../../components/TickBox';
 import { listOf } from '../../lib/rows';
 import { counted, fold } from '../../lib/text';
 import type { Peer } from '../../model/people';
+import { nameOf } from '../../people/alias';
 import { useCollectedReady, useData, useFoyer } from '../../stores/hooks';
 import { palette, space } from '../../theme';
 import { GoToExchange } from '../common/GoToExchange';
@@ -55,7 +56,7 @@ function People({ people }: { people: Peer[] }) {
   const [filter, setFilter] = useState('');
   return (
     <List
-      data={people.filter(({ alias }) => fold(alias).includes(fold(filter)))}
+      data={people.filter(peer => fold(nameOf(peer)).includes(fold(filter)))}
       keyExtractor={({ peerId }) => peerId}
       renderItem={({ item }) => <GuestRow {...item} />}
       ListHeaderComponent={
@@ -117,14 +118,14 @@ function Presets({ everyone }: { everyone: string[] }) {
   );
 }
 
-function GuestRow({ peerId, alias }: Peer) {
+function GuestRow({ peerId, ...names }: Peer) {
   const { state, toggleGuest } = useFoyer().together;
   const here = useStore(state, ({ guests }) => guests.includes(peerId));
   const ratings = useData(data => data.peerRatings.get(peerId)?.size ?? 0);
   return (
     <Stack style={styles.row}>
       <TickBox
-        label={alias}
+        label={nameOf(names)}
         detail={counted(ratings, 'rating')}
         ticked={here}
         onChange={() => toggleGuest(peerId)}

@@ -12,6 +12,7 @@ import { Inline, Stack } from '../../components/Stack';
 import { TickBox } from '../../components/TickBox';
 import { counted, dotted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
+import { nameOf } from '../../people/alias';
 import { tally } from '../../recommend/vote';
 import { useData, useFoyer, useResolver } from '../../stores/hooks';
 import { formatRuntime } from '../common/movieWords';
@@ -43,7 +44,7 @@ function BallotPaper({ turn }: { turn: number }) {
         <Button
           label={ticked.length > 0 ? 'Cast my vote' : 'Skip my vote'}
           variant={ticked.length > 0 ? 'filled' : 'neutral'}
-          spoken={`${ticked.length > 0 ? 'Cast' : 'Skip'} my vote, ${voter.alias}`}
+          spoken={`${ticked.length > 0 ? 'Cast' : 'Skip'} my vote, ${nameOf(voter)}`}
           onPress={() => vote(turn, ticked)}
         />
       }
@@ -55,7 +56,7 @@ function BallotPaper({ turn }: { turn: number }) {
             <Announced variant="title">
               {turn === 0
                 ? 'You vote first'
-                : `Pass the phone to ${voter.alias}`}
+                : `Pass the phone to ${nameOf(voter)}`}
             </Announced>
             <AppText variant="small" tone="soft">
               Tick all that you would watch. Only the totals are shown.

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Segments } from '../../components/Segments';
 import { Inline, Stack } from '../../components/Stack';
+import { nameOf } from '../../people/alias';
 import { useData, useFoyer } from '../../stores/hooks';
 import { palette, space } from '../../theme';
 import { FilterBar } from '../common/FilterBar';
@@ -23,7 +24,7 @@ export function Wishes({ onChangeGuests }: { onChangeGuests: () => void }) {
     <Stack style={styles.wishes}>
       <Inline style={styles.toEdge}>
         <AppText variant="strong" numberOfLines={1} fill>
-          {['You', ...guests.map(id => peers.get(id)?.alias)].join(', ')}
+          {['You', ...guests.map(id => nameOf(peers.get(id)))].join(', ')}
         </AppText>
         <Button
           label="Change"

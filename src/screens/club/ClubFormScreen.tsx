@@ -1,0 +1,67 @@
+import { useEffect, useState } from 'react';
+import { Button } from '../../components/Button';
+import { TextField } from '../../components/TextField';
+import { useQuestion } from '../../components/useQuestion';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { aliasProblem } from '../../people/alias';
+import { nextClub } from '../../people/clubs';
+import { useData, useFoyer } from '../../stores/hooks';
+import { PushedScreen } from '../common/Screen';
+import { useStepBack } from '../common/useStepBack';
+import { PeoplePicker } from '../people/PeoplePicker';
+
+export function ClubFormScreen({ route }: ScreenProps<'ClubForm'>) {
+  const navigation = useAppNavigation();
+  const { people, ports } = useFoyer();
+  const clubs = useData(data => data.clubs);
+  const [original] = useState(
+    () =>
+      clubs.get(route.params?.clubId ?? '') ??
+      nextClub(clubs, ports.clock.now()),
+  );
+  const [club, setClub] = useState(original);
+  const [isLeaving, setLeaving] = useState(false);
+  const problem = aliasProblem(club.name, 'a name');
+
+  const save = async () => setLeaving(!!(await people.saveClub(club)));
+  const discard = useQuestion({
+    title: 'Discard your changes?',
+    danger: true,
+    answer: 'Discard',
+    onConfirm: () => setLeaving(true),
+  });
+  useStepBack(club !== original && !isLeaving, discard.ask);
+  useEffect(() => {
+    if (isLeaving) {
+      navigation.goBack();
+    }
+  }, [isLeaving, navigation]);
+
+  return (
+    <PushedScreen
+      title={route.params ? 'Edit club' : 'New club'}
+      footer={
+        <Button
+          label="Save"
+          disabled={!!problem || club.memberIds.length === 0}
+          onPress={save}
+        />
+      }
+    >
+      <PeoplePicker
+        title="Members"
+        chosen={club.memberIds}
+        onChange={memberIds => setClub({ ...club, memberIds })}
+      >
+        <TextField
+          label="Club name"
+          hint="The name and the members stay on this phone."
+          value={club.name}
+          onChangeText={name => setClub({ ...club, name })}
+          error={problem}
+        />
+      </PeoplePicker>
+      {discard.dialog}
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,98 @@
+import { useCallback } from 'react';
+import { AppText } from '../../components/AppText';
+import { RowCard, Section } from '../../components/Card';
+import { PressRow } from '../../components/CardRows';
+import { MovieRow } from '../../components/ListRow';
+import { runInSlices } from '../../lib/task';
+import { dotted } from '../../lib/text';
+import type { Club } from '../../model/people';
+import { useAppNavigation } from '../../navigation/routes';
+import { clubTaste, meanOf, type ClubOpinion } from '../../people/clubTaste';
+import { useData, useFoyer, useJob, useResolver } from '../../stores/hooks';
+import { RowSection } from '../common/RowSection';
+import { Page } from '../common/Screen';
+
+const mean = (opinion: ClubOpinion) => `Average ${meanOf(opinion).toFixed(1)}`;
+const range = ({ lowest, highest }: ClubOpinion) =>
+  `${lowest.toFixed(1)} to ${highest.toFixed(1)}`;
+
+const rowsOf = (opinions: ClubOpinion[], describe: typeof mean) =>
+  opinions.map(opinion => (
+    <ClubMovieRow
+      key={opinion.movieId}
+      {...opinion}
+      stars={describe(opinion)}
+    />
+  ));
+
+export function ClubMovies({ club: { memberIds } }: { club: Club }) {
+  const navigation = useAppNavigation();
+  const { together } = useFoyer();
+  const ratings = useData(data => data.ratings);
+  const diary = useData(data => data.diary);
+  const peerRatings = useData(data => data.peerRatings);
+  const { result } = useJob(
+    useCallback(
+      signal =>
+        runInSlices(clubTaste({ ratings, diary, peerRatings }, memberIds), {
+          signal,
+        }),
+      [ratings, diary, peerRatings, memberIds],
+    ),
+  );
+  const { members, favourites = [], divisive = [], missed = [] } = result ?? {};
+
+  return (
+    <Page>
+      <RowCard>
+        <PressRow
+          label="Watch together"
+          detail="Find a movie for the whole club"
+          onPress={() => {
+            together.plan({ guests: memberIds });
+            navigation.navigate('WatchTogether');
+          }}
+        />
+      </RowCard>
+      <RowSection title="Favourites" rows={rowsOf(favourites, mean)} />
+      <RowSection title="Most divisive" rows={rowsOf(divisive, range)} />
+      <RowSection
+        title={
+          missed[0]?.raters === members
+            ? 'Everyone but you has seen'
+            : 'Most have seen, but not you'
+        }
+        rows={rowsOf(missed, mean)}
+      />
+      {result && [favourites, divisive, missed].flat().length === 0 && (
+        <Section
+          title="Nothing in common yet"
+          note="Once some of you have rated the same movies, the club's favourites and quarrels show here."
+        />
+      )}
+    </Page>
+  );
+}
+
+function ClubMovieRow({
+  movieId,
+  raters,
+  stars,
+}: ClubOpinion & { stars: string }) {
+  const navigation = useAppNavigation();
+  const movie = useResolver().get(movieId);
+  const mine = useData(data => data.ratings.get(movieId)?.stars);
+  const verdict = dotted(stars, mine && `you ${mine.toFixed(1)}`);
+  return (
+    <MovieRow
+      movie={movie}
+      detail={dotted(movie.year, `rated by ${raters}`)}
+      spoken={verdict}
+      onPress={() => navigation.navigate('MovieDetail', { movieId })}
+    >
+      <AppText variant="small" tone="gold">
+        {verdict}
+      </AppText>
+    </MovieRow>
+  );
+}

@@ -1,0 +1,141 @@
+import Pause from 'lucide-react-native/icons/pause';
+import { Announced } from '../../components/Announced';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card, Section } from '../../components/Card';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Inline, Stack } from '../../components/Stack';
+import type { Attendance } from '../../exchange/club/attendance';
+import { EVENING_HOURS, type Evening } from '../../exchange/club/evening';
+import { isUnderWay } from '../../exchange/encounter';
+import { listNearbyPeers } from '../../exchange/nearby';
+import { useFoyer } from '../../stores/hooks';
+import { RowSection } from '../common/RowSection';
+import { Page, TabScreen } from '../common/Screen';
+import { NearbyPeerRow } from '../exchange/NearbyPeerRow';
+import { MissedCallsBanner, RadioBanner } from '../exchange/Obstacles';
+import { SendSummary } from '../exchange/SendSummary';
+import { useExchange } from '../exchange/useExchange';
+import { AttendeeRow } from './AttendeeRow';
+import { useAttendance } from './useClubNight';
+
+/** The Exchange tab, for as long as a club night lasts. */
+export function ClubNight({ evening }: { evening: Evening }) {
+  const { clubNight, exchange } = useFoyer();
+  const attendance = useAttendance(evening);
+  const isPaused = useExchange(now => !!now.invitation && now.mode === 'idle');
+
+  return (
+    <TabScreen
+      title={evening.club.name}
+      footer={
+        evening.isExchanging ? (
+          <Button
+            label="End club night"
+            variant={attendance.isComplete ? 'filled' : 'neutral'}
+            onPress={clubNight.end}
+          />
+        ) : (
+          <Inline wrap>
+            <Button
+              label="Cancel"
+              variant="neutral"
+              grow
+              onPress={clubNight.end}
+            />
+            <Button
+              label="Start exchanging"
+              grow
+              onPress={clubNight.beginExchanging}
+            />
+          </Inline>
+        )
+      }
+    >
+      {isPaused && (
+        <Banner
+          icon={Pause}
+          text="The club night is paused."
+          action={{ label: 'Resume', onPress: exchange.start }}
+        />
+      )}
+      <RadioBanner />
+      <MissedCallsBanner />
+      <Page>
+        <Headline isExchanging={evening.isExchanging} {...attendance} />
+        {!!evening.phrase && <Phrase phrase={evening.phrase} />}
+        <SendSummary />
+        <RowSection
+          title="Tonight"
+          rows={attendance.attendees.map(attendee => (
+            <AttendeeRow key={attendee.key} attendee={attendee} />
+          ))}
+        />
+        <Outsiders others={attendance.others} />
+      </Page>
+    </TabScreen>
+  );
+}
+
+function Headline({
+  isExchanging,
+  attendees,
+  done,
+  expected,
+  isComplete,
+}: Attendance & { isExchanging: boolean }) {
+  const joined = attendees.filter(({ status }) => status === 'here').length;
+  const advice = isComplete
+    ? 'That is everyone so far. Anyone who comes late is added.'
+    : 'Keep Foyer open. It works through everyone by itself.';
+  return (
+    <Stack gap="s">
+      <AppText role="heading" variant="display" tone="gold">
+        {isExchanging ? `${done} of ${expected}` : `${joined} here`}
+      </AppText>
+      {isExchanging && (
+        <ProgressBar label="Club night" done={done / (expected || 1)} />
+      )}
+      <Announced tone="soft">
+        {isExchanging
+          ? advice
+          : 'Nothing is sent until you start. Leave out anyone you like.'}
+      </Announced>
+    </Stack>
+  );
+}
+
+function Phrase({ phrase }: { phrase: string }) {
+  return (
+    <Section
+      title="Tonight's phrase"
+      note={`Whoever types it is accepted, and joins your club. It expires when you end the night, or in ${EVENING_HOURS} hours.`}
+    >
+      <Card>
+        <AppText testID="phrase" variant="title" centered>
+          {phrase}
+        </AppText>
+      </Card>
+    </Section>
+  );
+}
+
+function Outsiders({ others }: Pick<Attendance, 'others'>) {
+  const earlier = useExchange(state => state.earlier);
+  const encounter = useExchange(state => state.encounter);
+  return (
+    <RowSection
+      title="Also nearby"
+      rows={listNearbyPeers(others, earlier, encounter)
+        .filter(({ inRange }) => inRange)
+        .map(nearbyPeer => (
+          <NearbyPeerRow
+            key={nearbyPeer.handle}
+            nearbyPeer={nearbyPeer}
+            canConnect={!isUnderWay(encounter)}
+          />
+        ))}
+    />
+  );
+}

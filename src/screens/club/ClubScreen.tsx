@@ -1,0 +1,103 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { RowCard } from '../../components/Card';
+import { PressRow } from '../../components/CardRows';
+import { ConfirmedRow } from '../../components/ConfirmedRow';
+import { IconButton } from '../../components/IconButton';
+import { Segments } from '../../components/Segments';
+import { rowsWhere } from '../../lib/rows';
+import type { Club } from '../../model/people';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { everyoneMet } from '../../people/everyone';
+import { useData, useFoyer } from '../../stores/hooks';
+import { RowSection } from '../common/RowSection';
+import { Page, PushedScreen } from '../common/Screen';
+import { Person } from '../people/PeopleList';
+import { ClubMovies } from './ClubMovies';
+import { useStartClubNight } from './useClubNight';
+
+const VIEWS = { movies: 'Movies', members: 'Members' };
+
+export function ClubScreen({ route }: ScreenProps<'Club'>) {
+  const navigation = useAppNavigation();
+  const club = useData(data => data.clubs.get(route.params.clubId));
+  const start = useStartClubNight();
+  const [view, setView] = useState<keyof typeof VIEWS>('movies');
+  if (!club) {
+    return <PushedScreen title="Club">{null}</PushedScreen>;
+  }
+  return (
+    <PushedScreen
+      title={club.name}
+      action={
+        <IconButton
+          icon={Pencil}
+          label="Edit club"
+          onPress={() => navigation.navigate('ClubForm', route.params)}
+        />
+      }
+      footer={<Button label="Start club night" onPress={() => start(club)} />}
+    >
+      <Segments
+        label="View"
+        underHeader
+        options={VIEWS}
+        chosen={view}
+        onChoose={setView}
+      />
+      {view === 'movies' ? <ClubMovies club={club} /> : <Members club={club} />}
+    </PushedScreen>
+  );
+}
+
+function Members({ club }: { club: Club }) {
+  const navigation = useAppNavigation();
+  const { people } = useFoyer();
+  const start = useStartClubNight();
+  const data = useData(all => all);
+  const peers = rowsWhere(data.peers, (_, id) => club.memberIds.includes(id));
+  const params = { clubId: club.id };
+  return (
+    <Page>
+      <RowCard>
+        <PressRow
+          label="Welcome newcomers"
+          detail="A club night with a phrase"
+          onPress={() => navigation.navigate('ClubPhrase', params)}
+        />
+        <PressRow
+          label="See who is here first"
+          detail="To leave someone out tonight"
+          onPress={() => start(club, { waitFirst: true })}
+        />
+        <PressRow
+          label="Send as a file"
+          detail="For members who are away"
+          onPress={() =>
+            navigation.navigate('SendFile', { peerIds: club.memberIds })
+          }
+        />
+      </RowCard>
+      <RowSection
+        title="By taste match"
+        rows={everyoneMet({ ...data, peers }, 'match').map(member => (
+          <Person key={member.peer.peerId} {...member} />
+        ))}
+      />
+      <RowCard danger>
+        <ConfirmedRow
+          label="Delete this club"
+          icon={Trash}
+          danger
+          question="Its members, their ratings and your meetings stay."
+          answer="Delete"
+          onConfirm={async () =>
+            (await people.deleteClub(club)) && navigation.goBack()
+          }
+        />
+      </RowCard>
+    </Page>
+  );
+}

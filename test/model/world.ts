@@ -14,6 +14,8 @@ class Owner {
   files = [];
   /** By film: the last step that added or corrected its movie. */
   savedAt = {};
+  /** Each `{ reader, text }` that this owner has sealed, oldest first. */
+  sealed = [];
   /** Every `[film, film]` that the owner has called one movie. */
   calledSame = [];
   /** By the other's name: each `{ film, stars }` that was shared when they met. */

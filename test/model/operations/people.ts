@@ -1,6 +1,15 @@
 import assert from 'node:assert';
+import { PAYLOAD_LIMITS } from '../../../src/exchange/payload';
+import { importSealed, sealFor } from '../../support/sealedFile';
 import { swap } from '../../support/swap';
 import { checkDelivered, sharedBy } from '../invariants';
+
+function holdsEverything(holder, sender, count) {
+  checkDelivered(sender, holder, count);
+  const delivered = (sender.delivered[holder.name] ??= {});
+  const sentAt = sender.expected.step;
+  sharedBy(sender).forEach(one => (delivered[one.film] = { ...one, sentAt }));
+}
 
 /** Runs an exchange, and checks each direction that its receiver calls done. */
 async function meet(caller, callee, count) {
@@ -28,13 +37,31 @@ async function meet(caller, callee, count) {
         'a peer has another id for a film',
         holder.data.peerMovieAliases.size > 0,
       );
-      checkDelivered(sender, holder, count);
-      const delivered = (sender.delivered[holder.name] ??= {});
-      const sentAt = sender.expected.step;
-      shared.forEach(one => (delivered[one.film] = { ...one, sentAt }));
+      count('ratings wait for another exchange', !!sessions[at].remainingCount);
+      if (!sessions[at].remainingCount) {
+        holdsEverything(holder, sender, count);
+      }
     }
   });
   return sessions;
+}
+
+const bothEndDone = sessions =>
+  sessions.forEach(({ state, error }) =>
+    assert(state === 'done', `The exchange ended with "${error}".`),
+  );
+
+/** A file may be refused only for one of `reasons`, and then changes nothing. */
+async function isTaken(reader, text, reasons, count) {
+  const before = reader.data;
+  const { name, problem } = await importSealed(reader.phone, text);
+  reader.phone.imports.reset();
+  count('a sealed file is refused', !!problem);
+  assert(
+    !problem || (reasons.test(problem) && reader.data === before),
+    `${reader.name} is told "${problem}"`,
+  );
+  return name === 'received';
 }
 
 const chooseOther = pick => ({ other: pick.other() });
@@ -56,10 +83,7 @@ export const peopleOperations = {
         return;
       }
       const sessions = await meet(owner, owners[other], count);
-      return () =>
-        sessions.forEach(({ state, error }) =>
-          assert(state === 'done', `The exchange ended with "${error}".`),
-        );
+      return () => bothEndDone(sessions);
     },
   },
 
@@ -73,6 +97,60 @@ export const peopleOperations = {
       await meet(owner, owners[other], count);
       faults.payload = null;
       return () => {};
+    },
+  },
+
+  partialExchange: {
+    weight: 3,
+    choose: pick => ({
+      other: pick.other(),
+      isAfresh: pick.one([true, false]),
+    }),
+    says: ({ other, isAfresh }) =>
+      `exchanges one rating with ${other}${isAfresh ? ', who has just cleared collected data' : ''}`,
+    async run(owner, { other, isAfresh }, { owners, count }) {
+      await (isAfresh && owners[other].phone.profile.clearCollected());
+      const { ratings } = PAYLOAD_LIMITS;
+      PAYLOAD_LIMITS.ratings = 1;
+      const sessions = await meet(owner, owners[other], count).finally(
+        () => (PAYLOAD_LIMITS.ratings = ratings),
+      );
+      return () => bothEndDone(sessions);
+    },
+  },
+
+  sealFile: {
+    weight: 2,
+    choose: pick => ({
+      other: pick.other(),
+      isOpenedNow: pick.one([true, false]),
+    }),
+    says: ({ other, isOpenedNow }) =>
+      `seals a file for ${other}${isOpenedNow ? ', who imports it' : ''}`,
+    async run(owner, { other, isOpenedNow }, { owners, count }) {
+      const reader = owners[other];
+      if (owner.data.peers.has(reader.data.profile.peerId)) {
+        const text = await sealFor(owner.phone, [reader.phone]);
+        owner.offered[other].push(...sharedBy(owner));
+        owner.sealed.push({ reader, text });
+        if (isOpenedNow && (await isTaken(reader, text, /older/, count))) {
+          holdsEverything(reader, owner, count);
+        }
+        return () => {};
+      }
+    },
+  },
+
+  openSealedFile: {
+    weight: 2,
+    choose: pick => ({ back: pick.one([1, 1, 2]) }),
+    says: ({ back }) => `has sealed file ${back} from the last imported`,
+    async run(owner, { back }, { count }) {
+      const { reader, text } = owner.sealed.at(-back) ?? {};
+      if (text) {
+        await isTaken(reader, text, /older|file before|someone else/, count);
+        return () => {};
+      }
     },
   },
 

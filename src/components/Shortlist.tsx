@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { palette, space } from '../theme';
 import { Section } from './Card';
+import { RowSection } from './RowSection';
 import { useFirstFew } from './useFirstFew';
 
 /** A section of a page that holds the first few of some rows, edge to edge. */
@@ -22,19 +21,8 @@ export function Shortlist<Item>({
   return items.length === 0 ? (
     !!whenEmpty && <Section title={title} note={whenEmpty} />
   ) : (
-    <Section title={title}>
-      <View role="group" aria-label={title} style={styles.edgeToEdge}>
-        {shown.map(renderItem)}
-      </View>
+    <RowSection title={title} rows={shown.map(renderItem)}>
       {more}
-    </Section>
+    </RowSection>
   );
 }
-
-const styles = StyleSheet.create({
-  edgeToEdge: {
-    marginHorizontal: -space.l,
-    borderTopWidth: 1,
-    borderColor: palette.line,
-  },
-});

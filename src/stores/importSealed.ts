@@ -7,12 +7,14 @@ import type { Watch } from './job';
 
 /** Taking someone's sealed file as an exchange. */
 export function createSealedImport(
-  { ports: { clock }, data, movies }: Core,
+  { ports: { clock }, data, identity, movies }: Core,
   { from, save }: ImportFlow,
 ) {
   return {
     async open(json: Record<string, unknown>, watch: Watch): Promise<Step> {
-      await data.opened();
+      if (!(await identity.requireKey())) {
+        return { name: 'start' };
+      }
       const file = await runInSlices(
         openRatings(json, data.get().identity),
         watch('Unsealing…'),

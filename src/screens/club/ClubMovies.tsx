@@ -3,13 +3,13 @@ import { AppText } from '../../components/AppText';
 import { RowCard, Section } from '../../components/Card';
 import { PressRow } from '../../components/CardRows';
 import { MovieRow } from '../../components/ListRow';
+import { RowSection } from '../../components/RowSection';
 import { runInSlices } from '../../lib/task';
 import { dotted } from '../../lib/text';
 import type { Club } from '../../model/people';
 import { useAppNavigation } from '../../navigation/routes';
 import { clubTaste, meanOf, type ClubOpinion } from '../../people/clubTaste';
 import { useData, useFoyer, useJob, useResolver } from '../../stores/hooks';
-import { RowSection } from '../common/RowSection';
 import { Page } from '../common/Screen';
 
 const mean = (opinion: ClubOpinion) => `Average ${meanOf(opinion).toFixed(1)}`;

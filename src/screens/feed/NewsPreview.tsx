@@ -1,9 +1,9 @@
 import { range, sumBy } from 'es-toolkit/math';
 import { Button } from '../../components/Button';
+import { RowSection } from '../../components/RowSection';
 import { formatCount } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { nameOf } from '../../people/alias';
-import { RowSection } from '../common/RowSection';
 import { useMeetings } from '../common/useMeetings';
 import { OpinionRow } from '../people/OpinionRow';
 import { useNews } from './useNews';

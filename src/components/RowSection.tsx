@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Section } from '../../components/Card';
-import { palette, space } from '../../theme';
+import { palette, space } from '../theme';
+import { Section } from './Card';
 
-/** A few list rows that run edge to edge on a `Page`. With none, it is left out. */
+/** A few list rows that run edge to edge on a page. With none, it is left out. */
 export function RowSection({
   title,
   rows,

@@ -120,7 +120,8 @@ export const peopleOperations = {
   },
 
   sealFile: {
-    weight: 2,
+    weight: 3,
+    needsSpace: true,
     choose: pick => ({
       other: pick.other(),
       isOpenedNow: pick.one([true, false]),
@@ -129,24 +130,25 @@ export const peopleOperations = {
       `seals a file for ${other}${isOpenedNow ? ', who imports it' : ''}`,
     async run(owner, { other, isOpenedNow }, { owners, count }) {
       const reader = owners[other];
-      if (owner.data.peers.has(reader.data.profile.peerId)) {
-        const text = await sealFor(owner.phone, [reader.phone]);
-        owner.offered[other].push(...sharedBy(owner));
-        owner.sealed.push({ reader, text });
-        if (isOpenedNow && (await isTaken(reader, text, /older/, count))) {
-          holdsEverything(reader, owner, count);
-        }
-        return () => {};
+      if (!owner.data.peers.has(reader.data.profile.peerId)) {
+        await meet(owner, reader, count);
       }
+      const text = await sealFor(owner.phone, [reader.phone]);
+      owner.offered[other].push(...sharedBy(owner));
+      owner.sealed.push({ reader, text });
+      if (isOpenedNow && (await isTaken(reader, text, /older/, count))) {
+        holdsEverything(reader, owner, count);
+      }
+      return () => {};
     },
   },
 
   openSealedFile: {
-    weight: 2,
-    choose: pick => ({ back: pick.one([1, 1, 2]) }),
-    says: ({ back }) => `has sealed file ${back} from the last imported`,
-    async run(owner, { back }, { count }) {
-      const { reader, text } = owner.sealed.at(-back) ?? {};
+    weight: 3,
+    choose: pick => ({ at: pick.one([0, -1]) }),
+    says: ({ at }) => `has the ${at ? 'last' : 'first'} sealed file imported`,
+    async run(owner, { at }, { count }) {
+      const { reader, text } = owner.sealed.at(at) ?? {};
       if (text) {
         await isTaken(reader, text, /older|file before|someone else/, count);
         return () => {};

@@ -72,7 +72,9 @@ test('four phones hold a first evening with a phrase, and the next with one tap'
   await button(ana, 'Film club, You and 3 others').click();
   await expect(button(ana, /^The Matrix.*1.0 to 5.0/)).toBeVisible();
   await button(ana, /^Watch together/).click();
-  await expect(ana.getByRole('checkbox', { checked: true })).toHaveCount(3);
+  await expect(
+    ana.getByRole('checkbox', { name: /^(Bo|Cy|Di)$/, checked: true }),
+  ).toHaveCount(3);
 });
 
 test('a sealed file reaches someone who is away, under their nickname, and only once', async ({

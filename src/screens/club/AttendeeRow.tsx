@@ -57,7 +57,7 @@ function dotFor({
         tone: 'quiet',
       };
     case 'away':
-      return { word: 'Not here', tone: 'quiet' };
+      return { word: 'Has not joined', tone: 'quiet' };
     case 'here': {
       const outcome = encounter?.outcome;
       return !outcome ||

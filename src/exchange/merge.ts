@@ -161,11 +161,11 @@ function* upsert(
       return;
     }
     const previous = before.get(movieId);
+    // The same stars with a later time are no news.
+    const isNews = previous?.stars !== stars;
     const rating = {
-      // The same stars with a later time are no news.
-      ...(previous?.stars === stars
-        ? previous
-        : { receivedSessionId: session.id, previousStars: previous?.stars }),
+      receivedSessionId: isNews ? session.id : previous.receivedSessionId,
+      previousStars: isNews ? previous?.stars : previous.previousStars,
       stars,
       peerUpdatedAt: isUnsound ? now - CLOCK_SKEW_MS : updatedAt,
     };

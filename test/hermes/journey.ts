@@ -20,9 +20,9 @@ export default async function journey() {
   const [ana, ben] = [await start('Ana 🎬'), await start('Ben')];
 
   const [matrix] = await source.search('matirx');
-  const famous = (await source.all()).filter(
-    movie => (movie.popularity ?? 0) >= 8 && movie.year < 1990,
-  );
+  const famous = (await source.all())
+    .filter(movie => movie.year < 1990)
+    .sort((a, b) => (b.popularity ?? 0) - (a.popularity ?? 0));
   await ana.library.rate(matrix, 5, false);
   for (const [at, movie] of famous.slice(0, 50).entries()) {
     await ben.library.rate(movie, 3 + (at % 5) / 2);

@@ -26,9 +26,15 @@ export function* joinOwnMovies(
   const uncatalogued = ({ movies }: OwnData) =>
     listOf(movies).filter(({ id }) => !catalogue.has(id));
 
+  // A newer catalogue may have dropped an alias's target. An empty one has not loaded yet.
+  const mayExist = (id: string) =>
+    catalogue.size === 0 || catalogue.has(id) || data.movies.has(id);
   const movieAliases = rowsWhere(
     data.movieAliases,
-    ({ id, movieId }) => !catalogue.has(id) && !data.movieAliases.has(movieId),
+    ({ id, movieId }) =>
+      !catalogue.has(id) &&
+      !data.movieAliases.has(movieId) &&
+      mayExist(movieId),
   );
   const known = createResolver(catalogue, {
     movies: data.movies,

@@ -16,40 +16,56 @@ export interface Receipt {
 const idIn = ({ movieAliases }: Pick<OwnData, 'movieAliases'>, id: string) =>
   movieAliases.get(id)?.movieId ?? id;
 
+const ratingIn = (state: OwnData, id: string) =>
+  state.ratings.get(idIn(state, id));
+
 const starsOf = (rating?: MyRating) =>
   rating && `${rating.stars} ${whenGiven(rating)}`;
+
+const sameStarsIn = (a: OwnData, b: OwnData) => (id: string) =>
+  starsOf(ratingIn(a, id)) === starsOf(ratingIn(b, id));
+
+const ratedBy = ({ before, after }: Receipt) =>
+  changedKeys(before.ratings, after.ratings).filter(
+    id =>
+      before.ratings.get(id)?.updatedAt !== after.ratings.get(id)?.updatedAt,
+  );
+
+/**
+ * Half of a correction, join or deletion cannot be taken back without loss. So
+ * it stands once its stars have changed again, or its old name is in use.
+ */
+export function isPastUndoing(data: OwnData, receipt: Receipt) {
+  const { before, after } = receipt;
+  const savedSince = changedKeys(after.movies, data.movies).flatMap(
+    id => data.movies.get(id) ?? [],
+  );
+  return changedKeys(before.movies, after.movies)
+    .filter(id => !after.movies.has(id))
+    .some(
+      id =>
+        !ratedBy(receipt).every(sameStarsIn(data, after)) ||
+        idIn(data, id) !== idIn(after, id) ||
+        savedSince.map(nameOf).includes(nameOf(before.movies.get(id)!)),
+    );
+}
 
 /** Takes a change back, and leaves alone whatever the owner has done since. */
 export function* undo(
   data: OwnData,
-  { before, after }: Receipt,
+  receipt: Receipt,
   now: number,
 ): Task<Partial<OwnData>> {
-  const ratingIn = (state: OwnData, id: string) =>
-    state.ratings.get(idIn(state, id));
-  const hasSameStars = (id: string) =>
-    starsOf(ratingIn(data, id)) === starsOf(ratingIn(after, id));
-
-  const rated = changedKeys(before.ratings, after.ratings).filter(
-    id =>
-      before.ratings.get(id)?.updatedAt !== after.ratings.get(id)?.updatedAt,
-  );
-  // A correction or a deletion goes back whole, and only while its old name is free.
-  const freedNames = changedKeys(before.movies, after.movies)
-    .filter(id => !after.movies.has(idIn(after, id)))
-    .map(id => nameOf(before.movies.get(id)!));
-  const isNameTaken = () =>
-    changedKeys(after.movies, data.movies)
-      .flatMap(id => data.movies.get(id) ?? [])
-      .some(movie => freedNames.includes(nameOf(movie)));
-  if (freedNames.length > 0 && (!rated.every(hasSameStars) || isNameTaken())) {
-    return {};
-  }
+  const { before, after } = receipt;
+  const hasSameStars = sameStarsIn(data, after);
 
   const aliases = draftOf(data.movieAliases);
   changedKeys(before.movieAliases, after.movieAliases)
     .filter(
-      id => hasSameStars(id) && data.movies.has(id) === after.movies.has(id),
+      id =>
+        hasSameStars(id) &&
+        idIn(data, id) === idIn(after, id) &&
+        data.movies.has(id) === after.movies.has(id),
     )
     .forEach(id => aliases.put(id, before.movieAliases.get(id)));
   const movieAliases = aliases.rows();
@@ -97,7 +113,7 @@ export function* undo(
   yield;
 
   const edits = yield* mapInSteps(
-    rated.filter(hasSameStars),
+    ratedBy(receipt).filter(hasSameStars),
     (id): RatingEdit => {
       const was = before.ratings.get(id);
       const added = after.ratings.get(id);

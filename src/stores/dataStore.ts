@@ -2,7 +2,7 @@ import { pickBy } from 'es-toolkit/object';
 import type { Data, OwnData } from '../model/data';
 import type { Rows } from '../lib/rows';
 import { runInSlices } from '../lib/task';
-import { undo, type Receipt } from '../library/undo';
+import { isPastUndoing, undo, type Receipt } from '../library/undo';
 import type { Movie } from '../model/movie';
 import type { Ports } from '../ports';
 import { COLLECTED } from '../storage/collections';
@@ -48,7 +48,11 @@ export function createDataStore(ports: Ports, notices: NoticeStore) {
   const changeAll = (edit: Edit<Data>) => opened().then(() => commit(edit));
 
   const takeBack = (receipt: Receipt) =>
-    changeAll(all => runInSlices(undo(all, receipt, clock.now())));
+    changeAll(all =>
+      isPastUndoing(all, receipt)
+        ? {}
+        : runInSlices(undo(all, receipt, clock.now())),
+    );
 
   return {
     ...stored,

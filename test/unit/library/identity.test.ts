@@ -1,5 +1,5 @@
 /** One film can go by several ids, and one id can come to mean another film. */
-import { films } from '../../stand-ins/movies';
+import { films, fixedSource } from '../../stand-ins/movies';
 import { startPhone } from '../../support/phone';
 import { anaAndBo, swap } from '../../support/swap';
 import {
@@ -106,6 +106,17 @@ test('a name that was joined to a deleted movie means itself again', async () =>
   expect([id, heldBy(ana, bo)]).toEqual(['cain-1986', { 'Cain 1986': 2 }]);
 });
 
+test('a name that was joined to an id which the catalogue drops means itself again', async () => {
+  const listed = { ...heat, id: 'heat-1995' };
+  const { ana, bo } = await anaAndBo({ source: fixedSource([listed]) });
+  const cain = await addAndRate(bo, facts('Cain', 1986), 2);
+  await swap(ana, bo);
+  await ana.search.joinMovies(cain, listed);
+  const later = await startPhone({ disk: ana.disk });
+  await later.library.rate(cain, 4);
+  expect([...later.data.get().ratings.keys()]).toEqual([cain.id]);
+});
+
 test("correcting the director to a namesake's asks whether they are one", async () => {
   const phone = await startPhone();
   const directedBy = director => facts('Heat', 1995, { director });
@@ -137,6 +148,17 @@ describe('a late Undo', () => {
       'Abel 1986': '2 shared',
       'Cain 1986': '5 shared',
     });
+  });
+
+  test('of a join leaves the stars of a movie corrected since', async () => {
+    const phone = await startPhone();
+    const cain = await addAndRate(phone, facts('Cain', 1986), 5);
+    const seth = await addAndRate(phone, facts('Seth', 1990), 3);
+    await phone.search.joinMovies(cain, seth);
+    const { undo } = phone.notice();
+    await phone.search.correctMovie(seth, facts('Cain', 1986));
+    await undo();
+    expect(libraryOf(phone)).toEqual({ 'Cain 1986': '3 shared' });
   });
 
   test('of a deletion does not rate a namesake', async () => {

@@ -127,9 +127,12 @@ export function checkDelivered(sender, holder, count) {
 
   for (const { film, stars, origins } of shared) {
     const [found, rivals] = [starsFor(film), rivalsOf(film)];
+    // A namesake's id depends on which was added first, and a join covers one id.
+    const mayBeTwice =
+      FILMS[film].namesakeOf ||
+      holder.calledSame.some(([from]) => from === film);
     assert(
-      // A namesake's id depends on which of the two was added first.
-      rivals.length > 0 || FILMS[film].namesakeOf
+      rivals.length > 0 || mayBeTwice
         ? [{ stars }, ...rivals].some(one => found.includes(one.stars))
         : isEqual(found, [stars]),
       `${sender.name} shares ${stars} stars for ${film}, but ${holder.name} holds ${found.join(' and ') || 'none'}.`,

@@ -31,11 +31,17 @@ export function fold(text: string): string {
     : plain.replace(/[^a-z0-9]/g, '');
 }
 
+const NEEDS_CLEANING = /[^ -~]| {2}/;
+
 /**
  * Makes text from a peer, a file or a keyboard safe to show on one line: no
  * control or direction-override characters, and single spaces.
  */
 export function cleanText(text: string): string {
+  // Nearly all text is plain ASCII, and these replacements are slow on Hermes.
+  if (!NEEDS_CLEANING.test(text)) {
+    return text.trim();
+  }
   return text
     .replace(/[\t\n\r]/g, ' ')
     .replace(/[\p{Cc}\p{Cs}\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu, '')

@@ -21,19 +21,19 @@ export const isSeenMark = ({
   note,
 }: Pick<Viewing, 'watchedOn' | 'note'>) => watchedOn === null && note === '';
 
-/** Lower is later, and a viewing with no day comes last. */
-const lateness = ({ watchedOn }: Viewing) =>
+/** A viewing with no day comes last. */
+const latestFirstRank = ({ watchedOn }: Viewing) =>
   watchedOn ? -Number(watchedOn.replace(/-/g, '')) : 0;
 
 export const diaryOrders = {
-  recent: { label: 'Recently watched', rank: lateness },
+  recent: { label: 'Recently watched', rank: latestFirstRank },
 } satisfies Record<string, Order<Viewing>>;
 
 /** Latest first. */
 export const viewingsOf = (diary: Rows<Viewing>, movieId: string) =>
   listOf(diary)
     .filter(viewing => viewing.movieId === movieId)
-    .sort((a, b) => lateness(a) - lateness(b));
+    .sort((a, b) => latestFirstRank(a) - latestFirstRank(b));
 
 export const viewingsByMovie = (diary: Rows<Viewing>) =>
   groupInSteps(listOf(diary), ({ movieId }) => [movieId]);
@@ -54,7 +54,7 @@ export function seenButUnrated(
     const other = latest.get(viewing.movieId);
     if (
       !ratings.has(viewing.movieId) &&
-      (!other || lateness(viewing) < lateness(other))
+      (!other || latestFirstRank(viewing) < latestFirstRank(other))
     ) {
       latest.set(viewing.movieId, viewing);
     }

@@ -81,7 +81,7 @@ function sorted<Row extends Listed>(
     return { row, movie, rank: order.rank(row, movie) };
   }
 
-  function mended(last: Sorted<Row>) {
+  function updatedFrom(last: Sorted<Row>) {
     const keys = changedKeys(last.rows, rows);
     const movieIds = changedMovies(last.movies, movies);
     if (keys.length + movieIds.length > FEW) {
@@ -110,7 +110,7 @@ function sorted<Row extends Listed>(
 
   const last = lastSorted.get(order) as Sorted<Row> | undefined;
   const entries =
-    (last && mended(last)) || listOf(rows).map(entryOf).sort(compare);
+    (last && updatedFrom(last)) || listOf(rows).map(entryOf).sort(compare);
   lastSorted.set(order, { rows, movies, entries });
   return entries;
 }

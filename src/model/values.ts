@@ -14,6 +14,9 @@ export const moment = z.union([instant, day]);
 
 export const STAR_STEPS = [0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 4.5, 5];
 export const starsSchema = z.literal(STAR_STEPS);
+/** Fewer stars than this speak against a movie. */
+export const PASS_STARS = 3;
+export const LOVED_STARS = 4;
 
 export interface Spot {
   lat: number;

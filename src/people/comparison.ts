@@ -1,7 +1,7 @@
 import { countBy } from 'es-toolkit/array';
 import { seenMovies } from '../library/diary';
 import type { Data } from '../model/data';
-import { STAR_STEPS } from '../model/values';
+import { LOVED_STARS, STAR_STEPS } from '../model/values';
 import { pairUp, type Pair, type StarsByMovie } from './tasteMatch';
 
 /** A movie that a peer rated, with the owner's stars if there are any. */
@@ -14,8 +14,7 @@ export interface Tally {
   movies: number;
 }
 
-const LOVED = 4;
-const A_QUARREL = 1.5;
+const DISAGREEMENT_STARS = 1.5;
 
 const gap = ({ mine, theirs }: Pair) => Math.abs(mine - theirs);
 
@@ -47,7 +46,7 @@ export function compareTastes(
   const known = [ratings, hidden, seenMovies(diary)];
   const unseen: Opinions[] = [];
   theirs.forEach(({ stars }, movieId) => {
-    if (stars >= LOVED && !known.some(list => list.has(movieId))) {
+    if (stars >= LOVED_STARS && !known.some(list => list.has(movieId))) {
       unseen.push({ movieId, theirs: stars });
     }
   });
@@ -55,11 +54,11 @@ export function compareTastes(
   return {
     tallies: tally(pairs),
     favourites: ranked(
-      pairs.filter(pair => Math.min(pair.mine, pair.theirs) >= LOVED),
+      pairs.filter(pair => Math.min(pair.mine, pair.theirs) >= LOVED_STARS),
       pair => pair.mine + pair.theirs,
     ),
     disagreements: ranked(
-      pairs.filter(pair => gap(pair) >= A_QUARREL),
+      pairs.filter(pair => gap(pair) >= DISAGREEMENT_STARS),
       gap,
     ),
     unseen: ranked(unseen, row => row.theirs),

@@ -19,7 +19,7 @@ export type TasteMatch = { inCommon: number } & (
 );
 
 export const FEWEST_IN_COMMON = 5;
-const DOUBT = 3;
+const SHRINKAGE = 3;
 
 export function pairUp(mine: StarsByMovie, theirs: StarsByMovie): Pair[] {
   const pairs: Pair[] = [];
@@ -56,7 +56,7 @@ function score(pairs: Pair[]): TasteMatch {
   if (Number.isNaN(r)) {
     return { kind: 'flat', inCommon };
   }
-  const percent = Math.round(50 + (50 * r * inCommon) / (inCommon + DOUBT));
+  const percent = Math.round(50 + (50 * r * inCommon) / (inCommon + SHRINKAGE));
   return { kind: 'scored', inCommon, percent };
 }
 

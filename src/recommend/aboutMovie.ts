@@ -1,10 +1,10 @@
 /** What a movie's page and the watchlist ask of the recommender. */
 import type { Task } from '../lib/task';
 import type { Movie } from '../model/movie';
+import { PASS_STARS } from '../model/values';
 import { exclusionsOf, formatOf } from './candidates';
 import { distanceFrom } from './features/labels';
 import { topItems } from './features/passes';
-import { PASS_STARS } from './features/raters';
 import { trainsetOf } from './features/trainset';
 import type { Sources } from './inputs';
 import { MIN_RATINGS } from './needs';

@@ -5,7 +5,7 @@ import { copyToKeyStore } from '../storage/secretKey';
 import type { DataStore } from './dataStore';
 import type { DataState } from './storedData';
 
-export type KeyProblem = 'locked' | 'missing';
+type KeyProblem = 'locked' | 'missing';
 
 const isOpen = ({ collectedReady, trouble }: DataState) =>
   collectedReady && !trouble;

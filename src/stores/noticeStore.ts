@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-export interface Notice {
+interface Notice {
   text: string;
   /** An error stays until it is closed. */
   isError?: boolean;

@@ -18,7 +18,7 @@ const DEBOUNCE_MS = 400;
 const SLOW_SOURCE_MS = 5000;
 
 /** Unless the source has answered, only saved movies are shown. */
-export type SourceState = 'answered' | 'slow' | 'unreachable';
+type SourceState = 'answered' | 'slow' | 'unreachable';
 
 interface SearchState {
   typed: string;

@@ -12,8 +12,8 @@ import {
   readDay,
 } from './cells/days';
 import { isGarbled, readMovie } from './cells/movieFacts';
-import { readNote } from './cells/notes';
 import { readScore, scaleOfValues, SCALES, toStars } from './cells/stars';
+import { readNote } from './cells/text';
 import { kindOf, readGenres } from './cells/vocabulary';
 import type { FileRow, ImportFile, RawFile, RawRow } from './fileRow';
 import { answerTo, type Answers, type Setting } from './question';

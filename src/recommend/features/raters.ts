@@ -1,5 +1,6 @@
 import { clamp } from 'es-toolkit/math';
 import type { Task } from '../../lib/task';
+import { LOVED_STARS, PASS_STARS } from '../../model/values';
 import type { StarsByMovie } from '../../people/tasteMatch';
 import type { Items } from './items';
 
@@ -13,10 +14,6 @@ export interface Rater<Id = string | null> {
 }
 
 export type PeerRater = Rater<string>;
-
-/** Fewer stars than this speak against a movie. */
-export const PASS_STARS = 3;
-export const LOVED_STARS = 4;
 
 /** From these stars up, that person liked a movie. */
 export const likedFrom = ({ mean }: Rater) =>

@@ -16,7 +16,7 @@ export interface Prediction {
   neighbourIds?: readonly string[];
 }
 
-const remembering = memoizeWeak((predictor: Predictor) =>
+const memoized = memoizeWeak((predictor: Predictor) =>
   memoizeWeakTask((person: Rater, trainset: Trainset) =>
     predictor(trainset, person),
   ),
@@ -27,4 +27,4 @@ export const fit = (
   predictor: Predictor,
   trainset: Trainset,
   person = trainset.owner,
-) => remembering(predictor)(person, trainset);
+) => memoized(predictor)(person, trainset);

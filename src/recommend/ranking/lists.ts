@@ -1,13 +1,13 @@
 /** Each kind of list, as items in the order shown. */
 import { partition } from 'es-toolkit/array';
 import type { Task } from '../../lib/task';
+import { LOVED_STARS, PASS_STARS } from '../../model/values';
 import {
   topItems,
   type ByItem,
   type ItemTest,
   type Scored,
 } from '../features/passes';
-import { LOVED_STARS, PASS_STARS } from '../features/raters';
 import { peerAverage, type Trainset } from '../features/trainset';
 import type { Prediction } from '../predictors/predictor';
 import { diversify } from './diversify';

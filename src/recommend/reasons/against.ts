@@ -1,6 +1,6 @@
 import { eachInSteps, type Task } from '../../lib/task';
+import { PASS_STARS } from '../../model/values';
 import { distanceFrom } from '../features/labels';
-import { PASS_STARS } from '../features/raters';
 import type { Trainset } from '../features/trainset';
 import { MAX_DISTANCE } from './likeness';
 import type { RatedMovie, Reason } from './reason';

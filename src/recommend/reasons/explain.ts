@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { Task } from '../../lib/task';
-import { LOVED_STARS } from '../features/raters';
+import { LOVED_STARS } from '../../model/values';
 import type { Trainset } from '../features/trainset';
 import type { Sources } from '../inputs';
 import { reasonsFromFavourites } from './fromFavourites';

@@ -1,7 +1,8 @@
 import { maxBy } from 'es-toolkit/array';
 import type { Task } from '../../lib/task';
+import { LOVED_STARS } from '../../model/values';
 import { topItems } from '../features/passes';
-import { LOVED_STARS, starsOf, type Rater } from '../features/raters';
+import { starsOf, type Rater } from '../features/raters';
 import type { Trainset } from '../features/trainset';
 import { describedAs, kindsOf, likenTo } from './likeness';
 import type { Reason } from './reason';

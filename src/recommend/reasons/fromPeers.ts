@@ -1,8 +1,8 @@
 import { nameOf } from '../../people/alias';
+import { LOVED_STARS, PASS_STARS } from '../../model/values';
 import { peerOpinions } from '../../people/peerOpinions';
 import { ratingsOf } from '../../people/ratingsOf';
 import { ratesAlike, tasteMatch } from '../../people/tasteMatch';
-import { LOVED_STARS, PASS_STARS } from '../features/raters';
 import type { Sources } from '../inputs';
 import type { Reason } from './reason';
 

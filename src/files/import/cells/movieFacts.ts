@@ -1,8 +1,8 @@
 import type { Movie } from '../../../model/movie';
-import { MOVIE_LIMITS, partialMovie } from '../../../movies/movie';
+import { isMovieYear, MOVIE_LIMITS, partialMovie } from '../../../movies/movie';
 import { deriveId, idAgreeingWithName } from '../../../movies/movieId';
 import type { RawRow } from '../fileRow';
-import { sendableText, sendableYear } from './sendable';
+import { sendableText } from './text';
 
 /** Spreadsheets group digits and add decimals: "1,999", "1999.0". */
 export const plainNumber = (cell: string) =>
@@ -10,10 +10,12 @@ export const plainNumber = (cell: string) =>
     ? cell.replace(/[.,]00?$/, '').replace(/(\d)[\s,.'’](?=\d{3}\b)/g, '$1')
     : cell;
 
-const readYear = (cell: string) =>
-  sendableYear(
-    Number(cell.length === 4 ? cell : /\b\d{4}\b/.exec(plainNumber(cell))),
+function readYear(cell: string) {
+  const year = Number(
+    cell.length === 4 ? cell : /\b\d{4}\b/.exec(plainNumber(cell)),
   );
+  return isMovieYear(year) ? year : null;
+}
 
 /** From an id, a link, or a number that has lost its `tt` and leading zeros. */
 function readImdbId(cell: string): string | null {

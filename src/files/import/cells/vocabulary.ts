@@ -2,7 +2,7 @@
 import { uniq } from 'es-toolkit/array';
 import { fold } from '../../../lib/text';
 import { GENRES } from '../../../movies/movie';
-import { sendableGenres } from './sendable';
+import { sendableGenres } from './text';
 
 /** The first that fits wins: "Video Game" is a game, and "Video" a movie. */
 const KINDS = [

@@ -1,5 +1,16 @@
-import { formatCount } from '../../../lib/text';
+/** Text from a file, made safe to show, to store and to send to a peer. */
+import { cleanText, formatCount } from '../../../lib/text';
 import { MAX_NOTE_CHARS } from '../../../model/library';
+import { MOVIE_LIMITS } from '../../../movies/movie';
+
+export const sendableText = (text: string, limit = MOVIE_LIMITS.titleChars) =>
+  text && cleanText(text.trim().slice(0, limit));
+
+export const sendableGenres = (genres: string[]) =>
+  genres
+    .map(genre => sendableText(genre, MOVIE_LIMITS.genreChars))
+    .filter(Boolean)
+    .slice(0, MOVIE_LIMITS.genres);
 
 /** Control characters other than tabs and line breaks, and direction overrides. */
 // eslint-disable-next-line no-control-regex

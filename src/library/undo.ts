@@ -2,7 +2,6 @@ import { isEqual } from 'es-toolkit/predicate';
 import { changedKeys, draftOf, type Rows } from '../lib/rows';
 import { mapInSteps, type Task } from '../lib/task';
 import type { OwnData } from '../model/data';
-import type { MyRating } from '../model/library';
 import { nameOf } from '../movies/movieId';
 import { editRatings, type RatingEdit } from './editRatings';
 import { whenGiven } from './ratingRules';
@@ -13,43 +12,6 @@ export interface Receipt {
   after: OwnData;
 }
 
-const idIn = ({ movieAliases }: Pick<OwnData, 'movieAliases'>, id: string) =>
-  movieAliases.get(id)?.movieId ?? id;
-
-const ratingIn = (state: OwnData, id: string) =>
-  state.ratings.get(idIn(state, id));
-
-const starsOf = (rating?: MyRating) =>
-  rating && `${rating.stars} ${whenGiven(rating)}`;
-
-const sameStarsIn = (a: OwnData, b: OwnData) => (id: string) =>
-  starsOf(ratingIn(a, id)) === starsOf(ratingIn(b, id));
-
-const ratedBy = ({ before, after }: Receipt) =>
-  changedKeys(before.ratings, after.ratings).filter(
-    id =>
-      before.ratings.get(id)?.updatedAt !== after.ratings.get(id)?.updatedAt,
-  );
-
-/**
- * Half of a correction, join or deletion cannot be taken back without loss. So
- * it stands once its stars have changed again, or its old name is in use.
- */
-export function isPastUndoing(data: OwnData, receipt: Receipt) {
-  const { before, after } = receipt;
-  const savedSince = changedKeys(after.movies, data.movies).flatMap(
-    id => data.movies.get(id) ?? [],
-  );
-  return changedKeys(before.movies, after.movies)
-    .filter(id => !after.movies.has(id))
-    .some(
-      id =>
-        !ratedBy(receipt).every(sameStarsIn(data, after)) ||
-        idIn(data, id) !== idIn(after, id) ||
-        savedSince.map(nameOf).includes(nameOf(before.movies.get(id)!)),
-    );
-}
-
 /** Takes a change back, and leaves alone whatever the owner has done since. */
 export function* undo(
   data: OwnData,
@@ -57,31 +19,58 @@ export function* undo(
   now: number,
 ): Task<Partial<OwnData>> {
   const { before, after } = receipt;
-  const hasSameStars = sameStarsIn(data, after);
+  const same = sameIn(data, after);
 
-  const aliases = draftOf(data.movieAliases);
-  changedKeys(before.movieAliases, after.movieAliases)
-    .filter(
-      id =>
-        hasSameStars(id) &&
-        idIn(data, id) === idIn(after, id) &&
-        data.movies.has(id) === after.movies.has(id),
-    )
-    .forEach(id => aliases.put(id, before.movieAliases.get(id)));
-  const movieAliases = aliases.rows();
-  const idNow = (id: string) => idIn({ movieAliases }, id);
+  const movieAliases = reverted(
+    state => state.movieAliases,
+    id => same.stars(id) && same.id(id) && same.presence(id),
+  ).rows();
+  // A movie that the change added goes by itself, once it is on no list.
+  const movies = reverted(
+    state => state.movies,
+    id => before.movies.has(id) && same.stars(id) && same.facts(id),
+  );
+  yield;
+  const edits = yield* mapInSteps(
+    ratedBy(receipt).filter(same.stars),
+    revertedRating,
+  );
+  return {
+    ...(yield* editRatings({ ...data, movies: movies.rows() }, edits, now)),
+    watchlist: revertedList(state => state.watchlist, idIn),
+    hidden: revertedList(state => state.hidden, idIn),
+    diary: revertedList(state => state.diary),
+    importMatches: revertedList(state => state.importMatches),
+    unanswered: reverted(state => state.unanswered).rows(),
+    movies: movies.rows(),
+    movieAliases,
+  };
 
-  const movies = draftOf(data.movies);
-  function bringBack<Row extends { movieId: string }>(row: Row): Row {
-    const movieId = idNow(row.movieId);
-    if (!movies.get(movieId)) {
-      movies.put(row.movieId, before.movies.get(row.movieId));
+  function reverted<Row>(
+    rowsIn: (state: OwnData) => Rows<Row>,
+    mayRevert = (_: string) => true,
+  ) {
+    const rows = draftOf(rowsIn(data));
+    changedKeys(rowsIn(before), rowsIn(after))
+      .filter(mayRevert)
+      .forEach(key => rows.put(key, rowsIn(before).get(key)));
+    return rows;
+  }
+
+  /** A rating that the change added leaves a tombstone only if it has a past of its own. */
+  function revertedRating(id: string): RatingEdit {
+    const was = before.ratings.get(id);
+    if (was) {
+      return broughtBack(was);
     }
-    return movieId === row.movieId ? row : { ...row, movieId };
+    const added = after.ratings.get(id);
+    const isAsGiven = data.ratings.get(id) === added && !added?.givenAt;
+    const movieId = idIn({ movieAliases }, id);
+    return { movieId, remove: isAsGiven ? 'undone' : 'deleted' };
   }
 
   /** `keyIn` follows a list's keys through joins, where they are movie ids. */
-  function reverted<Row extends { movieId: string }>(
+  function revertedList<Row extends { movieId: string }>(
     listIn: (state: OwnData) => Rows<Row>,
     keyIn: typeof idIn = (_, key) => key,
   ) {
@@ -95,45 +84,70 @@ export function* undo(
     keys.forEach(key => {
       const was = listIn(before).get(key);
       if (was) {
-        rows.set(keyIn({ movieAliases }, key), bringBack(was));
+        rows.set(keyIn({ movieAliases }, key), broughtBack(was));
       }
     });
     return rows.rows();
   }
 
-  // A movie that the change added goes by itself, once it is on no list.
-  changedKeys(before.movies, after.movies)
-    .filter(id => before.movies.has(id) && hasSameStars(id))
-    .filter(id => data.movies.get(id) === after.movies.get(id))
-    .forEach(id => movies.put(id, before.movies.get(id)));
-  const unanswered = draftOf(data.unanswered);
-  changedKeys(before.unanswered, after.unanswered).forEach(id =>
-    unanswered.put(id, before.unanswered.get(id)),
-  );
-  yield;
+  /** The row under its movie's present id. Its movie is saved again too. */
+  function broughtBack<Row extends { movieId: string }>(row: Row): Row {
+    const movieId = idIn({ movieAliases }, row.movieId);
+    if (!movies.get(movieId)) {
+      movies.put(row.movieId, before.movies.get(row.movieId));
+    }
+    return movieId === row.movieId ? row : { ...row, movieId };
+  }
+}
 
-  const edits = yield* mapInSteps(
-    ratedBy(receipt).filter(hasSameStars),
-    (id): RatingEdit => {
-      const was = before.ratings.get(id);
-      const added = after.ratings.get(id);
-      const isAsGiven = data.ratings.get(id) === added && !added?.givenAt;
-      return was
-        ? bringBack(was)
-        : { movieId: idNow(id), remove: isAsGiven ? 'undone' : 'deleted' };
-    },
+/**
+ * Half of a correction, join or deletion cannot be taken back without loss. So
+ * it stands once its stars have changed again, or its old name is in use.
+ */
+export function isPastUndoing(data: OwnData, receipt: Receipt) {
+  const { before, after } = receipt;
+  const same = sameIn(data, after);
+  const savedSince = changedKeys(after.movies, data.movies).flatMap(
+    id => data.movies.get(id) ?? [],
   );
+  const isNameInUse = (id: string) =>
+    savedSince.map(nameOf).includes(nameOf(before.movies.get(id)!));
+  const gone = changedKeys(before.movies, after.movies).filter(
+    id => !after.movies.has(id),
+  );
+  return (
+    gone.length > 0 &&
+    (!ratedBy(receipt).every(same.stars) ||
+      !gone.every(same.id) ||
+      gone.some(isNameInUse))
+  );
+}
+
+/** What of a movie is the same in two states. */
+function sameIn(a: OwnData, b: OwnData) {
+  const by = (read: (state: OwnData, id: string) => unknown) => (id: string) =>
+    read(a, id) === read(b, id);
   return {
-    ...(yield* editRatings({ ...data, movies: movies.rows() }, edits, now)),
-    watchlist: reverted(state => state.watchlist, idIn),
-    hidden: reverted(state => state.hidden, idIn),
-    diary: reverted(state => state.diary),
-    importMatches: reverted(state => state.importMatches),
-    unanswered: unanswered.rows(),
-    movies: movies.rows(),
-    movieAliases,
+    id: by(idIn),
+    stars: by(starsIn),
+    facts: by(({ movies }, id) => movies.get(id)),
+    presence: by(({ movies }, id) => movies.has(id)),
   };
 }
+
+const idIn = ({ movieAliases }: Pick<OwnData, 'movieAliases'>, id: string) =>
+  movieAliases.get(id)?.movieId ?? id;
+
+function starsIn(state: OwnData, id: string) {
+  const rating = state.ratings.get(idIn(state, id));
+  return rating && `${rating.stars} ${whenGiven(rating)}`;
+}
+
+const ratedBy = ({ before, after }: Receipt) =>
+  changedKeys(before.ratings, after.ratings).filter(
+    id =>
+      before.ratings.get(id)?.updatedAt !== after.ratings.get(id)?.updatedAt,
+  );
 
 /** A join may have given the row another movie id since. */
 const isSameRow = (a?: object, b?: object) =>

@@ -29,9 +29,9 @@ export const isFarAhead = (time: number, now: number) =>
   time > now + CLOCK_SKEW_MS;
 
 /** What one person may have stored here. `chars` counts their movies outside the catalogue. */
-export const PEER_LIMITS = { ratings: 50_000, chars: 2_000_000 };
+const PEER_LIMITS = { ratings: 50_000, chars: 2_000_000 };
 
-export interface Delivery extends Received {
+interface Delivery extends Received {
   peer: ProvedPeer;
   session: ExchangeSession;
   now: number;

@@ -45,8 +45,8 @@ export const sendBytes = (
   body: Uint8Array,
 ) => channel.send(concatBytes(Uint8Array.of(KINDS[kind]), body));
 
-/** It never rejects: the next `hear` tells better why the other end has gone. */
-export const say = <Of extends JsonKind>(
+/** It never rejects: the next `receiveJson` tells better why the other end has gone. */
+export const sendJson = <Of extends JsonKind>(
   channel: SecureChannel,
   kind: Of,
   body: Body<Of>,
@@ -61,7 +61,7 @@ export async function receiveBytes(channel: SecureChannel, kind: Kind) {
   return message[0] === KINDS[kind] ? body : fail('garbled');
 }
 
-export const hear = async <Of extends JsonKind>(
+export const receiveJson = async <Of extends JsonKind>(
   channel: SecureChannel,
   kind: Of,
 ) => parseBody(kind, await receiveBytes(channel, kind));

@@ -3,9 +3,9 @@ import type { MyRating } from '../model/library';
 import type { Movie } from '../model/movie';
 import { memoizeWeak } from '../lib/memoize';
 import { listOf, type Rows } from '../lib/rows';
-import { codePoints } from '../lib/text';
+import { cleanText, codePoints } from '../lib/text';
 import { isMovieYear, lostMovie, MOVIE_LIMITS } from '../movies/movie';
-import { PAYLOAD_LIMITS, tidy, type PayloadRow } from './payload';
+import { PAYLOAD_LIMITS, type PayloadRow } from './payload';
 
 export const isOutgoing = ({ shared, movieId }: MyRating) =>
   shared && canTravel(movieId);
@@ -52,7 +52,7 @@ export function outgoingRow(
 }
 
 function clip(text: string, limit: number) {
-  const clean = tidy(text);
+  const clean = cleanText(text);
   return clean.length <= limit
     ? clean
     : codePoints(clean).slice(0, limit).join('');

@@ -123,19 +123,15 @@ function readRow(value: unknown): ReceivedRating {
   const row = check(compiledRowSchema(), value);
   return {
     movie: {
-      id: tidy(row.movieId) || refuse(),
-      title: tidy(row.title) || refuse(),
+      id: cleanText(row.movieId) || refuse(),
+      title: cleanText(row.title) || refuse(),
       year: row.year,
-      genres: row.genres.map(tidy).filter(Boolean),
+      genres: row.genres.map(cleanText).filter(Boolean),
     },
     stars: row.stars,
     updatedAt: Date.parse(row.updatedAt),
   };
 }
-
-/** `cleanText`, skipped for the plain ASCII that nearly every row is made of. */
-export const tidy = (text: string) =>
-  /^[!-~]+(?: [!-~]+)*$/.test(text) ? text : cleanText(text);
 
 const check = <Value>(schema: z.ZodType<Value>, value: unknown) =>
   schema.safeParse(value).data ?? refuse();

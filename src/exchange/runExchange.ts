@@ -17,7 +17,7 @@ import {
   type Greeter,
   type Introduction,
 } from './hello';
-import { hear, receiveBytes, say, sendBytes } from './messages';
+import { receiveBytes, receiveJson, sendBytes, sendJson } from './messages';
 import type { Outcome } from './outcomes';
 import type { EncodedPayload } from './pack';
 import { unpack, type ProvedPeer, type Received } from './payload';
@@ -52,7 +52,7 @@ export async function runExchange(
   const watchdog = startWatchdog(() => wire.close('timedOut'));
 
   async function refuse(channel: SecureChannel, reason: Refusal) {
-    await say(channel, 'refusal', { reason });
+    await sendJson(channel, 'refusal', { reason });
     return fail(reason === 'declined' ? 'cancelled' : reason);
   }
 
@@ -62,15 +62,15 @@ export async function runExchange(
     const refusal = me.screen(isAutomatic);
     await (refusal
       ? refuse(channel, refusal)
-      : say(channel, 'hello', writeHello(channel, me)));
-    const hello = await hear(channel, 'hello');
+      : sendJson(channel, 'hello', writeHello(channel, me)));
+    const hello = await receiveJson(channel, 'hello');
     return runInSlices(readHello(hello, channel, me, [...me.peers.keys()]));
   }
 
   async function agree(channel: SecureChannel, peer: Introduction) {
     watchdog.feed();
     emit({ type: 'introduced', peer });
-    const theirs = hear(channel, 'accept');
+    const theirs = receiveJson(channel, 'accept');
     const verdict = await Promise.race([
       theirs.then(() => wire.broken),
       me.decide(peer),
@@ -80,7 +80,7 @@ export async function runExchange(
     }
     emit({ type: 'accepted' });
     const theirKey = me.peers.get(peer.peerId ?? '')?.publicKey;
-    await say(channel, 'accept', { hasYourKey: !!theirKey });
+    await sendJson(channel, 'accept', { hasYourKey: !!theirKey });
     return { theirKey, theyHaveOurs: (await theirs).hasYourKey };
   }
 
@@ -109,8 +109,8 @@ export async function runExchange(
   }
 
   async function transfer(channel: SecureChannel, peer: ProvedPeer) {
-    await say(channel, 'request', { cursor: await me.cursorOf(peer) });
-    const { cursor } = await hear(channel, 'request');
+    await sendJson(channel, 'request', { cursor: await me.cursorOf(peer) });
+    const { cursor } = await receiveJson(channel, 'request');
     const unsubscribe = wire.onProgress(progress => {
       watchdog.feed();
       emit({ type: 'progress', ...progress });
@@ -125,8 +125,8 @@ export async function runExchange(
 
   async function confirm(channel: SecureChannel) {
     watchdog.feed(RECEIPT_MS);
-    await say(channel, 'receipt', {});
-    await hear(channel, 'receipt');
+    await sendJson(channel, 'receipt', {});
+    await receiveJson(channel, 'receipt');
     emit({ type: 'confirmed' });
   }
 

@@ -5,8 +5,9 @@ import type { Data } from '../model/data';
 import type { ExchangeSession } from '../model/people';
 import { sessionsWith } from '../people/meetings';
 import type { FailureReason } from './channel/channelError';
-import { statusOf, type Encounter } from './encounter';
-import { FAILURES } from './outcomes';
+import type { Origin } from './channel/secureChannel';
+import { isProved, statusOf, type Encounter } from './encounter';
+import { FAILURES, type Outcome } from './outcomes';
 
 /** For each person, and for all strangers together. */
 export const MAX_FAILURES_KEPT = 20;
@@ -39,6 +40,24 @@ export function sessionOf(encounter: Encounter): ExchangeSession {
     state: statusOf(encounter),
     sentCount: outgoing && outgoing.state !== 'sending' ? outgoing.count : 0,
   };
+}
+
+/** The owner is told of these even if the call got no further. */
+const ALWAYS_SHOWN: Outcome[] = ['unknownVersion', 'sameIdentity'];
+
+/** A call that the owner never saw, and that risked no rating, leaves no trace. */
+export function isWorthStoring(
+  encounter: Encounter,
+  origin: Origin,
+  outcome: Outcome,
+) {
+  if (encounter.isAutomatic) {
+    return isProved(encounter);
+  }
+  return (
+    !!encounter.peer ||
+    (origin === 'owner' ? outcome !== 'busy' : ALWAYS_SHOWN.includes(outcome))
+  );
 }
 
 export const withSession = (

@@ -3,7 +3,13 @@ import { pick } from 'es-toolkit/object';
 import { scaleProgress, type Task } from '../lib/task';
 import { OPENING_BYTES, type PickedFile } from '../ports/Files';
 import { MAX_BACKUP_BYTES, MAX_BACKUP_VALUES } from './backup/format';
-import { isOwnFile, readOwnFile, type OwnFile } from './backup/readExport';
+import {
+  isOwnFile,
+  readDecrypted,
+  readOwnFile,
+  type OwnFile,
+} from './backup/readExport';
+import { unseal, type Sealed } from './backup/seal';
 import { FileError, quoted } from './fileError';
 import {
   chooseEntries,
@@ -87,6 +93,16 @@ export function* openFile(
     tellNamesakesApart(opened.file.rows),
   );
   return { kind: 'ratings', file: { ...opened.file, rows } };
+}
+
+export function* openBackup(sealed: Sealed, key: Uint8Array) {
+  const pieces = yield* scaleProgress(0, 0.6, unseal(sealed, key));
+  const json = yield* scaleProgress(
+    0.6,
+    0.8,
+    parseJsonInSteps(pieces.join(''), MAX_BACKUP_VALUES),
+  );
+  return yield* scaleProgress(0.8, 1, readDecrypted(json));
 }
 
 function* openText(

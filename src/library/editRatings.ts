@@ -6,7 +6,7 @@ import type { OwnData } from '../model/data';
 import { oldestFirst, type MyRating, type Tombstone } from '../model/library';
 import type { Profile } from '../model/owner';
 import { lostMovie } from '../movies/movie';
-import { isImdbId, nameOf } from '../movies/movieId';
+import { isImdbId, derivedIdOf } from '../movies/movieId';
 import {
   laterGiven,
   newVersion,
@@ -64,7 +64,7 @@ export function* editRatings(
       if (edit.remove === 'deleted') {
         tombstones.set(movieId, {
           movieId,
-          name: nameOf(movieAt(movieId)),
+          name: derivedIdOf(movieAt(movieId)),
           shared: old.shared,
           ...sharedAsAny(old.sharedAs),
         });

@@ -3,7 +3,7 @@ import type { Task } from '../lib/task';
 import type { OwnData } from '../model/data';
 import type { Movie } from '../model/movie';
 import { withFactsOf } from '../movies/movie';
-import { isImdbId, nameOf } from '../movies/movieId';
+import { isImdbId, derivedIdOf } from '../movies/movieId';
 import { editRatings } from './editRatings';
 
 export interface Move {
@@ -49,7 +49,7 @@ export function* moveMovies(
     if (keepsAlias) {
       aliases.set(id, { id, movieId: to.id });
     } else if (old && isImdbId(id)) {
-      aliases.delete(nameOf(old));
+      aliases.delete(derivedIdOf(old));
     }
   });
   const edits = Array.from(moves, ([movieId, { to }]) => ({

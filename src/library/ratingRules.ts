@@ -4,7 +4,7 @@ import { compareMoments } from '../lib/dates';
 import type { OwnData } from '../model/data';
 import type { MyRating, Tombstone } from '../model/library';
 import type { MovieName } from '../movies/movie';
-import { nameOf } from '../movies/movieId';
+import { derivedIdOf } from '../movies/movieId';
 
 /** What it leaves out stays as it is. */
 export interface Update extends Partial<Omit<MyRating, 'revision'>> {
@@ -48,7 +48,7 @@ export function wasPrivate({
   });
   return (movie: MovieName, formerIds: string[] = []) =>
     formerIds
-      .concat(movie.id, nameOf(movie))
+      .concat(movie.id, derivedIdOf(movie))
       .some(id => ratings.get(id)?.shared === false || privateNames().has(id));
 }
 

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { changedKeys, draftOf, type Rows } from '../lib/rows';
 import { mapInSteps, type Task } from '../lib/task';
 import type { OwnData } from '../model/data';
-import { nameOf } from '../movies/movieId';
+import { derivedIdOf } from '../movies/movieId';
 import { editRatings, type RatingEdit } from './editRatings';
 import { whenGiven } from './ratingRules';
 
@@ -111,7 +111,7 @@ export function isPastUndoing(data: OwnData, receipt: Receipt) {
     id => data.movies.get(id) ?? [],
   );
   const isNameInUse = (id: string) =>
-    savedSince.map(nameOf).includes(nameOf(before.movies.get(id)!));
+    savedSince.map(derivedIdOf).includes(derivedIdOf(before.movies.get(id)!));
   const gone = changedKeys(before.movies, after.movies).filter(
     id => !after.movies.has(id),
   );

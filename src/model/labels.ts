@@ -53,7 +53,7 @@ export const THEMES = [
   'holiday', 'buddy', 'kids', 'parody', 'songs', 'rebel', 'con', 'outsider',
 ] as const;
 
-export type Audience = (typeof AUDIENCES)[number];
+type Audience = (typeof AUDIENCES)[number];
 export type Mood = (typeof MOODS)[number];
 export type Theme = (typeof THEMES)[number];
 

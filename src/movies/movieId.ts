@@ -16,7 +16,7 @@ export function deriveId(title: string, year: number | null): string {
 }
 
 /** What namesakes have in common, whatever their ids. */
-export const nameOf = ({ title, year }: Omit<MovieName, 'id'>) =>
+export const derivedIdOf = ({ title, year }: Omit<MovieName, 'id'>) =>
   deriveId(title, year);
 
 /** For a movie that the owner says is not its namesake of the same year. */

@@ -2,11 +2,11 @@ import { listOf, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
 import { seenMovies } from '../library/diary';
 import type { Data } from '../model/data';
+import { LOVED_STARS } from '../model/values';
 import { ratingsOf } from './ratingsOf';
 
 const SHORTLIST = 5;
-const LOVED = 4;
-const A_SPLIT = 2;
+const DIVISIVE_STARS = 2;
 /** Imagined raters, who give 3 stars and never disagree, keep a few real ones off the top. */
 const SHRINKAGE = 2;
 
@@ -63,11 +63,11 @@ export function* clubTaste(
   return {
     members,
     favourites: top(
-      known.filter(one => meanOf(one) >= LOVED),
+      known.filter(one => meanOf(one) >= LOVED_STARS),
       fondness,
     ),
     divisive: top(
-      known.filter(one => one.highest - one.lowest >= A_SPLIT),
+      known.filter(one => one.highest - one.lowest >= DIVISIVE_STARS),
       variance,
     ),
     missed: top(byAll.length > 0 ? byAll : missed, ({ sum }) => sum),

@@ -3,6 +3,7 @@ import { maxBy } from 'es-toolkit/array';
 import type { Data } from '../model/data';
 import type { RecommendationRun } from '../model/runs';
 import { listOf, rowsWhere, withRow } from '../lib/rows';
+import { ratingsOf } from '../people/ratingsOf';
 import type { Request } from './recommend';
 
 const answers = (
@@ -20,8 +21,8 @@ export const latestRun = (
   );
 
 /** A list names people and their stars, so it must not outlive their ratings. */
-export const holdsPeersOf = ({ peerRatings }: Data, run: RecommendationRun) =>
-  run.peerIds.every(peerId => peerRatings.get(peerId)?.size);
+export const holdsPeersOf = (data: Data, run: RecommendationRun) =>
+  run.peerIds.every(peerId => ratingsOf(data, peerId).size > 0);
 
 export const keepRun = (data: Data, run: RecommendationRun): Partial<Data> =>
   holdsPeersOf(data, run)

@@ -26,7 +26,7 @@ import { tasteOf } from './ranking/taste';
 import { groupExplainer } from './reasons/forGroup';
 import { sentenceFor } from './reasons/reason';
 
-export interface Evening {
+export interface GroupPlan {
   /** The peers who are here, beside the owner. */
   guests: readonly string[];
   aim: 'leastHappy' | 'average';
@@ -51,7 +51,7 @@ const PICKS = 40;
 
 export function* watchTogether(
   sources: Sources,
-  { guests, aim, maxSeen, filter }: Evening,
+  { guests, aim, maxSeen, filter }: GroupPlan,
 ): Task<GroupPick[]> {
   const trainset = yield* trainsetOf(sources);
   const { movies } = trainset;
@@ -111,7 +111,7 @@ export function* watchTogether(
 /** What stays the same while the group changes its wishes. */
 const groupOf = memoizeWeakTask(function* (
   trainset: Trainset,
-  guestIds: Evening['guests'],
+  guestIds: GroupPlan['guests'],
 ) {
   const { owner, peers, movies, popularity } = trainset;
   const guests = peers.filter(({ peerId }) => guestIds.includes(peerId));

@@ -5,7 +5,7 @@ import type { Row, RowKind } from './collections';
 import type { StoredPage, StoredPart } from './layout';
 import { fillPage, FULL_PAGE_CHARS } from './page';
 
-export interface Rewrite {
+interface Rewrite {
   number: number;
   page: StoredPage;
   text: string;

@@ -1,22 +1,10 @@
-import { MAX_BACKUP_VALUES } from '../files/backup/format';
 import { deriveKey } from '../files/backup/passphrase';
-import { readDecrypted } from '../files/backup/readExport';
 import { restored } from '../files/backup/restore';
-import { keyFits, unseal, type Sealed } from '../files/backup/seal';
-import { parseJsonInSteps } from '../files/import/json';
+import { keyFits } from '../files/backup/seal';
+import { openBackup } from '../files/openFile';
 import { runInSlices, scaleProgress } from '../lib/task';
 import type { Core } from './core';
 import type { ImportFlow } from './importFlow';
-
-function* decrypt(sealed: Sealed, key: Uint8Array) {
-  const pieces = yield* scaleProgress(0, 0.6, unseal(sealed, key));
-  const json = yield* scaleProgress(
-    0.6,
-    0.8,
-    parseJsonInSteps(pieces.join(''), MAX_BACKUP_VALUES),
-  );
-  return yield* scaleProgress(0.8, 1, readDecrypted(json));
-}
 
 /** Unlocking and restoring Foyer's own files. */
 export function createRestore(
@@ -35,7 +23,7 @@ export function createRestore(
           return { name: 'locked', sealed, wrongPassphrase: true };
         }
         const snapshot = await runInSlices(
-          decrypt(sealed, key),
+          openBackup(sealed, key),
           watch('Decrypting…'),
         );
         return { name: 'restorable', snapshot };

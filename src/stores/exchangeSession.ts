@@ -11,7 +11,6 @@ import type { Wire } from '../exchange/channel/wire';
 import type { Evening } from '../exchange/club/evening';
 import type { Dialer } from '../exchange/dialer';
 import {
-  isProved,
   newEncounter,
   reduceEncounter,
   type Encounter,
@@ -20,14 +19,13 @@ import {
 import type { Introduction } from '../exchange/hello';
 import type { Outcome } from '../exchange/outcomes';
 import { runExchange, type Party, type Verdict } from '../exchange/runExchange';
+import { isWorthStoring } from '../exchange/session';
 import type { NearbyPhone } from '../ports/PeerLink';
 import type { Core } from './core';
 import { openRecord } from './exchangeRecord';
 
 /** The pause is random, so that phones which dial each other fall out of step. */
 const BUSY = { retries: 15, leastMs: 1000, mostMs: 3000 };
-
-const HINTED: Outcome[] = ['unknownVersion', 'sameIdentity'];
 
 /** What a club night has agreed to in advance. */
 export interface Invitation {
@@ -130,14 +128,6 @@ export function createSession(core: Core, dialer: Dialer, call: Call) {
     return closedFor ?? dial(retries - 1);
   }
 
-  /** A call that the owner never saw, and that risked no rating, leaves no trace. */
-  const isWorthStoring = (outcome: Outcome) =>
-    encounter.isAutomatic
-      ? isProved(encounter)
-      : !!encounter.peer ||
-        (outcome !== 'busy' &&
-          (origin === 'owner' || HINTED.includes(outcome)));
-
   function give(verdict: Verdict) {
     answer?.(verdict);
     answer = undefined;
@@ -163,7 +153,7 @@ export function createSession(core: Core, dialer: Dialer, call: Call) {
       const outcome = await (incoming
         ? runOver(incoming)
         : dial(origin === 'owner' ? BUSY.retries : 0));
-      if (isWorthStoring(outcome)) {
+      if (isWorthStoring(encounter, origin, outcome)) {
         await record.close(outcome);
       }
       dispatch({ type: 'ended', outcome });

@@ -7,7 +7,7 @@ import type { Movie } from '../model/movie';
 import { createMatcher } from '../movies/matcher/matcher';
 import { directorsAgree, partialMovie, titleAndYear } from '../movies/movie';
 import { idForNewMovie, type DraftFacts } from '../movies/movieDraft';
-import { isImdbId, nameOf } from '../movies/movieId';
+import { isImdbId, derivedIdOf } from '../movies/movieId';
 import type { Core } from './core';
 
 export type EditOutcome =
@@ -84,7 +84,7 @@ export function createMovieEdits({ ports, data, movies, notices }: Core) {
   /** Corrects the movie even if others have its new title and year. */
   async function correctApart(movie: Movie, facts: DraftFacts) {
     const id =
-      nameOf(facts) !== nameOf(movie) && !isImdbId(movie.id)
+      derivedIdOf(facts) !== derivedIdOf(movie) && !isImdbId(movie.id)
         ? await unusedId(facts, movie.id)
         : movie.id;
     const corrected = { ...partialMovie(movie), ...facts, id };
@@ -97,7 +97,7 @@ export function createMovieEdits({ ports, data, movies, notices }: Core) {
   ): Promise<EditOutcome> {
     const isNewRival = (other: Movie) =>
       other.id !== movie.id &&
-      (nameOf(facts) !== nameOf(movie) ||
+      (derivedIdOf(facts) !== derivedIdOf(movie) ||
         (directorsAgree(other, facts) && !directorsAgree(other, movie)));
     const namesakes = (await lookUp(facts)).movies.filter(isNewRival);
     return namesakes.length > 0

@@ -2,11 +2,11 @@ import { without, xor } from 'es-toolkit/array';
 import { createStore } from 'zustand/vanilla';
 import type { Movie } from '../model/movie';
 import { NO_FILTER } from '../movies/filter';
-import type { Evening } from '../recommend/together';
+import type { GroupPlan } from '../recommend/together';
 import { MAX_SHORTLIST, type Ballot } from '../recommend/vote';
 import type { Core } from './core';
 
-interface TogetherState extends Evening {
+interface TogetherState extends GroupPlan {
   vetoed: readonly string[];
   shortlist: readonly string[];
   /** The owner's, then each guest's in turn. */
@@ -32,7 +32,7 @@ export function createTogetherStore({ data, notices, lifetime }: Core) {
   const change = (fields: Partial<TogetherState>) =>
     state.setState({ ...fields, ballots: [] });
 
-  const plan = ({ guests, ...wishes }: Partial<Evening>) =>
+  const plan = ({ guests, ...wishes }: Partial<GroupPlan>) =>
     guests
       ? change({ ...wishes, guests: guests.filter(holdsRatingsOf) })
       : state.setState(wishes);

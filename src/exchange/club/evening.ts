@@ -1,4 +1,5 @@
 /** One club night on one phone: whom it accepts, and whom it calls next. */
+import { millisecondsInHour } from 'date-fns/constants';
 import { withRow, type Rows } from '../../lib/rows';
 import type { Club } from '../../model/people';
 import type { NearbyPhone } from '../../ports/PeerLink';
@@ -26,7 +27,7 @@ export interface Evening extends Terms {
   calls: Rows<Call>;
 }
 
-export interface Call {
+interface Call {
   latest: Encounter;
   /** The latest that got through, if any has. */
   answered?: Encounter;
@@ -51,7 +52,7 @@ const RETRY_MS: Partial<Record<Outcome, number>> = {
 const FIRST_BACK_OFF_MS = 8000;
 
 export const hasExpired = ({ startedAt }: Evening, now: number) =>
-  Math.abs(now - startedAt) >= EVENING_HOURS * 3_600_000;
+  Math.abs(now - startedAt) >= EVENING_HOURS * millisecondsInHour;
 
 /** Someone new can only be `named` by their alias. */
 export const isSamePerson = (named: Person, person: Person) =>

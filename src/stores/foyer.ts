@@ -1,13 +1,13 @@
 import type { Ports } from '../ports';
-import { createBackupStore } from './backupStore';
-import { createClubNightStore } from './clubNightStore';
+import { createBackupStore } from './files/backupStore';
+import { createClubNightStore } from './exchange/clubNightStore';
 import { createCore } from './core';
-import { createExchangeStore } from './exchangeStore';
-import { createImportStore } from './importStore';
+import { createExchangeStore } from './exchange/exchangeStore';
+import { createImportStore } from './files/importStore';
 import { createLibraryStore } from './libraryStore';
 import { createPeopleStore } from './peopleStore';
 import { createProfileStore } from './profileStore';
-import { createRadioCheckStore } from './radioCheckStore';
+import { createRadioCheckStore } from './exchange/radioCheckStore';
 import { createRecommendationStore } from './recommendationStore';
 import { createSearchStore } from './searchStore';
 import { createTogetherStore } from './togetherStore';

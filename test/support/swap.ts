@@ -1,5 +1,5 @@
 /** Exchanges between whole phones. It needs neither Jest nor Node, so Hermes runs it too. */
-import type { ExchangeState } from '../../src/stores/exchangeStore';
+import type { ExchangeState } from '../../src/stores/exchange/exchangeStore';
 import type { Foyer } from '../../src/stores/foyer';
 import { standInRadio } from '../stand-ins/link';
 import { memoryEther } from '../stand-ins/linkEther';

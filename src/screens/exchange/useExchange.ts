@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { ExchangeState } from '../../stores/exchangeStore';
+import type { ExchangeState } from '../../stores/exchange/exchangeStore';
 import { useFoyer } from '../../stores/hooks';
 
 export const useExchange = <Selected>(

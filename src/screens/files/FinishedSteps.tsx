@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { effectsOf, sharingExceptions } from '../../files/import/effects';
 import { sentences } from '../../files/import/match';
 import { useAppNavigation } from '../../navigation/routes';
-import type { StepNamed } from '../../stores/importFlow';
+import type { StepNamed } from '../../stores/files/importFlow';
 import { Effects } from './Effects';
 import { ShareImported } from './ShareImported';
 import { StepScreen } from './StepScreen';

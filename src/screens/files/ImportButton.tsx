@@ -4,7 +4,7 @@ import { effectsOf } from '../../files/import/effects';
 import { sentences } from '../../files/import/match';
 import { counted } from '../../lib/text';
 import { useFoyer } from '../../stores/hooks';
-import type { StepNamed } from '../../stores/importFlow';
+import type { StepNamed } from '../../stores/files/importFlow';
 
 /** Names just what a tap would store. */
 export function ImportButton({

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { Dialog } from '../../components/Dialog';
 import { useFoyer } from '../../stores/hooks';
-import type { Step } from '../../stores/importFlow';
+import type { Step } from '../../stores/files/importFlow';
 import { useStepBack } from '../common/useStepBack';
 import { ImportedStep, RestoredStep } from './FinishedSteps';
 import { LockedStep } from './LockedStep';

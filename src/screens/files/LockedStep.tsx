@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Point } from '../../components/Point';
 import { useFoyer } from '../../stores/hooks';
-import type { StepNamed } from '../../stores/importFlow';
+import type { StepNamed } from '../../stores/files/importFlow';
 import { Page } from '../common/Screen';
 import { PassphraseField } from './PassphraseField';
 import { StepScreen } from './StepScreen';

@@ -9,7 +9,7 @@ import { hasNoAlternative, type Entry } from '../../files/import/plan';
 import { formatCount } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useFoyer } from '../../stores/hooks';
-import type { StepNamed } from '../../stores/importFlow';
+import type { StepNamed } from '../../stores/files/importFlow';
 import { ChoiceDialog } from './ChoiceDialog';
 import { EntryRow } from './EntryRow';
 import { ImportButton } from './ImportButton';

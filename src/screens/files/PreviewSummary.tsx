@@ -11,7 +11,7 @@ import {
 import { sentences } from '../../files/import/match';
 import { counted, dotted, formatCount } from '../../lib/text';
 import { useFoyer } from '../../stores/hooks';
-import type { StepNamed } from '../../stores/importFlow';
+import type { StepNamed } from '../../stores/files/importFlow';
 import { HowItWasRead } from './HowItWasRead';
 
 /** What comes in, how it was read, what stays behind, and who will see it. */

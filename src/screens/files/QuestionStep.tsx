@@ -2,7 +2,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { useFoyer } from '../../stores/hooks';
-import type { StepNamed } from '../../stores/importFlow';
+import type { StepNamed } from '../../stores/files/importFlow';
 import { Page } from '../common/Screen';
 import { OptionRows } from './OptionRows';
 import { StepScreen } from './StepScreen';

@@ -11,7 +11,7 @@ import { Inline, Stack } from '../../components/Stack';
 import { formatDayAndTime } from '../../lib/dates';
 import { cleanText, counted, formatCount } from '../../lib/text';
 import { useData, useFoyer } from '../../stores/hooks';
-import type { StepNamed } from '../../stores/importFlow';
+import type { StepNamed } from '../../stores/files/importFlow';
 import { Page } from '../common/Screen';
 import { StepScreen } from './StepScreen';
 

@@ -6,7 +6,7 @@ import { formatDayAndTime } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useFoyer } from '../../stores/hooks';
-import type { StepNamed } from '../../stores/importFlow';
+import type { StepNamed } from '../../stores/files/importFlow';
 import { Page } from '../common/Screen';
 import { PeerBadge } from '../exchange/PeerBadge';
 import { StepScreen } from './StepScreen';

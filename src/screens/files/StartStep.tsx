@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Stack } from '../../components/Stack';
 import { useFoyer } from '../../stores/hooks';
-import type { StepNamed } from '../../stores/importFlow';
+import type { StepNamed } from '../../stores/files/importFlow';
 import { Sources } from './Sources';
 import { StepScreen } from './StepScreen';
 import { UnansweredBanner } from './UnansweredBanner';

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { counted } from '../../lib/text';
 import { useFoyer } from '../../stores/hooks';
-import type { Trouble } from '../../stores/storedData';
+import type { Trouble } from '../../stores/core/storedData';
 import { ExportProgressDialog } from '../common/ExportProgressDialog';
 
 const WORDING: Record<Trouble | 'crashed', { title: string; text: string }> = {

@@ -1,13 +1,13 @@
 import { noop } from 'es-toolkit/function';
 import { createStore } from 'zustand/vanilla';
-import { describeReport } from '../exchange/bluetooth/reports';
-import type { FailureReason } from '../exchange/channel/channelError';
-import { isUnderWay } from '../exchange/encounter';
-import type { RadioState } from '../ports/PeerLink';
-import type { Core } from './core';
-import { createCalls, type CallState } from './exchangeCalls';
-import { createLocate } from './exchangePlace';
-import { closeAbandoned } from './exchangeRecord';
+import { describeReport } from '../../exchange/bluetooth/reports';
+import type { FailureReason } from '../../exchange/channel/channelError';
+import { isUnderWay } from '../../exchange/encounter';
+import type { RadioState } from '../../ports/PeerLink';
+import type { Core } from '../core';
+import { createCalls, type CallState } from './calls';
+import { createLocate } from './place';
+import { closeAbandoned } from './record';
 
 const UNATTENDED_MS = 5 * 60_000;
 

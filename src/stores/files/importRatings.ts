@@ -1,17 +1,21 @@
-import type { Choice } from '../files/import/answers';
-import { applyPlan } from '../files/import/apply';
-import { describeUndo, effectsOf } from '../files/import/effects';
-import type { ImportFile } from '../files/import/fileRow';
-import { hasNoAlternative, planImport, type Plan } from '../files/import/plan';
-import { prepare } from '../files/import/prepare';
-import { fileOfUnanswered } from '../files/import/unanswered';
-import { copyOf, type Rows } from '../lib/rows';
-import { runInSlices, scaleProgress } from '../lib/task';
-import { undo as undoChange } from '../library/undo';
-import type { Data } from '../model/data';
-import type { Core } from './core';
+import type { Choice } from '../../files/import/answers';
+import { applyPlan } from '../../files/import/apply';
+import { describeUndo, effectsOf } from '../../files/import/effects';
+import type { ImportFile } from '../../files/import/fileRow';
+import {
+  hasNoAlternative,
+  planImport,
+  type Plan,
+} from '../../files/import/plan';
+import { prepare } from '../../files/import/prepare';
+import { fileOfUnanswered } from '../../files/import/unanswered';
+import { copyOf, type Rows } from '../../lib/rows';
+import { runInSlices, scaleProgress } from '../../lib/task';
+import { undo as undoChange } from '../../library/undo';
+import type { Data } from '../../model/data';
+import type { Core } from '../core';
 import type { ImportFlow, Step, StepNamed } from './importFlow';
-import type { Watch } from './job';
+import type { Watch } from '../job';
 
 type Draft = Pick<StepNamed<'preview'>, 'reading' | 'choices' | 'share'>;
 

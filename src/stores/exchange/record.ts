@@ -1,23 +1,23 @@
-import { fail } from '../exchange/channel/channelError';
-import type { Evening } from '../exchange/club/evening';
-import { heldCursor } from '../exchange/cursor';
-import type { Encounter } from '../exchange/encounter';
-import { merge } from '../exchange/merge';
-import { explain, type Outcome } from '../exchange/outcomes';
-import { pack, type EncodedPayload } from '../exchange/pack';
-import type { ProvedPeer, Received } from '../exchange/payload';
+import { fail } from '../../exchange/channel/channelError';
+import type { Evening } from '../../exchange/club/evening';
+import { heldCursor } from '../../exchange/cursor';
+import type { Encounter } from '../../exchange/encounter';
+import { merge } from '../../exchange/merge';
+import { explain, type Outcome } from '../../exchange/outcomes';
+import { pack, type EncodedPayload } from '../../exchange/pack';
+import type { ProvedPeer, Received } from '../../exchange/payload';
 import {
   amendSession,
   sessionOf,
   withFailure,
   withSession,
-} from '../exchange/session';
-import { listOf } from '../lib/rows';
-import { runInSlices } from '../lib/task';
-import type { Data } from '../model/data';
-import type { ExchangeSession } from '../model/people';
-import { withMembers } from '../people/clubs';
-import type { Core } from './core';
+} from '../../exchange/session';
+import { listOf } from '../../lib/rows';
+import { runInSlices } from '../../lib/task';
+import type { Data } from '../../model/data';
+import type { ExchangeSession } from '../../model/people';
+import { withMembers } from '../../people/clubs';
+import type { Core } from '../core';
 
 /** One session's way into storage. */
 export function openRecord(

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { newIdentity, peerIdOf, provenBy } from '../people/identity';
-import type { Ports } from '../ports';
-import { copyToKeyStore } from '../storage/secretKey';
+import { newIdentity, peerIdOf, provenBy } from '../../people/identity';
+import type { Ports } from '../../ports';
+import { copyToKeyStore } from '../../storage/secretKey';
 import type { DataStore } from './dataStore';
 import type { DataState } from './storedData';
 

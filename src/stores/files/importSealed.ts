@@ -1,9 +1,9 @@
-import { checkIsFresh, receiveFile } from '../files/sealed/receive';
-import { openRatings } from '../files/sealed/sealedRatings';
-import { runInSlices } from '../lib/task';
-import type { Core } from './core';
+import { checkIsFresh, receiveFile } from '../../files/sealed/receive';
+import { openRatings } from '../../files/sealed/sealedRatings';
+import { runInSlices } from '../../lib/task';
+import type { Core } from '../core';
 import type { ImportFlow, Step } from './importFlow';
-import type { Watch } from './job';
+import type { Watch } from '../job';
 
 /** Taking someone's sealed file as an exchange. */
 export function createSealedImport(

@@ -1,25 +1,21 @@
 import { createNanoEvents } from 'nanoevents';
 import type { StoreApi } from 'zustand/vanilla';
-import type { FailureReason } from '../exchange/channel/channelError';
-import type { Origin } from '../exchange/channel/secureChannel';
-import type { Wire } from '../exchange/channel/wire';
-import { createDialer } from '../exchange/dialer';
+import type { FailureReason } from '../../exchange/channel/channelError';
+import type { Origin } from '../../exchange/channel/secureChannel';
+import type { Wire } from '../../exchange/channel/wire';
+import { createDialer } from '../../exchange/dialer';
 import {
   isProved,
   isUnderWay,
   type Encounter,
   type SessionEvent,
-} from '../exchange/encounter';
-import { pauseAfter } from '../exchange/throttle';
-import { withRow, type Rows } from '../lib/rows';
-import type { NearbyPhone } from '../ports/PeerLink';
-import type { Core } from './core';
-import type { Locate } from './exchangePlace';
-import {
-  createSession,
-  type Invitation,
-  type Session,
-} from './exchangeSession';
+} from '../../exchange/encounter';
+import { pauseAfter } from '../../exchange/throttle';
+import { withRow, type Rows } from '../../lib/rows';
+import type { NearbyPhone } from '../../ports/PeerLink';
+import type { Core } from '../core';
+import type { Locate } from './place';
+import { createSession, type Invitation, type Session } from './session';
 
 export interface CallState {
   nearby: NearbyPhone[];

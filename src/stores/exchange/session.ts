@@ -5,24 +5,28 @@ import {
   fail,
   reasonOf,
   type FailureReason,
-} from '../exchange/channel/channelError';
-import type { Origin } from '../exchange/channel/secureChannel';
-import type { Wire } from '../exchange/channel/wire';
-import type { Evening } from '../exchange/club/evening';
-import type { Dialer } from '../exchange/dialer';
+} from '../../exchange/channel/channelError';
+import type { Origin } from '../../exchange/channel/secureChannel';
+import type { Wire } from '../../exchange/channel/wire';
+import type { Evening } from '../../exchange/club/evening';
+import type { Dialer } from '../../exchange/dialer';
 import {
   newEncounter,
   reduceEncounter,
   type Encounter,
   type SessionEvent,
-} from '../exchange/encounter';
-import type { Introduction } from '../exchange/hello';
-import type { Outcome } from '../exchange/outcomes';
-import { runExchange, type Party, type Verdict } from '../exchange/runExchange';
-import { isWorthStoring } from '../exchange/session';
-import type { NearbyPhone } from '../ports/PeerLink';
-import type { Core } from './core';
-import { openRecord } from './exchangeRecord';
+} from '../../exchange/encounter';
+import type { Introduction } from '../../exchange/hello';
+import type { Outcome } from '../../exchange/outcomes';
+import {
+  runExchange,
+  type Party,
+  type Verdict,
+} from '../../exchange/runExchange';
+import { isWorthStoring } from '../../exchange/session';
+import type { NearbyPhone } from '../../ports/PeerLink';
+import type { Core } from '../core';
+import { openRecord } from './record';
 
 /** The pause is random, so that phones which dial each other fall out of step. */
 const BUSY = { retries: 15, leastMs: 1000, mostMs: 3000 };

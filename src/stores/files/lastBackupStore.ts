@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import type { Profile } from '../model/owner';
-import type { ShareOutcome } from '../ports/Files';
-import type { Core } from './core';
+import type { Profile } from '../../model/owner';
+import type { ShareOutcome } from '../../ports/Files';
+import type { Core } from '../core';
 
 /** When the owner last saved an encrypted backup, and was last reminded to. */
 export function createLastBackupStore({ data, ports }: Core) {

@@ -1,7 +1,7 @@
 import { sample } from 'es-toolkit/array';
 import { v4 as uuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
-import { attendanceOf } from '../exchange/club/attendance';
+import { attendanceOf } from '../../exchange/club/attendance';
 import {
   hasExpired,
   isSamePerson,
@@ -10,14 +10,14 @@ import {
   withCall,
   type Evening,
   type Terms,
-} from '../exchange/club/evening';
-import { keyOfPhrase, tidyPhrase } from '../exchange/club/phrase';
-import { isUnderWay, type Encounter } from '../exchange/encounter';
-import type { Person } from '../exchange/hello';
-import { explain } from '../exchange/outcomes';
-import { listOf } from '../lib/rows';
-import type { Club } from '../model/people';
-import type { Core } from './core';
+} from '../../exchange/club/evening';
+import { keyOfPhrase, tidyPhrase } from '../../exchange/club/phrase';
+import { isUnderWay, type Encounter } from '../../exchange/encounter';
+import type { Person } from '../../exchange/hello';
+import { explain } from '../../exchange/outcomes';
+import { listOf } from '../../lib/rows';
+import type { Club } from '../../model/people';
+import type { Core } from '../core';
 import type { ExchangeStore } from './exchangeStore';
 
 const TICK_MS = 250;

@@ -1,5 +1,5 @@
-import { addToLog, logAsLines } from '../model/diagnosticsLog';
-import type { Ports } from '../ports';
+import { addToLog, logAsLines } from '../../model/diagnosticsLog';
+import type { Ports } from '../../ports';
 import type { DataStore } from './dataStore';
 import type { NoticeStore } from './noticeStore';
 

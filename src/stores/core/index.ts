@@ -1,4 +1,4 @@
-import type { Ports } from '../ports';
+import type { Ports } from '../../ports';
 import { createDataStore } from './dataStore';
 import { createIdentityStore } from './identityStore';
 import { createLogStore } from './logStore';

@@ -1,11 +1,11 @@
 import { pickBy } from 'es-toolkit/object';
-import type { Data, OwnData } from '../model/data';
-import type { Rows } from '../lib/rows';
-import { runInSlices } from '../lib/task';
-import { isPastUndoing, undo, type Receipt } from '../library/undo';
-import type { Movie } from '../model/movie';
-import type { Ports } from '../ports';
-import { COLLECTED } from '../storage/collections';
+import type { Data, OwnData } from '../../model/data';
+import type { Rows } from '../../lib/rows';
+import { runInSlices } from '../../lib/task';
+import { isPastUndoing, undo, type Receipt } from '../../library/undo';
+import type { Movie } from '../../model/movie';
+import type { Ports } from '../../ports';
+import { COLLECTED } from '../../storage/collections';
 import { normalize } from './normalize';
 import type { NoticeStore } from './noticeStore';
 import { openStoredData } from './storedData';

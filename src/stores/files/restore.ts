@@ -1,9 +1,9 @@
-import { deriveKey } from '../files/backup/passphrase';
-import { restored } from '../files/backup/restore';
-import { keyFits } from '../files/backup/seal';
-import { openBackup } from '../files/openFile';
-import { runInSlices, scaleProgress } from '../lib/task';
-import type { Core } from './core';
+import { deriveKey } from '../../files/backup/passphrase';
+import { restored } from '../../files/backup/restore';
+import { keyFits } from '../../files/backup/seal';
+import { openBackup } from '../../files/openFile';
+import { runInSlices, scaleProgress } from '../../lib/task';
+import type { Core } from '../core';
 import type { ImportFlow } from './importFlow';
 
 /** Unlocking and restoring Foyer's own files. */

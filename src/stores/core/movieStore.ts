@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
-import { copyOf, withRow, type Rows } from '../lib/rows';
-import { eachInSteps, runInSlices } from '../lib/task';
-import type { Movie } from '../model/movie';
-import { createResolver } from '../movies/resolver';
-import type { Ports } from '../ports';
+import { copyOf, withRow, type Rows } from '../../lib/rows';
+import { eachInSteps, runInSlices } from '../../lib/task';
+import type { Movie } from '../../model/movie';
+import { createResolver } from '../../movies/resolver';
+import type { Ports } from '../../ports';
 import type { DataStore } from './dataStore';
 
 /** What the movie source has told this phone since it started. */

@@ -1,5 +1,5 @@
-import { placeLabel } from '../map/places/placeLabel';
-import type { Core } from './core';
+import { placeLabel } from '../../map/places/placeLabel';
+import type { Core } from '../core';
 
 export type Locate = ReturnType<typeof createLocate>;
 

@@ -1,14 +1,14 @@
 import { noop } from 'es-toolkit/function';
 import { Mutex } from 'es-toolkit/promise';
 import { createStore } from 'zustand/vanilla';
-import { newOwner } from '../people/newOwner';
-import { nothingCollected, type Data, type OwnData } from '../model/data';
-import type { Identity } from '../model/owner';
-import type { Ports } from '../ports';
-import { COLLECTED, OWN } from '../storage/collections';
-import { openDatabase } from '../storage/database';
-import { NewerFormatError } from '../storage/readLayout';
-import { withKeyStore, type Database } from '../storage/secretKey';
+import { newOwner } from '../../people/newOwner';
+import { nothingCollected, type Data, type OwnData } from '../../model/data';
+import type { Identity } from '../../model/owner';
+import type { Ports } from '../../ports';
+import { COLLECTED, OWN } from '../../storage/collections';
+import { openDatabase } from '../../storage/database';
+import { NewerFormatError } from '../../storage/readLayout';
+import { withKeyStore, type Database } from '../../storage/secretKey';
 import type { NoticeStore } from './noticeStore';
 
 export type Trouble = 'unreadable' | 'damaged' | 'newerFormat';

@@ -1,16 +1,16 @@
-import { FileError } from '../files/fileError';
-import { loadFile, openFile } from '../files/openFile';
-import { Question, type Topic } from '../files/import/question';
-import { runInSlices } from '../lib/task';
-import { createRestore } from './backupRestore';
-import type { Core } from './core';
+import { FileError } from '../../files/fileError';
+import { loadFile, openFile } from '../../files/openFile';
+import { Question, type Topic } from '../../files/import/question';
+import { runInSlices } from '../../lib/task';
+import { createRestore } from './restore';
+import type { Core } from '../core';
 import {
   createImportFlow,
   type Reading,
   type Step,
   type StepNamed,
 } from './importFlow';
-import type { Watch } from './job';
+import type { Watch } from '../job';
 import { createRatingsImport } from './importRatings';
 import { createSealedImport } from './importSealed';
 

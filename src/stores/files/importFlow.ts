@@ -1,18 +1,18 @@
 import { createStore } from 'zustand/vanilla';
-import type { Snapshot } from '../files/backup/format';
-import type { Sealed } from '../files/backup/seal';
-import type { Choice } from '../files/import/answers';
-import type { ImportFile, LoadedFile } from '../files/import/fileRow';
-import type { Plan } from '../files/import/plan';
-import type { Prepared } from '../files/import/prepare';
-import type { Answers, Question } from '../files/import/question';
-import { messageOf } from '../files/fileError';
-import type { SealedRatings } from '../files/sealed/sealedRatings';
-import type { Receipt } from '../library/undo';
-import type { Data } from '../model/data';
-import type { Rows } from '../lib/rows';
-import type { Core } from './core';
-import { createJob, type Progress, type Watch } from './job';
+import type { Snapshot } from '../../files/backup/format';
+import type { Sealed } from '../../files/backup/seal';
+import type { Choice } from '../../files/import/answers';
+import type { ImportFile, LoadedFile } from '../../files/import/fileRow';
+import type { Plan } from '../../files/import/plan';
+import type { Prepared } from '../../files/import/prepare';
+import type { Answers, Question } from '../../files/import/question';
+import { messageOf } from '../../files/fileError';
+import type { SealedRatings } from '../../files/sealed/sealedRatings';
+import type { Receipt } from '../../library/undo';
+import type { Data } from '../../model/data';
+import type { Rows } from '../../lib/rows';
+import type { Core } from '../core';
+import { createJob, type Progress, type Watch } from '../job';
 
 /** A picked file, and what the owner has said about how to read it. */
 export interface Reading {

@@ -1,8 +1,8 @@
 import { noop } from 'es-toolkit/function';
 import { delay } from 'es-toolkit/promise';
 import { createStore } from 'zustand/vanilla';
-import type { RadioTrial } from '../exchange/radioCheck';
-import type { Core } from './core';
+import type { RadioTrial } from '../../exchange/radioCheck';
+import type { Core } from '../core';
 import type { ExchangeStore } from './exchangeStore';
 
 /** Long enough for a refusal to arrive, and over before the advert is retried. */

@@ -1,17 +1,17 @@
-import { changedKeys, listOf, type Rows } from '../lib/rows';
-import type { Task } from '../lib/task';
+import { changedKeys, listOf, type Rows } from '../../lib/rows';
+import type { Task } from '../../lib/task';
 import {
   forgetUnlisted,
   joinOwnMovies,
   reviseCorrected,
-} from '../library/normalize';
-import type { Data } from '../model/data';
-import type { Movie } from '../model/movie';
-import { couldJoinAny } from '../movies/joins';
-import { hasSameFacts, hasSameSentFacts } from '../movies/movie';
-import { idAgreeingWithName } from '../movies/movieId';
-import { byYear } from '../movies/titleIndex';
-import { joinPeerMovies } from '../people/peerMovies';
+} from '../../library/normalize';
+import type { Data } from '../../model/data';
+import type { Movie } from '../../model/movie';
+import { couldJoinAny } from '../../movies/joins';
+import { hasSameFacts, hasSameSentFacts } from '../../movies/movie';
+import { idAgreeingWithName } from '../../movies/movieId';
+import { byYear } from '../../movies/titleIndex';
+import { joinPeerMovies } from '../../people/peerMovies';
 
 /** Every change goes through this before it is written, so no caller has to remember it. */
 export function* normalize(

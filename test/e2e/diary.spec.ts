@@ -37,12 +37,14 @@ test('a viewing is logged on any day, found by its note, and never lost unasked'
   await expect(button(phone, /^Watched \d/)).toHaveCount(2);
 
   await phone.reload();
+  await button(phone, 'Filter').click();
   await phone.getByRole('searchbox').fill('noor coat');
   await expect(button(phone, /stars$/)).toHaveText([/^Alien/]);
   await choose(phone, 'Diary');
   await expect(phone.getByRole('heading', { name: /1 viewing$/ })).toHaveCount(
     2,
   );
+  await button(phone, 'Filter').click();
   await phone.getByRole('searchbox').fill('coat');
   await expect(button(phone, /^Edit entry/)).toHaveCount(1);
   await button(phone, /^Edit entry/).click();

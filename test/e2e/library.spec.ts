@@ -41,6 +41,7 @@ test('the library filters, sorts and toggles sharing', async ({ open }) => {
   await choose(phone, 'Private');
   await expect.poll(titles).toEqual(['Jaws']);
   await choose(phone, 'Shared');
+  await button(phone, 'Filter').click();
   await phone.getByRole('searchbox').pressSequentially('coppola');
   await expect.poll(titles).toEqual(['The Godfather']);
   await phone.getByRole('searchbox').fill('jaws');

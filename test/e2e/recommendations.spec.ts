@@ -149,6 +149,7 @@ test('five equal ratings give a list that can be filtered, and goes on past 20',
   const phone = await open('Ana');
   await giveRatings(phone, ARTHOUSE);
   await goTo(phone, 'Recommendations');
+  await button(phone, 'Filter').click();
   await button(phone, 'Decade: any').click();
   await choose(phone, '1950s');
   await expect(button(phone, /, 195\d · .* for you$/).first()).toBeVisible();
@@ -191,7 +192,7 @@ test('the watchlist sorts by predicted stars, and has the filter bar', async ({
   await choose(phone, 'Best for me');
   await expect.poll(saved).toEqual(['Yi Yi', 'Cats']);
 
-  await button(phone, 'More filters').click();
+  await button(phone, 'Filter').click();
   await button(phone, 'Length: any').click();
   await choose(phone, 'Under 2h');
   await expect.poll(saved).toEqual(['Cats']);

@@ -1,10 +1,11 @@
 import { range } from 'es-toolkit/math';
 import { upperFirst } from 'es-toolkit/string';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chips } from '../../components/Chips';
 import { Dialog } from '../../components/Dialog';
+import { Strip } from '../../components/Strip';
 import { Tappable } from '../../components/Tappable';
 import { MOODS } from '../../model/labels';
 import { NOT_ENGLISH, type MovieFilter } from '../../movies/filter';
@@ -64,14 +65,7 @@ export function FilterBar({
   }
 
   return (
-    <ScrollView
-      testID="strip"
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.bar}
-    >
+    <Strip gap={6}>
       {(Object.keys(OPTIONS) as Field[]).map(field => {
         const chosen = OPTIONS[field][filter[field] ?? ''];
         return (
@@ -111,13 +105,11 @@ export function FilterBar({
           />
         </Dialog>
       )}
-    </ScrollView>
+    </Strip>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0 },
-  bar: { flexGrow: 1, gap: 6 },
   target: { flexGrow: 1 },
   chip: {
     padding: 6,

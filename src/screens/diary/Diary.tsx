@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
+import { ListHeader } from '../../components/ListHeader';
 import { Inline } from '../../components/Stack';
 import { formatMonth } from '../../lib/dates';
 import { rowsWhere } from '../../lib/rows';
@@ -19,7 +20,6 @@ import type { Viewing } from '../../model/library';
 import { useData } from '../../stores/hooks';
 import { palette, space } from '../../theme';
 import { NoMatches } from '../common/NoMatches';
-import { ListHeader } from '../library/ListHeader';
 import { useSortedList } from '../library/useSortedList';
 import { DiaryRow } from './DiaryRow';
 
@@ -41,7 +41,7 @@ export function Diary() {
     () => rowsWhere(diary, viewing => !isSeenMark(viewing)),
     [diary],
   );
-  const { entries, controls } = useSortedList(
+  const { entries, controlsBeside } = useSortedList(
     logged,
     diaryOrders,
     'Filter your diary',
@@ -59,7 +59,11 @@ export function Diary() {
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={draw}
-      ListHeaderComponent={<ListHeader>{controls}</ListHeader>}
+      ListHeaderComponent={
+        <ListHeader>
+          {controlsBeside(counted(entries.length, 'viewing'))}
+        </ListHeader>
+      }
       ListEmptyComponent={NoMatches}
     />
   );

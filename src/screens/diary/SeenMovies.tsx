@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
+import { ListHeader } from '../../components/ListHeader';
 import { MovieRow } from '../../components/ListRow';
 import { formatDay } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
@@ -14,7 +15,6 @@ import type { Viewing } from '../../model/library';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';
 import { NoMatches } from '../common/NoMatches';
-import { ListHeader } from '../library/ListHeader';
 import { useSortedList } from '../library/useSortedList';
 
 const ORDERS = { ...diaryOrders, ...byMovie };
@@ -27,7 +27,7 @@ export function SeenMovies() {
   const diary = useData(data => data.diary);
   const ratings = useData(data => data.ratings);
   const seen = useMemo(() => seenButUnrated(diary, ratings), [diary, ratings]);
-  const { entries, controls } = useSortedList(
+  const { entries, controlsBeside } = useSortedList(
     seen,
     ORDERS,
     'Filter seen movies',
@@ -35,7 +35,7 @@ export function SeenMovies() {
   return seen.size === 0 ? (
     <EmptyState
       icon={Eye}
-      title="Nothing waits for stars"
+      title="Nothing left to rate"
       text="Movies that you have seen and not rated are kept here, and out of your recommendations."
     />
   ) : (
@@ -45,8 +45,8 @@ export function SeenMovies() {
       renderItem={seenRow}
       ListEmptyComponent={NoMatches}
       ListHeaderComponent={
-        <ListHeader count={`${formatCount(entries.length)} seen, not rated`}>
-          {controls}
+        <ListHeader>
+          {controlsBeside(`${formatCount(entries.length)} seen, not rated`)}
         </ListHeader>
       }
     />

@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit/object';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Banner } from '../../components/Banner';
@@ -43,15 +43,20 @@ export function LastBackupRow() {
   );
 }
 
-export function BackupReminder() {
+interface ReminderProps {
+  /** Another banner, which waits its turn. */
+  otherwise: ReactNode;
+}
+
+export function BackupReminder({ otherwise }: ReminderProps) {
   const { clock } = useFoyer().ports;
   const isTooSoon = useData(data =>
     isTooSoonToRemind(data.profile, clock.now()),
   );
-  return !isTooSoon && <UnsavedBanner />;
+  return isTooSoon ? otherwise : <UnsavedBanner otherwise={otherwise} />;
 }
 
-function UnsavedBanner() {
+function UnsavedBanner({ otherwise }: ReminderProps) {
   const navigation = useAppNavigation();
   const { last } = useFoyer().backup;
   const data = useData(
@@ -59,21 +64,21 @@ function UnsavedBanner() {
   );
   const unsaved = useMemo(() => sinceBackup(data), [data]);
   const { backedUpAt } = data.profile;
-  return (
-    isMuchToLose(unsaved) && (
-      <Banner
-        icon={KeyRound}
-        text={
-          backedUpAt === undefined
-            ? 'Your data is only on this phone.'
-            : `Your last backup was on ${formatDay(backedUpAt)}.`
-        }
-        action={{
-          label: 'Back up',
-          onPress: () => navigation.navigate('Settings', { opensOn: 'backup' }),
-        }}
-        close={{ label: 'Remind me later', onPress: last.postponeReminder }}
-      />
-    )
+  return isMuchToLose(unsaved) ? (
+    <Banner
+      icon={KeyRound}
+      text={
+        backedUpAt === undefined
+          ? 'Your data is only on this phone.'
+          : `Your last backup was on ${formatDay(backedUpAt)}.`
+      }
+      action={{
+        label: 'Back up',
+        onPress: () => navigation.navigate('Settings', { opensOn: 'backup' }),
+      }}
+      close={{ label: 'Remind me later', onPress: last.postponeReminder }}
+    />
+  ) : (
+    otherwise
   );
 }

@@ -39,8 +39,7 @@ export function LibraryScreen() {
           onChoose={choose}
         />
       )}
-      <UnansweredBanner />
-      <BackupReminder />
+      <BackupReminder otherwise={<UnansweredBanner />} />
       <Body />
     </TabScreen>
   );

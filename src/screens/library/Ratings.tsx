@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Chips } from '../../components/Chips';
 import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
+import { ListHeader } from '../../components/ListHeader';
 import { Inline, Stack } from '../../components/Stack';
 import { StarHistogram } from '../../components/StarHistogram';
 import { Tappable } from '../../components/Tappable';
@@ -20,7 +21,6 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useData } from '../../stores/hooks';
 import { space } from '../../theme';
 import { NoMatches } from '../common/NoMatches';
-import { ListHeader } from './ListHeader';
 import { RatingRow } from './RatingRow';
 import { useSortedList } from './useSortedList';
 
@@ -33,7 +33,7 @@ const ratingRow = ({ item }: { item: Entry<MyRating> }) => (
 export function Ratings() {
   const ratings = useData(data => data.ratings);
   const [filter, setFilter] = useState<keyof typeof FILTERS>('all');
-  const { entries, controls } = useSortedList(
+  const { entries, controlsBeside } = useSortedList(
     ratings,
     libraryOrders,
     'Filter your ratings',
@@ -54,13 +54,14 @@ export function Ratings() {
       ListHeaderComponent={
         <ListHeader>
           <Summary entries={shown} />
-          {controls}
-          <Chips
-            label="Show"
-            options={FILTERS}
-            chosen={filter}
-            onChoose={setFilter}
-          />
+          {controlsBeside(
+            <Chips
+              label="Show"
+              options={FILTERS}
+              chosen={filter}
+              onChoose={setFilter}
+            />,
+          )}
         </ListHeader>
       }
     />
@@ -89,7 +90,7 @@ function Summary({ entries }: { entries: readonly Entry<MyRating>[] }) {
           </AppText>
         </Stack>
         <Inline gap="xs">
-          <Stack>
+          <Stack gap="xs">
             <StarHistogram counts={counts} />
             <AppText variant="tiny" tone="gold" centered>
               Your taste
@@ -103,5 +104,5 @@ function Summary({ entries }: { entries: readonly Entry<MyRating>[] }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { justifyContent: 'space-between', paddingVertical: space.xs },
+  summary: { justifyContent: 'space-between', paddingTop: space.s },
 });

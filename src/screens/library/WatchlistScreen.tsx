@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
+import { ListHeader } from '../../components/ListHeader';
 import { MovieRow } from '../../components/ListRow';
 import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { formatDay, type Moment } from '../../lib/dates';
@@ -19,7 +20,6 @@ import { useData, useFoyer } from '../../stores/hooks';
 import { NoMatches } from '../common/NoMatches';
 import { TabScreen } from '../common/Screen';
 import { FindMovieButton } from './FindMovieButton';
-import { ListHeader } from './ListHeader';
 import { useSortedList } from './useSortedList';
 import { useWatchlistOrders } from './useWatchlistOrders';
 
@@ -49,7 +49,7 @@ export function WatchlistScreen() {
 
 function SavedMovies() {
   const watchlist = useData(data => data.watchlist);
-  const { entries, controls } = useSortedList(
+  const { entries, controlsBeside } = useSortedList(
     watchlist,
     useWatchlistOrders(),
     'Filter your watchlist',
@@ -60,8 +60,8 @@ function SavedMovies() {
       keyExtractor={keyOfEntry}
       renderItem={savedRow}
       ListHeaderComponent={
-        <ListHeader count={counted(entries.length, 'movie')}>
-          {controls}
+        <ListHeader>
+          {controlsBeside(counted(entries.length, 'movie'))}
         </ListHeader>
       }
       ListEmptyComponent={NoMatches}

@@ -1,13 +1,6 @@
-import { mapValues } from 'es-toolkit/object';
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import Funnel from 'lucide-react-native/icons/funnel';
-import FunnelX from 'lucide-react-native/icons/funnel-x';
-import { useMemo, useState } from 'react';
-import { Chips } from '../../components/Chips';
-import { Dialog } from '../../components/Dialog';
-import { IconButton } from '../../components/IconButton';
-import { Inline, Stack } from '../../components/Stack';
+import { useMemo, useState, type ReactNode } from 'react';
 import { QueryField } from '../../components/TextField';
+import { Toolbar } from '../../components/Toolbar';
 import type { Rows } from '../../lib/rows';
 import { rowsNoted } from '../../library/diary';
 import { sortAndFilter, type Order } from '../../library/sortAndFilter';
@@ -18,7 +11,9 @@ import {
 } from '../../movies/filter';
 import { useData, useResolver } from '../../stores/hooks';
 import { FilterBar } from '../common/FilterBar';
+import { FilterButton } from '../common/FilterButton';
 import { useLagging } from '../common/useLagging';
+import { SortButton } from './SortButton';
 
 /** A list's entries, with the controls that filter and sort them. */
 export function useSortedList<
@@ -33,8 +28,7 @@ export function useSortedList<
   const diary = useData(data => data.diary);
   const [typed, setTyped] = useState('');
   const [sort, setSort] = useState<Name | 'recent'>('recent');
-  const [choosing, setChoosing] = useState(false);
-  // Null while its bar is put away.
+  // Null while the filters are put away.
   const [filter, setFilter] = useState<MovieFilter | null>(null);
   const order = orders[sort];
   // Sorting thousands of rows waits until the tap or key has been answered.
@@ -62,50 +56,35 @@ export function useSortedList<
     [sorted, filter],
   );
 
-  const controls = (
+  function clear() {
+    setTyped('');
+    setFilter(null);
+  }
+
+  const controlsBeside = (lead: ReactNode) => (
     <>
-      <Inline gap="xs">
-        <Stack fill>
+      <Toolbar lead={lead}>
+        <FilterButton
+          isOpen={!!filter}
+          onOpen={() => setFilter(NO_FILTER)}
+          onClear={clear}
+        />
+        {Object.keys(orders).length > 1 && (
+          <SortButton orders={orders} chosen={sort} onChoose={setSort} />
+        )}
+      </Toolbar>
+      {filter && (
+        <>
           <QueryField
             label={filterLabel}
             value={typed}
             onChangeText={setTyped}
+            autoFocus
           />
-        </Stack>
-        <IconButton
-          icon={filter ? FunnelX : Funnel}
-          label={filter ? 'Clear filters' : 'More filters'}
-          tone={filter ? 'gold' : 'soft'}
-          onPress={() => setFilter(filter ? null : NO_FILTER)}
-        />
-        {Object.keys(orders).length > 1 && (
-          <IconButton
-            icon={ArrowDownUp}
-            label={`Sort: ${order.label}`}
-            tone={sort === 'recent' ? 'soft' : 'gold'}
-            onPress={() => setChoosing(true)}
-          />
-        )}
-        {choosing && (
-          <Dialog
-            title="Sort by"
-            icon={ArrowDownUp}
-            onDismiss={() => setChoosing(false)}
-          >
-            <Chips
-              label="Order"
-              options={mapValues(orders, ({ label }) => label)}
-              chosen={sort}
-              onChoose={name => {
-                setSort(name);
-                setChoosing(false);
-              }}
-            />
-          </Dialog>
-        )}
-      </Inline>
-      {filter && <FilterBar filter={filter} onChange={setFilter} />}
+          <FilterBar filter={filter} onChange={setFilter} />
+        </>
+      )}
     </>
   );
-  return { entries, controls };
+  return { entries, controlsBeside };
 }

@@ -80,7 +80,7 @@ export function NothingToSuggest({ run }: { run: RecommendationRun }) {
     return (
       <EmptyState icon={SearchX} title="Nothing fits those filters">
         <Button
-          label="Clear filters"
+          label="Show every pick"
           variant="outlined"
           onPress={() => setFilter(NO_FILTER)}
         />

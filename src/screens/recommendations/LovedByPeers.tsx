@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Stack } from '../../components/Stack';
 import type { Movie } from '../../model/movie';
 import { nameOf } from '../../people/alias';
 import { peerOpinions } from '../../people/peerOpinions';
@@ -16,13 +17,13 @@ export function LovedByPeers({ movies }: { movies: Movie[] }) {
   }
 
   return (
-    <View style={styles.strip}>
+    <Stack padded style={styles.strip}>
       <PosterStrip
         title="Loved by people you met"
         movies={movies}
         captionOf={fondestOf}
       />
-    </View>
+    </Stack>
   );
 }
 

@@ -2,43 +2,76 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { Chips } from '../../components/Chips';
 import { IconButton } from '../../components/IconButton';
-import { Segments } from '../../components/Segments';
 import { Inline, Stack } from '../../components/Stack';
+import { Toolbar } from '../../components/Toolbar';
+import { isFiltering, NO_FILTER } from '../../movies/filter';
 import { useAppNavigation } from '../../navigation/routes';
 import { ALGORITHMS, CANDIDATE_NAMES } from '../../recommend/algorithms';
-import { useFoyer } from '../../stores/hooks';
+import { useData, useFoyer } from '../../stores/hooks';
 import { useRecommendations } from '../../stores/recommendationHooks';
 import { space } from '../../theme';
 import { FilterBar } from '../common/FilterBar';
+import { FilterButton } from '../common/FilterButton';
 
 /** What stands above the list, and scrolls away with it. */
-export function Options({ canCompute = true }: { canCompute?: boolean }) {
+export function Options({
+  canCompute,
+  wantsFilters,
+  setWantsFilters,
+}: {
+  canCompute: boolean;
+  wantsFilters: boolean;
+  setWantsFilters: (wanted: boolean) => void;
+}) {
   const navigation = useAppNavigation();
   const { choose, setFilter } = useFoyer().recommendations;
   const { algorithm, candidates, filter } = useRecommendations();
+  const hasHidden = useData(data => data.hidden.size > 0);
+  const showsFilters = canCompute && (wantsFilters || isFiltering(filter));
+
+  function clear() {
+    setWantsFilters(false);
+    if (isFiltering(filter)) {
+      setFilter(NO_FILTER);
+    }
+  }
+
   return (
-    <Stack gap="xs" style={styles.options}>
-      <Inline gap="xs">
-        <Stack fill>
-          <Button
-            label="Watch together"
-            icon={Users}
-            variant="neutral"
-            compact
-            onPress={() => navigation.navigate('WatchTogether')}
+    <Stack style={styles.options}>
+      <Toolbar
+        lead={
+          <Inline style={styles.link}>
+            <Button
+              label="Watch together"
+              icon={Users}
+              variant="plain"
+              compact
+              onPress={() => navigation.navigate('WatchTogether')}
+            />
+          </Inline>
+        }
+      >
+        {hasHidden && (
+          <IconButton
+            icon={EyeOff}
+            tone="soft"
+            label="Hidden movies"
+            onPress={() => navigation.navigate('HiddenMovies')}
           />
-        </Stack>
-        <IconButton
-          icon={EyeOff}
-          tone="soft"
-          label="Hidden movies"
-          onPress={() => navigation.navigate('HiddenMovies')}
-        />
-      </Inline>
-      {canCompute && <FilterBar filter={filter} onChange={setFilter} />}
+        )}
+        {canCompute && (
+          <FilterButton
+            isOpen={showsFilters}
+            onOpen={() => setWantsFilters(true)}
+            onClear={clear}
+          />
+        )}
+      </Toolbar>
+      {showsFilters && <FilterBar filter={filter} onChange={setFilter} />}
       {canCompute && !!ALGORITHMS[algorithm].liftWeight && (
-        <Segments
+        <Chips
           label="Candidates"
           options={CANDIDATE_NAMES}
           chosen={candidates}
@@ -50,9 +83,6 @@ export function Options({ canCompute = true }: { canCompute?: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  options: {
-    paddingHorizontal: space.l,
-    paddingTop: space.m,
-    paddingBottom: space.xs,
-  },
+  options: { paddingHorizontal: space.l, paddingTop: space.xs },
+  link: { marginLeft: -space.m },
 });

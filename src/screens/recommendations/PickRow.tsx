@@ -79,7 +79,7 @@ export const PickRow = memo(function PickRowOf({
             )}
             <AppText
               variant={featured ? 'heading' : 'strong'}
-              numberOfLines={featured ? 3 : 2}
+              numberOfLines={featured ? 4 : 2}
             >
               {score && !featured && <AppText tone="quiet">{place}. </AppText>}
               {title}

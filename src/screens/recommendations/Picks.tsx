@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit/array';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { List } from '../../components/List';
@@ -14,14 +14,19 @@ import { useData, useResolver } from '../../stores/hooks';
 import { useHasSeen } from '../common/useHasSeen';
 import { NothingToSuggest, UnscoredHeading } from './EmptyStates';
 import { LovedByPeers } from './LovedByPeers';
-import { Options } from './Options';
 import { HideDialog, RateDialog } from './PickDialogs';
 import { PickRow } from './PickRow';
 
 const PICKS_ABOVE_STRIP = 3;
 
 /** A computed list, less the movies rated, seen or hidden since. */
-export function Picks({ run }: { run: RecommendationRun }) {
+export function Picks({
+  run,
+  header,
+}: {
+  run: RecommendationRun;
+  header: ReactElement;
+}) {
   const findOpen = useOpenMovies();
   const [length, setLength] = useState(LIST_LENGTH);
   const [rating, setRating] = useState<Movie | null>(null);
@@ -41,7 +46,7 @@ export function Picks({ run }: { run: RecommendationRun }) {
       <List
         data={picks.slice(0, length)}
         keyExtractor={({ movie }) => movie.id}
-        ListHeaderComponent={<Options />}
+        ListHeaderComponent={header}
         ListEmptyComponent={<NothingToSuggest run={run} />}
         renderItem={({ item: pick, index }) => (
           <>

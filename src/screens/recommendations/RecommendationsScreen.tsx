@@ -46,6 +46,15 @@ function Results() {
   const peerRatings = useData(data => data.peerRatings);
   const shortfall = shortfallOf({ ratings, peerRatings }, algorithm);
   useRefreshOnArrival(ready && !shortfall);
+  // Kept here, since each new list draws its options afresh.
+  const [wantsFilters, setWantsFilters] = useState(false);
+  const options = (
+    <Options
+      canCompute={!shortfall}
+      wantsFilters={wantsFilters}
+      setWantsFilters={setWantsFilters}
+    />
+  );
 
   if (!ready) {
     return <Loading text="Reading collected ratings…" />;
@@ -53,7 +62,7 @@ function Results() {
   if (shortfall) {
     return (
       <>
-        <Options canCompute={false} />
+        {options}
         <NotEnough algorithm={algorithm} shortfall={shortfall} />
       </>
     );
@@ -61,13 +70,13 @@ function Results() {
   if (computing || !run) {
     return (
       <>
-        <Options />
+        {options}
         {computing ? <Computing /> : <NotComputed algorithm={algorithm} />}
       </>
     );
   }
   return settled ? (
-    <Picks key={run.id} run={run} />
+    <Picks key={run.id} run={run} header={options} />
   ) : (
     <Loading text="Opening your last list…" />
   );

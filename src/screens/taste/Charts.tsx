@@ -52,15 +52,12 @@ function OverTime({
   bars: Bar[];
   note?: string;
 }) {
-  const chart = bars.length > 0 && (
-    <RowCard>
-      <Columns bars={bars} />
-    </RowCard>
-  );
   return (
-    (!!note || chart) && (
+    bars.length > 0 && (
       <Section title={title} note={note}>
-        {chart}
+        <RowCard>
+          <Columns bars={bars} />
+        </RowCard>
       </Section>
     )
   );

@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 import { AppText } from '../../components/AppText';
 import { List } from '../../components/List';
+import { ListHeader } from '../../components/ListHeader';
 import { MovieRow } from '../../components/ListRow';
 import { Stars } from '../../components/Stars';
+import { Toolbar } from '../../components/Toolbar';
 import { counted, spokenStars } from '../../lib/text';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useData, useResolver } from '../../stores/hooks';
 import { PushedScreen } from '../common/Screen';
-import { ListHeader } from '../library/ListHeader';
 
 export function TasteMoviesScreen({ route }: ScreenProps<'TasteMovies'>) {
   const navigation = useAppNavigation();
@@ -25,7 +26,9 @@ export function TasteMoviesScreen({ route }: ScreenProps<'TasteMovies'>) {
         data={movies}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
-          <ListHeader count={counted(movies.length, 'movie')} />
+          <ListHeader>
+            <Toolbar lead={counted(movies.length, 'movie')} />
+          </ListHeader>
         }
         renderItem={({ item: movie }) => {
           const stars = ratings.get(movie.id)?.stars;

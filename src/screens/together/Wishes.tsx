@@ -1,16 +1,14 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Announced } from '../../components/Announced';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { ListHeader } from '../../components/ListHeader';
 import { Segments } from '../../components/Segments';
-import { Inline, Stack } from '../../components/Stack';
+import { Toolbar } from '../../components/Toolbar';
 import { nameOf } from '../../people/alias';
 import { useData, useFoyer } from '../../stores/hooks';
-import { palette, space } from '../../theme';
 import { FilterBar } from '../common/FilterBar';
 
 const AIMS = { leastHappy: 'Least happy person', average: 'Group average' };
@@ -21,11 +19,10 @@ export function Wishes({ onChangeGuests }: { onChangeGuests: () => void }) {
   const peers = useData(data => data.peers);
   const maxSeen = Math.min(wishes.maxSeen, guests.length);
   return (
-    <Stack style={styles.wishes}>
-      <Inline style={styles.toEdge}>
-        <AppText variant="strong" numberOfLines={1} fill>
-          {['You', ...guests.map(id => nameOf(peers.get(id)))].join(', ')}
-        </AppText>
+    <ListHeader>
+      <Toolbar
+        lead={['You', ...guests.map(id => nameOf(peers.get(id)))].join(', ')}
+      >
         <Button
           label="Change"
           spoken="Change who is here"
@@ -33,19 +30,22 @@ export function Wishes({ onChangeGuests }: { onChangeGuests: () => void }) {
           compact
           onPress={onChangeGuests}
         />
-      </Inline>
+      </Toolbar>
       <Segments
         label="Rank for"
         options={AIMS}
         chosen={aim}
         onChoose={chosen => plan({ aim: chosen })}
       />
-      <Inline style={styles.toEdge}>
-        <Announced fill>
-          {maxSeen === 0
-            ? 'Nobody has seen it'
-            : `At most ${maxSeen} ${maxSeen === 1 ? 'has' : 'have'} seen it`}
-        </Announced>
+      <Toolbar
+        lead={
+          <Announced>
+            {maxSeen === 0
+              ? 'Nobody has seen it'
+              : `At most ${maxSeen} ${maxSeen === 1 ? 'has' : 'have'} seen it`}
+          </Announced>
+        }
+      >
         <IconButton
           icon={Minus}
           label="Fewer may have seen it"
@@ -58,18 +58,8 @@ export function Wishes({ onChangeGuests }: { onChangeGuests: () => void }) {
           disabled={maxSeen === guests.length}
           onPress={() => plan({ maxSeen: maxSeen + 1 })}
         />
-      </Inline>
+      </Toolbar>
       <FilterBar filter={filter} onChange={next => plan({ filter: next })} />
-    </Stack>
+    </ListHeader>
   );
 }
-
-const styles = StyleSheet.create({
-  wishes: {
-    paddingHorizontal: space.l,
-    paddingVertical: space.xs,
-    borderBottomWidth: 1,
-    borderColor: palette.line,
-  },
-  toEdge: { gap: 0, marginRight: -space.m },
-});

@@ -59,11 +59,14 @@ export const formatCount = (count: number) =>
 export const counted = (count: number, one: string, many = `${one}s`) =>
   `${formatCount(count)} ${count === 1 ? one : many}`;
 
+export const countedPeople = (count: number) =>
+  counted(count, 'person', 'people');
+
 /** "4.5 stars", "1 star". */
 export const spokenStars = (stars: number) =>
   counted(Number(stars.toFixed(1)), 'star');
 
-/** Joins the facts that are known: "1999 · Lana Wachowski". */
+/** Joins the facts that are known: "1999 · Lana Wachowski". No line starts with a dot. */
 export const dotted = (
   ...facts: (string | number | null | undefined | false)[]
-) => facts.filter(Boolean).join(' · ');
+) => facts.filter(Boolean).join('\u00a0· ');

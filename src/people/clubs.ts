@@ -7,7 +7,7 @@ import type { Club, ExchangeSession } from '../model/people';
 /** A new club, under a name that needs no typing. */
 export const nextClub = ({ size }: Data['clubs'], createdAt: number): Club => ({
   id: uuid(),
-  name: size > 0 ? `Film club ${size + 1}` : 'Film club',
+  name: size > 0 ? `Movie club ${size + 1}` : 'Movie club',
   memberIds: [],
   createdAt,
 });

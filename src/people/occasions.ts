@@ -1,7 +1,7 @@
 /** What the map and the timeline show as one thing: a meeting, or a whole club night. */
 import { groupBy, partition, uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import { counted } from '../lib/text';
+import { counted, countedPeople } from '../lib/text';
 import type { Data } from '../model/data';
 import { nameOf } from './alias';
 import { nameOfEvening } from './clubs';
@@ -46,7 +46,5 @@ export function countsOf(occasion: Occasion) {
     sumBy(meetings, ({ session }) => session.receivedCount),
     'rating',
   );
-  return occasion.clubNight
-    ? [counted(people, 'person', 'people'), ratings]
-    : [ratings];
+  return occasion.clubNight ? [countedPeople(people), ratings] : [ratings];
 }

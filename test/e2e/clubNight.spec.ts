@@ -48,9 +48,9 @@ test('four phones hold a first evening with a phrase, and the next with one tap'
   });
 
   await goTo(ana, 'Map');
-  await expect(button(ana, /^Film club, Berlin/)).toBeVisible();
+  await expect(button(ana, /^Movie club, Berlin/)).toBeVisible();
   await choose(ana, 'Timeline');
-  await button(ana, /^Film club, 3 people/).click();
+  await button(ana, /^Movie club, 3 people/).click();
   await expect(
     ana.getByRole('group', { name: 'Meetings' }).getByRole('button'),
   ).toHaveCount(3);
@@ -69,7 +69,7 @@ test('four phones hold a first evening with a phrase, and the next with one tap'
     awake: false,
   });
 
-  await button(ana, 'Film club, You and 3 others').click();
+  await button(ana, 'Movie club, You and 3 others').click();
   await expect(button(ana, /^The Matrix.*1.0 to 5.0/)).toBeVisible();
   await button(ana, /^Watch together/).click();
   await expect(

@@ -80,9 +80,9 @@ test.describe('in Auckland', () => {
     await choose(phone, 'Timeline');
 
     await expect(heading(phone, /\d{4}/)).toHaveText([
-      /^Tuesday 13 Jan 2026\s*2 meetings · 42 new ratings$/,
-      /^Monday 12 Jan 2026\s*1 meeting · 1 new rating$/,
-      /^Wednesday 31 Dec 2025\s*1 meeting · 20 new ratings$/,
+      /^Tuesday 13 Jan 2026\s*2 meetings\s· 42 new ratings$/,
+      /^Monday 12 Jan 2026\s*1 meeting\s· 1 new rating$/,
+      /^Wednesday 31 Dec 2025\s*1 meeting\s· 20 new ratings$/,
     ]);
     await button(phone, 'Ben, 30 ratings, Auckland, 06:00').click();
     await expect(heading(phone, 'Ben')).toBeVisible();
@@ -113,7 +113,7 @@ test('clusters zoom in or open a list, and a session is found on the map each ti
   const bensEntry = button(phone, /^Ben, .*highlighted$/);
   async function viewOnMap(place) {
     await button(phone, /^Ben,/).click();
-    await choose(phone, 'Sessions');
+    await choose(phone, 'Meetings');
     await expect(text(phone, 'Failed · Timed out')).toBeVisible();
     await button(phone, new RegExp(`${place}.*view on map`)).click();
     await expect(button(phone, new RegExp(`^${place}, `))).toHaveAttribute(
@@ -184,7 +184,7 @@ test('the view outlasts a look at the timeline, and a new meeting brings every p
   await expect(scale(phone, '10 km')).toBeVisible();
 
   await pin(phone, /^Ben/).click();
-  await choose(phone, 'Sessions');
+  await choose(phone, 'Meetings');
   await button(phone, /view on map/).click();
   await meet(phone, [{ alias: 'Dov', ...LISBON }]);
   await expect(pin(phone, /^Dov, Lisbon/)).toBeInViewport();
@@ -224,8 +224,8 @@ test('a forgotten peer keeps their meetings unless the box is ticked', async ({
   const phone = await open('Ana', 'sample');
   await goTo(phone, 'Map');
   await choose(phone, 'People');
-  await choose(phone, 'Last seen');
-  const latest = button(phone, /last seen/).first();
+  await choose(phone, 'Last met');
+  const latest = button(phone, /last met/).first();
   await expect(latest).toHaveAccessibleName(/^Kestrel, \d+% taste match/);
 
   await latest.click();

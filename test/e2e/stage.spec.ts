@@ -34,6 +34,6 @@ test('on the two-phone page, a newcomer rates five movies, meets a sample person
 
   await goTo(phone, 'Recommendations');
   await button(phone, 'Compute').click();
-  await expect(text(phone, /^Computed .* 1 peer$/)).toBeVisible();
+  await expect(text(phone, /^Computed .* 1 person$/)).toBeVisible();
   await expect(button(phone, /stars for you/).first()).toBeVisible();
 });

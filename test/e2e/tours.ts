@@ -125,7 +125,7 @@ export const tours: Record<string, (open: Open, look: Look) => Promise<void>> =
       await press(phone, /^Since last time/);
       await look('feed', button(phone, /stars/));
       await press(phone, 'Back');
-      await press(phone, /^Film club/);
+      await press(phone, /^Movie club/);
       await look('club', text(phone, 'Most divisive'));
       await press(phone, 'Edit club');
       await phone.getByLabel('Club name').fill(ALIAS);
@@ -217,7 +217,7 @@ export const tours: Record<string, (open: Open, look: Look) => Promise<void>> =
       await choose(phone, 'Timeline');
       await look('timeline', button(phone, /^Kestrel/));
       await choose(phone, 'People');
-      await choose(phone, 'Last seen');
+      await choose(phone, 'Last met');
       await look('people', button(phone, /^🎬/));
       await press(phone, /^🎬/);
       await look('peer', text(phone, /movies in common/));
@@ -226,7 +226,7 @@ export const tours: Record<string, (open: Open, look: Look) => Promise<void>> =
       await press(phone, 'Cancel');
       await choose(phone, 'Ratings');
       await look('peer ratings', button(phone, /stars$/));
-      await choose(phone, 'Sessions');
+      await choose(phone, 'Meetings');
       await look('peer sessions', button(phone, /view on map/));
     },
 

@@ -30,7 +30,7 @@ export function EncounterSheet() {
   return (
     !isListInView && (
       <Dialog
-        title={`Swapping with ${peer.alias}`}
+        title={`Exchanging with ${peer.alias}`}
         dismissLabel="Cancel"
         onDismiss={exchange.cancel}
         insistent
@@ -53,7 +53,7 @@ function Question({
 
   return (
     <Dialog
-      title="Swap ratings?"
+      title="Exchange ratings?"
       dismissLabel={isAccepted ? 'Cancel' : 'Decline'}
       confirm={{
         label: isAccepted ? 'Waiting…' : 'Accept',

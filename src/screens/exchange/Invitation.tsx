@@ -7,7 +7,7 @@ import { RowCard, Section } from '../../components/Card';
 import { PressRow } from '../../components/CardRows';
 import { Point } from '../../components/Point';
 import { Stack } from '../../components/Stack';
-import { counted } from '../../lib/text';
+import { countedPeople } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData } from '../../stores/hooks';
 import { Clubs } from '../club/Clubs';
@@ -25,7 +25,7 @@ export function Invitation() {
         <Stack gap="m" style={styles.middle}>
           <ScanRings />
           <AppText variant="title" centered>
-            Swap ratings nearby
+            Exchange ratings nearby
           </AppText>
         </Stack>
       )}
@@ -53,7 +53,7 @@ function HowItWorks() {
       <Point
         icon={Lock}
         title="Private stays private"
-        text="So do your watchlist and location."
+        text="So do diary, watchlist and location."
       />
     </Stack>
   );
@@ -71,7 +71,7 @@ function PeopleLinks({ met }: { met: number }) {
         />
         <PressRow
           label="Everyone you have met"
-          detail={counted(met, 'person', 'people')}
+          detail={countedPeople(met)}
           onPress={() => navigate('People')}
         />
         <PressRow

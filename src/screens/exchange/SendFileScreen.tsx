@@ -8,7 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { tallyOutgoing } from '../../exchange/outgoing';
 import { MAX_READERS } from '../../files/sealed/sealedRatings';
 import { listOf } from '../../lib/rows';
-import { counted } from '../../lib/text';
+import { counted, countedPeople } from '../../lib/text';
 import type { Peer } from '../../model/people';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';
@@ -45,7 +45,7 @@ export function SendFileScreen({ route }: ScreenProps<'SendFile'>) {
   const label =
     readers.length > MAX_READERS
       ? `Choose at most ${MAX_READERS}`
-      : `Seal for ${counted(readers.length, 'person', 'people')}`;
+      : `Seal for ${countedPeople(readers.length)}`;
   return (
     <PushedScreen
       title={TITLE}

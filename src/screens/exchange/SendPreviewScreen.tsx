@@ -39,7 +39,7 @@ function Envelope({ count }: { count: number }) {
     <Stack gap="xl" padded style={styles.envelope}>
       <Section
         title="About you"
-        note="Private ratings, your watchlist, your location and other people's ratings are never sent."
+        note="Private ratings, your diary, watchlist and location, and other people's ratings are never sent."
       >
         <RowCard>
           <FactRow label="Alias" value={alias} />

@@ -11,12 +11,17 @@ export function useSendSummary() {
   return {
     label: `${counted(sent, 'shared rating')} will be sent`,
     detail:
-      dotted(
-        sent > 0 && hasMetAnyone && 'People you have met get only the changes',
-        kept > 0 && `${formatCount(kept)} kept private`,
-        later > 0 && `${formatCount(later)} more in further exchanges`,
-        sent === 0 && 'You can still receive',
-      ) || 'See which ones',
+      [
+        dotted(
+          kept > 0 && `${formatCount(kept)} kept private`,
+          later > 0 && `${formatCount(later)} more in further exchanges`,
+        ),
+        sent === 0
+          ? 'You can still receive'
+          : hasMetAnyone && 'People you met get only changes',
+      ]
+        .filter(Boolean)
+        .join('\n') || 'See which ones',
   };
 }
 

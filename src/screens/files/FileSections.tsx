@@ -76,7 +76,7 @@ export function FileSections({ opensOn }: { opensOn?: 'backup' }) {
         <Dialog
           icon={FileJson}
           title="Export as JSON"
-          text="Anyone with this file can read all your ratings, your peers' ratings, and where you met. It leaves out your secret key, so it can't move your identity to a new phone."
+          text="Anyone with this file can read all your ratings, other people's ratings, and where you met. It leaves out your secret key, so it can't move your identity to a new phone."
           confirm={{ label: 'Export', onPress: () => start(backup.exportJson) }}
           onDismiss={close}
         />

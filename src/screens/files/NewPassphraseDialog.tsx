@@ -31,7 +31,7 @@ export function NewPassphraseDialog({
     <Dialog
       icon={KeyRound}
       title="Encrypted backup"
-      text="It holds all your data and your identity, so peers still know you on a new phone. Forget the passphrase and nobody can open it."
+      text="It holds all your data and your identity, so people still know you on a new phone. Forget the passphrase and nobody can open it."
       confirm={{ label: 'Back up', onPress: submit }}
       onDismiss={onDismiss}
       insistent

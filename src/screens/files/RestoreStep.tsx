@@ -9,7 +9,8 @@ import { Dialog } from '../../components/Dialog';
 import { PixelAvatar } from '../../components/PixelAvatar';
 import { Inline, Stack } from '../../components/Stack';
 import { formatDayAndTime } from '../../lib/dates';
-import { cleanText, counted, formatCount } from '../../lib/text';
+import { cleanText, counted, countedPeople, formatCount } from '../../lib/text';
+import { meetingsOf } from '../../people/meetings';
 import { useData, useFoyer } from '../../stores/hooks';
 import type { StepNamed } from '../../stores/files/importFlow';
 import { Page } from '../common/Screen';
@@ -51,7 +52,7 @@ export function RestoreStep({ snapshot }: StepNamed<'restorable'>) {
           title={identity ? 'In this backup' : 'In this export'}
           note={
             identity
-              ? "This phone takes over the backup's peer ID, so peers will know you. Stop using Foyer on the old phone."
+              ? "This phone takes over the backup's peer ID, so people will know you. Stop using Foyer on the old phone."
               : 'An export holds no secret key, so this phone keeps its own peer ID. Only an encrypted backup can move that.'
           }
         >
@@ -68,10 +69,10 @@ export function RestoreStep({ snapshot }: StepNamed<'restorable'>) {
               label="Watchlist"
               value={formatCount(snapshot.watchlist.size)}
             />
-            <FactRow label="Peers" value={formatCount(snapshot.peers.size)} />
+            <FactRow label="People" value={formatCount(snapshot.peers.size)} />
             <FactRow
-              label="Exchanges"
-              value={formatCount(snapshot.sessions.size)}
+              label="Meetings"
+              value={formatCount(meetingsOf(snapshot).length)}
             />
           </RowCard>
         </Section>
@@ -81,7 +82,7 @@ export function RestoreStep({ snapshot }: StepNamed<'restorable'>) {
           danger
           icon={TriangleAlert}
           title="Replace everything?"
-          text={`This phone has ${counted(mine.ratings.size, 'rating')}, ${counted(mine.watchlist.size, 'saved movie')} and ${counted(mine.peers.size, 'peer')}. Whatever is not in the file is lost for good. Private ratings stay private.`}
+          text={`This phone has ${counted(mine.ratings.size, 'rating')}, ${counted(mine.watchlist.size, 'saved movie')} and ${countedPeople(mine.peers.size)} you met. Whatever is not in the file is lost for good. Private ratings stay private.`}
           confirm={{ label: 'Replace', onPress: restore }}
           onDismiss={() => setAsking(false)}
           insistent

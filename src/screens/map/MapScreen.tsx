@@ -23,17 +23,17 @@ const NOTHING_YET = {
   map: {
     icon: MapPinned,
     title: 'No pins yet',
-    text: 'Each time you swap ratings with someone, a pin marks where you met.',
+    text: 'Each time you exchange ratings with someone, a pin marks where you met.',
   },
   timeline: {
     icon: CalendarDays,
     title: 'No meetings yet',
-    text: 'Each time you swap ratings with someone, it is listed here by day.',
+    text: 'Each time you exchange ratings with someone, it is listed here by day.',
   },
   people: {
     icon: Users,
     title: 'Nobody met yet',
-    text: 'Swap ratings with someone to see how well your tastes match.',
+    text: 'Exchange ratings with someone to see how well your tastes match.',
   },
 };
 

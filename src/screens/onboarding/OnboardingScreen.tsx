@@ -45,13 +45,13 @@ export function OnboardingScreen() {
         <Stack gap="l">
           <Point
             icon={Bluetooth}
-            title="Swap ratings nearby"
+            title="Exchange ratings nearby"
             text="Foyer uses Bluetooth radio, only while you exchange. You choose what is shared."
           />
           <Point
             icon={MapPin}
             title="Remember where you met"
-            text="Your location pins each exchange on your own map. It is never sent to peers."
+            text="Your location pins each meeting on your own map. It is never sent."
           />
           <Point
             icon={ShieldCheck}

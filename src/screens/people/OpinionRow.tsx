@@ -33,7 +33,6 @@ export const OpinionRow = memo(function OpinionRowOf({
         <Stars stars={theirs} />
         {!!(was || mine) && (
           <AppText variant="small" tone="soft">
-            ·{' '}
             {dotted(
               was && `was ${was.toFixed(1)}`,
               mine && `you ${mine.toFixed(1)}`,

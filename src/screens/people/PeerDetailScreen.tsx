@@ -18,14 +18,14 @@ import { TasteComparison } from './TasteComparison';
 const VIEWS = {
   overview: 'Overview',
   ratings: 'Ratings',
-  sessions: 'Sessions',
+  sessions: 'Meetings',
 };
 
 export function PeerDetailScreen({ route }: ScreenProps<'PeerDetail'>) {
   const peer = useData(data => data.peers.get(route.params.peerId));
   return (
     <PushedScreen
-      title={peer ? nameOf(peer) : 'Peer'}
+      title={peer ? nameOf(peer) : 'Person'}
       action={peer && <NicknameButton peer={peer} />}
     >
       {peer ? (
@@ -33,8 +33,8 @@ export function PeerDetailScreen({ route }: ScreenProps<'PeerDetail'>) {
       ) : (
         <EmptyState
           icon={UserX}
-          title="Nothing is kept about this peer"
-          text="Swap ratings again and they will be back."
+          title="Nothing is kept about this person"
+          text="Exchange ratings again and they will be back."
         />
       )}
     </PushedScreen>

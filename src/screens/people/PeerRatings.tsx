@@ -51,8 +51,8 @@ export function PeerRatings({ peerId }: { peerId: string }) {
   return theirs.size === 0 ? (
     <EmptyState
       icon={StarOff}
-      title="No ratings from this peer"
-      text="Swap with them to collect whatever they share."
+      title="No ratings from this person"
+      text="Exchange with them to collect whatever they share."
     />
   ) : (
     <List

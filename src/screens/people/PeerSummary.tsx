@@ -28,7 +28,7 @@ export function PeerSummary({
           {!!peer.nickname && `Goes by ${peer.alias}\n`}
           {first === last
             ? `Met ${last}`
-            : `First met ${first}\nLast seen ${last}`}
+            : `First met ${first}\nLast met ${last}`}
         </AppText>
       </Stack>
     </Inline>

@@ -7,7 +7,7 @@ import { PixelAvatar } from '../../components/PixelAvatar';
 import { Inline, Stack } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { formatDay } from '../../lib/dates';
-import { counted, dotted } from '../../lib/text';
+import { counted, countedPeople, dotted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { nameOf } from '../../people/alias';
 import { everyoneMet, type PeopleOrder } from '../../people/everyone';
@@ -15,7 +15,7 @@ import { useData } from '../../stores/hooks';
 import { palette, space } from '../../theme';
 import { MatchRing, spokenMatch } from '../common/MatchRing';
 
-const ORDERS = { match: 'Taste match', lastSeen: 'Last seen' };
+const ORDERS = { match: 'Taste match', lastSeen: 'Last met' };
 
 export function PeopleList() {
   const peers = useData(data => data.peers);
@@ -36,7 +36,7 @@ export function PeopleList() {
           onChoose={setOrder}
         />
         <AppText variant="small" tone="soft">
-          {counted(people.length, 'person', 'people')}
+          {countedPeople(people.length)}
         </AppText>
       </Inline>
       <List
@@ -60,7 +60,7 @@ export function Person({
   const day = formatDay(peer.lastSeen);
   return (
     <Tappable
-      label={`${nameOf(peer)}, ${spokenMatch(match)}, ${held}, last seen ${day}`}
+      label={`${nameOf(peer)}, ${spokenMatch(match)}, ${held}, last met ${day}`}
       onPress={() => navigation.navigate('PeerDetail', { peerId: peer.peerId })}
       style={[styles.row, styles.person]}
     >

@@ -31,7 +31,7 @@ export function TasteComparison({ peerId }: { peerId: string }) {
   return theirs.size === 0 ? (
     <Section
       title="Taste match"
-      note="You hold none of their ratings. Swap with them to compare your tastes."
+      note="You hold none of their ratings. Exchange with them to compare your tastes."
     />
   ) : (
     <>

@@ -28,7 +28,7 @@ export function Explainer({ onDismiss }: { onDismiss: () => void }) {
       <Point
         icon={Users}
         title={ucf.name}
-        text={`${ucf.summary} ${NEEDS}, and a peer with ${MIN_IN_COMMON} movies in common.`}
+        text={`${ucf.summary} ${NEEDS}, and someone with ${MIN_IN_COMMON} movies in common.`}
       />
       <Point
         icon={Clapperboard}
@@ -38,7 +38,7 @@ export function Explainer({ onDismiss }: { onDismiss: () => void }) {
       <Point
         icon={Grid}
         title={mf.name}
-        text={`${mf.summary} ${NEEDS}, and a peer.`}
+        text={`${mf.summary} ${NEEDS}, and someone else's.`}
       />
       <Point
         icon={ShieldCheck}

@@ -33,7 +33,7 @@ export function RateDialog({ movie, onClose }: Props) {
       onDismiss={onClose}
     >
       <StarPicker label="Your rating" stars={stars} onPick={setStars} />
-      <TickBox label="Share with peers" ticked={willShare} onChange={choose} />
+      <TickBox label="Share this rating" ticked={willShare} onChange={choose} />
     </Dialog>
   );
 }
@@ -49,7 +49,7 @@ export function HideDialog({ movie, onClose }: Props) {
   return (
     <Dialog
       title={`Hide ${movie.title}?`}
-      text="It stays out of your lists until you bring it back. Peers are never told."
+      text="It stays out of your lists until you bring it back. Nobody is told."
       dismissLabel="Keep it"
       onDismiss={onClose}
     >

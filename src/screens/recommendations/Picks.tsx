@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { List } from '../../components/List';
 import { Stack } from '../../components/Stack';
 import { formatDayAndTime } from '../../lib/dates';
-import { counted, dotted } from '../../lib/text';
+import { countedPeople, dotted } from '../../lib/text';
 import type { Movie } from '../../model/movie';
 import type { RecommendationRun } from '../../model/runs';
 import { ALGORITHMS } from '../../recommend/algorithms';
@@ -76,7 +76,7 @@ export function Picks({
             <AppText variant="tiny" tone="quiet" centered>
               {dotted(
                 `Computed ${formatDayAndTime(run.computedAt)}`,
-                peers > 0 && counted(peers, 'peer'),
+                peers > 0 && countedPeople(peers),
               )}
             </AppText>
           </Stack>

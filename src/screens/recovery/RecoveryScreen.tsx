@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { counted } from '../../lib/text';
+import { counted, countedPeople } from '../../lib/text';
 import { useFoyer } from '../../stores/hooks';
 import type { Trouble } from '../../stores/core/storedData';
 import { ExportProgressDialog } from '../common/ExportProgressDialog';
@@ -59,7 +59,7 @@ export function RecoveryScreen({
             <AppText variant="small" tone="quiet" centered>
               That is {counted(readable.ratings.size, 'rating')},{' '}
               {counted(readable.watchlist.size, 'saved movie')} and{' '}
-              {counted(readable.peers.size, 'person', 'people')} met.
+              {countedPeople(readable.peers.size)} met.
             </AppText>
           </>
         )}

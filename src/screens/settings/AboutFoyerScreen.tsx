@@ -34,13 +34,13 @@ export function AboutFoyerScreen() {
           <Card>
             <Point
               icon={Radio}
-              title="What a peer gets"
+              title="What people you meet get"
               text="Your alias and peer ID and, once you both accept, your shared ratings, all encrypted. They keep their copy."
             />
             <Point
               icon={EyeOff}
               title="What stays here"
-              text="Private ratings, your watchlist, places, other people's ratings and your recommendations."
+              text="Private ratings, your diary and watchlist, places, other people's ratings and your recommendations."
             />
             <Point
               icon={FoldedMap}

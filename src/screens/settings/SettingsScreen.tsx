@@ -6,11 +6,12 @@ import { Chips } from '../../components/Chips';
 import { ConfirmedRow } from '../../components/ConfirmedRow';
 import { useQuestion } from '../../components/useQuestion';
 import { listOf } from '../../lib/rows';
-import { counted } from '../../lib/text';
+import { counted, countedPeople } from '../../lib/text';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';
 import { ALGORITHMS } from '../../recommend/algorithms';
 import { Page, PushedScreen } from '../common/Screen';
+import { useMeetings } from '../common/useMeetings';
 import { FileSections } from '../files/FileSections';
 import { AliasSection } from './AliasSection';
 import { SharingSection } from './SharingSection';
@@ -26,7 +27,7 @@ export function SettingsScreen({ route }: ScreenProps<'Settings'>) {
         <SharingSection />
         <Section
           title="Location"
-          note="One fix for each exchange, to pin it on your map. Peers never get it."
+          note="Taken once at each exchange, to pin it on your map. It is never sent to anyone."
         >
           <RowCard>
             <SwitchRow
@@ -100,7 +101,7 @@ function ClearSection() {
   const people = useData(
     data => listOf(data.peerRatings).filter(held => held.size > 0).length,
   );
-  const sessions = useData(data => data.sessions.size);
+  const meetings = useMeetings().length;
   const isEmpty = useData(data => data.peers.size + data.sessions.size === 0);
   return (
     <Section note="Your own ratings, diary and watchlist stay.">
@@ -110,7 +111,7 @@ function ClearSection() {
           icon={Trash}
           danger
           disabled={isEmpty}
-          question={`This deletes the ratings of ${counted(people, 'person', 'people')}, ${counted(sessions, 'exchange')} and the recommendations built on them. Only meeting again brings ratings back.`}
+          question={`This deletes the ratings of ${countedPeople(people)}, ${counted(meetings, 'meeting')} and the recommendations built on them. Only meeting again brings ratings back.`}
           answer="Clear"
           onConfirm={profile.clearCollected}
         />

@@ -4,7 +4,7 @@ import { Poster } from '../../components/poster/Poster';
 import { Shortlist } from '../../components/Shortlist';
 import { Inline } from '../../components/Stack';
 import { Stars } from '../../components/Stars';
-import { counted, spokenStars } from '../../lib/text';
+import { counted, countedPeople, spokenStars } from '../../lib/text';
 import type { Taste } from '../../library/taste';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData } from '../../stores/hooks';
@@ -46,7 +46,7 @@ export function Differences({ taste }: { taste: Taste }) {
           : 'Exchange ratings with someone to see where you disagree.'
       }
       renderItem={({ movie, stars, theirMean, people }) => {
-        const they = counted(people, 'person', 'people');
+        const they = countedPeople(people);
         return (
           <MovieRow
             key={movie.id}
@@ -70,7 +70,7 @@ function Verdict({ stars, from }: { stars: number; from: string }) {
     <Inline wrap>
       <Stars stars={stars} />
       <AppText variant="small" tone="soft">
-        · {from}
+        {from}
       </AppText>
     </Inline>
   );

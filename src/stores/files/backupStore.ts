@@ -19,7 +19,7 @@ import { createLastBackupStore } from './lastBackupStore';
 
 const MIME_TYPES = { json: 'application/json', csv: 'text/csv' };
 const TOO_LARGE =
-  'That is more than one file can hold. Forget some peers or clear collected data, then try again.';
+  'That is more than one file can hold. Forget some people or clear collected data, then try again.';
 const NOT_MADE =
   'The file could not be made. Free some space on your phone and try again.';
 

@@ -1,12 +1,13 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Eye from 'lucide-react-native/icons/eye';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RowCard, Section } from '../../components/Card';
-import { PressRow } from '../../components/CardRows';
-import { Icon } from '../../components/Icon';
+import { Icon, type IconShape } from '../../components/Icon';
 import { Inline, Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { Tappable } from '../../components/Tappable';
@@ -17,6 +18,7 @@ import type { Viewing } from '../../model/library';
 import type { Movie } from '../../model/movie';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';
+import { space } from '../../theme';
 import { excerptOf, spokenViewing } from '../diary/wording';
 
 export function DiaryCard({ movie }: { movie: Movie }) {
@@ -44,27 +46,44 @@ export function DiaryCard({ movie }: { movie: Movie }) {
           />
         ))}
         {more}
-        {viewings.every(({ watchedOn }) => watchedOn !== today) && (
-          <PressRow
-            label="Watched today"
-            icon={CalendarCheck}
-            onPress={() => library.logToday(movie)}
-          />
-        )}
-        <PressRow
-          label="Log a viewing"
-          detail="Any day, with a private note"
-          onPress={open}
-        />
-        {viewings.length === 0 && !isRated && (
-          <PressRow
-            label="Mark as seen"
-            icon={Eye}
-            onPress={() => library.markSeen(movie)}
-          />
-        )}
+        <Inline style={styles.actions}>
+          {viewings.every(({ watchedOn }) => watchedOn !== today) && (
+            <Action
+              label="Watched today"
+              icon={CalendarCheck}
+              onPress={() => library.logToday(movie)}
+            />
+          )}
+          <Action label="Log a viewing" icon={NotebookPen} onPress={open} />
+          {viewings.length === 0 && !isRated && (
+            <Action
+              label="Seen it"
+              icon={Eye}
+              onPress={() => library.markSeen(movie)}
+            />
+          )}
+        </Inline>
       </RowCard>
     </Section>
+  );
+}
+
+function Action({
+  label,
+  icon,
+  onPress,
+}: {
+  label: string;
+  icon: IconShape;
+  onPress: () => void;
+}) {
+  return (
+    <Tappable label={label} onPress={() => onPress()} style={styles.action}>
+      <Icon shape={icon} tone="soft" />
+      <AppText variant="small" centered>
+        {label}
+      </AppText>
+    </Tappable>
   );
 }
 
@@ -97,3 +116,14 @@ function ViewingRow({
     </Tappable>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: 0, flexWrap: 'wrap' },
+  action: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.m,
+  },
+});

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Poster } from '../../components/poster/Poster';
 import { Inline, Stack } from '../../components/Stack';
+import { Strip } from '../../components/Strip';
 import { Tag } from '../../components/Tag';
 import { Tappable } from '../../components/Tappable';
 import { useLargeText } from '../../components/useLargeText';
@@ -14,7 +15,7 @@ import { moodsOf } from '../../recommend/reasons/qualities';
 import { corners, palette, space } from '../../theme';
 import { formatRuntime, languageName } from '../common/movieWords';
 
-const LONG_TITLE = 45;
+const LONG_TITLE = 60;
 
 export function MovieFacts({ movie }: { movie: Movie }) {
   const { title, year, originalTitle, runtime, language, genres, plot } = movie;
@@ -51,14 +52,14 @@ export function MovieFacts({ movie }: { movie: Movie }) {
         </Stack>
       </Inline>
       {plot !== '' && <AppText>{plot}</AppText>}
-      <Inline wrap>
+      <Strip gap={space.s}>
         {directorsOf(movie).map((name, at) => (
           <Credit key={at} part="Director" name={name} />
         ))}
         {movie.actors.map((name, at) => (
           <Credit key={at} part="Actor" name={name} />
         ))}
-      </Inline>
+      </Strip>
     </Stack>
   );
 }
@@ -82,9 +83,7 @@ function Credit({ part, name }: { part: string; name: string }) {
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
   credit: {
-    flexGrow: 1,
-    flexBasis: '40%',
-    paddingHorizontal: space.s,
+    paddingHorizontal: space.m,
     borderRadius: corners.regular,
     borderWidth: 1,
     borderColor: palette.line,

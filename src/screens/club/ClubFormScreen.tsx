@@ -1,13 +1,13 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { useEffect, useState } from 'react';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
-import { useQuestion } from '../../components/useQuestion';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { aliasProblem } from '../../people/alias';
 import { nextClub } from '../../people/clubs';
 import { useData, useFoyer } from '../../stores/hooks';
 import { PushedScreen } from '../common/Screen';
-import { useStepBack } from '../common/useStepBack';
+import { useDiscardQuestion } from '../common/useDiscardQuestion';
 import { PeoplePicker } from '../people/PeoplePicker';
 
 export function ClubFormScreen({ route }: ScreenProps<'ClubForm'>) {
@@ -24,13 +24,9 @@ export function ClubFormScreen({ route }: ScreenProps<'ClubForm'>) {
   const problem = aliasProblem(club.name, 'a name');
 
   const save = async () => setLeaving(!!(await people.saveClub(club)));
-  const discard = useQuestion({
-    title: 'Discard your changes?',
-    danger: true,
-    answer: 'Discard',
-    onConfirm: () => setLeaving(true),
-  });
-  useStepBack(club !== original && !isLeaving, discard.ask);
+  const discardQuestion = useDiscardQuestion(
+    !isLeaving && !isEqual(club, original),
+  );
   useEffect(() => {
     if (isLeaving) {
       navigation.goBack();
@@ -61,7 +57,7 @@ export function ClubFormScreen({ route }: ScreenProps<'ClubForm'>) {
           error={problem}
         />
       </PeoplePicker>
-      {discard.dialog}
+      {discardQuestion}
     </PushedScreen>
   );
 }

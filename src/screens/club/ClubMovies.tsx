@@ -2,7 +2,6 @@ import { useCallback } from 'react';
 import { AppText } from '../../components/AppText';
 import { RowCard, Section } from '../../components/Card';
 import { PressRow } from '../../components/CardRows';
-import { MovieRow } from '../../components/ListRow';
 import { RowSection } from '../../components/RowSection';
 import { runInSlices } from '../../lib/task';
 import { dotted } from '../../lib/text';
@@ -10,6 +9,7 @@ import type { Club } from '../../model/people';
 import { useAppNavigation } from '../../navigation/routes';
 import { clubTaste, meanOf, type ClubOpinion } from '../../people/clubTaste';
 import { useData, useFoyer, useJob, useResolver } from '../../stores/hooks';
+import { MovieLink } from '../common/MovieLink';
 import { Page } from '../common/Screen';
 
 const mean = (opinion: ClubOpinion) => `Average ${meanOf(opinion).toFixed(1)}`;
@@ -79,20 +79,18 @@ function ClubMovieRow({
   raters,
   stars,
 }: ClubOpinion & { stars: string }) {
-  const navigation = useAppNavigation();
   const movie = useResolver().get(movieId);
   const mine = useData(data => data.ratings.get(movieId)?.stars);
   const verdict = dotted(stars, mine && `you ${mine.toFixed(1)}`);
   return (
-    <MovieRow
+    <MovieLink
       movie={movie}
       detail={dotted(movie.year, `rated by ${raters}`)}
       spoken={verdict}
-      onPress={() => navigation.navigate('MovieDetail', { movieId })}
     >
       <AppText variant="small" tone="gold">
         {verdict}
       </AppText>
-    </MovieRow>
+    </MovieLink>
   );
 }

@@ -20,8 +20,8 @@ export function useDiscardQuestion(hasChanges: boolean) {
   return (
     wayOut && (
       <Dialog
-        title="Discard what you typed?"
-        text="It has not been saved."
+        title="Discard your changes?"
+        text="They have not been saved."
         danger
         dismissLabel="Keep editing"
         onDismiss={() => setWayOut(null)}

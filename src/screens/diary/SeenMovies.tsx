@@ -6,14 +6,13 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { ListHeader } from '../../components/ListHeader';
-import { MovieRow } from '../../components/ListRow';
 import { formatDay } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
 import { diaryOrders, isSeenMark, seenButUnrated } from '../../library/diary';
 import { byMovie, keyOfEntry, type Entry } from '../../library/sortAndFilter';
 import type { Viewing } from '../../model/library';
-import { useAppNavigation } from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';
+import { MovieLink } from '../common/MovieLink';
 import { NoMatches } from '../common/NoMatches';
 import { useSortedList } from '../library/useSortedList';
 
@@ -54,16 +53,14 @@ export function SeenMovies() {
 }
 
 function SeenRow({ entry: { movie, row } }: { entry: Entry<Viewing> }) {
-  const navigation = useAppNavigation();
   const { library } = useFoyer();
   const when = row.watchedOn
     ? `Watched ${formatDay(row.watchedOn)}`
     : undefined;
   return (
-    <MovieRow
+    <MovieLink
       movie={movie}
       spoken={when}
-      onPress={() => navigation.navigate('MovieDetail', { movieId: movie.id })}
       trailing={
         isSeenMark(row) && (
           <IconButton
@@ -80,6 +77,6 @@ function SeenRow({ entry: { movie, row } }: { entry: Entry<Viewing> }) {
           {when}
         </AppText>
       )}
-    </MovieRow>
+    </MovieLink>
   );
 }

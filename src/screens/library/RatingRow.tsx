@@ -4,14 +4,13 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { MovieRow } from '../../components/ListRow';
 import { Stars } from '../../components/Stars';
 import { Tappable } from '../../components/Tappable';
 import type { MyRating } from '../../model/library';
 import type { Movie } from '../../model/movie';
 import { spokenStars } from '../../lib/text';
-import { useAppNavigation } from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';
+import { MovieLink } from '../common/MovieLink';
 
 export const RatingRow = memo(function RatingRowOf({
   movie,
@@ -21,16 +20,14 @@ export const RatingRow = memo(function RatingRowOf({
   /** The rating when the list was last sorted, which can be a moment ago. */
   listed: MyRating;
 }) {
-  const navigation = useAppNavigation();
   const { library } = useFoyer();
   const { stars, shared } =
     useData(data => data.ratings.get(movie.id)) ?? listed;
   const tone = shared ? 'gold' : 'quiet';
   return (
-    <MovieRow
+    <MovieLink
       movie={movie}
       spoken={spokenStars(stars)}
-      onPress={() => navigation.navigate('MovieDetail', { movieId: movie.id })}
       trailing={
         <Tappable
           role="switch"
@@ -47,7 +44,7 @@ export const RatingRow = memo(function RatingRowOf({
       }
     >
       <Stars stars={stars} />
-    </MovieRow>
+    </MovieLink>
   );
 });
 

@@ -2,7 +2,6 @@ import Eye from 'lucide-react-native/icons/eye';
 import { useCallback } from 'react';
 import { AppText } from '../../components/AppText';
 import { List } from '../../components/List';
-import { MovieRow } from '../../components/ListRow';
 import { Loading } from '../../components/Loading';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Inline, Stack } from '../../components/Stack';
@@ -11,9 +10,10 @@ import { Tag } from '../../components/Tag';
 import { spokenStars } from '../../lib/text';
 import type { Movie } from '../../model/movie';
 import { filmography } from '../../movies/credits';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { useData } from '../../stores/hooks';
 import { useRecommender } from '../../stores/recommendationHooks';
+import { MovieLink } from '../common/MovieLink';
 import { PushedScreen } from '../common/Screen';
 import { useHasSeen } from '../common/useHasSeen';
 import { WatchlistButton } from '../common/WatchlistButton';
@@ -50,14 +50,12 @@ export function FilmographyScreen({ route }: ScreenProps<'Filmography'>) {
 }
 
 function CreditRow({ movie }: { movie: Movie }) {
-  const navigation = useAppNavigation();
   const stars = useData(data => data.ratings.get(movie.id)?.stars);
   const seen = useHasSeen()(movie);
   return (
-    <MovieRow
+    <MovieLink
       movie={movie}
       spoken={stars ? spokenStars(stars) : seen ? 'Seen' : undefined}
-      onPress={() => navigation.push('MovieDetail', { movieId: movie.id })}
       trailing={!seen && <WatchlistButton movie={movie} />}
     >
       {seen && (
@@ -65,6 +63,6 @@ function CreditRow({ movie }: { movie: Movie }) {
           {stars ? <Stars stars={stars} /> : <Tag text="Seen" icon={Eye} />}
         </Inline>
       )}
-    </MovieRow>
+    </MovieLink>
   );
 }

@@ -1,12 +1,11 @@
 import { memo } from 'react';
 import { AppText } from '../../components/AppText';
-import { MovieRow } from '../../components/ListRow';
 import { Inline } from '../../components/Stack';
 import { Stars } from '../../components/Stars';
 import { dotted, spokenStars } from '../../lib/text';
-import { useAppNavigation } from '../../navigation/routes';
 import type { NewsItem } from '../../people/news';
 import { useResolver } from '../../stores/hooks';
+import { MovieLink } from '../common/MovieLink';
 
 /** A peer's stars for a movie, with the owner's beside them. */
 export const OpinionRow = memo(function OpinionRowOf({
@@ -16,10 +15,9 @@ export const OpinionRow = memo(function OpinionRowOf({
   was,
   by,
 }: NewsItem & { by?: string }) {
-  const navigation = useAppNavigation();
   const movie = useResolver().get(movieId);
   return (
-    <MovieRow
+    <MovieLink
       movie={movie}
       detail={dotted(movie.year, by ? `from ${by}` : movie.director)}
       spoken={
@@ -27,7 +25,6 @@ export const OpinionRow = memo(function OpinionRowOf({
         (was ? `, was ${was}` : '') +
         (mine ? `, you gave ${spokenStars(mine)}` : '')
       }
-      onPress={() => navigation.navigate('MovieDetail', { movieId })}
     >
       <Inline wrap>
         <Stars stars={theirs} />
@@ -40,6 +37,6 @@ export const OpinionRow = memo(function OpinionRowOf({
           </AppText>
         )}
       </Inline>
-    </MovieRow>
+    </MovieLink>
   );
 });

@@ -1,17 +1,13 @@
 import { xor } from 'es-toolkit/array';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Section } from '../../components/Card';
 import { List } from '../../components/List';
-import { PixelAvatar } from '../../components/PixelAvatar';
 import { Stack } from '../../components/Stack';
-import { TickBox } from '../../components/TickBox';
 import { formatDay } from '../../lib/dates';
 import { listOf } from '../../lib/rows';
 import type { Peer } from '../../model/people';
-import { nameOf } from '../../people/alias';
 import { useData } from '../../stores/hooks';
-import { palette, space } from '../../theme';
+import { PersonTickBox } from './PersonTickBox';
 
 /** Everyone met, latest first, each with a tick box. Its children head the list. */
 export function PeoplePicker({
@@ -47,25 +43,13 @@ export function PeoplePicker({
         </Stack>
       }
       renderItem={({ item: peer }) => (
-        <Stack style={styles.row}>
-          <TickBox
-            label={nameOf(peer)}
-            detail={`Last met ${formatDay(peer.lastSeen)}`}
-            ticked={chosen.includes(peer.peerId)}
-            onChange={() => onChange(xor(chosen, [peer.peerId]))}
-            picture={<PixelAvatar peerId={peer.peerId} />}
-          />
-        </Stack>
+        <PersonTickBox
+          peer={peer}
+          detail={`Last met ${formatDay(peer.lastSeen)}`}
+          ticked={chosen.includes(peer.peerId)}
+          onChange={() => onChange(xor(chosen, [peer.peerId]))}
+        />
       )}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    paddingHorizontal: space.l,
-    paddingVertical: space.s,
-    borderTopWidth: 1,
-    borderColor: palette.line,
-  },
-});

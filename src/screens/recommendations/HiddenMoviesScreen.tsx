@@ -3,11 +3,10 @@ import { useMemo } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
-import { MovieRow } from '../../components/ListRow';
 import type { HiddenMovie } from '../../model/library';
 import { listOf } from '../../lib/rows';
-import { useAppNavigation } from '../../navigation/routes';
 import { useData, useFoyer, useResolver } from '../../stores/hooks';
+import { MovieLink } from '../common/MovieLink';
 import { PushedScreen } from '../common/Screen';
 
 export function HiddenMoviesScreen() {
@@ -36,13 +35,11 @@ export function HiddenMoviesScreen() {
 }
 
 function HiddenRow({ movieId }: HiddenMovie) {
-  const navigation = useAppNavigation();
   const { library } = useFoyer();
   const movie = useResolver().get(movieId);
   return (
-    <MovieRow
+    <MovieLink
       movie={movie}
-      onPress={() => navigation.navigate('MovieDetail', { movieId })}
       trailing={
         <Button
           label="Unhide"

@@ -13,7 +13,7 @@ import { counted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { MAX_RESULTS } from '../../movies/search/findMovies';
 import { space } from '../../theme';
-import { RatingRow } from './RatingRow';
+import { RatableRow } from './RatableRow';
 
 const NONE = {
   title: 'No movies found',
@@ -63,7 +63,7 @@ export function Results({
         key={query}
         data={movies}
         keyExtractor={movie => movie.id}
-        renderItem={({ item }) => <RatingRow movie={item} />}
+        renderItem={({ item }) => <RatableRow movie={item} />}
         keyboardDismissMode="on-drag"
         ListFooterComponent={
           <Stack gap="m" padded>

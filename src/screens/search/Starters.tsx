@@ -7,7 +7,7 @@ import { Loading } from '../../components/Loading';
 import type { Movie } from '../../model/movie';
 import { useFoyer } from '../../stores/hooks';
 import { space } from '../../theme';
-import { RatingRow } from './RatingRow';
+import { RatableRow } from './RatableRow';
 
 /** Well-known movies to rate on the spot. Null while they are being chosen. */
 export function Starters({ movies }: { movies: Movie[] | null }) {
@@ -25,7 +25,7 @@ export function Starters({ movies }: { movies: Movie[] | null }) {
     <List
       data={movies}
       keyExtractor={movie => movie.id}
-      renderItem={({ item }) => <RatingRow movie={item} />}
+      renderItem={({ item }) => <RatableRow movie={item} />}
       onEndReached={search.moreStarters}
       onEndReachedThreshold={0.1}
       keyboardDismissMode="on-drag"

@@ -1,13 +1,13 @@
 import { AppText } from '../../components/AppText';
-import { ListRow, MovieRow } from '../../components/ListRow';
+import { ListRow } from '../../components/ListRow';
 import { Poster } from '../../components/poster/Poster';
 import { Shortlist } from '../../components/Shortlist';
 import { Inline } from '../../components/Stack';
 import { Stars } from '../../components/Stars';
 import { counted, countedPeople, spokenStars } from '../../lib/text';
 import type { Taste } from '../../library/taste';
-import { useAppNavigation } from '../../navigation/routes';
 import { useData } from '../../stores/hooks';
+import { MovieLink } from '../common/MovieLink';
 import { useGroupLink } from './useGroupLink';
 
 export function FavouriteDirectors({ taste }: { taste: Taste }) {
@@ -34,7 +34,6 @@ export function FavouriteDirectors({ taste }: { taste: Taste }) {
 }
 
 export function Differences({ taste }: { taste: Taste }) {
-  const navigation = useAppNavigation();
   const hasMetPeople = useData(data => data.peerRatings.size > 0);
   return (
     <Shortlist
@@ -48,17 +47,14 @@ export function Differences({ taste }: { taste: Taste }) {
       renderItem={({ movie, stars, theirMean, people }) => {
         const they = countedPeople(people);
         return (
-          <MovieRow
+          <MovieLink
             key={movie.id}
             movie={movie}
             spoken={`you gave ${spokenStars(stars)}, ${they} gave ${spokenStars(theirMean)}`}
-            onPress={() =>
-              navigation.navigate('MovieDetail', { movieId: movie.id })
-            }
           >
             <Verdict stars={stars} from="you" />
             <Verdict stars={theirMean} from={they} />
-          </MovieRow>
+          </MovieLink>
         );
       }}
     />

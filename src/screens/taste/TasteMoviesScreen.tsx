@@ -2,16 +2,15 @@ import { useMemo } from 'react';
 import { AppText } from '../../components/AppText';
 import { List } from '../../components/List';
 import { ListHeader } from '../../components/ListHeader';
-import { MovieRow } from '../../components/ListRow';
 import { Stars } from '../../components/Stars';
 import { Toolbar } from '../../components/Toolbar';
 import { counted, spokenStars } from '../../lib/text';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { useData, useResolver } from '../../stores/hooks';
+import { MovieLink } from '../common/MovieLink';
 import { PushedScreen } from '../common/Screen';
 
 export function TasteMoviesScreen({ route }: ScreenProps<'TasteMovies'>) {
-  const navigation = useAppNavigation();
   const { title, movieIds } = route.params;
   const resolver = useResolver();
   const ratings = useData(data => data.ratings);
@@ -33,12 +32,9 @@ export function TasteMoviesScreen({ route }: ScreenProps<'TasteMovies'>) {
         renderItem={({ item: movie }) => {
           const stars = ratings.get(movie.id)?.stars;
           return (
-            <MovieRow
+            <MovieLink
               movie={movie}
               spoken={stars ? spokenStars(stars) : 'Not rated'}
-              onPress={() =>
-                navigation.navigate('MovieDetail', { movieId: movie.id })
-              }
             >
               {stars ? (
                 <Stars stars={stars} />
@@ -47,7 +43,7 @@ export function TasteMoviesScreen({ route }: ScreenProps<'TasteMovies'>) {
                   Not rated
                 </AppText>
               )}
-            </MovieRow>
+            </MovieLink>
           );
         }}
       />

@@ -5,19 +5,17 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import { MovieRow } from '../../components/ListRow';
 import { Inline, Stack } from '../../components/Stack';
 import { dotted } from '../../lib/text';
-import { useAppNavigation } from '../../navigation/routes';
 import type { GroupPick } from '../../recommend/together';
 import { useData, useFoyer } from '../../stores/hooks';
+import { MovieLink } from '../common/MovieLink';
 import { formatRuntime } from '../common/movieWords';
 import { ScoreMark, spokenScore, starScore } from '../common/ScoreMark';
 
 const CAPTIONS = { leastHappy: 'or better', average: 'on average' };
 
 export function GroupPickRow({ movie, score, seenBy, reason }: GroupPick) {
-  const navigation = useAppNavigation();
   const { state, veto, toggleShortlisted } = useFoyer().together;
   const mark = starScore(
     score,
@@ -30,11 +28,10 @@ export function GroupPickRow({ movie, score, seenBy, reason }: GroupPick) {
     saved && 'on watchlist',
   );
   return (
-    <MovieRow
+    <MovieLink
       movie={movie}
       detail={dotted(movie.year, formatRuntime(movie.runtime), movie.director)}
       spoken={dotted(spokenScore(mark), notes, reason)}
-      onPress={() => navigation.navigate('MovieDetail', { movieId: movie.id })}
       trailing={
         <Stack>
           <IconButton
@@ -65,7 +62,7 @@ export function GroupPickRow({ movie, score, seenBy, reason }: GroupPick) {
       <AppText variant="small" tone="soft">
         {reason}
       </AppText>
-    </MovieRow>
+    </MovieLink>
   );
 }
 

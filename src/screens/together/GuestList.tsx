@@ -1,7 +1,6 @@
 import { xor } from 'es-toolkit/array';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -9,18 +8,16 @@ import { Chips } from '../../components/Chips';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Loading } from '../../components/Loading';
-import { PixelAvatar } from '../../components/PixelAvatar';
 import { Stack } from '../../components/Stack';
 import { QueryField } from '../../components/TextField';
-import { TickBox } from '../../components/TickBox';
 import { listOf } from '../../lib/rows';
 import { counted, fold } from '../../lib/text';
 import type { Peer } from '../../model/people';
 import { nameOf } from '../../people/alias';
 import { useCollectedReady, useData, useFoyer } from '../../stores/hooks';
-import { palette, space } from '../../theme';
 import { GoToExchange } from '../common/GoToExchange';
 import { PushedScreen } from '../common/Screen';
+import { PersonTickBox } from '../people/PersonTickBox';
 
 const FILTER_FROM = 10;
 
@@ -118,20 +115,18 @@ function Presets({ everyone }: { everyone: string[] }) {
   );
 }
 
-function GuestRow({ peerId, ...names }: Peer) {
+function GuestRow(peer: Peer) {
+  const { peerId } = peer;
   const { state, toggleGuest } = useFoyer().together;
   const here = useStore(state, ({ guests }) => guests.includes(peerId));
   const ratings = useData(data => data.peerRatings.get(peerId)?.size ?? 0);
   return (
-    <Stack style={styles.row}>
-      <TickBox
-        label={nameOf(names)}
-        detail={counted(ratings, 'rating')}
-        ticked={here}
-        onChange={() => toggleGuest(peerId)}
-        picture={<PixelAvatar peerId={peerId} />}
-      />
-    </Stack>
+    <PersonTickBox
+      peer={peer}
+      detail={counted(ratings, 'rating')}
+      ticked={here}
+      onChange={() => toggleGuest(peerId)}
+    />
   );
 }
 
@@ -148,12 +143,3 @@ function NobodyYet() {
     <Loading text="Reading collected ratings…" />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    paddingHorizontal: space.l,
-    paddingVertical: space.s,
-    borderTopWidth: 1,
-    borderColor: palette.line,
-  },
-});

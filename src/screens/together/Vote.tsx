@@ -5,16 +5,15 @@ import { Announced } from '../../components/Announced';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { List } from '../../components/List';
-import { MovieRow } from '../../components/ListRow';
 import { PixelAvatar } from '../../components/PixelAvatar';
 import { Poster } from '../../components/poster/Poster';
 import { Inline, Stack } from '../../components/Stack';
 import { TickBox } from '../../components/TickBox';
 import { counted, dotted } from '../../lib/text';
-import { useAppNavigation } from '../../navigation/routes';
 import { nameOf } from '../../people/alias';
 import { tally } from '../../recommend/vote';
 import { useData, useFoyer, useResolver } from '../../stores/hooks';
+import { MovieLink } from '../common/MovieLink';
 import { formatRuntime } from '../common/movieWords';
 import { Page, PushedScreen } from '../common/Screen';
 import { WatchlistButton } from '../common/WatchlistButton';
@@ -81,7 +80,6 @@ function BallotPaper({ turn }: { turn: number }) {
 }
 
 function Result() {
-  const navigation = useAppNavigation();
   const { state, clearBallots } = useFoyer().together;
   const { shortlist, ballots } = useStore(state);
   const resolver = useResolver();
@@ -110,10 +108,9 @@ function Result() {
           </Stack>
         }
         renderItem={({ item: { movieId, votes } }) => (
-          <MovieRow
+          <MovieLink
             movie={resolver.get(movieId)}
             detail={`${counted(votes, 'vote')} of ${ballots.length}`}
-            onPress={() => navigation.navigate('MovieDetail', { movieId })}
             trailing={<WatchlistButton movie={resolver.get(movieId)} />}
           />
         )}

@@ -18,7 +18,7 @@ import { palette, sizes, space } from '../../theme';
 const POSTER_WIDTH = 60;
 
 /** A movie that can be rated where it stands. Rating never changes its height. */
-export const RatingRow = memo(function RatingRowOf({
+export const RatableRow = memo(function RatableRowOf({
   movie,
 }: {
   movie: Movie;

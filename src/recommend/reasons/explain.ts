@@ -1,13 +1,14 @@
 import { maxBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { Task } from '../../lib/task';
+import type { Movie } from '../../model/movie';
 import { LOVED_STARS } from '../../model/values';
 import type { Trainset } from '../features/trainset';
 import type { Sources } from '../inputs';
 import { reasonsFromFavourites } from './fromFavourites';
 import { reasonFromPeers } from './fromPeers';
 import { describedAs } from './likeness';
-import { wordCount } from './qualities';
+import { qualitiesOf, wordCount } from './qualities';
 import { sentenceFor, type Reason } from './reason';
 
 const PREFERRED_BONUS = 100;
@@ -41,8 +42,24 @@ export function* explainer(
         (kinds.includes(reason.kind) ? PREFERRED_BONUS : 0) -
         REPEAT.penalty * sumBy(recent, other => likeness(reason, other)),
     )!;
-    recent = recent.concat(best).slice(-REPEAT.memory);
-    return best;
+    const told = retold(best, recent, movie);
+    recent = recent.concat(told).slice(-REPEAT.memory);
+    return told;
+  };
+}
+
+/** A list that rests on a few people would otherwise say the same of every pick. */
+function retold(reason: Reason, recent: Reason[], movie: Movie): Reason {
+  const earlier = recent.filter(other => other.kind === 'peers');
+  if (reason.kind !== 'peers' || earlier.length === 0) {
+    return reason;
+  }
+  const alike = reason.alike && !earlier.some(other => other.alike);
+  const isBare = reason.named.length === 1 && !alike && !reason.critic;
+  return {
+    ...reason,
+    alike,
+    qualities: isBare ? qualitiesOf(movie) : undefined,
   };
 }
 

@@ -27,6 +27,8 @@ export type Reason =
       /** Whether all those named mostly agree with the owner. */
       alike: boolean;
       critic?: Opinion;
+      /** What the movie is, where the stars alone would say too little. */
+      qualities?: Qualities;
     }
   | { kind: 'series'; favourite: RatedMovie }
   | { kind: 'director' | 'actor'; name: string; favourite: RatedMovie }
@@ -47,7 +49,7 @@ export type Reason =
 export function sentenceFor(reason: Reason): string {
   switch (reason.kind) {
     case 'peers':
-      return gaveIt(reason.named) + afterword(reason);
+      return gaveIt(reason.named) + afterword(reason) + aside(reason.qualities);
     case 'series':
       return `Because you gave ${spokenStars(reason.favourite.stars)} to ${reason.favourite.movie.title}`;
     case 'director':
@@ -103,6 +105,9 @@ function afterword({ critic, alike, moreFans }: Reason & { kind: 'peers' }) {
   }
   return moreFans > 0 ? `, and ${moreFans} more loved it` : '';
 }
+
+const aside = (qualities?: Qualities) =>
+  qualities && wordCount(qualities) > 0 ? `. ${describe(qualities)}` : '';
 
 /** "Slow and bittersweet", or "A tense documentary about obsession". */
 function describe({ adjectives, forms: [form], topics: [topic] }: Qualities) {

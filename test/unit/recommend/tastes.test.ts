@@ -42,6 +42,20 @@ test.each([
   expect(grounded.length).toBeGreaterThanOrEqual(16);
 });
 
+test("one person's picks do not all read the same", () => {
+  const own = gave(byFame.slice(0, 8), [5, 5, 4, 4, 3, 2, 2, 1]);
+  const Ada = [...own, ...gave(byFame.slice(8, 48), 5)];
+  const reasons = listFor(phoneWith(own, { Ada }), 'ucf').map(
+    ({ reason }) => reason,
+  );
+  expect(reasons).toEqual(
+    Array(20).fill(expect.stringMatching(/^Ada gave it 5/)),
+  );
+  expect(reasons.filter((reason, at) => reason === reasons[at - 1])).toEqual(
+    [],
+  );
+});
+
 test("a movie's page predicts from likes and dislikes, and says why", () => {
   const sources = phoneWith([
     ...rating('Shrek; Toy Story; Up', 4.5),
@@ -107,7 +121,7 @@ function falsehoods(reason, movie, { ratings, peers, peerRatings }) {
       kind !== 'director' || both.every(one => one.director.includes(name)),
     actor: kind !== 'actor' || both.every(one => one.actors.includes(name)),
     shared: kind !== 'similar' || both.every(has(reason.shared)),
-    described: kind !== 'description' || has(reason.qualities)(movie),
+    described: !reason.qualities || has(reason.qualities)(movie),
     acclaimed: !reason.acclaimed || movie.acclaim >= 8,
     opinions: opinions
       .concat(critic ?? [])

@@ -151,10 +151,10 @@ function* upsert(
   yield* eachInSteps(ratings, ({ movie, stars, updatedAt }) => {
     const movieId = placeOf(data.peerMovieAliases, movie.id);
     const old = held.get(movieId);
-    const isUnsound = isFarAhead(updatedAt, now);
+    const isFromFuture = isFarAhead(updatedAt, now);
     const isOutranked =
       old &&
-      (isUnsound || isFarAhead(old.peerUpdatedAt, now)
+      (isFromFuture || isFarAhead(old.peerUpdatedAt, now)
         ? stars === old.stars
         : updatedAt <= old.peerUpdatedAt);
     if (isOutranked && sentIdOf(old) === movie.id) {
@@ -167,7 +167,7 @@ function* upsert(
       receivedSessionId: isNews ? session.id : previous.receivedSessionId,
       previousStars: isNews ? previous?.stars : previous.previousStars,
       stars,
-      peerUpdatedAt: isUnsound ? now - CLOCK_SKEW_MS : updatedAt,
+      peerUpdatedAt: isFromFuture ? now - CLOCK_SKEW_MS : updatedAt,
     };
     const sent = [placed(rating, data.peerMovieAliases, movie.id)];
     const others = versionsApartFrom(movie.id, old);

@@ -9,7 +9,7 @@ import {
   readOwnFile,
   type OwnFile,
 } from './backup/readExport';
-import { unseal, type Sealed } from './backup/seal';
+import { decrypt, type Encrypted } from './backup/encryption';
 import { FileError, quoted } from './fileError';
 import {
   chooseEntries,
@@ -95,8 +95,8 @@ export function* openFile(
   return { kind: 'ratings', file: { ...opened.file, rows } };
 }
 
-export function* openBackup(sealed: Sealed, key: Uint8Array) {
-  const pieces = yield* scaleProgress(0, 0.6, unseal(sealed, key));
+export function* openBackup(encrypted: Encrypted, key: Uint8Array) {
+  const pieces = yield* scaleProgress(0, 0.6, decrypt(encrypted, key));
   const json = yield* scaleProgress(
     0.6,
     0.8,

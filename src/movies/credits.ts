@@ -1,5 +1,6 @@
 import { listOf, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
+import { fold } from '../lib/text';
 import type { Movie } from '../model/movie';
 
 export const directorsOf = ({ director }: Movie) =>
@@ -23,3 +24,16 @@ export function* filmography(
     (a, b) => (b.year ?? 0) - (a.year ?? 0) || (a.title < b.title ? -1 : 1),
   );
 }
+
+type Directed = Pick<Movie, 'director'>;
+
+const hasSurnameOf = (a: Directed, b: Directed) =>
+  b.director
+    .split(',')
+    .some(name =>
+      fold(a.director).includes(fold(name.trim().split(' ').pop()!)),
+    );
+
+/** A surname in common is enough, and an unknown director agrees with anyone. */
+export const directorsAgree = (a: Directed, b: Directed) =>
+  hasSurnameOf(a, b) || hasSurnameOf(b, a);

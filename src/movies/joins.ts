@@ -2,7 +2,7 @@
 import { rowsBy, type Rows } from '../lib/rows';
 import type { Task } from '../lib/task';
 import type { Movie } from '../model/movie';
-import { directorsAgree } from './movie';
+import { directorsAgree } from './credits';
 import { isImdbId, isKeptApart, titleKey } from './movieId';
 import { namesakes, titlesOf } from './titleIndex';
 

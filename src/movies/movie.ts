@@ -1,4 +1,3 @@
-import { fold } from '../lib/text';
 import type { Movie, SavedMovie } from '../model/movie';
 
 export const GENRES = [
@@ -92,16 +91,3 @@ export const hasSameFacts = (a: Movie, b: Movie) =>
   a.language === b.language &&
   a.posterUrl === b.posterUrl &&
   (a.fetchedAt === null) === (b.fetchedAt === null);
-
-type Directed = Pick<Movie, 'director'>;
-
-const hasSurnameOf = (a: Directed, b: Directed) =>
-  b.director
-    .split(',')
-    .some(name =>
-      fold(a.director).includes(fold(name.trim().split(' ').pop()!)),
-    );
-
-/** A surname in common is enough, and an unknown director agrees with anyone. */
-export const directorsAgree = (a: Directed, b: Directed) =>
-  hasSurnameOf(a, b) || hasSurnameOf(b, a);

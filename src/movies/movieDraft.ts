@@ -43,7 +43,7 @@ export const draftSchemaAt = (now: number) =>
 export type MovieDraft = z.input<ReturnType<typeof draftSchemaAt>>;
 export type DraftFacts = z.output<ReturnType<typeof draftSchemaAt>>;
 
-export const draftOf = (movie: Partial<Movie>): MovieDraft => ({
+export const draftOfMovie = (movie: Partial<Movie>): MovieDraft => ({
   title: movie.title ?? '',
   year: String(movie.year ?? ''),
   director: movie.director ?? '',

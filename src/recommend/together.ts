@@ -22,7 +22,7 @@ import {
 } from './predictors/labelRegression';
 import { fit, type Prediction } from './predictors/predictor';
 import { diversify } from './ranking/diversify';
-import { tasteOf } from './ranking/taste';
+import { tasteScorer } from './ranking/taste';
 import { groupExplainer } from './reasons/forGroup';
 import { sentenceFor } from './reasons/reason';
 
@@ -129,7 +129,7 @@ const groupOf = memoizeWeakTask(function* (
   for (const voter of voters) {
     predictions.push(yield* fit(labelRegression, trainset, voter));
   }
-  const taste = yield* tasteOf(trainset, voters);
+  const taste = yield* tasteScorer(trainset, voters);
   const appeal = yield* mapItems(
     trainset,
     item =>

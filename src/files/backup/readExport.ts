@@ -16,10 +16,11 @@ import {
   type ListName,
   type Snapshot,
 } from './format';
-import { sealedSchema, type Sealed } from './seal';
+import { encryptedSchema, type Encrypted } from './encryption';
 
 export type OwnFile =
-  { kind: 'export'; snapshot: Snapshot } | { kind: 'backup'; sealed: Sealed };
+  | { kind: 'export'; snapshot: Snapshot }
+  | { kind: 'backup'; encrypted: Encrypted };
 
 const DAY_LENGTH = 'yyyy-MM-dd'.length;
 
@@ -41,11 +42,11 @@ export function* readOwnFile(json: Row): Task<OwnFile> {
     // A secret key is never taken from a file that anyone could have read.
     return { kind: 'export', snapshot: yield* readSnapshot(json) };
   }
-  const sealed = sealedSchema.safeParse(json).data;
-  if (!sealed) {
+  const encrypted = encryptedSchema.safeParse(json).data;
+  if (!encrypted) {
     throw damaged('its encryption header');
   }
-  return { kind: 'backup', sealed };
+  return { kind: 'backup', encrypted };
 }
 
 /** Reads what an encrypted backup turned out to hold. */

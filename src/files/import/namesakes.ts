@@ -3,12 +3,12 @@ import { groupBy, uniqBy } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { groupInSteps, mapInSteps, type Task } from '../../lib/task';
 import { fold } from '../../lib/text';
-import { directorsAgree } from '../../movies/movie';
+import { directorsAgree } from '../../movies/credits';
 import { isImdbId } from '../../movies/movieId';
 import { hasOwnLink, type FileRow } from './fileRow';
 
 /** Gives each of the rows of one title and year its movie's key. */
-function keyGiver(rows: FileRow[]) {
+function keyAssigner(rows: FileRow[]) {
   const directed = rows.filter(({ movie }) => movie.director);
   const directorsDiffer = directed.some(
     ({ movie }) => !directorsAgree(movie, directed[0]!.movie),
@@ -37,9 +37,9 @@ export function* tellNamesakesApart(rows: FileRow[]): Task<FileRow[]> {
   const byName = yield* groupInSteps(rows, ({ movie, flaw }) =>
     flaw || isImdbId(movie.id) ? [] : [movie.id],
   );
-  const giverFor = memoize(keyGiver);
+  const assignerFor = memoize(keyAssigner);
   return yield* mapInSteps(rows, row => {
     const named = byName.get(row.movie.id);
-    return named && named.length > 1 ? giverFor(named)(row) : row;
+    return named && named.length > 1 ? assignerFor(named)(row) : row;
   });
 }

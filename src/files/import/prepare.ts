@@ -47,7 +47,7 @@ function* withIdsJoined(
 }
 
 /** A club's sheet dates its coming screenings too. */
-const asYetToCome = (row: FileRow): FileRow => ({
+const withoutFutureViewing = (row: FileRow): FileRow => ({
   ...row,
   ...(row.stars === null && { list: 'watchlist', note: '' }),
   watchedOn: null,
@@ -71,7 +71,9 @@ export function* prepare(
   const [flawed, sound] = partition(
     rows
       .map(row => (row.movie.title ? row : withTitle(row)))
-      .map(row => ((row.watchedOn ?? '') > today ? asYetToCome(row) : row)),
+      .map(row =>
+        (row.watchedOn ?? '') > today ? withoutFutureViewing(row) : row,
+      ),
     ({ flaw }) => !!flaw,
   );
   const base = yield* withIdsJoined(sound, data, catalogue, now);

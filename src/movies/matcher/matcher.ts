@@ -2,8 +2,8 @@
 import type { Rows } from '../../lib/rows';
 import type { Task } from '../../lib/task';
 import type { Movie } from '../../model/movie';
+import { directorsAgree } from '../credits';
 import { theOneMeant } from '../joins';
-import { directorsAgree } from '../movie';
 import { deriveId, titleKey } from '../movieId';
 import { ownResolver, type SavedMovies } from '../resolver';
 import { namesakes, perScript, titlesOf } from '../titleIndex';

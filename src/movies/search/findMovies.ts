@@ -58,7 +58,7 @@ function* withTypos(asTyped: Hit[], terms: Term[], scope: Scope): Task<Hit[]> {
     const guesses = (yield* bestMatches([respelt], scope))
       .filter(({ fit }) => fit >= fitNeeded)
       .map(hit => ({ ...hit, points: hit.points + POINTS.typo }));
-    hits = leaders(hits.concat(guesses), scope);
+    hits = topHits(hits.concat(guesses), scope);
   }
   return hits;
 }
@@ -96,31 +96,31 @@ function* bestMatches(wordings: Term[][], scope: Scope): Task<Hit[]> {
   function keep(hit: Hit | null) {
     if (hit && hit.points >= pointsNeeded && wanted(hit.movie)) {
       if (hits.push(hit) === 4 * limit) {
-        hits = leaders(hits, scope);
+        hits = topHits(hits, scope);
         pointsNeeded = hits[limit - 1]?.points ?? pointsNeeded;
       }
     }
   }
 
   const readings = wordings.flatMap(readingsOf);
-  const clues = readings.map(({ terms }) => mostTelling(terms));
+  const clues = readings.map(({ terms }) => rarestTerm(terms));
   for (const clue of uniq(clues)) {
-    const judges = readings
+    const scorers = readings
       .filter((_, at) => clues[at] === clue)
       .map(relevanceTo);
     for (const index of indexes) {
       for (const spelling of clue) {
         yield* index.scan(spelling, (line, movie) =>
-          judges.forEach(judge => keep(judge(line, movie))),
+          scorers.forEach(score => keep(score(line, movie))),
         );
       }
     }
   }
-  return leaders(hits, scope);
+  return topHits(hits, scope);
 }
 
 /** Every match holds every term. A long one is rare, and each spelling costs a scan. */
-const mostTelling = (terms: Term[]) =>
+const rarestTerm = (terms: Term[]) =>
   maxBy(terms, term =>
     isArticle(term[0])
       ? 1
@@ -128,7 +128,7 @@ const mostTelling = (terms: Term[]) =>
   )!;
 
 /** Equals go oldest first, which keeps a series in order. */
-const leaders = (hits: Hit[], { limit = MAX_RESULTS }: Scope) =>
+const topHits = (hits: Hit[], { limit = MAX_RESULTS }: Scope) =>
   uniqBy(
     hits.sort(
       (a, b) =>

@@ -17,7 +17,7 @@ import {
   seriesAffinity,
 } from './affinities';
 import { coViewing, likeMinded } from './peers';
-import { tasteOf } from './taste';
+import { tasteScorer } from './taste';
 
 /** Fitted on the benchmark's tuning owners, but for `niche`, which few of them show. */
 export const WEIGHTS = {
@@ -46,7 +46,10 @@ const LUKEWARM_STARS = 3.5;
 function* termsOf(trainset: Trainset): Task<Record<Term, ByItem>> {
   const { popularity, year, owner, peers } = trainset;
   const { firstParts } = trainset.catalogue;
-  const taste = yield* mapItems(trainset, yield* tasteOf(trainset, [owner]));
+  const taste = yield* mapItems(
+    trainset,
+    yield* tasteScorer(trainset, [owner]),
+  );
   const prediction = yield* fit(labelRegression, trainset);
   const lift = yield* mapItems(trainset, prediction.lift);
   const audience = yield* facetAffinity(trainset, 'audience');

@@ -20,7 +20,7 @@ const RIDGE = 0.15;
 const SHRINKAGE = 10;
 
 /** Of several people, it is the mean of their tastes. */
-export function* tasteOf(
+export function* tasteScorer(
   { labels, catalogue }: Trainset,
   people: readonly Rater[],
 ): Task<ByItem> {

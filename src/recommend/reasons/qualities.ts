@@ -1,5 +1,5 @@
 /** The words in which one movie can be said to be like another. */
-import { compact } from 'es-toolkit/array';
+import { compact, intersection } from 'es-toolkit/array';
 import { memoizeWeak } from '../../lib/memoize';
 import { AXES, MOODS, type Theme } from '../../model/labels';
 import type { Movie } from '../../model/movie';
@@ -101,13 +101,11 @@ export const qualitiesOf = memoizeWeak((movie: Movie): Qualities => {
   };
 });
 
-const common = (a: string[], b: string[]) => a.filter(word => b.includes(word));
-
 /** As many as one sentence can hold. */
 export const sharedQualities = (a: Qualities, b: Qualities): Qualities => ({
-  adjectives: common(a.adjectives, b.adjectives).slice(0, 2),
-  forms: common(a.forms, b.forms).slice(0, 1),
-  topics: common(a.topics, b.topics).slice(0, 1),
+  adjectives: intersection(a.adjectives, b.adjectives).slice(0, 2),
+  forms: intersection(a.forms, b.forms).slice(0, 1),
+  topics: intersection(a.topics, b.topics).slice(0, 1),
 });
 
 export const wordCount = ({ adjectives, forms, topics }: Qualities) =>

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { z } from 'zod';
 import type { Movie } from '../../model/movie';
 import {
-  draftOf,
+  draftOfMovie,
   draftSchemaAt,
   withYearOutOfTitle,
   type DraftFacts,
@@ -25,7 +25,9 @@ export function useMovieForm(start: AppRoutes['MovieForm']) {
   // A correction is taken as typed, so that a title can end in its own year.
   const tidy = (typed: MovieDraft) =>
     original ? typed : withYearOutOfTitle(typed, now);
-  const untouched = tidy(draftOf(original ?? ('title' in start ? start : {})));
+  const untouched = tidy(
+    draftOfMovie(original ?? ('title' in start ? start : {})),
+  );
   const [draft, setDraft] = useState(untouched);
   const [tried, setTried] = useState(false);
   const [outcome, setOutcome] = useState<EditOutcome | null>(null);

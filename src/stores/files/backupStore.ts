@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { MAX_BACKUP_CHARS } from '../../files/backup/format';
 import { writeLetterboxdCsv } from '../../files/backup/letterboxdCsv';
 import { deriveKey, newKdf } from '../../files/backup/passphrase';
-import { seal } from '../../files/backup/seal';
+import { encrypt } from '../../files/backup/encryption';
 import { writeExport } from '../../files/backup/writeExport';
 import { messageOf, FileError } from '../../files/fileError';
 import { sealRatings } from '../../files/sealed/sealedRatings';
@@ -114,7 +114,7 @@ export function createBackupStore(core: Core) {
             writeExport(all, ports.clock.now(), all.identity),
             watch('Writing your data…'),
           );
-          return runInSlices(seal(pieces, kdf, key), watch('Encrypting…'));
+          return runInSlices(encrypt(pieces, kdf, key), watch('Encrypting…'));
         },
         last.record,
       ),

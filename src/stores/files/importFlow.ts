@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Snapshot } from '../../files/backup/format';
-import type { Sealed } from '../../files/backup/seal';
+import type { Encrypted } from '../../files/backup/encryption';
 import type { Choice } from '../../files/import/answers';
 import type { ImportFile, LoadedFile } from '../../files/import/fileRow';
 import type { Plan } from '../../files/import/plan';
@@ -44,7 +44,7 @@ export type Step =
   | { name: 'imported'; plan: Plan; share: boolean }
   | { name: 'sealed'; file: SealedRatings }
   | { name: 'received'; sessionId: string }
-  | { name: 'locked'; sealed: Sealed; wrongPassphrase?: boolean }
+  | { name: 'locked'; encrypted: Encrypted; wrongPassphrase?: boolean }
   | { name: 'restorable'; snapshot: Snapshot }
   | { name: 'restored'; withIdentity: boolean };
 

@@ -51,7 +51,7 @@ export function createImportStore(core: Core) {
         case 'export':
           return { name: 'restorable', snapshot: opened.snapshot };
         case 'backup':
-          return { name: 'locked', sealed: opened.sealed };
+          return { name: 'locked', encrypted: opened.encrypted };
       }
     } catch (error) {
       if (error instanceof Question) {

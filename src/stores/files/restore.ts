@@ -1,6 +1,6 @@
 import { deriveKey } from '../../files/backup/passphrase';
 import { restored } from '../../files/backup/restore';
-import { keyFits } from '../../files/backup/seal';
+import { keyFits } from '../../files/backup/encryption';
 import { openBackup } from '../../files/openFile';
 import { runInSlices, scaleProgress } from '../../lib/task';
 import type { Core } from '../core';
@@ -13,17 +13,17 @@ export function createRestore(
 ) {
   return {
     unlock: (passphrase: string) =>
-      from('locked', async ({ sealed }, watch) => {
+      from('locked', async ({ encrypted }, watch) => {
         const key = await deriveKey(
           passphrase,
-          sealed.kdf,
+          encrypted.kdf,
           watch('Checking the passphrase…'),
         );
-        if (!keyFits(sealed, key)) {
-          return { name: 'locked', sealed, wrongPassphrase: true };
+        if (!keyFits(encrypted, key)) {
+          return { name: 'locked', encrypted, wrongPassphrase: true };
         }
         const snapshot = await runInSlices(
-          openBackup(sealed, key),
+          openBackup(encrypted, key),
           watch('Decrypting…'),
         );
         return { name: 'restorable', snapshot };

@@ -5,7 +5,7 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { finish } from '../../../scripts/finish';
 import { libraryFrom } from '../../../scripts/importFile';
-import { keyFits } from '../../../src/files/backup/seal';
+import { keyFits } from '../../../src/files/backup/encryption';
 import { writeExport } from '../../../src/files/backup/writeExport';
 import { FileError } from '../../../src/files/fileError';
 import { Question } from '../../../src/files/import/question';
@@ -99,7 +99,7 @@ function takeIn(bytes, pick, answers = {}) {
   try {
     const opened = open(bytes, { answers });
     return opened.kind === 'backup'
-      ? keyFits(opened.sealed, new Uint8Array(32))
+      ? keyFits(opened.encrypted, new Uint8Array(32))
       : libraryFrom(opened, catalogue).data;
   } catch (error) {
     if (error instanceof Question) {

@@ -14,12 +14,12 @@ import { kdfSchema, type Kdf } from './passphrase';
 
 const CIPHER = 'chacha20-poly1305';
 
-export const sealedSchema = z.object({
+export const encryptedSchema = z.object({
   kdf: kdfSchema,
   cipher: z.literal(CIPHER),
   chunks: z.array(z.string()).min(2),
 });
-export type Sealed = z.infer<typeof sealedSchema>;
+export type Encrypted = z.infer<typeof encryptedSchema>;
 
 function cipherFor(key: Uint8Array, index: number, count: number) {
   const nonce = new Uint8Array(12);
@@ -28,7 +28,7 @@ function cipherFor(key: Uint8Array, index: number, count: number) {
   return chacha20poly1305(key, nonce);
 }
 
-export function* seal(
+export function* encrypt(
   pieces: string[],
   kdf: Kdf,
   key: Uint8Array,
@@ -53,7 +53,7 @@ export function* seal(
   return [`${head.slice(0, -1)},"chunks":[`].concat(lines, ']}\n');
 }
 
-function openChunk({ chunks }: Sealed, key: Uint8Array, index: number) {
+function openChunk({ chunks }: Encrypted, key: Uint8Array, index: number) {
   try {
     const cipher = cipherFor(key, index, chunks.length);
     return utf8toString(cipher.decrypt(fromBase64(chunks[index]!)));
@@ -62,14 +62,17 @@ function openChunk({ chunks }: Sealed, key: Uint8Array, index: number) {
   }
 }
 
-export const keyFits = (sealed: Sealed, key: Uint8Array) =>
-  openChunk(sealed, key, 0) !== null;
+export const keyFits = (encrypted: Encrypted, key: Uint8Array) =>
+  openChunk(encrypted, key, 0) !== null;
 
-export const unseal = (sealed: Sealed, key: Uint8Array): Task<string[]> =>
+export const decrypt = (
+  encrypted: Encrypted,
+  key: Uint8Array,
+): Task<string[]> =>
   mapInSteps(
-    sealed.chunks,
+    encrypted.chunks,
     (_, index) => {
-      const text = openChunk(sealed, key, index);
+      const text = openChunk(encrypted, key, index);
       if (text === null) {
         throw new FileError(
           'The passphrase is right, but this backup is damaged. Try another copy of it.',

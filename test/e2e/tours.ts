@@ -125,6 +125,9 @@ export const tours: Record<string, (open: Open, look: Look) => Promise<void>> =
       await press(phone, /^Since last time/);
       await look('feed', button(phone, /stars/));
       await press(phone, 'Back');
+      await press(phone, /^Everyone you have met/);
+      await look('everyone', button(phone, /last met/));
+      await press(phone, 'Back');
       await press(phone, /^Movie club/);
       await look('club', text(phone, 'Most divisive'));
       await press(phone, 'Edit club');
@@ -162,7 +165,8 @@ export const tours: Record<string, (open: Open, look: Look) => Promise<void>> =
 
     async movies(open, look) {
       const phone = await openCrowded(open);
-      await look('library', button(phone, /^Donau/));
+      await press(phone, 'Filter');
+      await look('library', button(phone, 'Genre: any'));
       await goTo(phone, 'Watchlist');
       await look('watchlist', button(phone, /^Remove Donau/));
       await press(phone, /^Donau/);
@@ -254,6 +258,7 @@ export const tours: Record<string, (open: Open, look: Look) => Promise<void>> =
       await press(phone, /^Algorithm/);
       await look('algorithms', dialog(phone));
       await press(phone, 'Close');
+      await press(phone, 'Filter');
       await look('picks', text(phone, /^Computed/));
       await press(phone, /stars for you/);
       await press(phone, /^Director/);

@@ -42,3 +42,14 @@ test('a swipe or the button removes a saved movie, and Undo brings it back', asy
     .click();
   await expect(rows).toHaveCount(5);
 });
+
+test('an Undo stays behind when the owner moves on', async ({ open }) => {
+  const phone = await open('Ana', 'sample');
+  await phone.getByRole('switch').first().click();
+  await expect(button(phone, 'Undo')).toBeEnabled();
+  await phone.clock.setSystemTime(Date.now() + 2000);
+  await goTo(phone, 'Watchlist');
+  await expect(button(phone, /Added/).first()).toBeVisible();
+  // Not awaited as a state, since a notice also leaves by itself.
+  expect(await button(phone, 'Undo').count()).toBe(0);
+});

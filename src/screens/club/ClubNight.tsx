@@ -65,7 +65,7 @@ export function ClubNight({ evening }: { evening: Evening }) {
       <Page>
         <Headline isExchanging={evening.isExchanging} {...attendance} />
         {!!evening.phrase && <Phrase phrase={evening.phrase} />}
-        <SendSummary />
+        {!evening.isExchanging && <SendSummary />}
         <RowSection
           title="Tonight"
           rows={attendance.attendees.map(attendee => (
@@ -73,6 +73,7 @@ export function ClubNight({ evening }: { evening: Evening }) {
           ))}
         />
         <Outsiders others={attendance.others} />
+        {evening.isExchanging && <SendSummary />}
       </Page>
     </TabScreen>
   );

@@ -34,7 +34,9 @@ export function Clubs() {
         <PressRow
           label="New club"
           detail={
-            clubs.size === 0 ? 'Exchange with a whole room at once' : undefined
+            clubs.size === 0
+              ? 'Start or join one, and exchange with a whole room at once'
+              : undefined
           }
           icon={Plus}
           onPress={() => navigation.navigate('ClubPhrase')}

@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array';
 import { range, sumBy } from 'es-toolkit/math';
 import { Button } from '../../components/Button';
 import { RowSection } from '../../components/RowSection';
@@ -17,12 +18,12 @@ export function NewsPreview({ within }: { within: string }) {
   const news = useNews(meetings) ?? [];
   const total = sumBy(news, ({ items }) => items.length);
   // Everyone's first comes before anyone's second.
-  const rows = range(SHOWN)
-    .flatMap(rank =>
-      news.flatMap(({ items, peer }) =>
-        items[rank] ? { ...items[rank], peer } : [],
-      ),
-    )
+  const inTurn = range(SHOWN).flatMap(rank =>
+    news.flatMap(({ items, peer }) =>
+      items[rank] ? { ...items[rank], peer } : [],
+    ),
+  );
+  const rows = uniqBy(inTurn, ({ movieId }) => movieId)
     .slice(0, SHOWN)
     .map(({ peer, ...item }) => (
       <OpinionRow

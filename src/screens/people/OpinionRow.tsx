@@ -32,7 +32,7 @@ export const OpinionRow = memo(function OpinionRowOf({
           <AppText variant="small" tone="soft">
             {dotted(
               was && `was ${was.toFixed(1)}`,
-              mine && `you ${mine.toFixed(1)}`,
+              mine && `you gave ${mine.toFixed(1)}`,
             )}
           </AppText>
         )}

@@ -85,6 +85,7 @@ function Result() {
   const resolver = useResolver();
   const totals = tally(shortlist, ballots);
   const winners = totals.filter(({ votes }) => votes === totals[0]!.votes);
+  const undecided = totals[0]?.votes ? 'It is a tie' : 'Nobody voted';
   return (
     <PushedScreen
       title="The votes are in"
@@ -98,7 +99,7 @@ function Result() {
         ListHeaderComponent={
           <Stack gap="xs" padded>
             <AppText variant="small" tone="gold">
-              {winners.length > 1 ? 'It is a tie' : "Tonight's movie"}
+              {winners.length > 1 ? undecided : "Tonight's movie"}
             </AppText>
             <Announced variant="display">
               {winners

@@ -3,7 +3,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../theme';
 
 /** A row that scrolls sideways, out to the edges of a page. */
-export function Strip({ gap, children }: { gap: number; children: ReactNode }) {
+export function Strip({
+  gap,
+  children,
+}: {
+  gap?: number;
+  children: ReactNode;
+}) {
   return (
     <ScrollView
       testID="strip"

@@ -14,7 +14,7 @@ export function Toolbar({
 }) {
   return (
     <Inline style={styles.bar}>
-      <Stack fill style={styles.lead}>
+      <Stack fill>
         {typeof lead === 'string' ? (
           <AppText variant="strong" numberOfLines={1}>
             {lead}
@@ -30,5 +30,4 @@ export function Toolbar({
 
 const styles = StyleSheet.create({
   bar: { gap: 0, minHeight: sizes.touch, marginRight: -space.m },
-  lead: { marginRight: space.m },
 });

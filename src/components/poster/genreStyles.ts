@@ -1,7 +1,7 @@
 import type { MOODS } from './inks';
 import type * as motifs from './motifs';
 
-export interface GenreStyle {
+interface GenreStyle {
   mood: keyof typeof MOODS;
   motifs: (keyof typeof motifs)[];
 }

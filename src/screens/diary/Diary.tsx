@@ -20,7 +20,7 @@ import type { Viewing } from '../../model/library';
 import { useData } from '../../stores/hooks';
 import { palette, space } from '../../theme';
 import { NoMatches } from '../common/NoMatches';
-import { useSortedList } from '../library/useSortedList';
+import { useSortedList } from '../common/useSortedList';
 import { DiaryRow } from './DiaryRow';
 
 type Line = DiaryMonth | Entry<Viewing>;

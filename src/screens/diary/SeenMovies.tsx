@@ -14,7 +14,7 @@ import type { Viewing } from '../../model/library';
 import { useData, useFoyer } from '../../stores/hooks';
 import { MovieLink } from '../common/MovieLink';
 import { NoMatches } from '../common/NoMatches';
-import { useSortedList } from '../library/useSortedList';
+import { useSortedList } from '../common/useSortedList';
 
 const ORDERS = { ...diaryOrders, ...byMovie };
 

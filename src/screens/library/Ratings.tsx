@@ -21,8 +21,8 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useData } from '../../stores/hooks';
 import { space } from '../../theme';
 import { NoMatches } from '../common/NoMatches';
+import { useSortedList } from '../common/useSortedList';
 import { RatingRow } from './RatingRow';
-import { useSortedList } from './useSortedList';
 
 const FILTERS = { all: 'All', shared: 'Shared', private: 'Private' };
 

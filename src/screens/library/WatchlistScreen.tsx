@@ -19,8 +19,8 @@ import { keyOfEntry, type Entry } from '../../library/sortAndFilter';
 import { useData, useFoyer } from '../../stores/hooks';
 import { NoMatches } from '../common/NoMatches';
 import { TabScreen } from '../common/Screen';
+import { useSortedList } from '../common/useSortedList';
 import { FindMovieButton } from './FindMovieButton';
-import { useSortedList } from './useSortedList';
 import { useWatchlistOrders } from './useWatchlistOrders';
 
 export function WatchlistScreen() {

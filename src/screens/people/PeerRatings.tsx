@@ -1,25 +1,16 @@
-import { mapValues } from 'es-toolkit/object';
 import StarOff from 'lucide-react-native/icons/star-off';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Chips } from '../../components/Chips';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
-import { Segments } from '../../components/Segments';
-import { Stack } from '../../components/Stack';
-import { QueryField } from '../../components/TextField';
+import { ListHeader } from '../../components/ListHeader';
 import type { PeerRating } from '../../model/people';
 import { counted } from '../../lib/text';
 import { ratingsOf } from '../../people/ratingsOf';
-import {
-  sortAndFilter,
-  libraryOrders,
-  type Order,
-} from '../../library/sortAndFilter';
-import { useData, useResolver } from '../../stores/hooks';
-import { palette, space } from '../../theme';
-import { useLagging } from '../common/useLagging';
+import { libraryOrders, type Order } from '../../library/sortAndFilter';
+import { useData } from '../../stores/hooks';
 import { NoMatches } from '../common/NoMatches';
+import { useSortedList } from '../common/useSortedList';
 import { OpinionRow } from './OpinionRow';
 
 const ORDERS = {
@@ -34,18 +25,20 @@ const SHOWN = { all: 'All', common: 'In common', unrated: 'Not rated' };
 export function PeerRatings({ peerId }: { peerId: string }) {
   const theirs = useData(data => ratingsOf(data, peerId));
   const mine = useData(data => data.ratings);
-  const movies = useResolver();
-  const [typed, setTyped] = useState('');
-  const [order, setOrder] = useState<keyof typeof ORDERS>('best');
   const [shown, setShown] = useState<keyof typeof SHOWN>('all');
-  const query = useLagging(typed);
+  const { entries: sorted, controlsBeside } = useSortedList(
+    theirs,
+    ORDERS,
+    `Filter their ${counted(theirs.size, 'rating')}`,
+    'best',
+  );
   const entries = useMemo(
     () =>
-      sortAndFilter<PeerRating>(theirs, movies, query, ORDERS[order]).filter(
+      sorted.filter(
         ({ row }) =>
           shown === 'all' || mine.has(row.movieId) === (shown === 'common'),
       ),
-    [theirs, movies, query, order, shown, mine],
+    [sorted, shown, mine],
   );
 
   return theirs.size === 0 ? (
@@ -67,34 +60,17 @@ export function PeerRatings({ peerId }: { peerId: string }) {
       )}
       ListEmptyComponent={NoMatches}
       ListHeaderComponent={
-        <Stack gap="s" padded style={styles.controls}>
-          <Segments
-            label="Show"
-            options={SHOWN}
-            chosen={shown}
-            onChoose={setShown}
-          />
-          <QueryField
-            label={`Filter their ${counted(theirs.size, 'rating')}`}
-            value={typed}
-            onChangeText={setTyped}
-          />
-          <Chips
-            label="Sort by"
-            options={mapValues(ORDERS, ({ label }) => label)}
-            chosen={order}
-            onChoose={setOrder}
-          />
-        </Stack>
+        <ListHeader>
+          {controlsBeside(
+            <Chips
+              label="Show"
+              options={SHOWN}
+              chosen={shown}
+              onChoose={setShown}
+            />,
+          )}
+        </ListHeader>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  controls: {
-    paddingBottom: space.s,
-    borderBottomWidth: 1,
-    borderColor: palette.line,
-  },
-});

@@ -66,7 +66,7 @@ function Verdict({ stars, from }: { stars: number; from: string }) {
     <Inline wrap>
       <Stars stars={stars} />
       <AppText variant="small" tone="soft">
-        {from}
+        from {from}
       </AppText>
     </Inline>
   );

@@ -4,6 +4,7 @@ import { Chips } from '../../components/Chips';
 import { EmptyState } from '../../components/EmptyState';
 import { Loading } from '../../components/Loading';
 import { Stack } from '../../components/Stack';
+import { Strip } from '../../components/Strip';
 import { diaryYears } from '../../library/taste';
 import { useData } from '../../stores/hooks';
 import { Page, PushedScreen } from '../common/Screen';
@@ -35,17 +36,19 @@ export function TasteScreen() {
         <Page>
           <Stack gap="s">
             {years.length > 0 && (
-              <Chips
-                label="Period"
-                options={Object.fromEntries(
-                  [null, ...years].map(one => [
-                    periodOf(one),
-                    one ?? 'All time',
-                  ]),
-                )}
-                chosen={periodOf(year)}
-                onChoose={setPeriod}
-              />
+              <Strip>
+                <Chips
+                  label="Period"
+                  options={Object.fromEntries(
+                    [null, ...years].map(one => [
+                      periodOf(one),
+                      one ?? 'All time',
+                    ]),
+                  )}
+                  chosen={periodOf(year)}
+                  onChoose={setPeriod}
+                />
+              </Strip>
             )}
             <Totals taste={taste} />
           </Stack>

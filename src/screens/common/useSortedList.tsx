@@ -10,9 +10,9 @@ import {
   type MovieFilter,
 } from '../../movies/filter';
 import { useData, useResolver } from '../../stores/hooks';
-import { FilterBar } from '../common/FilterBar';
-import { FilterButton } from '../common/FilterButton';
-import { useLagging } from '../common/useLagging';
+import { FilterBar } from './FilterBar';
+import { FilterButton } from './FilterButton';
+import { useLagging } from './useLagging';
 import { SortButton } from './SortButton';
 
 /** A list's entries, with the controls that filter and sort them. */
@@ -23,11 +23,12 @@ export function useSortedList<
   rows: Rows<Row>,
   orders: Record<Name | 'recent', Order<NoInfer<Row>>>,
   filterLabel: string,
+  usualOrder: NoInfer<Name> | 'recent' = 'recent',
 ) {
   const movies = useResolver();
   const diary = useData(data => data.diary);
   const [typed, setTyped] = useState('');
-  const [sort, setSort] = useState<Name | 'recent'>('recent');
+  const [sort, setSort] = useState(usualOrder);
   // Null while the filters are put away.
   const [filter, setFilter] = useState<MovieFilter | null>(null);
   const order = orders[sort];
@@ -70,7 +71,12 @@ export function useSortedList<
           onClear={clear}
         />
         {Object.keys(orders).length > 1 && (
-          <SortButton orders={orders} chosen={sort} onChoose={setSort} />
+          <SortButton
+            orders={orders}
+            chosen={sort}
+            isUsual={sort === usualOrder}
+            onChoose={setSort}
+          />
         )}
       </Toolbar>
       {filter && (

@@ -8,10 +8,12 @@ import { IconButton } from '../../components/IconButton';
 export function SortButton<Name extends string>({
   orders,
   chosen,
+  isUsual,
   onChoose,
 }: {
   orders: Record<Name, { label: string }>;
   chosen: Name;
+  isUsual: boolean;
   onChoose: (name: Name) => void;
 }) {
   const [choosing, setChoosing] = useState(false);
@@ -20,7 +22,7 @@ export function SortButton<Name extends string>({
       <IconButton
         icon={ArrowDownUp}
         label={`Sort: ${orders[chosen].label}`}
-        tone={chosen === 'recent' ? 'soft' : 'gold'}
+        tone={isUsual ? 'soft' : 'gold'}
         onPress={() => setChoosing(true)}
       />
       {choosing && (

@@ -84,7 +84,8 @@ export function* undo(
     keys.forEach(key => {
       const was = listIn(before).get(key);
       if (was) {
-        rows.set(keyIn({ movieAliases }, key), broughtBack(was));
+        const row = followingMove(was, rowIn(after, key), rowIn(data, key));
+        rows.set(keyIn({ movieAliases }, key), broughtBack(row));
       }
     });
     return rows.rows();
@@ -153,3 +154,11 @@ const ratedBy = ({ before, after }: Receipt) =>
 const isSameRow = (a?: object, b?: object) =>
   a === b ||
   (!!a && !!b && isEqual({ ...a, movieId: '' }, { ...b, movieId: '' }));
+
+/** A row that has gone to another movie since the change stays with that movie. */
+const followingMove = <Row extends { movieId: string }>(
+  was: Row,
+  left?: Row,
+  is?: Row,
+): Row =>
+  is && is.movieId !== left?.movieId ? { ...was, movieId: is.movieId } : was;

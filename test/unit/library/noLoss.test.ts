@@ -45,6 +45,17 @@ describe('undoing an import', () => {
     expect(libraryOf(phone)).toEqual({});
   });
 
+  test('leaves a viewing with the movie that it has been corrected to since', async () => {
+    const phone = await startPhone();
+    const { movieId } = await phone.search.addAnother(facts('Abel', 1986));
+    await phone.library.markSeen(phone.movies.resolver().get(movieId));
+    await importRows(phone, [`Abel,1986,5,${abel.id}`], false, ['imdbID']);
+    await phone.search.joinMovies(abel, heat, { isCorrection: true });
+    await phone.imports.undo();
+    const [viewing] = phone.data.get().diary.values();
+    expect(viewing.movieId).toBe(heat.id);
+  });
+
   test('parts the ids that it joined', async () => {
     const phone = await startPhone();
     await addAndRate(phone, facts('Abel', 1986), 2);

@@ -87,13 +87,14 @@ function Headline({
   isComplete,
 }: Attendance & { isExchanging: boolean }) {
   const joined = attendees.filter(({ status }) => status === 'here').length;
+  const count = isExchanging ? `${done} of ${expected}` : `${joined} here`;
   const advice = isComplete
     ? 'That is everyone so far. Anyone who comes late is added.'
     : 'Keep Foyer open. It works through everyone by itself.';
   return (
     <Stack gap="s">
       <AppText role="heading" variant="display" tone="gold">
-        {isExchanging ? `${done} of ${expected}` : `${joined} here`}
+        {attendees.length > 0 ? count : 'Nobody yet'}
       </AppText>
       {isExchanging && (
         <ProgressBar label="Club night" done={done / (expected || 1)} />

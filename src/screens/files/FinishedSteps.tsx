@@ -31,7 +31,7 @@ export function ImportedStep({ plan, share }: StepNamed<'imported'>) {
         {fresh > 0 && <ShareImported />}
         <Effects plan={plan} />
         {movies > 0 && (
-          <Button label="Undo" variant="plain" onPress={undo.ask} />
+          <Button label="Undo the import" variant="plain" onPress={undo.ask} />
         )}
       </EmptyState>
       {undo.dialog}

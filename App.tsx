@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { DialogHost } from './src/components/DialogHost';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { loadLaterScreens } from './src/navigation/later';
 import { ErrorNotice } from './src/screens/common/Notices';
 import { WatchedDialog } from './src/screens/library/WatchedDialog';
 import { CrashGuard } from './src/screens/recovery/CrashGuard';
@@ -49,10 +50,10 @@ function Opened() {
   const trouble = useStore(data.state, state => state.trouble);
   const settled = useCollectedReady();
 
-  // Last of all, so that reading the catalogue never delays the first screen.
+  // Last of all, so that the other screens and the catalogue never delay the first.
   useEffect(() => {
     const frame = requestAnimationFrame(
-      () => settled && recommendations.warmUp(),
+      () => settled && loadLaterScreens().then(recommendations.warmUp),
     );
     return () => cancelAnimationFrame(frame);
   }, [settled, recommendations]);

@@ -2,12 +2,9 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { ExchangeScreen } from '../screens/exchange/ExchangeScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
-import { WatchlistScreen } from '../screens/library/WatchlistScreen';
-import { MapScreen } from '../screens/map/MapScreen';
-import { RecommendationsScreen } from '../screens/recommendations/RecommendationsScreen';
 import { useFoyer } from '../stores/hooks';
+import { later } from './later';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -27,10 +24,13 @@ export function Tabs() {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Library" component={LibraryScreen} />
-      <Tab.Screen name="Watchlist" component={WatchlistScreen} />
-      <Tab.Screen name="Exchange" component={ExchangeScreen} />
-      <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Recommendations" component={RecommendationsScreen} />
+      <Tab.Screen name="Watchlist" component={later('WatchlistScreen')} />
+      <Tab.Screen name="Exchange" component={later('ExchangeScreen')} />
+      <Tab.Screen name="Map" component={later('MapScreen')} />
+      <Tab.Screen
+        name="Recommendations"
+        component={later('RecommendationsScreen')}
+      />
     </Tab.Navigator>
   );
 }

@@ -33,6 +33,8 @@ interface Control {
 
 /** Which item a list's row shows. A row reused for another holds other controls. */
 export const RowKey = createContext('');
+/** Asks whether the screen is the open one. Nothing on the others is measured. */
+export const IsScreenOpen = createContext((): boolean => true);
 const JustAppeared = createContext(false);
 
 let lastTap: Tap | null = null;
@@ -82,17 +84,21 @@ function isUnderLastTap(control: Control, view: View | null, tap?: Point) {
 export function useTapGuard(label: string) {
   const ref = useRef<View>(null);
   const row = useContext(RowKey);
+  const isScreenOpen = useContext(IsScreenOpen);
   const justAppeared = useContext(JustAppeared);
   const control = useMemo(() => ({ name: `${row} ${label}` }), [label, row]);
   const [isUnderFinger, setUnderFinger] = useState(false);
 
   useLayoutEffect(() => {
-    const review = () => setUnderFinger(isUnderLastTap(control, ref.current));
+    const review = () =>
+      setUnderFinger(
+        !!lastTap && isScreenOpen() && isUnderLastTap(control, ref.current),
+      );
     reviews.add(review);
     return () => {
       reviews.delete(review);
     };
-  }, [control]);
+  }, [control, isScreenOpen]);
 
   // A control that is drawn or removed may have moved any other.
   useLayoutEffect(() => {

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { PixelAvatar } from '../../components/PixelAvatar';
 import { Inline, Stack } from '../../components/Stack';
+import { IsScreenOpen } from '../../components/tapGuard';
 import { Tappable } from '../../components/Tappable';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData } from '../../stores/hooks';
@@ -104,7 +105,7 @@ function Body({ footer, children }: Pick<Props, 'footer' | 'children'>) {
   // The header answers the tap at once, and the content follows it.
   const drawn = useDeferredValue(true, false);
   return (
-    <>
+    <IsScreenOpen value={useAppNavigation().isFocused}>
       <Stack testID="content" fill>
         {drawn && children}
       </Stack>
@@ -114,7 +115,7 @@ function Body({ footer, children }: Pick<Props, 'footer' | 'children'>) {
           {footer}
         </Stack>
       )}
-    </>
+    </IsScreenOpen>
   );
 }
 

@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { yieldThread } from '../lib/task';
 import { corners, palette, space, textStyles } from '../theme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
@@ -23,9 +25,20 @@ export function Segments<Value extends string>({
   underHeader?: boolean;
 }) {
   const { fontScale } = useWindowDimensions();
+  const [tapped, setTapped] = useState<Value>();
+  const marked = tapped ?? chosen;
   const look = underHeader ? underlined : boxed;
   const variant = underHeader ? 'strong' : 'small';
   const letter = textStyles[variant].fontSize * fontScale * LETTER_WIDTH_EM;
+
+  // The mark answers the tap at once, and the view that it chose follows.
+  async function choose(value: Value) {
+    setTapped(value);
+    await yieldThread();
+    onChoose(value);
+    setTapped(undefined);
+  }
+
   return (
     <View role="radiogroup" aria-label={label} style={[styles.row, look.row]}>
       {(Object.keys(options) as Value[]).map(value => (
@@ -33,18 +46,18 @@ export function Segments<Value extends string>({
           key={value}
           role="radio"
           label={options[value]}
-          aria-checked={value === chosen}
-          onPress={() => onChoose(value)}
+          aria-checked={value === marked}
+          onPress={() => choose(value)}
           style={[
             styles.segment,
             look.segment,
             { flexBasis: longestWord(options[value]) * letter + MARGINS },
-            value === chosen && look.chosen,
+            value === marked && look.chosen,
           ]}
         >
           <AppText
             variant={variant}
-            tone={value === chosen ? 'gold' : 'soft'}
+            tone={value === marked ? 'gold' : 'soft'}
             centered
           >
             {options[value]}

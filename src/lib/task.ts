@@ -33,6 +33,10 @@ export async function runInSlices<Result>(
   options: RunOptions = {},
 ): Promise<Result> {
   let nextReport = 0;
+  if (options.onProgress) {
+    // So that the tap is answered before the first slice.
+    await yieldThread();
+  }
   while (!options.signal?.aborted) {
     const sliceStart = performance.now();
     let progress: number | undefined;

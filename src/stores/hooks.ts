@@ -2,6 +2,7 @@ import { pick } from 'es-toolkit/object';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { yieldThread } from '../lib/task';
 import type { Data } from '../model/data';
 import { createResolver } from '../movies/resolver';
 import type { Foyer } from './foyer';
@@ -53,6 +54,8 @@ export function useJob<Result>(work: Work<Result>) {
     const mounted = new AbortController();
     createJob(mounted.signal).start(
       async (_, signal) => {
+        // A tap's effects run before its frame is drawn.
+        await yieldThread();
         const result = await work(signal);
         return signal.aborted || setLast({ work, result });
       },

@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { Button } from './Button';
 
-const AT_FIRST = 5;
-const AT_A_TIME = 20;
+export const AT_A_TIME = 20;
 
 /** The start of a long list, and the button that shows more of it. */
-export function useFirstFew<Item>(items: readonly Item[], title: string) {
-  const [count, setCount] = useState(AT_FIRST);
+export function useFirstFew<Item>(
+  items: readonly Item[],
+  title: string,
+  atFirst = 5,
+) {
+  const [count, setCount] = useState(atFirst);
   const label = `Show ${Math.min(items.length - count, AT_A_TIME)} more`;
   return {
     shown: items.slice(0, count),

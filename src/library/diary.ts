@@ -87,7 +87,7 @@ export function rowsNoted<Row>(
   rows: Rows<Row>,
   diary: Rows<Viewing>,
   query: string,
-) {
+): ReadonlySet<Row> {
   const starts = wordsOf(query).map(word => ` ${word}`);
   const isFound = (viewing: Viewing) =>
     viewing.note !== '' &&

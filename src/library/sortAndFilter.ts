@@ -1,4 +1,4 @@
-/** Narrowing and ordering the owner's lists. */
+/** Ordering and summing up the owner's lists. */
 import { difference } from 'es-toolkit/array';
 import { instantOf } from '../lib/dates';
 import type { MyRating, WatchlistItem } from '../model/library';
@@ -8,7 +8,6 @@ import { memoizeWeak } from '../lib/memoize';
 import { changedKeys, listOf, type Rows } from '../lib/rows';
 import { titleKey } from '../movies/movieId';
 import { changedMovies, type MovieResolver } from '../movies/resolver';
-import { movieFilter } from '../movies/search/filterMovies';
 
 export interface Order<Row> {
   label: string;
@@ -71,7 +70,8 @@ interface Sorted<Row> {
 }
 const lastSorted = new WeakMap<object, Sorted<Listed>>();
 
-function sorted<Row extends Listed>(
+/** The rows in order, each with its movie. */
+export function sortedEntries<Row extends Listed>(
   rows: Rows<Row>,
   movies: MovieResolver,
   order: Order<Row>,
@@ -113,24 +113,6 @@ function sorted<Row extends Listed>(
     (last && updatedFrom(last)) || listOf(rows).map(entryOf).sort(compare);
   lastSorted.set(order, { rows, movies, entries });
   return entries;
-}
-
-/** The rows that a search for `query` finds, each with its movie. */
-export function sortAndFilter<Row extends Listed>(
-  rows: Rows<Row>,
-  movies: MovieResolver,
-  query: string,
-  order: Order<Row>,
-  /** Rows that the query finds some other way. */
-  alsoFound?: ReadonlySet<Row>,
-) {
-  const entries = sorted(rows, movies, order);
-  const isWanted = movieFilter(rows, movies, query);
-  return query === ''
-    ? entries
-    : entries.filter(
-        ({ row, movie }) => isWanted(movie) || alsoFound?.has(row),
-      );
 }
 
 /** How many ratings have each number of stars, and their mean. */

@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { PressRow } from '../../components/CardRows';
@@ -8,13 +8,14 @@ import { ConfirmedRow } from '../../components/ConfirmedRow';
 import { IconButton } from '../../components/IconButton';
 import { RowSection } from '../../components/RowSection';
 import { Segments } from '../../components/Segments';
+import { AT_A_TIME, useFirstFew } from '../../components/useFirstFew';
 import { rowsWhere } from '../../lib/rows';
 import type { Club } from '../../model/people';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { everyoneMet } from '../../people/everyone';
 import { useData, useFoyer } from '../../stores/hooks';
 import { Page, PushedScreen } from '../common/Screen';
 import { Person } from '../people/PeopleList';
+import { useEveryoneMet } from '../people/useEveryoneMet';
 import { ClubMovies } from './ClubMovies';
 import { useStartClubNight } from './useClubNight';
 
@@ -56,8 +57,15 @@ function Members({ club }: { club: Club }) {
   const navigation = useAppNavigation();
   const { people } = useFoyer();
   const start = useStartClubNight();
-  const data = useData(all => all);
-  const peers = rowsWhere(data.peers, (_, id) => club.memberIds.includes(id));
+  const peers = useData(data => data.peers);
+  const members = useEveryoneMet(
+    useMemo(
+      () => rowsWhere(peers, (_, id) => club.memberIds.includes(id)),
+      [peers, club],
+    ),
+    'match',
+  );
+  const { shown, more } = useFirstFew(members ?? [], VIEWS.members, AT_A_TIME);
   const params = { clubId: club.id };
   return (
     <Page>
@@ -82,10 +90,12 @@ function Members({ club }: { club: Club }) {
       </RowCard>
       <RowSection
         title="By taste match"
-        rows={everyoneMet({ ...data, peers }, 'match').map(member => (
+        rows={shown.map(member => (
           <Person key={member.peer.peerId} {...member} />
         ))}
-      />
+      >
+        {more}
+      </RowSection>
       <RowCard danger>
         <ConfirmedRow
           label="Delete this club"

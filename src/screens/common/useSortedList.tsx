@@ -1,19 +1,19 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { QueryField } from '../../components/TextField';
 import { Toolbar } from '../../components/Toolbar';
+import { useLagging } from '../../components/useLagging';
 import type { Rows } from '../../lib/rows';
-import { rowsNoted } from '../../library/diary';
-import { sortAndFilter, type Order } from '../../library/sortAndFilter';
+import { sortedEntries, type Order } from '../../library/sortAndFilter';
 import {
   matchesFilter,
   NO_FILTER,
   type MovieFilter,
 } from '../../movies/filter';
-import { useData, useResolver } from '../../stores/hooks';
+import { useResolver } from '../../stores/hooks';
 import { FilterBar } from './FilterBar';
 import { FilterButton } from './FilterButton';
-import { useLagging } from './useLagging';
 import { SortButton } from './SortButton';
+import { useFoundEntries } from './useFoundEntries';
 
 /** A list's entries, with the controls that filter and sort them. */
 export function useSortedList<
@@ -26,35 +26,26 @@ export function useSortedList<
   usualOrder: NoInfer<Name> | 'recent' = 'recent',
 ) {
   const movies = useResolver();
-  const diary = useData(data => data.diary);
   const [typed, setTyped] = useState('');
   const [sort, setSort] = useState(usualOrder);
   // Null while the filters are put away.
   const [filter, setFilter] = useState<MovieFilter | null>(null);
   const order = orders[sort];
-  // Sorting thousands of rows waits until the tap or key has been answered.
-  const { list } = useLagging(
-    useMemo(
-      () => ({
-        list: () =>
-          sortAndFilter(
-            rows,
-            movies,
-            typed,
-            order,
-            rowsNoted(rows, diary, typed),
-          ),
-      }),
-      [rows, movies, typed, order, diary],
-    ),
+  // Sorting thousands of rows waits until the tap has been answered.
+  const list = useLagging(
+    useMemo(() => ({ rows, movies, order }), [rows, movies, order]),
   );
-  const sorted = useMemo(list, [list]);
+  const sorted = useMemo(
+    () => sortedEntries(list.rows, list.movies, list.order),
+    [list],
+  );
+  const found = useFoundEntries(sorted, list.rows, typed);
   const entries = useMemo(
     () =>
       filter
-        ? sorted.filter(({ movie }) => matchesFilter(filter, movie))
-        : sorted,
-    [sorted, filter],
+        ? found.filter(({ movie }) => matchesFilter(filter, movie))
+        : found,
+    [found, filter],
   );
 
   function clear() {

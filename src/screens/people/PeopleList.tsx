@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chips } from '../../components/Chips';
@@ -10,22 +10,18 @@ import { formatDay } from '../../lib/dates';
 import { counted, countedPeople, dotted } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { nameOf } from '../../people/alias';
-import { everyoneMet, type PeopleOrder } from '../../people/everyone';
+import type { PeopleOrder, PersonMet } from '../../people/everyone';
 import { useData } from '../../stores/hooks';
 import { palette, space } from '../../theme';
 import { MatchRing, spokenMatch } from '../common/MatchRing';
+import { useEveryoneMet } from './useEveryoneMet';
 
 const ORDERS = { match: 'Taste match', lastSeen: 'Last met' };
 
 export function PeopleList() {
   const peers = useData(data => data.peers);
-  const peerRatings = useData(data => data.peerRatings);
-  const ratings = useData(data => data.ratings);
   const [order, setOrder] = useState<PeopleOrder>('match');
-  const people = useMemo(
-    () => everyoneMet({ peers, peerRatings, ratings }, order),
-    [peers, peerRatings, ratings, order],
-  );
+  const people = useEveryoneMet(peers, order);
   return (
     <>
       <Inline wrap style={[styles.row, styles.header]}>
@@ -36,7 +32,7 @@ export function PeopleList() {
           onChoose={setOrder}
         />
         <AppText variant="small" tone="soft">
-          {countedPeople(people.length)}
+          {countedPeople(peers.size)}
         </AppText>
       </Inline>
       <List
@@ -50,11 +46,7 @@ export function PeopleList() {
   );
 }
 
-export function Person({
-  peer,
-  ratings,
-  match,
-}: ReturnType<typeof everyoneMet>[number]) {
+export function Person({ peer, ratings, match }: PersonMet) {
   const navigation = useAppNavigation();
   const held = counted(ratings, 'rating');
   const day = formatDay(peer.lastSeen);

@@ -6,7 +6,7 @@ import {
   seenButUnrated,
   underMonths,
 } from '../../../src/library/diary';
-import { sortAndFilter } from '../../../src/library/sortAndFilter';
+import { sortedEntries } from '../../../src/library/sortAndFilter';
 import { MAX_NOTE_CHARS } from '../../../src/model/library';
 import { films } from '../../stand-ins/movies';
 import { startPhone } from '../../support/phone';
@@ -95,10 +95,9 @@ describe('a diary', () => {
   });
 
   test('is listed by month, latest first and the undated last', () => {
-    const entries = sortAndFilter(
+    const entries = sortedEntries(
       phone.data.get().diary,
       phone.movies.resolver(),
-      '',
       diaryOrders.recent,
     );
     expect(underMonths(entries).map(line => line.movie?.title ?? line)).toEqual(

@@ -1,4 +1,5 @@
 import { compareTastes } from '../../../src/people/comparison';
+import { runAtOnce } from '../../../src/lib/task';
 import { everyoneMet } from '../../../src/people/everyone';
 import { tasteMatch, verdictOn } from '../../../src/people/tasteMatch';
 
@@ -68,9 +69,8 @@ test('people sort by match, the unscored last, or by when they were last seen', 
     ]),
   );
   const sorted = order =>
-    everyoneMet(
-      { peers, peerRatings, ratings: rated(1, 2, 3, 4, 5) },
-      order,
+    runAtOnce(
+      everyoneMet({ peers, peerRatings, ratings: rated(1, 2, 3, 4, 5) }, order),
     ).map(({ peer }) => peer.peerId);
 
   expect(sorted('match')).toEqual(['twin', 'opposite', 'stranger']);

@@ -1,11 +1,13 @@
 import { mapRows, rowsBy, rowsWhere } from '../../../../src/lib/rows';
+import { runAtOnce } from '../../../../src/lib/task';
 import {
   libraryOrders,
-  sortAndFilter,
+  sortedEntries,
 } from '../../../../src/library/sortAndFilter';
 import { createBundledSource } from '../../../../src/movies/catalogue/bundledSource';
 import { titleAndYear } from '../../../../src/movies/movie';
 import { createResolver } from '../../../../src/movies/resolver';
+import { movieFilter } from '../../../../src/movies/search/filterMovies';
 
 const CASES = {
   'superman 1978': ['Superman (1978)'],
@@ -17,6 +19,8 @@ const CASES = {
   'nolan batman': ['Batman Begins (2005)'],
   nolan: ['Memento (2000)', 'Batman Begins (2005)'],
   her: ['Her (2013)'],
+  AMELIE: ['Amélie (2001)'],
+  'ridley scott': ['Alien (1979)'],
   spielb: ['Jaws (1975)'],
   '1975': ['Jaws (1975)'],
   qzxv: [],
@@ -34,7 +38,12 @@ beforeAll(async () => {
     movies: new Map(),
     movieAliases: new Map(),
   });
-  filter = query => sortAndFilter(rows, movies, query, libraryOrders.oldest);
+  filter = query => {
+    const finds = runAtOnce(movieFilter(rows, movies, query));
+    return sortedEntries(rows, movies, libraryOrders.oldest).filter(
+      ({ movie }) => finds(movie),
+    );
+  };
 });
 
 test.each(Object.entries(CASES))(

@@ -5,9 +5,9 @@ import { useDeferredValue, useLayoutEffect, useState } from 'react';
  * a deferred value itself: FlashList changes its rows while it renders, and
  * crashes if React then abandons that render.
  */
-export function useLagging<Value>(value: Value) {
-  const deferred = useDeferredValue(value);
-  const [settled, setSettled] = useState(value);
+export function useLagging<Value>(value: Value, initial?: Value) {
+  const deferred = useDeferredValue(value, initial);
+  const [settled, setSettled] = useState(deferred);
   useLayoutEffect(() => setSettled(deferred), [deferred]);
   return settled;
 }

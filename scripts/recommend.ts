@@ -2,10 +2,10 @@
 import { parseArgs } from 'node:util';
 import { round } from 'es-toolkit/math';
 import { createResolver } from '../src/movies/resolver';
+import { shownStars } from '../src/recommend/algorithms';
 import { MIN_RATINGS, shortfallOf } from '../src/recommend/needs';
 import { LIST_LENGTH } from '../src/recommend/ranking/shortlist';
 import { recommend } from '../src/recommend/recommend';
-import { shownStars } from '../src/recommend/scores';
 import { finish } from './finish';
 import { ANSWER_OPTIONS, fail, importFile } from './importFile';
 

@@ -2,6 +2,7 @@
 import type { Task } from '../lib/task';
 import type { Movie } from '../model/movie';
 import { PASS_STARS } from '../model/values';
+import { shownStars } from './algorithms';
 import { exclusionsOf, formatOf } from './candidates';
 import { distanceFrom } from './features/labels';
 import { topItems } from './features/passes';
@@ -14,7 +15,6 @@ import { diversify } from './ranking/diversify';
 import { explainer } from './reasons/explain';
 import { reasonAgainst } from './reasons/against';
 import { sentenceFor } from './reasons/reason';
-import { shownStars } from './scores';
 
 /** The owner's predicted stars for any movie id. Undefined for an unknown one. */
 export function* starsPredictor(

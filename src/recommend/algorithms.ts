@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import type { Algorithm } from '../model/runs';
 import { content } from './predictors/content';
 import { factorization } from './predictors/factorization';
@@ -83,3 +84,9 @@ export const ALGORITHMS: Record<Algorithm, Descriptor> = {
     reasons: ['peers'],
   },
 };
+
+/** Lists are ordered by the scores themselves, not by what is shown. */
+export const shownStars = (score: number) => clamp(score, 0.5, 5);
+
+/** A cosine runs from −1 to 1, so 50% is neither for nor against. */
+export const matchPercent = (cosine: number) => Math.round(50 * (1 + cosine));

@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import { AppText } from '../../components/AppText';
 import { Inline } from '../../components/Stack';
-import { shownStars } from '../../recommend/scores';
+import { shownStars } from '../../recommend/algorithms';
 import { palette } from '../../theme';
 
 export interface Score {

@@ -1,11 +1,11 @@
 import { range, sum } from 'es-toolkit/math';
 import { deriveId } from '../../../src/movies/movieId';
 import { hide } from '../../../src/library/changes';
+import { matchPercent, shownStars } from '../../../src/recommend/algorithms';
 import { trainsetOf } from '../../../src/recommend/features/trainset';
 import { recommend } from '../../../src/recommend/recommend';
 import { cholesky } from '../../../src/recommend/ranking/cholesky';
 import { ease } from '../../../src/recommend/ranking/ease';
-import { matchPercent, shownStars } from '../../../src/recommend/scores';
 import { shortlist } from '../../../src/recommend/ranking/shortlist';
 import {
   film,

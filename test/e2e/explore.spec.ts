@@ -186,8 +186,14 @@ test('the view outlasts a look at the timeline, and a new meeting brings every p
   await pin(phone, /^Ben/).click();
   await choose(phone, 'Meetings');
   await button(phone, /view on map/).click();
+  await phone.setViewportSize({ width: 360, height: 640 });
   await meet(phone, [{ alias: 'Dov', ...LISBON }]);
   await expect(pin(phone, /^Dov, Lisbon/)).toBeInViewport();
+  const name = await text(phone, /^Lisbon$/)
+    .first()
+    .boundingBox();
+  const bar = await phone.getByRole('img', { name: /^Scale/ }).boundingBox();
+  expect(name.y + name.height).toBeLessThanOrEqual(bar.y);
 
   await phone.evaluate(() =>
     window.phone.foyer.data.changeAll(() => ({ sessions: new Map() })),

@@ -59,6 +59,15 @@ test('a double tap leaves alone the row that moves under the finger', async ({
   await tapTwice(button(phone, 'Remove The Godfather'));
   expect(await stored(phone, 'watchlist')).toHaveLength(2);
   await expect(text(phone, /^2 movies$/)).toBeVisible();
+
+  await phone.evaluate(
+    ids => window.phone.foyer.library.setShared(ids, true),
+    Object.keys(THREE),
+  );
+  await goTo(phone, 'Exchange');
+  await button(phone, /will be sent/).tap();
+  await tapTwice(button(phone, /^Make .* private$/).first());
+  expect(await sharedCount(phone)).toBe(2);
 });
 
 test('a double tap neither answers the dialog it opens, nor reaches behind the one it closes', async ({
@@ -116,12 +125,53 @@ test('a tap that lands as a call appears does not decline it', async ({
     const tap = { bubbles: true, clientX: x + 9, clientY: y + 9 };
     return decline?.dispatchEvent(new MouseEvent('click', tap));
   });
-  await button(ana, 'Connect to Ben').tap();
+  await tapTwice(button(ana, 'Connect to Ben'));
   await strayTap;
   await button(ben, 'Accept').tap();
   await button(ana, 'Accept').tap();
   await tapTwice(button(ben, 'Done'));
   await expect(button(ben, 'Stop exchange')).toBeEnabled();
+});
+
+test('a double tap on Delete my rating spares the button that takes its place', async ({
+  open,
+}) => {
+  const phone = await open('Ana');
+  await giveRatings(phone, { tt0078748: 1 });
+  await button(phone, /^Alien/).tap();
+  await tapTwice(button(phone, 'Delete my rating'));
+  expect(await stored(phone, 'ratings')).toEqual([]);
+  expect(await stored(phone, 'watchlist')).toEqual([]);
+});
+
+test('a double tap on Save, Unhide or Forget does only that', async ({
+  open,
+}) => {
+  const phone = await open('Ana', 'sample');
+  await phone.evaluate(async ids => {
+    const { foyer, catalogue } = window.phone;
+    await foyer.data.change(() => ({ watchlist: new Map() }));
+    for (const id of ids) {
+      await foyer.library.hide(await catalogue.get(id));
+    }
+  }, Object.keys(THREE));
+  await goTo(phone, 'Recommendations');
+  await button(phone, /^Rate /)
+    .first()
+    .tap();
+  await phone.getByRole('slider').tap();
+  await tapTwice(button(phone, 'Save'));
+  await button(phone, /^Hidden movies/).tap();
+  await tapTwice(button(phone, /^Unhide/).first());
+  expect(await stored(phone, 'hidden')).toHaveLength(2);
+
+  await button(phone, 'Back').tap();
+  await goTo(phone, 'Map');
+  await choose(phone, 'Timeline');
+  await button(phone, /^Wren/).tap();
+  await button(phone, 'Forget this peer').tap();
+  await tapTwice(button(phone, 'Forget'));
+  await expect(button(phone, /^Wren/)).toBeVisible();
 });
 
 test('the middle of a star gives it whole, however long it is held', async ({

@@ -26,14 +26,12 @@ type Row = { key: string; news: News } & (
 
 function rowsOf(news: News, limit: number): Row[] {
   const { id } = news.session;
-  const movies = news.items
-    .slice(0, limit)
-    .map((item): Row => ({
-      kind: 'movie',
-      key: id + item.movieId,
-      news,
-      item,
-    }));
+  const movies = news.items.slice(0, limit).map((item): Row => ({
+    kind: 'movie',
+    key: id + item.movieId,
+    news,
+    item,
+  }));
   const more: Row[] =
     news.items.length > limit ? [{ kind: 'more', key: `${id}+`, news }] : [];
   return [{ kind: 'meeting', key: id, news }, ...movies, ...more];

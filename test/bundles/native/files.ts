@@ -59,6 +59,7 @@ export function fileModules(handset: Handset) {
     RNShare: withConstants(
       {},
       {
+        isBase64File: async url => url.startsWith('data:'),
         async open({ url, urls = [url] }) {
           const path = urls[0].replace('file://', '');
           assert(path.startsWith(CACHE), 'Android shares only from the cache');

@@ -6,6 +6,11 @@ import { WINDOW, type Views } from './views';
 const SCREEN = { ...WINDOW, scale: 1, fontScale: 1 };
 const VERSIONS = { android: { Version: 35 }, ios: { osVersion: '18.5' } };
 
+const ANIMATED = {
+  android: 'NativeAnimatedModule',
+  ios: 'NativeAnimatedTurboModule',
+};
+
 const INERT = [
   'DeviceEventManager',
   'ExceptionsManager',
@@ -40,7 +45,7 @@ export function reactNativeModules(handset: Handset, views: Views, global) {
       { initialAppState: handset.appState },
       { ...emitsEvents, getCurrentAppState() {} },
     ),
-    NativeAnimatedModule: inert({
+    [ANIMATED[handset.os]]: inert({
       queueAndExecuteBatchedOperations: undefined,
       startAnimatingNode: (_, __, ___, onEnd) =>
         setImmediate(onEnd, { finished: true }),

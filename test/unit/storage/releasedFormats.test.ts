@@ -1,7 +1,11 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { listOf } from '../../../src/lib/rows';
 import format1 from '../../fixtures/stores/format-1.json';
 import corrected from '../../fixtures/stores/format-1-corrected.json';
+import format2 from '../../fixtures/stores/format-2.json';
 import { startPhone } from '../../support/phone';
+import { libraryOf, restore } from '../library/owner';
 
 const formatsOn = disk =>
   new Set([...disk.values()].flatMap(text => JSON.parse(text).format ?? []));
@@ -35,6 +39,42 @@ test("movies that were corrected in format 1, the owner's and a peer's, free the
     { movieId: 'saltroad2-2018', stars: 2 },
   ]);
   expect(phone.movies.resolver().get('saltroad2-2018').year).toBe(2018);
+});
+
+test.each([
+  ['a store', () => startPhone({ disk: new Map(Object.entries(format2)) })],
+  [
+    'an export',
+    async () => {
+      const phone = await startPhone();
+      await restore(
+        phone,
+        readFileSync(
+          join(__dirname, '../../fixtures/backups/export-v2.txt'),
+          'utf8',
+        ),
+      );
+      return phone;
+    },
+  ],
+])('%s of format 2 opens whole', async (_, open) => {
+  const phone = await open();
+  const { diary, clubs, peers, peerRatings } = phone.data.get();
+  expect(phone.data.state.getState().trouble).toBeNull();
+  expect(libraryOf(phone)).toEqual({
+    'The Matrix 1999': '4.5 shared',
+    'Heat 1995': '3 shared',
+    'Alien 1979': '4 private',
+  });
+  expect(
+    [diary, clubs, peers, ...peerRatings.values()].flatMap(listOf),
+  ).toMatchObject([
+    { watchedOn: '2026-10-31', note: 'With Ben.' },
+    { name: 'Film club' },
+    { alias: 'Ben', nickname: 'Benji' },
+    { movieId: 'tt0113277', sentAs: 'haet-1995', stars: 2 },
+    { stars: 5 },
+  ]);
 });
 
 function expectWhole(phone) {

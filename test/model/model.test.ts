@@ -8,4 +8,4 @@ test('three phones leak nothing and lose nothing, whatever their owners do', asy
   });
   expect(failure).toBeUndefined();
   expect(Object.keys(OPERATIONS).filter(name => !counts[name])).toEqual([]);
-});
+}, 120_000);

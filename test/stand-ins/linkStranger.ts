@@ -16,6 +16,8 @@ export function strangerOn(link: PeerLink, identity = newIdentity()) {
     sends: '{"v":1,' as string | Uint8Array,
     differs: {} as Partial<Party>,
     learnt: [] as SessionEvent[],
+    /** Its end of the last exchange, which can outlast the other's. */
+    ended: Promise.resolve() as Promise<unknown>,
   };
   link.onConnected(({ role }) => {
     const { peerId, alias, sends } = stranger;
@@ -36,7 +38,7 @@ export function strangerOn(link: PeerLink, identity = newIdentity()) {
       keep: async () => {},
       ...stranger.differs,
     };
-    runExchange(openWire(link), origin, party, event =>
+    stranger.ended = runExchange(openWire(link), origin, party, event =>
       stranger.learnt.push(event),
     );
   });

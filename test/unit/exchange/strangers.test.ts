@@ -48,6 +48,7 @@ test.each([
 
   expect(await nextSession(ana)).toMatchObject({ state: 'failed' });
   expect(stateOf(ana).encounter.outgoing).toBeNull();
+  await impostor.ended;
   expect(impostor.learnt.some(({ type }) => type === 'proved')).toBe(learnsId);
 });
 

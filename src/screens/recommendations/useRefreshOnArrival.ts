@@ -1,5 +1,5 @@
-import { useIsFocused, useNavigationState } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { useFocusEffect, useNavigationState } from '@react-navigation/native';
+import { useCallback, useLayoutEffect } from 'react';
 import { useFoyer } from '../../stores/hooks';
 import { useRecommendations } from '../../stores/recommendationHooks';
 
@@ -14,7 +14,7 @@ export function useRefreshOnArrival(canCompute: boolean) {
     ({ routes, index }) => routes[index]?.name === 'Recommendations',
   );
   const hasArrived = canCompute && isChosenTab;
-  const lacksList = useIsFocused() && canCompute && !run;
+  const lacksList = canCompute && !run;
 
   // Before the old list is drawn, so that none is swapped under a finger.
   useLayoutEffect(() => {
@@ -23,9 +23,12 @@ export function useRefreshOnArrival(canCompute: boolean) {
     }
   }, [hasArrived, algorithm, candidates, refresh]);
 
-  useLayoutEffect(() => {
-    if (lacksList) {
-      refresh();
-    }
-  }, [lacksList, refresh]);
+  // Not `useIsFocused`, which would redraw the list under each screen opened from it.
+  useFocusEffect(
+    useCallback(() => {
+      if (lacksList) {
+        refresh();
+      }
+    }, [lacksList, refresh]),
+  );
 }

@@ -15,7 +15,7 @@ export function createPeopleStore({ data, notices, log }: Core) {
       );
       if (saved) {
         const gone = options.meetingsToo ? 'ratings and meetings' : 'ratings';
-        log.note(`Forgot a peer's ${gone}`);
+        log.note(`Forgot someone's ${gone}`);
         notices.show({ text: `Forgot ${nameOf(peer)}'s ${gone}.` });
       }
       return saved !== null;

@@ -87,7 +87,7 @@ export function createRecommendationStore({
     }
     await data.changeAll(all => (signal.aborted ? {} : keepRun(all, run)));
     await log.note(
-      `Computed ${run.items.length} picks by ${algorithm} from ${run.peerIds.length} peers in ${run.computedAt - startedAt} ms`,
+      `Computed ${run.items.length} picks by ${algorithm} from ${run.peerIds.length} people in ${run.computedAt - startedAt} ms`,
     );
   }
 

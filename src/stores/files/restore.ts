@@ -49,7 +49,7 @@ export function createRestore(
         }
         state.setState({ receipt: null });
         log.note(
-          `Restored ${snapshot.ratings.size} ratings, ${snapshot.peers.size} peers`,
+          `Restored ${snapshot.ratings.size} ratings, ${snapshot.peers.size} people`,
         );
         return { name: 'restored', withIdentity: !!snapshot.identity };
       }),

@@ -103,7 +103,7 @@ export function* undo(
 
 /**
  * Half of a correction, join or deletion cannot be taken back without loss. So
- * it stands once its stars have changed again, or its old name is in use.
+ * it stands after a restore, after new stars, or once its old name is in use.
  */
 export function isPastUndoing(data: OwnData, receipt: Receipt) {
   const { before, after } = receipt;
@@ -118,7 +118,8 @@ export function isPastUndoing(data: OwnData, receipt: Receipt) {
   );
   return (
     gone.length > 0 &&
-    (!ratedBy(receipt).every(same.stars) ||
+    (data.profile.epoch !== after.profile.epoch ||
+      !ratedBy(receipt).every(same.stars) ||
       !gone.every(same.id) ||
       gone.some(isNameInUse))
   );

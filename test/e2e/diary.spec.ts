@@ -17,6 +17,7 @@ test('a viewing is logged on any day, found by its note, and never lost unasked'
   await giveRatings(phone, { tt0078748: 4, tt0073195: 3 });
   await button(phone, /^Alien/).click();
   await button(phone, 'Watched today').dblclick();
+  await expect(button(phone, /^Watched \d/)).toHaveCount(1);
   await button(phone, /^Log a viewing/).click();
   await choose(phone, 'Earlier');
   await button(phone, 'Previous year').dblclick();

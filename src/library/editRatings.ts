@@ -108,8 +108,10 @@ export function* editRatings(
     const formerIds = isImdbId(moved.movieId)
       ? (moved.sharedAs ?? []).concat(moved.movieId)
       : moved.sharedAs;
+    // A rating shared under a tombstone's own name was the owner's later choice.
+    const isLater = !met && tombstones.get(to)?.name === moved.movieId;
     const isOverruled = moved.shared
-      ? pastOf(to)?.shared === false
+      ? !isLater && pastOf(to)?.shared === false
       : met || hasPrivatePast(movieAt(to), formerIds);
     revise(
       to,

@@ -145,8 +145,10 @@ export class Expected {
         Object.keys(lastSeenOn)
           .filter(origin => lastSeenOn[origin] === film)
           .concat(film, namesakeOf(film))
-          .forEach(one => keptPrivate.delete(one));
-        origins.forEach(origin => this.chosenPrivate.delete(origin));
+          .forEach(one => {
+            keptPrivate.delete(one);
+            this.chosenPrivate.delete(one);
+          });
       } else {
         [film, ...origins].forEach(one => keptPrivate.add(one));
         everPrivate.add(film);

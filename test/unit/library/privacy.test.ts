@@ -108,6 +108,16 @@ test('new stars after a deleted private rating are private, unless the owner sha
   });
 });
 
+test('a rating shared after a private one was deleted stays shared when their ids are joined', async () => {
+  const phone = await startPhone();
+  const abel = withImdbId('tt0090579', 'Abel', 1986);
+  await phone.library.rate(abel, 3, false);
+  await phone.library.deleteRating(abel.id);
+  await addAndRate(phone, facts('Abel', 1986), 2, true);
+  await phone.library.addToWatchlist(abel);
+  expect(libraryOf(phone)).toEqual({ 'Abel 1986': '2 shared' });
+});
+
 test('an export names no movie whose rating was deleted', async () => {
   const phone = await startPhone({ alias: 'Ana' });
   for (const [at, movie] of Object.values(films).slice(0, 6).entries()) {

@@ -83,9 +83,14 @@ function expectUndone(owner, act, count) {
 function undoSharing(expected, heirs, was, became, isStale) {
   for (const heir of heirs) {
     const rating = expected.library.rating[heir];
+    // Another Undo may have put the same stars back, which is no choice about sharing.
+    const isAsChosen =
+      rating === became ||
+      (rating?.returnedAt > (became.returnedAt ?? -1) &&
+        looksSame(rating, became));
     if (rating === became && !isStale) {
       expected.allow('rating', heir, { ...was });
-    } else if (rating === became || !was.shared) {
+    } else if (isAsChosen || !was.shared) {
       expected.allowToo('rating', heir, was.shared ? was : asPrivate(rating));
     }
   }

@@ -69,15 +69,19 @@ export const newVersion = (
   givenAt: from.givenAt ?? from.updatedAt,
 });
 
-/** `updatedAt` follows the stars. */
-export const versionAfter = (
+/** `updatedAt` follows the stars. A rating that is put back also brings its own dates. */
+export function versionAfter(
   old: Version | undefined,
   edit: Update,
   updatedAt: number,
-) =>
-  edit.stars && edit.stars !== old?.stars
-    ? newVersion(edit.stars, edit, updatedAt)
+) {
+  if (edit.stars && edit.stars !== old?.stars) {
+    return newVersion(edit.stars, edit, updatedAt);
+  }
+  return old && edit.updatedAt
+    ? newVersion(old.stars, edit, old.updatedAt)
     : old;
+}
 
 export const whenGiven = ({ givenAt, updatedAt }: Version) =>
   givenAt ?? updatedAt;

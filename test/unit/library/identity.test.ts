@@ -83,6 +83,20 @@ describe('a peer ends with the present stars, once', () => {
   });
 });
 
+test('undoing a join of equal stars gives each rating its own date back', async () => {
+  const phone = await startPhone();
+  await phone.library.rate(films.heat, 3);
+  const dateOfHeat = () => phone.data.get().ratings.get(films.heat.id).ratedAt;
+  const before = dateOfHeat();
+  phone.conditions.clockShift = 1e9;
+  await phone.search.joinMovies(
+    await addAndRate(phone, facts('Haet', 1995), 3),
+    films.heat,
+  );
+  await phone.notice().undo();
+  expect(dateOfHeat()).toBe(before);
+});
+
 test("correcting a movie that gained an IMDb id leaves a peer's rating behind", async () => {
   const { ana, bo } = await anaAndBo();
   await addAndRate(ana, facts('Abel', 1986), 4);

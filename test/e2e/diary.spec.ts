@@ -18,6 +18,8 @@ test('a viewing is logged on any day, found by its note, and never lost unasked'
   await button(phone, /^Alien/).click();
   await button(phone, 'Watched today').dblclick();
   await expect(button(phone, /^Watched \d/)).toHaveCount(1);
+  // A third tap this soon would be taken for part of the double tap.
+  await phone.waitForTimeout(500);
   await button(phone, /^Log a viewing/).click();
   await choose(phone, 'Earlier');
   await button(phone, 'Previous year').dblclick();

@@ -25,24 +25,27 @@ export function memoizeWeakTask<Args extends [object, ...unknown[]], Value>(
 ): (...args: Args) => Task<Value> {
   interface Call {
     args: Args;
-    task: Task<Value>;
+    task?: Task<Value>;
     step?: IteratorResult<number | void, Value>;
   }
   const calls = new WeakMap<object, Call>();
 
   function advance(call: Call) {
-    try {
-      return (call.step = call.step?.done ? call.step : call.task.next());
-    } catch (error) {
-      call.task = compute(...call.args);
-      throw error;
+    if (!call.step?.done) {
+      // It is kept only while under way: a failed one must start afresh, and on
+      // Hermes a finished one holds on to all its scratch work.
+      const task = call.task ?? compute(...call.args);
+      call.task = undefined;
+      call.step = task.next();
+      call.task = call.step.done ? undefined : task;
     }
+    return call.step;
   }
 
   return function* (...args) {
     let call = calls.get(args[0]);
     if (!call?.args.every((arg, at) => arg === args[at])) {
-      call = { args, task: compute(...args) };
+      call = { args };
       calls.set(args[0], call);
     }
     let step = advance(call);

@@ -36,4 +36,4 @@ const hasSurnameOf = (a: Directed, b: Directed) =>
 
 /** A surname in common is enough, and an unknown director agrees with anyone. */
 export const directorsAgree = (a: Directed, b: Directed) =>
-  hasSurnameOf(a, b) || hasSurnameOf(b, a);
+  !a.director || !b.director || hasSurnameOf(a, b) || hasSurnameOf(b, a);

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { hashOf } from '../lib/random';
 import { fold } from '../lib/text';
 import type { MovieName } from './movie';
@@ -6,6 +7,19 @@ export const isImdbId = (id: string) => /^tt\d{7,}$/.test(id);
 
 /** A title as it is compared. One of symbols alone, such as "$", stays itself. */
 export const titleKey = (title: string) => fold(title) || title.trim();
+
+const foldOnce = memoize(fold);
+
+/** Each `titleKey`. Hermes folds one long text much faster than many short ones. */
+export function titleKeys(titles: string[]) {
+  const keys = titles
+    .join('\f')
+    .toLowerCase()
+    .replace(/[^a-z0-9 \f]+/g, foldOnce)
+    .replaceAll(' ', '')
+    .split('\f');
+  return titles.map((title, at) => keys[at] || titleKey(title));
+}
 
 const MAX_KEY_IN_ID = 80;
 

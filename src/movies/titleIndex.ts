@@ -1,8 +1,10 @@
+import { chunk } from 'es-toolkit/array';
 import { memoizeWeakTask } from '../lib/memoize';
 import { listOf, type Rows } from '../lib/rows';
-import { groupInSteps, type Task } from '../lib/task';
+import { eachInSteps, groupInSteps, type Task } from '../lib/task';
 import type { Movie } from '../model/movie';
-import { titleKey } from './movieId';
+import { titleKey, titleKeys } from './movieId';
+import { createMultimap } from './multimap';
 
 type Titled = Partial<Movie> & Pick<Movie, 'title'>;
 
@@ -15,26 +17,60 @@ export const byYear = memoizeWeakTask((movies: Rows<Movie>) =>
   groupInSteps(listOf(movies), ({ year }) => [year]),
 );
 
+export type TitleTest = (title: string) => boolean;
+
 const NOT_LATIN = /[\u0370-\u1dff\u3040-\ud7ff]/;
 
 /**
- * Makes one thing for titles in Latin letters and one for the rest, and picks
+ * Makes one index for titles in Latin letters and one for the rest, and picks
  * between them by a title. Other scripts are slow to fold and seldom asked for.
  */
-export function perScript<Made>(make: (titles: typeof titlesOf) => Made) {
-  const [latin, other] = [false, true].map(isOther =>
-    make(movie =>
-      titlesOf(movie).filter(title => NOT_LATIN.test(title) === isOther),
+export function perScript<Index>(make: (isInScript: TitleTest) => Index) {
+  const latin = make(title => !NOT_LATIN.test(title));
+  const other = make(title => NOT_LATIN.test(title));
+  return (title: string) => (NOT_LATIN.test(title) ? other : latin);
+}
+
+/** One of a movie's titles. */
+export interface Name {
+  movie: Movie;
+  title: string;
+}
+
+export function* namesOf(movies: Movie[], isInScript: TitleTest): Task<Name[]> {
+  const names: Name[] = [];
+  yield* eachInSteps(movies, movie =>
+    titlesOf(movie).forEach(
+      title => isInScript(title) && names.push({ movie, title }),
     ),
   );
-  return (title: string) => (NOT_LATIN.test(title) ? other! : latin!);
+  return names;
+}
+
+const NAMES_A_STEP = 400;
+
+/** Lists each name's movie under the key of that name. */
+export function* indexNames(
+  names: Name[],
+  keysOf: (titles: string[]) => string[],
+) {
+  const index = createMultimap<Movie>();
+  yield* eachInSteps(
+    chunk(names, NAMES_A_STEP),
+    some =>
+      keysOf(some.map(({ title }) => title)).forEach((key, at) =>
+        index.add(key, some[at]!.movie),
+      ),
+    1,
+  );
+  return index;
 }
 
 // Folding is the slow part, so a year's titles wait until it is asked for.
-const byTitle = perScript(titles =>
-  memoizeWeakTask((ofYear: Movie[]) =>
-    groupInSteps(ofYear, movie => titles(movie).map(titleKey)),
-  ),
+const byTitle = perScript(isInScript =>
+  memoizeWeakTask(function* (ofYear: Movie[]) {
+    return yield* indexNames(yield* namesOf(ofYear, isInScript), titleKeys);
+  }),
 );
 
 /** The movies of that year that have that title, however it is spelt. */
@@ -44,5 +80,5 @@ export function* namesakes(
   year: number | null,
 ): Task<Movie[]> {
   const ofYear = (yield* byYear(movies)).get(year);
-  return (ofYear && (yield* byTitle(title)(ofYear)).get(titleKey(title))) ?? [];
+  return ofYear ? (yield* byTitle(title)(ofYear)).get(titleKey(title)) : [];
 }

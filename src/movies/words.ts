@@ -44,16 +44,13 @@ export const plainText = (text: string) =>
     .replace(DIGIT_AS_LETTER, letterLike)
     .replace(SPACES, ' ');
 
-const NEEDS_FOLDING = /[^A-Za-z ]| {2}/;
-
 /** A title or a query as it is compared. Symbols alone, such as "$", stay themselves. */
 export const plainWords = (text: string) =>
-  (NEEDS_FOLDING.test(text) ? plainText(text) : text.toLowerCase()).trim() ||
-  text.trim();
+  plainText(text).trim() || text.trim();
 
 export const wordsOf = (text: string) => compact(plainWords(text).split(' '));
 
-export const withoutSpaces = (words: string) => words.split(' ').join('');
+export const withoutSpaces = (words: string) => words.replaceAll(' ', '');
 
 const SAME_WORDS = [
   '1 one i',
@@ -121,20 +118,27 @@ export function articleFirst(title: string) {
     : title;
 }
 
-/** The same for "The Godfather: Part II" and "godfather pt 2". */
-export function wordsKey(title: string) {
-  const words = plainWords(title).split(' ');
-  return words.reduce(
-    (key, word, at) =>
-      at === 0 && words.length > 1 && isArticle(word)
-        ? key
-        : key + (FORMS.get(word)?.[0] ?? word),
-    '',
-  );
+/** A key for each title, the same for "The Godfather: Part II" and "godfather pt 2". */
+export function wordsKeys(titles: string[]) {
+  const words = plainText(`\f ${titles.join(' \f ')} \f`).split(' ');
+  const keys = words
+    .map((word, at) =>
+      words[at - 1] === '\f' && words[at + 1] !== '\f' && isArticle(word)
+        ? ''
+        : (FORMS.get(word)?.[0] ?? word),
+    )
+    .join('')
+    .split('\f');
+  return titles.map((title, at) => keys[at + 1] || withoutSpaces(title));
 }
+
+export const wordsKey = (title: string) => wordsKeys([title])[0]!;
 
 /** One letter is wrong, missing, extra, or swapped with the next. */
 export function areOneSlipApart(a: string, b: string) {
+  if (a.length > b.length + 1 || b.length > a.length + 1) {
+    return false;
+  }
   let start = 0;
   while (start < a.length && a[start] === b[start]) {
     start++;

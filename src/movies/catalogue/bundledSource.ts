@@ -32,9 +32,9 @@ export function createBundledSource(
     return movies;
   });
 
-  const indexedFor = perScript(titles =>
+  const indexedFor = perScript(isInScript =>
     onceResolved(async () => {
-      const index = createSearchIndex(titles);
+      const index = createSearchIndex(isInScript);
       await runInSlices(index.add(await all()));
       return index;
     }),

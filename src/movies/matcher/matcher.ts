@@ -69,8 +69,8 @@ const BRACKETED = / \((?!\d{4}\)).*\)$/;
 /** Matches against the catalogue and the owner's movies. A peer's word does not count. */
 export function createMatcher(catalogue: Rows<Movie>, saved: SavedMovies) {
   const own = ownResolver(catalogue, saved);
-  const similar = perScript(titles =>
-    similarTitles([catalogue, saved.movies], titles),
+  const similar = perScript(isInScript =>
+    similarTitles([catalogue, saved.movies], isInScript),
   );
 
   /** The movies of just that title and year, or that the owner said the name means. */

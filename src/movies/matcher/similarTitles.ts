@@ -1,17 +1,17 @@
 /** The ways in which a title can be near another, each as a look-up. */
-import { once } from 'es-toolkit/function';
 import { memoizeWeakTask } from '../../lib/memoize';
 import { listOf, type Rows } from '../../lib/rows';
-import { eachInSteps, groupInSteps, type Task } from '../../lib/task';
+import { eachInSteps, type Task } from '../../lib/task';
 import type { Movie } from '../../model/movie';
-import { areOneSlipApart, articleFirst, INSTALMENT, wordsKey } from '../words';
-
-/** One of a movie's titles. */
-interface Name {
-  movie: Movie;
-  title: string;
-  key: string;
-}
+import { createMultimap } from '../multimap';
+import { indexNames, namesOf, type Name, type TitleTest } from '../titleIndex';
+import {
+  areOneSlipApart,
+  articleFirst,
+  INSTALMENT,
+  wordsKey,
+  wordsKeys,
+} from '../words';
 
 const BETWEEN_PARTS = /(?: or)?: | [-–—] | \(/;
 /** Often left off: a first film's number, and the year in Dracula 2000. */
@@ -22,79 +22,107 @@ const LAST_NUMBER = new RegExp(
 /** Rules most titles out cheaply. */
 const MAY_HAVE_PARTS = /[-–—:(]| (One|I|1|\d{4})$/;
 
-/** The keys of "Dr. Strangelove" and of "How I Learned to Stop Worrying…". */
-const partKeysOf = (title: string) =>
-  MAY_HAVE_PARTS.test(title)
-    ? title
-        .split(BETWEEN_PARTS)
-        .concat(title.replace(LAST_NUMBER, ''))
-        .filter(part => part !== title)
-        .map(part => wordsKey(articleFirst(part)))
-    : [];
+/** "Dr. Strangelove" and "How I Learned to Stop Worrying…". */
+const partsOf = (title: string) =>
+  title
+    .split(BETWEEN_PARTS)
+    .concat(title.replace(LAST_NUMBER, ''))
+    .filter(part => part !== title)
+    .map(articleFirst);
 
-const MAY_BE_MANGLED = /[^ -~]|\?/;
+const NOT_ASCII = /[^ -~]|\?/;
+const mayBeGarbled = (title: string) =>
+  NOT_ASCII.test(title) && /[a-z]/i.test(title);
 
-/** What is left however a title was mangled: "Amélie", "Am?lie" and "AmÃ©lie" agree. */
-const asciiKeysOf = (title: string) =>
-  MAY_BE_MANGLED.test(title) && /[a-z]/i.test(title)
-    ? [title.replace(/[^a-z0-9]/gi, '').toLowerCase()]
-    : [];
+/** What is left however a title was garbled: "Amélie", "Am?lie" and "AmÃ©lie" agree. */
+const asciiKey = (title: string) =>
+  title.replace(/[^a-z0-9]+/gi, '').toLowerCase();
 
 /** A slip leaves one end of a title as it was. */
-const endsOf = (key: string) => [`${key.slice(0, 2)}…`, `…${key.slice(-3)}`];
+const startOf = (key: string) => key.slice(0, 2);
+const endOf = (key: string) => key.slice(-3);
 const MIN_LETTERS_FOR_SLIP = 6;
 const digitsOf = (key: string) => key.replace(/\D/g, '');
 
-const byWords = ({ key }: Name) => [key];
-const byParts = ({ title }: Name) => partKeysOf(title);
-const byAscii = ({ title }: Name) => asciiKeysOf(title);
-const byEnds = ({ key }: Name) => endsOf(key);
+/** Work that is done when its result is first needed. */
+function lazily<Result>(work: () => Task<Result>) {
+  const memoized = memoizeWeakTask((_: object) => work());
+  return () => memoized(work);
+}
 
-/** Each index is built when first needed, and lasts only as long as the result. */
+/** Its indexes last only as long as it does. */
 export function similarTitles(
   collections: Rows<Movie>[],
-  titlesOf: (movie: Movie) => string[],
+  isInScript: TitleTest,
 ) {
-  const movies = once(() => collections.flatMap(listOf));
-  const namesOf = memoizeWeakTask(function* (all: Movie[]) {
-    const names: Name[] = [];
-    yield* eachInSteps(all, movie =>
-      titlesOf(movie).forEach(title =>
-        names.push({ movie, title, key: wordsKey(title) }),
-      ),
-    );
-    return names;
-  });
-  const indexed = memoizeWeakTask(function* (by: (name: Name) => string[]) {
-    return yield* groupInSteps(yield* namesOf(movies()), by);
+  const names = lazily(() => namesOf(collections.flatMap(listOf), isInScript));
+
+  const byWords = lazily(function* () {
+    return yield* indexNames(yield* names(), wordsKeys);
   });
 
-  function* lookUp(
-    by: (name: Name) => string[],
-    keys: string[],
-    fits: (name: Name) => boolean = () => true,
-  ): Task<Movie[]> {
-    const index = keys.length > 0 ? yield* indexed(by) : undefined;
-    return keys
-      .flatMap(key => index?.get(key)?.filter(fits) ?? [])
-      .map(name => name.movie);
-  }
+  const byParts = lazily(function* () {
+    const parts: Name[] = [];
+    yield* eachInSteps(yield* names(), ({ movie, title }) => {
+      if (MAY_HAVE_PARTS.test(title)) {
+        partsOf(title).forEach(part => parts.push({ movie, title: part }));
+      }
+    });
+    return yield* indexNames(parts, wordsKeys);
+  });
+
+  const byAscii = lazily(function* () {
+    const accented: Name[] = [];
+    yield* eachInSteps(
+      yield* names(),
+      name => mayBeGarbled(name.title) && accented.push(name),
+    );
+    return yield* indexNames(accented, titles => titles.map(asciiKey));
+  });
+
+  const keysByEnd = lazily(function* () {
+    const index = createMultimap<string>();
+    yield* eachInSteps((yield* byWords()).keys(), key => {
+      index.add(startOf(key), key);
+      index.add(endOf(key), key);
+    });
+    return index;
+  });
 
   return {
-    sameWords: (title: string) => lookUp(byWords, [wordsKey(title)]),
-    longer: (title: string) => lookUp(byParts, [wordsKey(title)]),
-    shorter: (title: string) => lookUp(byWords, partKeysOf(title)),
-    garbled: (title: string) => lookUp(byAscii, asciiKeysOf(title)),
+    *sameWords(title: string): Task<Movie[]> {
+      return (yield* byWords()).get(wordsKey(title));
+    },
+
+    *longer(title: string): Task<Movie[]> {
+      return (yield* byParts()).get(wordsKey(title));
+    },
+
+    *shorter(title: string): Task<Movie[]> {
+      return MAY_HAVE_PARTS.test(title)
+        ? wordsKeys(partsOf(title)).flatMap((yield* byWords()).get)
+        : [];
+    },
+
+    *garbled(title: string): Task<Movie[]> {
+      return mayBeGarbled(title) ? (yield* byAscii()).get(asciiKey(title)) : [];
+    },
+
     /** Another number is another film, not a slip. */
-    misspelt(title: string) {
+    *misspelt(title: string): Task<Movie[]> {
       const key = wordsKey(title);
-      return lookUp(
-        byEnds,
-        key.length < MIN_LETTERS_FOR_SLIP ? [] : endsOf(key),
-        name =>
-          areOneSlipApart(name.key, key) &&
-          digitsOf(name.key) === digitsOf(key),
-      );
+      if (key.length < MIN_LETTERS_FOR_SLIP) {
+        return [];
+      }
+      const near = yield* keysByEnd();
+      return near
+        .get(startOf(key))
+        .concat(near.get(endOf(key)))
+        .filter(
+          other =>
+            areOneSlipApart(other, key) && digitsOf(other) === digitsOf(key),
+        )
+        .flatMap((yield* byWords()).get);
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { Movie } from '../../model/movie';
 import { eachInSteps, type Task } from '../../lib/task';
-import { titlesOf } from '../titleIndex';
+import { titlesOf, type TitleTest } from '../titleIndex';
 import { plainText, withoutSpaces } from '../words';
 
 /** A line for each movie, between two \f. `breaks` holds where those are. */
@@ -42,8 +42,10 @@ function linesIn(text: string): Lines {
   return { text, breaks };
 }
 
-function blockOf(movies: Movie[], titles: typeof titlesOf): Block {
-  const lines = movies.map(movie => lineOf(movie, titles(movie)));
+function blockOf(movies: Movie[], isIndexed: TitleTest): Block {
+  const lines = movies.map(movie =>
+    lineOf(movie, titlesOf(movie).filter(isIndexed)),
+  );
   let text = plainText(`\f${lines.join('\f')}\f`);
   // A title of symbols alone has no plain words, so it stands as it is.
   if (text.includes('\f \v')) {
@@ -94,7 +96,7 @@ function eachWord(text: string, start: string, visit: (word: string) => void) {
  * Plain text to scan, not a tree of terms: Hermes scans strings natively, and
  * would have to interpret every step of building a tree.
  */
-export function createSearchIndex(titles = titlesOf) {
+export function createSearchIndex(isIndexed: TitleTest = () => true) {
   const blocks: Block[] = [];
   /** By first letter, then length. Joined, the words take less memory. */
   const vocabularies = new Map<string, string[]>();
@@ -121,7 +123,7 @@ export function createSearchIndex(titles = titlesOf) {
   return {
     *add(movies: readonly Movie[]): Task<void> {
       for (let at = 0; at < movies.length; at += BLOCK_SIZE) {
-        blocks.push(blockOf(movies.slice(at, at + BLOCK_SIZE), titles));
+        blocks.push(blockOf(movies.slice(at, at + BLOCK_SIZE), isIndexed));
         vocabularies.clear();
         scans = [];
         yield;

@@ -1,6 +1,13 @@
+import { cleanText } from '../../../src/lib/text';
 import { partialMovie } from '../../../src/movies/movie';
-import { deriveId, idApartFromNamesakes } from '../../../src/movies/movieId';
+import {
+  deriveId,
+  idApartFromNamesakes,
+  titleKey,
+  titleKeys,
+} from '../../../src/movies/movieId';
 import { films, fixedSource } from '../../stand-ins/movies';
+import fc from '../../support/fastCheck';
 import { peerIdFor, withMeetings, withRatings } from '../../support/history';
 import { startPhone } from '../../support/phone';
 
@@ -20,6 +27,18 @@ test.each([
   ['Κυνόδοντας', 'ΚΥΝΟΔΟΝΤΑ Σ'],
 ])('%s and %s get one id', (one, other) => {
   expect(deriveId(one, 2000)).toBe(deriveId(other, 2000));
+});
+
+test('titles folded together get the keys that they get one by one', () => {
+  const unit = fc.oneof(
+    fc.constantFrom(...'aΣ &$É'),
+    fc.string({ unit: 'grapheme', maxLength: 1 }),
+  );
+  fc.assert(
+    fc.property(fc.array(fc.string({ unit }).map(cleanText)), titles => {
+      expect(titleKeys(titles)).toEqual(titles.map(titleKey));
+    }),
+  );
 });
 
 test('other years, scripts, marks and symbols get other ids', () => {

@@ -1,5 +1,5 @@
 import { mapRows, rowsBy, rowsWhere } from '../../../../src/lib/rows';
-import { runAtOnce } from '../../../../src/lib/task';
+import { finish } from '../../../../scripts/finish';
 import {
   libraryOrders,
   sortedEntries,
@@ -39,7 +39,7 @@ beforeAll(async () => {
     movieAliases: new Map(),
   });
   filter = query => {
-    const finds = runAtOnce(movieFilter(rows, movies, query));
+    const finds = finish(movieFilter(rows, movies, query));
     return sortedEntries(rows, movies, libraryOrders.oldest).filter(
       ({ movie }) => finds(movie),
     );

@@ -26,6 +26,11 @@ export function* restored(
   const safeMovie = (movie: Movie) => ({
     ...movie,
     title: cleanText(movie.title) || movie.id,
+    originalTitle: movie.originalTitle && cleanText(movie.originalTitle),
+    genres: movie.genres.map(cleanText),
+    director: cleanText(movie.director),
+    actors: movie.actors.map(cleanText),
+    plot: cleanText(movie.plot),
     posterUrl: movie.posterUrl && (catalogue.get(movie.id)?.posterUrl ?? null),
   });
   function* safeMovies(movies: Rows<Movie>) {

@@ -220,6 +220,9 @@ test('no key, address or hidden character is taken from an edited export', async
       json.peers[0].alias = 'B\u202een';
       Object.assign(json.peerMovies[0], {
         title: 'He\u0000at',
+        originalTitle: 'L.A.\fTakedown',
+        director: 'Michael \u202eMann',
+        actors: ['Al\v Pacino'],
         posterUrl: 'https://example.com/a.png',
       });
     }),
@@ -229,6 +232,9 @@ test('no key, address or hidden character is taken from an edited export', async
   expect(peers.get(peerIdFor('Ben')).alias).toBe('Ben');
   expect(peerMovies.get(films.heat.id)).toMatchObject({
     title: 'Heat',
+    originalTitle: 'L.A.Takedown',
+    director: 'Michael Mann',
+    actors: ['Al Pacino'],
     posterUrl: null,
   });
 });

@@ -1,4 +1,4 @@
-import { without, xor } from 'es-toolkit/array';
+import { union, without, xor } from 'es-toolkit/array';
 import { createStore } from 'zustand/vanilla';
 import type { Movie } from '../model/movie';
 import { NO_FILTER } from '../movies/filter';
@@ -54,15 +54,20 @@ export function createTogetherStore({ data, notices, lifetime }: Core) {
       plan({ guests: xor(state.getState().guests, [peerId]) }),
 
     veto({ id, title }: Movie) {
-      const { vetoed, shortlist } = state.getState();
-      change({
-        vetoed: [...without(vetoed, id), id],
-        shortlist: without(shortlist, id),
-      });
+      const { vetoed, shortlist, ballots } = state.getState();
+      state.setState({ vetoed: union(vetoed, [id]) });
+      if (shortlist.includes(id)) {
+        change({ shortlist: without(shortlist, id) });
+      }
+      const after = state.getState();
       notices.show({
         text: `${title} is out for tonight.`,
         undo: () =>
-          state.setState(now => ({ vetoed: without(now.vetoed, id) })),
+          state.setState(now => ({
+            vetoed: without(now.vetoed, id),
+            // The vote comes back too, unless it has moved on.
+            ...(now.ballots === after.ballots && { shortlist, ballots }),
+          })),
       });
     },
     liftVetoes: () => state.setState({ vetoed: [] }),

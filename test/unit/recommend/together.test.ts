@@ -131,5 +131,17 @@ test('each turn casts one ballot, and a veto starts the vote again', async () =>
     ballots: [],
   });
   notice().undo();
-  expect(now().vetoed).toEqual([]);
+  expect(now()).toMatchObject({
+    vetoed: [],
+    shortlist: [scary.id, funny.id],
+    ballots: [[scary.id, funny.id], [funny.id]],
+  });
+});
+
+test('a veto of a movie that is not in the vote leaves the ballots alone', async () => {
+  const { toggleShortlisted, vote, veto, now } = await evening();
+  toggleShortlisted(scary.id);
+  vote(0, [scary.id]);
+  veto(funny);
+  expect(now().ballots).toEqual([[scary.id]]);
 });

@@ -21,11 +21,11 @@ function keyAssigner(rows: FileRow[]) {
         `${row.key} ${fold(row.movie.director)}`;
   const keyed = uniqBy(rows.filter(ownKey), ownKey);
   const hasNamesake = keyed.length > 1;
-  const byStars = groupBy(keyed, ({ stars }) => stars ?? 0);
+  const byStars = hasNamesake && groupBy(keyed, ({ stars }) => stars ?? 0);
 
   return (row: FileRow): FileRow => {
     // A diary's entry has no link to its movie, but its stars can tell.
-    const fitting = hasNamesake ? (byStars[row.starsThen ?? -1] ?? []) : keyed;
+    const fitting = byStars ? (byStars[row.starsThen ?? -1] ?? []) : keyed;
     const key =
       ownKey(row) || (fitting.length === 1 && ownKey(fitting[0]!)) || row.key;
     return hasNamesake || key !== row.key ? { ...row, key, hasNamesake } : row;

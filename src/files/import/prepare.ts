@@ -1,4 +1,3 @@
-import { partition } from 'es-toolkit/array';
 import { dayOf, formatDay } from '../../lib/dates';
 import { copyOf, listOf, rowsWhere, type Rows } from '../../lib/rows';
 import { eachInSteps, type Task } from '../../lib/task';
@@ -68,14 +67,15 @@ export function* prepare(
       : { ...row, flaw: row.flaw ?? 'It has no title.' };
   }
   const today = dayOf(now);
-  const [flawed, sound] = partition(
-    rows
-      .map(row => (row.movie.title ? row : withTitle(row)))
-      .map(row =>
-        (row.watchedOn ?? '') > today ? withoutFutureViewing(row) : row,
-      ),
-    ({ flaw }) => !!flaw,
-  );
+  const flawed: FileRow[] = [];
+  const sound: FileRow[] = [];
+  yield* eachInSteps(rows, read => {
+    const row = read.movie.title ? read : withTitle(read);
+    const isToCome = (row.watchedOn ?? '') > today;
+    (row.flaw ? flawed : sound).push(
+      isToCome ? withoutFutureViewing(row) : row,
+    );
+  });
   const base = yield* withIdsJoined(sound, data, catalogue, now);
   return {
     base,

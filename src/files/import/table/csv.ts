@@ -49,7 +49,8 @@ function* withOneLineEnding(text: string): Task<string> {
       start > 0 && text.startsWith('\r\n', start - 1) ? start + 1 : start;
     const chunk = text
       .slice(from, start + CHARS_A_CHUNK)
-      .replace(/\r\n?/g, '\n');
+      .replaceAll('\r\n', '\n')
+      .replaceAll('\r', '\n');
     lines += chunk.split('\n').length - 1;
     checkCount(lines, IMPORT_LIMITS.lines, 'lines');
     return chunk;

@@ -153,9 +153,12 @@ export function* readTable(
 
   // A pasted copy of a row is no second viewing. Foyer's own CSV has no such copies.
   const viewings = new Set<string>();
-  const isCopy = (cells: string[]) =>
-    source.name !== 'Foyer' &&
-    viewings.size === viewings.add(cells.join('\n')).size;
+  function isCopy(cells: string[]) {
+    const viewing = cells.join('\n');
+    const isRepeated = viewings.has(viewing);
+    viewings.add(viewing);
+    return isRepeated && source.name !== 'Foyer';
+  }
   const rows = yield* mapInSteps(table.rows, cells => {
     const row = readRow(cells, table, layout);
     return (row.watchedOn || row.note) && isCopy(cells)

@@ -27,7 +27,7 @@ const NOTHING = /^(-*|–|—|#?n\/?a|null|none|nan|\\n)$/i;
 /** A cell's text, or nothing where it only says that there is none. */
 export function valueOf(cell = '') {
   const text = cell.trim();
-  return text.length <= 4 && NOTHING.test(text) ? '' : text;
+  return text !== '' && text.length <= 4 && NOTHING.test(text) ? '' : text;
 }
 
 export function* sampleColumns(

@@ -58,6 +58,15 @@ export function addRatings(
   return sums;
 }
 
+/** Σ stars·value, over the items that someone rated. */
+export function starsDot({ items, stars }: Rater, values: Float64Array) {
+  let sum = 0;
+  for (let at = 0, end = items.length; at < end; at++) {
+    sum += stars[at]! * values[items[at]!]!;
+  }
+  return sum;
+}
+
 /** Someone's stars for every item, with 0 where they gave none. */
 export const starsByItem = ({ movies }: Items, person: Rater) =>
   addRatings(new Float64Array(movies.length), person, 1);

@@ -91,7 +91,8 @@ export function* diversify(
     });
     picks.push(pick);
     listed.add(pick.item);
-    savedOnPage = picks.length % pageLength && savedOnPage + Number(pick.saved);
+    const isPageFull = picks.length % pageLength === 0;
+    savedOnPage = isPageFull ? 0 : savedOnPage + Number(pick.saved);
     yield;
   }
   return picks;

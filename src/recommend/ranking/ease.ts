@@ -10,7 +10,7 @@
  */
 import { sumBy } from 'es-toolkit/math';
 import { eachInSteps, type Task } from '../../lib/task';
-import { addRatings, type Rater } from '../features/raters';
+import { addRatings, starsDot, type Rater } from '../features/raters';
 import type { Trainset } from '../features/trainset';
 
 const MAX_PASSES = 8;
@@ -75,16 +75,8 @@ function* overlaps(raters: readonly Rater[], values: Float64Array) {
   const sums: number[] = [];
   yield* eachInSteps(
     raters,
-    rater => sums.push(overlap(rater, values)),
+    rater => sums.push(starsDot(rater, values)),
     PEERS_PER_STEP,
   );
   return sums;
-}
-
-export function overlap({ items, stars }: Rater, values: Float64Array) {
-  let sum = 0;
-  for (let at = 0, end = items.length; at < end; at++) {
-    sum += stars[at]! * values[items[at]!]!;
-  }
-  return sum;
 }

@@ -1,9 +1,9 @@
 /** What the people met say for a movie. Both measures are 0 where nobody has rated it. */
 import { eachInSteps, type Task } from '../../lib/task';
 import type { ByItem } from '../features/passes';
-import type { Rater } from '../features/raters';
+import { starsDot, type Rater } from '../features/raters';
 import type { Trainset } from '../features/trainset';
-import { ease, overlap } from './ease';
+import { ease } from './ease';
 
 /** From people who have seen the same movies as the owner. */
 export function* coViewing(trainset: Trainset): Task<ByItem> {
@@ -26,7 +26,7 @@ export function* likeMinded(
   taste: Float64Array,
 ): Task<ByItem> {
   const meanTaste = (person: Rater) =>
-    overlap(person, taste) / (person.mean * person.items.length);
+    starsDot(person, taste) / (person.mean * person.items.length);
   const own = meanTaste(owner);
   const votes = new Float64Array(taste.length);
   yield* eachInSteps(

@@ -4,7 +4,7 @@ import { spokenStars } from '../../lib/text';
 import type { Movie } from '../../model/movie';
 import { wordCount, type Qualities } from './qualities';
 
-export interface Opinion {
+interface Opinion {
   peerId: string;
   alias: string;
   stars: number;

@@ -26,7 +26,7 @@ export const ANSWER_OPTIONS = mapValues(TOPICS, () => ({
   type: 'string' as const,
 }));
 
-export interface ImportedLibrary {
+interface ImportedLibrary {
   data: Data;
   catalogue: Rows<Movie>;
   /** These two are absent for Foyer's own export, which is restored as it is. */

@@ -17,6 +17,11 @@ export const secretOf = memoizeWeak(({ secretKey }: Identity) => {
   return hexToBytes(secretKey);
 });
 
+/** `getPublicKey` first builds a table, which holds a phone's thread for too long. */
+export const publicKeyOf = memoizeWeak((secret: Uint8Array) =>
+  x25519.scalarMult(secret, x25519.GuBytes),
+);
+
 /**
  * A v4 uuid whose random bytes are the hash of the key, so claiming an ID
  * takes its secret key.
@@ -26,7 +31,7 @@ export const peerIdOfKey = (publicKey: Uint8Array) =>
 
 export const peerIdOf = memoizeWeak(
   (identity: Identity) =>
-    identity.peerId ?? peerIdOfKey(x25519.getPublicKey(secretOf(identity))),
+    identity.peerId ?? peerIdOfKey(publicKeyOf(secretOf(identity))),
 );
 
 /** The identity of `peerId`, if this is indeed its key. */

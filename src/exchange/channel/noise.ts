@@ -4,8 +4,8 @@ import { x25519 } from '@noble/curves/ed25519.js';
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
-import { memoizeWeakTask } from '../../lib/memoize';
 import type { Task } from '../../lib/task';
+import { publicKeyOf } from '../../people/identity';
 import { createCipher, TAG_BYTES, type Cipher } from './cipher';
 
 const KEY_BYTES = 32;
@@ -37,12 +37,11 @@ interface Party {
   remoteKey?: Uint8Array;
 }
 
-/** `getPublicKey` first builds a table, which holds a phone's thread for too long. */
-const publicKeyOf = memoizeWeakTask(function* (secret: Uint8Array) {
-  const key = x25519.scalarMult(secret, x25519.GuBytes);
+/** An X25519 operation is the longest step of an exchange, so a pause follows each. */
+function* thenPause(result: Uint8Array): Task<Uint8Array> {
   yield;
-  return key;
-});
+  return result;
+}
 
 export type Handshake = ReturnType<typeof startHandshake>;
 
@@ -56,12 +55,13 @@ export function startHandshake(pattern: Pattern, party: Party) {
   const transcript = startTranscript(protocolName(pattern), party.prologue);
   const oursFirst = <Item>([first, second]: [Item, Item]): [Item, Item] =>
     party.isInitiator ? [first, second] : [second, first];
+  const ourKey = (key: Key) => thenPause(publicKeyOf(secrets[key]));
   let turn = 0;
 
   function* takeTurn(passKey: (key: Key) => Task<void>): Task<void> {
     if (turn === 0 && (pattern === 'IK' || pattern === 'X')) {
       transcript.mixHash(
-        party.isInitiator ? remote.s! : yield* publicKeyOf(secrets.s),
+        party.isInitiator ? remote.s! : yield* ourKey('s'),
       );
     }
     for (const token of PATTERNS[pattern][turn++]!) {
@@ -71,8 +71,7 @@ export function startHandshake(pattern: Pattern, party: Party) {
       } else {
         const [ours, theirs] = oursFirst(token.split('') as [Key, Key]);
         const secret = x25519.getSharedSecret(secrets[ours], remote[theirs]!);
-        yield;
-        transcript.mixKey(secret);
+        transcript.mixKey(yield* thenPause(secret));
       }
     }
   }
@@ -85,7 +84,7 @@ export function startHandshake(pattern: Pattern, party: Party) {
       const keys: Uint8Array[] = [];
       yield* takeTurn(function* (key) {
         const pass = key === 'e' ? transcript.mixHash : transcript.encrypt;
-        keys.push(pass(yield* publicKeyOf(secrets[key])));
+        keys.push(pass(yield* ourKey(key)));
       });
       return concatBytes(...keys, transcript.encrypt(payload));
     },

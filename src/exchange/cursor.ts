@@ -15,7 +15,7 @@ import { eachInSteps, type Task } from '../lib/task';
 import type { Data } from '../model/data';
 import type { PeerRating } from '../model/people';
 import { secretOf } from '../people/identity';
-import { sentIdOf, versionsOf } from '../people/peerMovies';
+import { sentIdOf, versionsOf } from '../people/heldRating';
 import { ratingsOf } from '../people/ratingsOf';
 
 /** A range that is dropped is only sent again. */

@@ -8,13 +8,13 @@ import type { ExchangeSession, Peer, PeerRating } from '../model/people';
 import { hasSameSentFacts, partialMovie } from '../movies/movie';
 import {
   heldAsOne,
-  joinPeerMovies,
-  placed,
-  placeOf,
+  underLocalId,
+  localIdOf,
   sentIdOf,
   versionsApartFrom,
   versionsOf,
-} from '../people/peerMovies';
+} from '../people/heldRating';
+import { joinPeerMovies } from '../people/peerMovies';
 import { ratingsOf } from '../people/ratingsOf';
 import { fail } from './channel/channelError';
 import { countIntact } from './cursor';
@@ -107,7 +107,7 @@ const isRatedAs = (data: Data, id: string, apartFrom?: Rows<PeerRating>) =>
   listOf(data.peerRatings).some(
     held =>
       held !== apartFrom &&
-      versionsOf(held.get(placeOf(data.peerMovieAliases, id))).some(
+      versionsOf(held.get(localIdOf(data.peerMovieAliases, id))).some(
         rating => sentIdOf(rating) === id,
       ),
   );
@@ -144,12 +144,12 @@ function* upsert(
   const updated = new Set<string>();
 
   formerIds.forEach(id => {
-    const movieId = placeOf(data.peerMovieAliases, id);
+    const movieId = localIdOf(data.peerMovieAliases, id);
     held.put(movieId, heldAsOne(versionsApartFrom(id, held.get(movieId))));
   });
 
   yield* eachInSteps(ratings, ({ movie, stars, updatedAt }) => {
-    const movieId = placeOf(data.peerMovieAliases, movie.id);
+    const movieId = localIdOf(data.peerMovieAliases, movie.id);
     const old = held.get(movieId);
     const isFromFuture = isFarAhead(updatedAt, now);
     const isOutranked =
@@ -169,7 +169,7 @@ function* upsert(
       stars,
       peerUpdatedAt: isFromFuture ? now - CLOCK_SKEW_MS : updatedAt,
     };
-    const sent = [placed(rating, data.peerMovieAliases, movie.id)];
+    const sent = [underLocalId(rating, data.peerMovieAliases, movie.id)];
     const others = versionsApartFrom(movie.id, old);
     held.put(
       movieId,

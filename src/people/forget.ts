@@ -2,7 +2,7 @@ import { without } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
 import type { CollectedData } from '../model/data';
 import { mapRows, rowsWhere, withoutRow, withRow } from '../lib/rows';
-import { sentIdOf, versionsOf } from './peerMovies';
+import { sentIdOf, versionsOf } from './heldRating';
 
 /**
  * Deletes a peer's ratings and whatever would still betray them: the movies

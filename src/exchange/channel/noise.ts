@@ -60,9 +60,7 @@ export function startHandshake(pattern: Pattern, party: Party) {
 
   function* takeTurn(passKey: (key: Key) => Task<void>): Task<void> {
     if (turn === 0 && (pattern === 'IK' || pattern === 'X')) {
-      transcript.mixHash(
-        party.isInitiator ? remote.s! : yield* ourKey('s'),
-      );
+      transcript.mixHash(party.isInitiator ? remote.s! : yield* ourKey('s'));
     }
     for (const token of PATTERNS[pattern][turn++]!) {
       yield;

@@ -5,9 +5,9 @@ import type { FailureReason } from '../../exchange/channel/channelError';
 import { isUnderWay } from '../../exchange/encounter';
 import type { RadioState } from '../../ports/PeerLink';
 import type { Core } from '../core';
+import { closeAbandoned } from './abandoned';
 import { createCalls, type CallState } from './calls';
 import { createLocate } from './place';
-import { closeAbandoned } from './record';
 
 const UNATTENDED_MS = 5 * 60_000;
 
@@ -51,7 +51,7 @@ export function createExchangeStore(core: Core) {
     return granted.nearby;
   }
 
-  // To Android, its own prompt is leaving the app.
+  // Android reports its own permission prompt as leaving the app.
   const stopOnLeaving = () =>
     foreground.onLeave(
       () => location === 'asking' || stop('idle', 'interrupted'),

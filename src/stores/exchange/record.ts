@@ -3,7 +3,7 @@ import type { Evening } from '../../exchange/club/evening';
 import { heldCursor } from '../../exchange/cursor';
 import type { Encounter } from '../../exchange/encounter';
 import { merge } from '../../exchange/merge';
-import { explain, type Outcome } from '../../exchange/outcomes';
+import type { Outcome } from '../../exchange/outcomes';
 import { pack, type EncodedPayload } from '../../exchange/pack';
 import type { ProvedPeer, Received } from '../../exchange/payload';
 import {
@@ -12,14 +12,13 @@ import {
   withFailure,
   withSession,
 } from '../../exchange/session';
-import { listOf } from '../../lib/rows';
 import { runInSlices } from '../../lib/task';
 import type { Data } from '../../model/data';
 import type { ExchangeSession } from '../../model/people';
 import { withMembers } from '../../people/clubs';
 import type { Core } from '../core';
 
-/** One session's way into storage. */
+/** Everything that one session reads from storage and writes to it. */
 export function openRecord(
   { ports: { clock }, data, movies, log }: Core,
   encounter: () => Encounter,
@@ -29,7 +28,7 @@ export function openRecord(
     ? { evening: { id: evening.id, clubId: evening.club.id } }
     : {};
   const session = () => ({ ...sessionOf(encounter()), ...added });
-  let presented: string | undefined;
+  let presentedCursor: string | undefined;
 
   async function save(edit: (all: Data) => Promise<Partial<Data>>) {
     await movies.loadCatalogue();
@@ -50,7 +49,7 @@ export function openRecord(
     begin: () => data.changeAll(all => withSession(all, session())),
 
     cursorOf: async ({ peerId }: ProvedPeer) =>
-      (presented = await runInSlices(heldCursor(data.get(), peerId))),
+      (presentedCursor = await runInSlices(heldCursor(data.get(), peerId))),
 
     /** Packs behind the queued changes, since one of them may make a rating private. */
     async release(theirCursor?: string) {
@@ -66,7 +65,7 @@ export function openRecord(
       save(async all => {
         // The new cursor builds on rows that a Forget or a restore may just have removed.
         const held = await runInSlices(heldCursor(all, peer.peerId));
-        const cursor = held === presented ? received.cursor : undefined;
+        const cursor = held === presentedCursor ? received.cursor : undefined;
         const now = clock.now();
         const delivery = { ...received, cursor, peer, session: session(), now };
         const merged = await runInSlices(
@@ -91,24 +90,4 @@ export function openRecord(
       );
     },
   };
-}
-
-/** Fails the sessions that the app was killed in, and tells the owner. */
-export async function closeAbandoned({ data, notices }: Core) {
-  await data.opened();
-  const abandoned = data.state.getState().trouble
-    ? []
-    : listOf(data.get().sessions).filter(
-        ({ state }) => state === 'connecting' || state === 'transferring',
-      );
-  for (const session of abandoned) {
-    await data.changeAll(all =>
-      withFailure(all, session, 'interrupted', session.startedAt),
-    );
-    const { message, advice } = explain('interrupted', {
-      state: 'sending',
-      count: session.sentCount,
-    });
-    notices.fail(`${message}. ${advice}`);
-  }
 }

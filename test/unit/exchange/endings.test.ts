@@ -1,6 +1,9 @@
 /** What the owner is told when an exchange ends badly. */
 import { likelyPeer, listNearbyPeers } from '../../../src/exchange/nearby';
 import { explain } from '../../../src/exchange/outcomes';
+import { newSession } from '../../../src/exchange/session';
+import { rowsBy } from '../../../src/lib/rows';
+import { startPhone } from '../../support/phone';
 import { swap, when } from '../../support/swap';
 import {
   fillDiskAtSaving,
@@ -85,6 +88,22 @@ test('an app killed in the middle has a failed session and a notice, and is list
       { inRange: true, encounter: { outcome: 'lost' } },
     ]);
   }));
+
+test('several abandoned sessions fail in one write, and the notice counts what may have gone', async () => {
+  const { data, disk } = await startPhone({ alias: 'Ana' });
+  const abandoned = [0, 7, 0].map((sentCount, at) => ({
+    ...newSession(at),
+    sentCount,
+  }));
+  await data.changeAll(() => ({ sessions: rowsBy(abandoned, 'id') }));
+  const later = await startPhone({ disk });
+
+  expect(later.storage.writes).toBe(1);
+  expect([...later.data.get().sessions.values()]).toMatchObject(
+    abandoned.map(() => INTERRUPTED),
+  );
+  expect(later.notice().text).toMatch('Your 7 ratings may have reached them.');
+});
 
 test('the exchange stops after five minutes out of view with nothing under way', () =>
   inFakeTime(async () => {

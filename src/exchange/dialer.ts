@@ -35,7 +35,7 @@ export function createDialer(
       return unclaimed.pop() ?? fail(DIAL_FAILURES[outcome]);
     },
 
-    /** Spares a call that has taken the dial's place. */
+    /** Leaves the link alone if an incoming call has connected meanwhile. */
     stopDialing() {
       if (!latest || latest.ending()) {
         link.disconnect();

@@ -30,7 +30,7 @@ export interface Introduction extends Person {
   knowsPhrase: boolean;
 }
 
-/** It names its end of the channel, so it cannot be echoed back. */
+/** A token covers which end sent it, so the other end cannot echo it back. */
 function tokenOf(key: Uint8Array, binding: Uint8Array, isCaller: boolean) {
   const message = concatBytes(binding, Uint8Array.of(Number(isCaller)));
   return toBase64(hmac(sha256, key, message).subarray(0, TOKEN_BYTES));

@@ -24,7 +24,7 @@ import { withSession } from './session';
 /** How far from ours an honest clock may be. */
 const CLOCK_SKEW_MS = 10 * 60_000;
 
-/** Such a time would outrank every later one. */
+/** A rating stored with such a time would outrank its sender's later changes. */
 export const isFarAhead = (time: number, now: number) =>
   time > now + CLOCK_SKEW_MS;
 

@@ -67,7 +67,7 @@ function* undelivered({ ratings }: Library, delivered: Ranges) {
   return due.sort(latestFirst);
 }
 
-/** Fills the list that ends an empty payload, a few rows at a time. */
+/** One `JSON.stringify` would hold the thread, so the rows go a few at a time into an empty payload's last field. */
 function* writeJson(
   { profile: { peerId, alias }, movies }: Library,
   sent: MyRating[],

@@ -47,7 +47,7 @@ const envelopeSchema = versionSchema.extend({
   ),
 });
 
-/** What the payload has no field for follows it, after a character that no JSON holds. */
+/** Parts the payload from its trailer. No JSON text holds this character. */
 export const TRAILER_MARK = '\x1e';
 const trailerSchema = z.object({
   /** Ids that the sender has since corrected or joined. Their ratings come under new ones. */

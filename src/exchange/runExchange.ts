@@ -71,6 +71,7 @@ export async function runExchange(
     watchdog.feed();
     emit({ type: 'introduced', peer });
     const theirs = receiveJson(channel, 'accept');
+    // A refusal or a drop must not wait for our owner's answer.
     const verdict = await Promise.race([
       theirs.then(() => wire.broken),
       me.decide(peer),
@@ -119,7 +120,7 @@ export async function runExchange(
       take(channel, peer),
       give(channel, cursor),
     ]).finally(unsubscribe);
-    // A drop no longer matters, but the owner's word does.
+    // Both payloads have crossed, so a drop is harmless. The owner's Cancel still counts.
     return wire.ending() === 'cancelled' ? wire.broken : received;
   }
 

@@ -139,12 +139,7 @@ function countryLabels(
   }
   const world = worldSize(camera.zoom);
   return countries
-    .map(country => ({
-      name: country[0],
-      x: country[1],
-      y: country[2],
-      width: country[3],
-    }))
+    .map(([name, x, y, width]) => ({ name, x, y, width }))
     .filter(
       country =>
         country.width * world >= country.name.length * LETTER_WIDTH.country &&

@@ -7,7 +7,7 @@ import { ratingsOf } from './ratingsOf';
 
 const SHORTLIST = 5;
 const DIVISIVE_STARS = 2;
-/** Imagined raters, who give 3 stars and never disagree, keep a few real ones off the top. */
+/** This many imagined raters give 3 stars and never disagree, so a movie with few real ones ranks lower. */
 const SHRINKAGE = 2;
 
 /** What a club, the owner included, makes of one movie. */

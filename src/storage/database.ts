@@ -93,25 +93,29 @@ export function openDatabase(store: KeyValueStore) {
         pageKey(name, partName, number, page.slot),
         text,
       ]);
-    const indexes = [...next]
-      .map(([name, { indexText }]): Entry => [name, indexText])
-      .filter(([name, text]) => text !== layouts.get(name)?.indexText);
+    const indexes = () =>
+      [...next].map(([name, { indexText }]): Entry => [name, indexText]);
+    const changedIndexes = indexes().filter(
+      ([name, text]) => text !== layouts.get(name)?.indexText,
+    );
+    const fitsOneCall =
+      rewrites.length + changedIndexes.length <= MAX_KEYS_A_CALL;
 
     await setAll([...next.keys()].flatMap(copiesOfDamage));
-    if (rewrites.length + indexes.length <= MAX_KEYS_A_CALL) {
-      await setAll([...pages(), ...indexes]);
+    if (fitsOneCall) {
+      await setAll([...pages(), ...changedIndexes]);
     } else {
-      // Too much for one call: fill the spare slots, then flip the indexes.
+      // Fill the spare slots, then switch to them all at once.
       rewrites.forEach(
         ({ page }) => (page.slot = page.slot === 'a' ? 'b' : 'a'),
       );
       next.forEach(layout => (layout.indexText = indexTextOf(layout.parts)));
       await setAll(pages());
-      await setAll([...next].map(([name, { indexText }]) => [name, indexText]));
+      await setAll(indexes());
     }
     next.forEach((layout, name) => layouts.set(name, layout));
     upgraded = omit(upgraded, [...next.keys()]);
-    if (indexes.length > 0 || rewrites.length > MAX_KEYS_A_CALL) {
+    if (changedIndexes.length > 0 || !fitsOneCall) {
       await sweep();
     }
   }

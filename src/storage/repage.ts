@@ -28,7 +28,11 @@ export function* repage(
   const outdated = new Set<Row>();
   changedKeys(stored.rows, rows).forEach(key => {
     const old = stored.rows.get(key);
-    return old ? outdated.add(old) : unplaced.push(rows.get(key)!);
+    if (old) {
+      outdated.add(old);
+    } else {
+      unplaced.push(rows.get(key)!);
+    }
   });
   unplaced.reverse();
   yield;

@@ -12,8 +12,8 @@ export function openWire(link: PeerLink) {
   const unread: Uint8Array[] = [];
   let ending: FailureReason | undefined;
   let wakeReader: () => void = noop;
-  let fail: (error: ChannelError) => void = noop;
-  const broken = new Promise<never>((_, reject) => (fail = reject));
+  let rejectBroken: (error: ChannelError) => void = noop;
+  const broken = new Promise<never>((_, reject) => (rejectBroken = reject));
   broken.catch(noop);
 
   const subscriptions = [link.onPayload(hear), link.onDrop(end)];
@@ -30,7 +30,7 @@ export function openWire(link: PeerLink) {
   function end(reason: FailureReason) {
     ending = reason;
     subscriptions.forEach(unsubscribe => unsubscribe());
-    fail(new ChannelError(reason));
+    rejectBroken(new ChannelError(reason));
   }
 
   function close(reason: FailureReason) {

@@ -1,4 +1,5 @@
 /** Who is at a club night, and how far this phone has got with each. */
+import { sortBy } from 'es-toolkit/array';
 import { listOf } from '../../lib/rows';
 import type { Data } from '../../model/data';
 import type { ExchangeSession } from '../../model/people';
@@ -10,6 +11,7 @@ import { likelyPeer } from '../nearby';
 import { isLeftOut, membersOf, type Evening } from './evening';
 
 export interface Attendee extends Person {
+  /** Their peer ID, or their phone's handle until that is known. */
   key: string;
   status: 'done' | 'transferring' | 'here' | 'away' | 'leftOut';
   /** Their latest meeting of the evening. */
@@ -50,15 +52,27 @@ export function attendanceOf(
     }
   });
 
-  const attendees = Array.from(people, ([key, person]): Attendee => {
-    const session = meetings.find(({ peer }) => peer.peerId === key)?.session;
-    const status =
-      (statusOf(person.encounter) === 'transferring' && 'transferring') ||
-      (session && 'done') ||
-      (isLeftOut(evening, person) && 'leftOut') ||
-      (person.encounter || advertised.has(key) ? 'here' : 'away');
-    return { ...person, key, session, status };
-  }).sort((a, b) => (a.alias.toLowerCase() < b.alias.toLowerCase() ? -1 : 1));
+  function statusTonight(person: Omit<Attendee, 'status'>): Attendee['status'] {
+    if (statusOf(person.encounter) === 'transferring') {
+      return 'transferring';
+    }
+    if (person.session) {
+      return 'done';
+    }
+    if (isLeftOut(evening, person)) {
+      return 'leftOut';
+    }
+    return person.encounter || advertised.has(person.key) ? 'here' : 'away';
+  }
+
+  const attendees = sortBy(
+    Array.from(people, ([key, person]): Attendee => {
+      const session = meetings.find(({ peer }) => peer.peerId === key)?.session;
+      const attendee = { ...person, key, session };
+      return { ...attendee, status: statusTonight(attendee) };
+    }),
+    [({ alias }) => alias.toLowerCase()],
+  );
 
   const expected = attendees.filter(({ status }) => status !== 'leftOut');
   const hasMoreToSend = listOf(evening.calls).some(

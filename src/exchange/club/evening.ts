@@ -12,7 +12,7 @@ export const EVENING_HOURS = 3;
 
 export interface Terms {
   phrase: string | null;
-  /** Until then the phone only finds out who has joined. */
+  /** While false, the phone only finds out who has joined. */
   isExchanging: boolean;
   leftOut: Person[];
 }
@@ -35,7 +35,7 @@ interface Call {
   retryAt: number;
 }
 
-/** A refusal can wait, because a phone that changes its mind calls back. */
+/** When to call again. A refusal can wait, because a phone that changes its mind calls back. */
 const RETRY_MS: Partial<Record<Outcome, number>> = {
   busy: 1000,
   notReady: 30_000,
@@ -48,13 +48,13 @@ const RETRY_MS: Partial<Record<Outcome, number>> = {
   sameIdentity: Infinity,
   unknownVersion: Infinity,
 };
-/** For any other failure, doubled each time. Only an idle phone scans, and sees who has left. */
+/** For any other failure, doubled each time. It is long so that the phone can scan, and see who has left. */
 const FIRST_BACK_OFF_MS = 8000;
 
 export const hasExpired = ({ startedAt }: Evening, now: number) =>
   Math.abs(now - startedAt) >= EVENING_HOURS * millisecondsInHour;
 
-/** Someone new can only be `named` by their alias. */
+/** Someone new has no peer ID yet, so their alias has to do. */
 export const isSamePerson = (named: Person, person: Person) =>
   named.peerId ? named.peerId === person.peerId : named.alias === person.alias;
 
@@ -91,19 +91,19 @@ export function withCall(
   const hasMore = outcome === 'done' && !!outgoing?.remaining;
   const usualWait = outcome ? RETRY_MS[outcome] : Infinity;
   const wait = hasMore ? 0 : (usualWait ?? FIRST_BACK_OFF_MS * 2 ** failures);
-  const isAnswer = peer || (outcome && outcome !== 'busy' && usualWait);
+  const isRefusal = outcome && outcome !== 'busy' && usualWait;
   return {
     ...evening,
     calls: withRow(evening.calls, handle, {
       latest,
-      answered: isAnswer ? latest : answered,
+      answered: peer || isRefusal ? latest : answered,
       failures: usualWait ? failures : failures + 1,
       retryAt: now + wait * (1 + jitter),
     }),
   };
 }
 
-/** Any of these will do. Picking at random spreads a room's calls with no leader. */
+/** Those not called yet, those due again, and those who may answer differently under new terms. */
 export const phonesToCall = (
   { calls, termsChangedAt }: Evening,
   nearby: readonly NearbyPhone[],

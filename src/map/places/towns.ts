@@ -1,3 +1,4 @@
+/** Read by index, since Hermes is slow to destructure thousands of tuples. */
 export type TownRecord = [
   name: string,
   lat: number,

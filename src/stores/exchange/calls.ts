@@ -92,7 +92,7 @@ export function createCalls(core: Core, state: State, locate: Locate) {
 
   function show(session: Session, encounter: Encounter, event: SessionEvent) {
     if (event.type === 'introduced' && session !== shown) {
-      // Were a dial to outrank a call, three people could each wait for the next.
+      // A call that got through replaces our own dial, or three people could each wait for the next.
       shown?.close('busy');
       shown = session;
     } else if (event.type === 'ended' && !isEngaged()) {

@@ -87,6 +87,7 @@ export function createClubNightStore(core: Core, exchange: ExchangeStore) {
     } else if (ticksOnAir > LISTEN_TICKS && !exchange.isBusy()) {
       const due = phonesToCall(evening, nearby, clock.now());
       if (due.length > 0) {
+        // Picking at random spreads a room's calls, with no leader.
         exchange.connect(sample(due).handle, 'automatic');
       }
     }

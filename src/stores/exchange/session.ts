@@ -38,7 +38,7 @@ export interface Invitation {
   verdictOn(peer: Introduction): Verdict;
 }
 
-interface Call {
+interface CallOptions {
   phone: NearbyPhone;
   origin: Origin;
   /** Whether it may open the accept sheet. */
@@ -50,9 +50,13 @@ interface Call {
 export type Session = ReturnType<typeof createSession>;
 
 /** Runs one exchange for this phone, from the call to the stored session. */
-export function createSession(core: Core, dialer: Dialer, call: Call) {
+export function createSession(
+  core: Core,
+  dialer: Dialer,
+  options: CallOptions,
+) {
   const { data, ports } = core;
-  const { phone, origin, mayAsk, invitation } = call;
+  const { phone, origin, mayAsk, invitation, onChange } = options;
   let encounter = newEncounter(phone, origin, ports.clock.now());
   const record = openRecord(core, () => encounter, invitation?.evening);
   const closing = new AbortController();
@@ -65,7 +69,8 @@ export function createSession(core: Core, dialer: Dialer, call: Call) {
   function dispatch(event: SessionEvent) {
     const next = reduceEncounter(encounter, event);
     if (next !== encounter) {
-      call.onChange((encounter = next), event);
+      encounter = next;
+      onChange(encounter, event);
     }
   }
 
@@ -85,7 +90,7 @@ export function createSession(core: Core, dialer: Dialer, call: Call) {
     return verdict;
   }
 
-  /** The proved ID may be of someone left out, who hid it in the hello. */
+  /** Someone left out can pose as new in the hello, so the proved ID is judged again. */
   const isStillAccepted = () =>
     wasAsked || invitation?.verdictOn(encounter.peer!) === 'accept';
 
@@ -132,7 +137,7 @@ export function createSession(core: Core, dialer: Dialer, call: Call) {
     return closedFor ?? dial(retries - 1);
   }
 
-  function give(verdict: Verdict) {
+  function answerWith(verdict: Verdict) {
     answer?.(verdict);
     answer = undefined;
   }
@@ -149,8 +154,8 @@ export function createSession(core: Core, dialer: Dialer, call: Call) {
     encounter: () => encounter,
     amend: record.amend,
     close,
-    accept: () => give('accept'),
-    cancel: () => (answer ? give('declined') : close('cancelled')),
+    accept: () => answerWith('accept'),
+    cancel: () => (answer ? answerWith('declined') : close('cancelled')),
 
     /** Takes the call on `incoming`, or else places it. Resolves once it is stored. */
     async run(incoming?: Wire) {

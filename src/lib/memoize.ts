@@ -56,6 +56,12 @@ export function memoizeWeakTask<Args extends [object, ...unknown[]], Value>(
   };
 }
 
+/** Long work that is done when its result is first needed. */
+export function onceInSteps<Value>(compute: () => Task<Value>) {
+  const remembered = memoizeWeakTask((_: object) => compute());
+  return () => remembered(compute);
+}
+
 /** Shares one load between all callers, and loads again only after a rejection. */
 export function onceResolved<Value>(load: () => Promise<Value>) {
   let loading: Promise<Value> | undefined;

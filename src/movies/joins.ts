@@ -1,15 +1,28 @@
 /** When two ids are one movie, with nobody asked. */
-import { rowsBy, type Rows } from '../lib/rows';
-import type { Task } from '../lib/task';
+import { memoizeWeakTask } from '../lib/memoize';
+import { listOf, rowsBy, type Rows } from '../lib/rows';
+import { eachInSteps, type Task } from '../lib/task';
 import type { Movie } from '../model/movie';
 import { directorsAgree } from './credits';
 import { isImdbId, isKeptApart, titleKey } from './movieId';
 import { namesakes, titlesOf } from './titleIndex';
 
+/** Two IMDb ids are two movies, so a movie that has one can only be one of these. */
+export const withoutImdbIds = memoizeWeakTask(function* (
+  movies: Rows<Movie>,
+): Task<Rows<Movie>> {
+  const kept = new Map<string, Movie>();
+  yield* eachInSteps(
+    listOf(movies),
+    movie => isImdbId(movie.id) || kept.set(movie.id, movie),
+  );
+  return kept;
+});
+
 /**
  * Finds which of `movies` are another of the same title and year: one in the
  * first `trusted` collection that has any, or else the one among themselves
- * with an IMDb id. Two IMDb ids are two movies, and any doubt joins nothing.
+ * with an IMDb id. Any doubt joins nothing.
  */
 export function* findJoins(
   movies: Movie[],
@@ -28,8 +41,9 @@ export function* findJoins(
       return undefined;
     }
     for (const collection of trusted) {
-      const candidates = (yield* namesakes(collection, title, year)).filter(
-        ({ id }) => !isKeptApart(id) && !(hasId && isImdbId(id)),
+      const among = hasId ? yield* withoutImdbIds(collection) : collection;
+      const candidates = (yield* namesakes(among, title, year)).filter(
+        ({ id }) => !isKeptApart(id),
       );
       if (candidates.length > 0) {
         return theOneMeant(movie, candidates);

@@ -132,8 +132,6 @@ export function wordsKeys(titles: string[]) {
   return titles.map((title, at) => keys[at + 1] || withoutSpaces(title));
 }
 
-export const wordsKey = (title: string) => wordsKeys([title])[0]!;
-
 /** One letter is wrong, missing, extra, or swapped with the next. */
 export function areOneSlipApart(a: string, b: string) {
   if (a.length > b.length + 1 || b.length > a.length + 1) {

@@ -1,10 +1,11 @@
 /** What the matcher's answer means for a file's row. */
-import { once } from 'es-toolkit/function';
+import { onceInSteps } from '../../lib/memoize';
 import { hashOf } from '../../lib/random';
-import { rowsWhere, type Rows } from '../../lib/rows';
+import type { Rows } from '../../lib/rows';
 import type { Task } from '../../lib/task';
 import type { OwnData } from '../../model/data';
 import type { Movie } from '../../model/movie';
+import { withoutImdbIds } from '../../movies/joins';
 import {
   createMatcher,
   type Doubt,
@@ -102,14 +103,10 @@ function reissueOf(
 export function createGuesser(catalogue: Rows<Movie>, data: OwnData) {
   const known = ownResolver(catalogue, data);
   const amongAll = createMatcher(catalogue, data);
-  // Two IMDb ids are two movies, so a row that has one can only be a movie that has none.
-  const lacksId = ({ id }: Movie) => !isImdbId(id);
-  const amongIdless = once(() =>
-    createMatcher(rowsWhere(catalogue, lacksId), {
-      ...data,
-      movies: rowsWhere(data.movies, lacksId),
-    }),
-  );
+  const amongIdless = onceInSteps(function* () {
+    const movies = yield* withoutImdbIds(data.movies);
+    return createMatcher(yield* withoutImdbIds(catalogue), { ...data, movies });
+  });
 
   return function* guess(row: FileRow): Task<Guess> {
     const { movie } = row;
@@ -118,7 +115,7 @@ export function createGuesser(catalogue: Rows<Movie>, data: OwnData) {
     if (identified || row.hasFoyerId) {
       return certain(identified || movie);
     }
-    const matcher = hasId ? amongIdless() : amongAll;
+    const matcher = hasId ? yield* amongIdless() : amongAll;
     const found = yield* matcher.match(movie);
     const isDirected =
       found.confidence === 'none' && !hasId && movie.director !== '';

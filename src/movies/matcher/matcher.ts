@@ -1,14 +1,17 @@
 /** Which movie a title means, and how sure that is. */
-import type { Rows } from '../../lib/rows';
+import { compact, zipWith } from 'es-toolkit/array';
+import { memoize, once } from 'es-toolkit/function';
+import { range } from 'es-toolkit/math';
+import { listOf, type Rows } from '../../lib/rows';
 import type { Task } from '../../lib/task';
 import type { Movie } from '../../model/movie';
 import { directorsAgree } from '../credits';
 import { theOneMeant } from '../joins';
 import { deriveId, titleKey } from '../movieId';
 import { ownResolver, type SavedMovies } from '../resolver';
-import { namesakes, perScript, titlesOf } from '../titleIndex';
-import { articleFirst, isArticle, wordsOf } from '../words';
-import { similarTitles, type Likeness } from './similarTitles';
+import { byYear, namesakes, perScript, titlesOf } from '../titleIndex';
+import { articleFirst, isArticle, wordsKeys, wordsOf } from '../words';
+import { similarTitles, type Likeness, type Sought } from './similarTitles';
 
 /** What a file or a form says of a movie. */
 interface Written {
@@ -66,12 +69,31 @@ const TIERS: Tier[] = [
 /** Another name, as in "City of God (Cidade de Deus)". */
 const BRACKETED = / \((?!\d{4}\)).*\)$/;
 
+function soughtFor(written: Written): Sought[] {
+  const titles = titlesOf(written).map(title =>
+    articleFirst(title.replace(BRACKETED, '')),
+  );
+  return zipWith(titles, wordsKeys(titles), (title, key) => ({ title, key }));
+}
+
 /** Matches against the catalogue and the owner's movies. A peer's word does not count. */
 export function createMatcher(catalogue: Rows<Movie>, saved: SavedMovies) {
   const own = ownResolver(catalogue, saved);
+  const all = once(() => [catalogue, saved.movies].map(listOf));
   const similar = perScript(isInScript =>
-    similarTitles([catalogue, saved.movies], isInScript),
+    memoize((movies: Movie[]) => similarTitles(movies, isInScript)),
   );
+
+  /** A list for each year, so that only the years that are asked about get indexed. */
+  function* moviesAround(year: number | null, yearsApart: number) {
+    if (year === null) {
+      return all();
+    }
+    const years = [...range(year - yearsApart, year + yearsApart + 1), null];
+    return [yield* byYear(catalogue), yield* byYear(saved.movies)].flatMap(
+      lists => compact(years.map(one => lists.get(one))),
+    );
+  }
 
   /** The movies of just that title and year, or that the owner said the name means. */
   function* named(written: Written): Task<Movie[]> {
@@ -88,31 +110,37 @@ export function createMatcher(catalogue: Rows<Movie>, saved: SavedMovies) {
     );
   }
 
-  function* foundBy(tier: Tier, written: Written): Task<TitleMatch | null> {
-    const { year, director = '' } = written;
-    for (const whole of titlesOf(written)) {
-      const title = articleFirst(whole.replace(BRACKETED, ''));
-      const near = (yield* similar(title)[tier.likeness](title)).filter(
-        movie =>
-          year === null ||
-          Math.abs(year - (movie.year ?? year)) <= tier.yearsApart,
-      );
-      if (near.length > 0) {
-        return nearMatch(own.resolveAll(near), { title, year, director }, tier);
-      }
+  function* foundBy(
+    { likeness, yearsApart }: Tier,
+    sought: Sought,
+    year: number | null,
+  ): Task<Movie[]> {
+    const among = similar(sought.title);
+    let found: Movie[] = [];
+    for (const movies of yield* moviesAround(year, yearsApart)) {
+      found = found.concat(yield* among(movies)[likeness](sought));
     }
-    return null;
+    return found;
   }
 
   function* match(written: Written): Task<TitleMatch> {
-    const exact = written.year === null ? [] : yield* named(written);
+    const { year, director = '' } = written;
+    const exact = year === null ? [] : yield* named(written);
     if (exact.length > 0) {
       return exactMatch(exact, written);
     }
+    const titles = soughtFor(written);
     for (const tier of TIERS) {
-      const near = yield* foundBy(tier, written);
-      if (near) {
-        return near;
+      for (const sought of titles) {
+        const near = yield* foundBy(tier, sought, year);
+        if (near.length > 0) {
+          const { title } = sought;
+          return nearMatch(
+            own.resolveAll(near),
+            { title, year, director },
+            tier,
+          );
+        }
       }
     }
     return { movies: [], confidence: 'none' };

@@ -1,17 +1,10 @@
 /** The ways in which a title can be near another, each as a look-up. */
-import { memoizeWeakTask } from '../../lib/memoize';
-import { listOf, type Rows } from '../../lib/rows';
+import { onceInSteps } from '../../lib/memoize';
 import { eachInSteps, type Task } from '../../lib/task';
 import type { Movie } from '../../model/movie';
 import { createMultimap } from '../multimap';
 import { indexNames, namesOf, type Name, type TitleTest } from '../titleIndex';
-import {
-  areOneSlipApart,
-  articleFirst,
-  INSTALMENT,
-  wordsKey,
-  wordsKeys,
-} from '../words';
+import { areOneSlipApart, articleFirst, INSTALMENT, wordsKeys } from '../words';
 
 const BETWEEN_PARTS = /(?: or)?: | [-–—] | \(/;
 /** Often left off: a first film's number, and the year in Dracula 2000. */
@@ -44,24 +37,21 @@ const endOf = (key: string) => key.slice(-3);
 const MIN_LETTERS_FOR_SLIP = 6;
 const digitsOf = (key: string) => key.replace(/\D/g, '');
 
-/** Work that is done when its result is first needed. */
-function lazily<Result>(work: () => Task<Result>) {
-  const memoized = memoizeWeakTask((_: object) => work());
-  return () => memoized(work);
+/** A title that is looked for, with its key from `wordsKeys`. */
+export interface Sought {
+  title: string;
+  key: string;
 }
 
 /** Its indexes last only as long as it does. */
-export function similarTitles(
-  collections: Rows<Movie>[],
-  isInScript: TitleTest,
-) {
-  const names = lazily(() => namesOf(collections.flatMap(listOf), isInScript));
+export function similarTitles(movies: Movie[], isInScript: TitleTest) {
+  const names = onceInSteps(() => namesOf(movies, isInScript));
 
-  const byWords = lazily(function* () {
+  const byWords = onceInSteps(function* () {
     return yield* indexNames(yield* names(), wordsKeys);
   });
 
-  const byParts = lazily(function* () {
+  const byParts = onceInSteps(function* () {
     const parts: Name[] = [];
     yield* eachInSteps(yield* names(), ({ movie, title }) => {
       if (MAY_HAVE_PARTS.test(title)) {
@@ -71,7 +61,7 @@ export function similarTitles(
     return yield* indexNames(parts, wordsKeys);
   });
 
-  const byAscii = lazily(function* () {
+  const byAscii = onceInSteps(function* () {
     const accented: Name[] = [];
     yield* eachInSteps(
       yield* names(),
@@ -80,7 +70,7 @@ export function similarTitles(
     return yield* indexNames(accented, titles => titles.map(asciiKey));
   });
 
-  const keysByEnd = lazily(function* () {
+  const keysByEnd = onceInSteps(function* () {
     const index = createMultimap<string>();
     yield* eachInSteps((yield* byWords()).keys(), key => {
       index.add(startOf(key), key);
@@ -90,27 +80,26 @@ export function similarTitles(
   });
 
   return {
-    *sameWords(title: string): Task<Movie[]> {
-      return (yield* byWords()).get(wordsKey(title));
+    *sameWords({ key }: Sought): Task<Movie[]> {
+      return (yield* byWords()).get(key);
     },
 
-    *longer(title: string): Task<Movie[]> {
-      return (yield* byParts()).get(wordsKey(title));
+    *longer({ key }: Sought): Task<Movie[]> {
+      return (yield* byParts()).get(key);
     },
 
-    *shorter(title: string): Task<Movie[]> {
+    *shorter({ title }: Sought): Task<Movie[]> {
       return MAY_HAVE_PARTS.test(title)
         ? wordsKeys(partsOf(title)).flatMap((yield* byWords()).get)
         : [];
     },
 
-    *garbled(title: string): Task<Movie[]> {
+    *garbled({ title }: Sought): Task<Movie[]> {
       return mayBeGarbled(title) ? (yield* byAscii()).get(asciiKey(title)) : [];
     },
 
     /** Another number is another film, not a slip. */
-    *misspelt(title: string): Task<Movie[]> {
-      const key = wordsKey(title);
+    *misspelt({ key }: Sought): Task<Movie[]> {
       if (key.length < MIN_LETTERS_FOR_SLIP) {
         return [];
       }

@@ -1,11 +1,6 @@
 import type { UnansweredRow } from '../../model/imports';
 import type { Setting } from './question';
 
-export interface LoadedFile {
-  name: string;
-  bytes: Uint8Array;
-}
-
 /** One record of any format, still as the file spells it. */
 export interface RawRow extends Pick<FileRow, 'list' | 'flaw'> {
   title: string;

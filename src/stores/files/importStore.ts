@@ -1,5 +1,6 @@
 import { FileError } from '../../files/fileError';
-import { loadFile, openFile } from '../../files/openFile';
+import { loadFile } from '../../files/loadFile';
+import { openFile } from '../../files/openFile';
 import { Question, type Topic } from '../../files/import/question';
 import { runInSlices } from '../../lib/task';
 import { createRestore } from './restore';

@@ -12,6 +12,7 @@ const ABOUT_THE_MOVIE = /^(movie|film|content|media|item|ids)$/i;
 type Put = (path: string[], cell: string) => void;
 
 function flatten(record: object, put: Put, path: string[] = []) {
+  checkCount(Object.keys(record).length, IMPORT_LIMITS.columns, 'fields');
   // A record and its movie can each have a "status". The record's must come first.
   const [inner, own] = partition(Object.entries(record), ([, value]) =>
     isPlainObject(value),

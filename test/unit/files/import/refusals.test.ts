@@ -1,7 +1,7 @@
 import fc from '../../../support/fastCheck';
 import { strToU8, zipSync } from 'fflate';
 import { parseJsonInSteps } from '../../../../src/files/import/json';
-import { loadFile } from '../../../../src/files/openFile';
+import { loadFile } from '../../../../src/files/loadFile';
 import { runInSlices } from '../../../../src/lib/task';
 import { csv, fixture, read, zipOf } from './reading';
 
@@ -98,6 +98,14 @@ test.each([
   [
     'too many rows',
     `Title,Rating\n${'Up,4\n'.repeat(100_001)}`,
+    'more than 100,000 rows',
+  ],
+  [
+    'too many rows in all, before any is asked about',
+    zipOf({
+      'a.csv': `Title\n${'Up\n'.repeat(50_001)}`,
+      'b.csv': `Title\n${'Up\n'.repeat(50_000)}`,
+    }),
     'more than 100,000 rows',
   ],
   [

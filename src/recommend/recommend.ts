@@ -74,9 +74,9 @@ export function* pickItems(
   const onlyCredited = needsCredits && sources.catalogue.size > LIST_LENGTH;
   const lists = listsOver(trainset, {
     isOpen: item =>
+      matchesFilter(filter, movies[item]!) &&
       !isSeen(item) &&
       !isRuledOut(item) &&
-      matchesFilter(filter, movies[item]!) &&
       (!onlyCredited || hasCredits(trainset, item)),
     isSuitable: suitableFor(trainset, [owner]),
     isSeen,

@@ -68,9 +68,9 @@ export function* watchTogether(
       group.appeal[item]! +
       WEIGHTS.score * STARS_PER_ACCLAIM * trainset.acclaim[item]!,
     item =>
+      matchesFilter(filter, movies[item]!) &&
       seenBy(item) <= Math.min(maxSeen, group.members.length - 1) &&
       !isRuledOut(item) &&
-      matchesFilter(filter, movies[item]!) &&
       isSuitable(item),
   );
   const scoreOf = (item: number) =>

@@ -40,7 +40,7 @@ export function listsOver(trainset: Trainset, tests: Tests) {
     // The pool then grows, but takes in no more of the watchlist.
     let floor = -Infinity;
     const isUseful: ItemTest = item =>
-      !(isOnWatchlist(item) && support(item) < floor) && admits(item);
+      admits(item) && !(isOnWatchlist(item) && support(item) < floor);
     for (let wanted = size.count + SPARES; ; wanted *= 2) {
       const pool = yield* topItems(trainset, wanted, support, isUseful);
       const picks = yield* diversify(trainset, pool, { ...tests, ...size });

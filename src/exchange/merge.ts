@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit/math';
 import { omit } from 'es-toolkit/object';
 import { draftOf, listOf, withRow, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
@@ -199,7 +198,7 @@ function* checkLimits(
     const id = sentIdOf(rating);
     const movie = !catalogue.has(id) && peerMovies.get(id);
     if (movie) {
-      chars += sumBy(movie.genres.concat(id, movie.title), text => text.length);
+      chars += id.length + movie.title.length + movie.genres.join('').length;
     }
   });
   if (held.size > PEER_LIMITS.ratings || chars > PEER_LIMITS.chars) {

@@ -45,9 +45,16 @@ export function* applyPlan(
     }
     entry.viewings.forEach(viewing => diary.set(viewing.id, viewing));
   });
+  const rated = yield* editRatings(
+    { ...data, movies: movies.rows() },
+    edits,
+    now,
+  );
+  // That ends with a long step, and the save begins with another.
+  yield;
   return {
     ...data,
-    ...(yield* editRatings({ ...data, movies: movies.rows() }, edits, now)),
+    ...rated,
     watchlist: watchlist.rows(),
     hidden: hidden.rows(),
     diary: diary.rows(),

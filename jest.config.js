@@ -11,6 +11,8 @@ module.exports = {
       ...shared,
       displayName: 'unit',
       testMatch: ['<rootDir>/test/{unit,model}/**/*.test.ts'],
+      // Much quicker than Babel, whose output the Hermes and bundle checks run.
+      transform: { '\\.[jt]sx?$': '@sucrase/jest-plugin' },
     },
     {
       ...shared,

@@ -1,10 +1,10 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { createBundledSource } from '../src/movies/catalogue/bundledSource';
 import { createFoyer } from '../src/stores/foyer';
 import { standInDevice, usualConditions } from '../test/stand-ins/device';
 import { androidLike } from '../test/stand-ins/storage';
 import * as history from '../test/support/history';
 import { browserFiles } from './browserFiles';
+import { catalogue } from './catalogue';
 import { createBrowserRadio } from './radio';
 import { sampleOpinions, withSampleLife } from './sampleData';
 import {
@@ -12,6 +12,7 @@ import {
   bringSamplePeople,
   SAMPLE_PHRASE,
 } from './samplePeople';
+import { setTextSize } from './textSize';
 
 const usual = () => ({ ...usualConditions(), radioOn: true });
 export type DevConditions = ReturnType<typeof usual>;
@@ -26,7 +27,6 @@ export function createDevPhone(name: string) {
   const disk = createAsyncStorage(key);
   const keys = createAsyncStorage(`keys-of-${key}`);
   const storage = androidLike(disk);
-  const catalogue = createBundledSource();
   const { ports, seen, leaveApp } = standInDevice(catalogue, conditions, keys);
   const radio = createBrowserRadio();
   radio.setOn(conditions.radioOn);
@@ -45,6 +45,7 @@ export function createDevPhone(name: string) {
     conditions,
     seen,
     leaveApp,
+    setTextSize,
     catalogue,
     history: { ...history, sampleOpinions },
     bringSamplePeople,

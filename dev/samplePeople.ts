@@ -1,6 +1,5 @@
 import { mapValues } from 'es-toolkit/object';
 import { WORDS } from '../src/exchange/club/words';
-import { createBundledSource } from '../src/movies/catalogue/bundledSource';
 import type { Movie } from '../src/model/movie';
 import { clubOf } from '../test/support/clubNight';
 import {
@@ -10,6 +9,7 @@ import {
 } from '../test/support/history';
 import { startPhone } from '../test/support/phone';
 import { acceptEveryone } from '../test/support/swap';
+import { catalogue } from './catalogue';
 import { createBrowserRadio } from './radio';
 import { sampleOpinions } from './sampleData';
 
@@ -46,22 +46,18 @@ export async function bringSampleClub(): Promise<() => void> {
 }
 
 async function arriveAll(ratingCounts: Record<string, number>) {
-  const catalogue = await createBundledSource().all();
+  const movies = await catalogue.all();
   return Promise.all(
     Object.entries(ratingCounts).map(([alias, count]) =>
-      arrive(alias, catalogue, count),
+      arrive(alias, movies, count),
     ),
   );
 }
 
-async function arrive(
-  alias: string,
-  catalogue: readonly Movie[],
-  count: number,
-) {
+async function arrive(alias: string, movies: readonly Movie[], count: number) {
   const phone = await startPhone({ link: createBrowserRadio().link });
   await phone.data.changeAll(data =>
-    withRatings(data, sampleOpinions(alias, catalogue, count)),
+    withRatings(data, sampleOpinions(alias, movies, count)),
   );
   await phone.data.changeAll(data => ({
     identity: sampleIdentities.get(alias),

@@ -6,6 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+import { wellKnownFilms } from './wellKnownFilms';
 
 export { expect };
 
@@ -30,7 +31,10 @@ export const test = base.extend<{
   open: Open;
   /** A test fails if any is left here. */
   consoleErrors: string[];
+  /** The whole catalogue costs each phone two seconds, so most tests go without. */
+  wholeCatalogue: boolean;
 }>({
+  wholeCatalogue: [false, { option: true }],
   consoleErrors: [
     async ({ context }, provide) => {
       const errors: string[] = [];
@@ -46,9 +50,12 @@ export const test = base.extend<{
     },
     { auto: true },
   ],
-  open: ({ context }, provide) =>
+  open: ({ context, wholeCatalogue }, provide) =>
     provide(async (name, start = 'onboarded') => {
       const page = await newWindow(context);
+      if (!wholeCatalogue) {
+        await page.addInitScript(`window.films = ${wellKnownFilms}`);
+      }
       await page.goto(`/?phone=${encodeURIComponent(name)}`);
       await page.getByLabel('Your alias').waitFor();
       if (start !== 'fresh') {

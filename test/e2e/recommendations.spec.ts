@@ -10,6 +10,8 @@ import {
   text,
 } from './phones';
 
+test.use({ wholeCatalogue: true });
+
 /** A list draws only the rows in view. */
 const showWholeList = phone =>
   phone.setViewportSize({ width: 390, height: 3400 });

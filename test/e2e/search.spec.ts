@@ -1,5 +1,7 @@
 import { button, expect, pickStars, test, text } from './phones';
 
+test.use({ wholeCatalogue: true });
+
 const searchFor = (phone, query) =>
   phone
     .getByRole('searchbox', { name: 'Title, director or actor' })

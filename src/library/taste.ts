@@ -1,5 +1,4 @@
 /** What the owner's ratings and diary add up to. */
-import { uniq } from 'es-toolkit/array';
 import { range, sumBy } from 'es-toolkit/math';
 import { listOf, type Rows } from '../lib/rows';
 import { eachInSteps, groupInSteps, mapInSteps, type Task } from '../lib/task';
@@ -89,10 +88,12 @@ export function* tasteOf(
 }
 
 /** Latest first. */
-export const diaryYears = (diary: Rows<Viewing>) =>
-  uniq(listOf(diary).flatMap(({ watchedOn }) => watchedOn?.slice(0, 4) ?? []))
-    .sort()
-    .reverse();
+export function* diaryYears(diary: Rows<Viewing>): Task<string[]> {
+  const byYear = yield* groupInSteps(listOf(diary), ({ watchedOn }) =>
+    watchedOn ? [watchedOn.slice(0, 4)] : [],
+  );
+  return Array.from(byYear.keys()).sort().reverse();
+}
 
 /** Among equal stars, the better known first. Sorted a few at a time, so that it can pause. */
 function* bestFirst(watched: readonly Watched[]): Task<Watched[]> {

@@ -1,8 +1,15 @@
 import { pick } from 'es-toolkit/object';
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { yieldThread } from '../lib/task';
+import { runInSlices, yieldThread, type Task } from '../lib/task';
 import type { Data } from '../model/data';
 import { createResolver } from '../movies/resolver';
 import type { Foyer } from './foyer';
@@ -24,16 +31,21 @@ export function useData<Selected>(select: (data: Data) => Selected): Selected {
   return useStore(data.state, () => select(data.get()));
 }
 
+/** The same object for as long as none of them changes. */
+export const useCollections = <Name extends keyof Data>(...names: Name[]) =>
+  useData(useShallow(data => pick(data, names)));
+
 /** False for a moment after launch, while peers' data is still being read. */
 export const useCollectedReady = () =>
   useStore(useFoyer().data.state, state => state.collectedReady);
 
 export function useResolver() {
   const catalogue = useStore(useFoyer().movies.state, state => state.catalogue);
-  const saved = useData(
-    useShallow(data =>
-      pick(data, ['movies', 'movieAliases', 'peerMovies', 'peerMovieAliases']),
-    ),
+  const saved = useCollections(
+    'movies',
+    'movieAliases',
+    'peerMovies',
+    'peerMovieAliases',
   );
   return useMemo(() => createResolver(catalogue, saved), [catalogue, saved]);
 }
@@ -69,3 +81,7 @@ export function useJob<Result>(work: Work<Result>) {
     isCurrent: last?.work === work,
   };
 }
+
+/** The last result of a task that is run whenever it changes, so memoize it. */
+export const useTask = <Result>(task: () => Task<Result>) =>
+  useJob(useCallback(signal => runInSlices(task(), { signal }), [task])).result;

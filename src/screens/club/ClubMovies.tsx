@@ -3,12 +3,17 @@ import { AppText } from '../../components/AppText';
 import { RowCard, Section } from '../../components/Card';
 import { PressRow } from '../../components/CardRows';
 import { RowSection } from '../../components/RowSection';
-import { runInSlices } from '../../lib/task';
 import { dotted } from '../../lib/text';
 import type { Club } from '../../model/people';
 import { useAppNavigation } from '../../navigation/routes';
 import { clubTaste, meanOf, type ClubOpinion } from '../../people/clubTaste';
-import { useData, useFoyer, useJob, useResolver } from '../../stores/hooks';
+import {
+  useCollections,
+  useData,
+  useFoyer,
+  useResolver,
+  useTask,
+} from '../../stores/hooks';
 import { MovieLink } from '../common/MovieLink';
 import { Page } from '../common/Screen';
 
@@ -28,17 +33,9 @@ const rowsOf = (opinions: ClubOpinion[], describe: typeof mean) =>
 export function ClubMovies({ club: { memberIds } }: { club: Club }) {
   const navigation = useAppNavigation();
   const { together } = useFoyer();
-  const ratings = useData(data => data.ratings);
-  const diary = useData(data => data.diary);
-  const peerRatings = useData(data => data.peerRatings);
-  const { result } = useJob(
-    useCallback(
-      signal =>
-        runInSlices(clubTaste({ ratings, diary, peerRatings }, memberIds), {
-          signal,
-        }),
-      [ratings, diary, peerRatings, memberIds],
-    ),
+  const data = useCollections('ratings', 'diary', 'peerRatings');
+  const result = useTask(
+    useCallback(() => clubTaste(data, memberIds), [data, memberIds]),
   );
   const { members, favourites = [], divisive = [], missed = [] } = result ?? {};
 

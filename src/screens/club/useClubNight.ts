@@ -4,20 +4,18 @@ import { attendanceOf } from '../../exchange/club/attendance';
 import type { Evening } from '../../exchange/club/evening';
 import { useAppNavigation } from '../../navigation/routes';
 import { meetingsOf } from '../../people/meetings';
-import { useData, useFoyer } from '../../stores/hooks';
+import { useCollections, useFoyer } from '../../stores/hooks';
 import { useExchange } from '../exchange/useExchange';
 
 export const useEvening = () =>
   useStore(useFoyer().clubNight.state, state => state.evening);
 
 export function useAttendance(evening: Evening) {
-  const clubs = useData(data => data.clubs);
-  const peers = useData(data => data.peers);
-  const sessions = useData(data => data.sessions);
+  const data = useCollections('clubs', 'peers', 'sessions');
   const nearby = useExchange(state => state.nearby);
   return useMemo(
-    () => attendanceOf(evening, { clubs, peers, sessions }, nearby),
-    [evening, clubs, peers, sessions, nearby],
+    () => attendanceOf(evening, data, nearby),
+    [evening, data, nearby],
   );
 }
 

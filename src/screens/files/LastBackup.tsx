@@ -1,8 +1,6 @@
-import { pick } from 'es-toolkit/object';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { Banner } from '../../components/Banner';
 import { FactRow } from '../../components/CardRows';
 import { Dialog } from '../../components/Dialog';
@@ -13,7 +11,7 @@ import {
 } from '../../files/backup/reminder';
 import { formatDay } from '../../lib/dates';
 import { useAppNavigation } from '../../navigation/routes';
-import { useData, useFoyer } from '../../stores/hooks';
+import { useCollections, useData, useFoyer } from '../../stores/hooks';
 
 export function LastBackupRow() {
   const { last } = useFoyer().backup;
@@ -59,9 +57,7 @@ export function BackupReminder({ otherwise }: ReminderProps) {
 function UnsavedBanner({ otherwise }: ReminderProps) {
   const navigation = useAppNavigation();
   const { last } = useFoyer().backup;
-  const data = useData(
-    useShallow(all => pick(all, ['profile', 'ratings', 'sessions'])),
-  );
+  const data = useCollections('profile', 'ratings', 'sessions');
   const unsaved = useMemo(() => sinceBackup(data), [data]);
   const { backedUpAt } = data.profile;
   return isMuchToLose(unsaved) ? (

@@ -12,19 +12,15 @@ import { counted, spokenStars } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { nameOf } from '../../people/alias';
 import { peerOpinions } from '../../people/peerOpinions';
-import { useCollectedReady, useData } from '../../stores/hooks';
+import { useCollectedReady, useCollections } from '../../stores/hooks';
 import { space } from '../../theme';
 
 const TITLE = 'People you met';
 
 export function PeopleOpinions({ movieId }: { movieId: string }) {
   const navigation = useAppNavigation();
-  const peers = useData(data => data.peers);
-  const peerRatings = useData(data => data.peerRatings);
-  const opinions = useMemo(
-    () => peerOpinions({ peers, peerRatings }, movieId),
-    [peers, peerRatings, movieId],
-  );
+  const data = useCollections('peers', 'peerRatings');
+  const opinions = useMemo(() => peerOpinions(data, movieId), [data, movieId]);
   const { shown, more } = useFirstFew(opinions, TITLE);
   const none = useCollectedReady() ? 'Nobody has rated it yet.' : 'Reading…';
   if (opinions.length === 0) {

@@ -3,7 +3,7 @@ import { Section } from '../../components/Card';
 import { Shortlist } from '../../components/Shortlist';
 import { compareTastes, type Opinions } from '../../people/comparison';
 import { ratingsOf } from '../../people/ratingsOf';
-import { useData, useResolver } from '../../stores/hooks';
+import { useCollections, useData, useResolver } from '../../stores/hooks';
 import { TasteHeadline } from '../common/TasteHeadline';
 import { OpinionRow } from './OpinionRow';
 import { StarPlot } from './StarPlot';
@@ -13,19 +13,12 @@ const row = (opinions: Opinions) => (
 );
 
 export function TasteComparison({ peerId }: { peerId: string }) {
-  const index = useResolver();
-  const ratings = useData(data => data.ratings);
-  const diary = useData(data => data.diary);
-  const hidden = useData(data => data.hidden);
+  const movies = useResolver();
+  const mine = useCollections('ratings', 'diary', 'hidden');
   const theirs = useData(data => ratingsOf(data, peerId));
   const { tallies, favourites, disagreements, unseen } = useMemo(
-    () =>
-      compareTastes(
-        { ratings, hidden, diary },
-        theirs,
-        id => index.get(id).popularity ?? 0,
-      ),
-    [ratings, hidden, diary, theirs, index],
+    () => compareTastes(mine, theirs, id => movies.get(id).popularity ?? 0),
+    [mine, theirs, movies],
   );
 
   return theirs.size === 0 ? (

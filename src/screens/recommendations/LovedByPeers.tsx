@@ -3,16 +3,15 @@ import { Stack } from '../../components/Stack';
 import type { Movie } from '../../model/movie';
 import { nameOf } from '../../people/alias';
 import { peerOpinions } from '../../people/peerOpinions';
-import { useData } from '../../stores/hooks';
+import { useCollections } from '../../stores/hooks';
 import { palette } from '../../theme';
 import { PosterStrip } from '../common/PosterStrip';
 
 export function LovedByPeers({ movies }: { movies: Movie[] }) {
-  const peers = useData(data => data.peers);
-  const peerRatings = useData(data => data.peerRatings);
+  const data = useCollections('peers', 'peerRatings');
 
   function fondestOf({ id }: Movie) {
-    const [fondest] = peerOpinions({ peers, peerRatings }, id);
+    const [fondest] = peerOpinions(data, id);
     return fondest ? `${fondest.stars} from ${nameOf(fondest.peer)}` : '';
   }
 

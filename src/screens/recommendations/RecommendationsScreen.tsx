@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { Loading } from '../../components/Loading';
 import { shortfallOf } from '../../recommend/needs';
-import { useCollectedReady, useData } from '../../stores/hooks';
+import { useCollectedReady, useCollections } from '../../stores/hooks';
 import {
   useCatalogueSettled,
   useRecommendations,
@@ -42,9 +42,10 @@ function Results() {
   const { algorithm, computing, run } = useRecommendations();
   const ready = useCollectedReady();
   const settled = useCatalogueSettled();
-  const ratings = useData(data => data.ratings);
-  const peerRatings = useData(data => data.peerRatings);
-  const shortfall = shortfallOf({ ratings, peerRatings }, algorithm);
+  const shortfall = shortfallOf(
+    useCollections('ratings', 'peerRatings'),
+    algorithm,
+  );
   useRefreshOnArrival(ready && !shortfall);
   // Kept here, since each new list draws its options afresh.
   const [wantsFilters, setWantsFilters] = useState(false);

@@ -1,26 +1,29 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Chips } from '../../components/Chips';
 import { EmptyState } from '../../components/EmptyState';
 import { Loading } from '../../components/Loading';
 import { Stack } from '../../components/Stack';
 import { Strip } from '../../components/Strip';
-import { diaryYears } from '../../library/taste';
-import { useData } from '../../stores/hooks';
+import { diaryYears, tasteOf } from '../../library/taste';
+import { useCollections, useResolver, useTask } from '../../stores/hooks';
 import { Page, PushedScreen } from '../common/Screen';
 import { Charts } from './Charts';
 import { Differences, FavouriteDirectors } from './Standouts';
 import { Totals } from './Totals';
-import { useTaste } from './useTaste';
 
 export function TasteScreen() {
-  const diary = useData(data => data.diary);
-  const years = useMemo(() => diaryYears(diary), [diary]);
+  const data = useCollections('ratings', 'diary', 'peerRatings');
+  const movies = useResolver();
+  const years =
+    useTask(useCallback(() => diaryYears(data.diary), [data.diary])) ?? [];
   // Not the bare year, because an object lists such keys first, and rising.
   const periodOf = (year: string | null) => `in ${year ?? 'all'}`;
   const [period, setPeriod] = useState(periodOf(null));
   const year = years.find(one => periodOf(one) === period) ?? null;
-  const taste = useTaste(year);
+  const taste = useTask(
+    useCallback(() => tasteOf(data, movies, year), [data, movies, year]),
+  );
 
   return (
     <PushedScreen title="Your taste">

@@ -17,6 +17,7 @@ import { nameOf } from '../../people/alias';
 import { useCollectedReady, useData, useFoyer } from '../../stores/hooks';
 import { GoToExchange } from '../common/GoToExchange';
 import { PushedScreen } from '../common/Screen';
+import { useClubs } from '../common/useClubs';
 import { PersonTickBox } from '../people/PersonTickBox';
 
 const FILTER_FROM = 10;
@@ -90,9 +91,7 @@ function Presets({ everyone }: { everyone: string[] }) {
   const guests = useStore(state, now => now.guests);
   const presets = [
     { id: 'all', name: 'Select all', memberIds: everyone },
-    ...listOf(useData(data => data.clubs)).sort(
-      (a, b) => a.createdAt - b.createdAt,
-    ),
+    ...useClubs(),
   ]
     .map(({ id, name, memberIds }) => {
       const members = memberIds.filter(peerId => everyone.includes(peerId));

@@ -64,7 +64,10 @@ test('all time holds every rated or seen movie, and dates it by the diary alone'
 });
 
 test('a year holds what was watched in it, by month', () => {
-  expect(diaryYears(phone.data.get().diary)).toEqual(['2026', '2025']);
+  expect(runAtOnce(diaryYears(phone.data.get().diary))).toEqual([
+    '2026',
+    '2025',
+  ]);
   const { all, hours, periods, directors } = taste('2026');
   expect([all.mean, hours, directors]).toEqual([5, 6, []]);
   expect(periods.map(({ movies }) => movies.length).join('')).toBe(

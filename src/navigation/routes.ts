@@ -4,6 +4,7 @@ import type {
 } from '@react-navigation/native';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useCallback } from 'react';
 
 export type TabRoutes = {
   Library: undefined;
@@ -58,3 +59,13 @@ export interface ScreenProps<Name extends keyof (AppRoutes & TabRoutes)> {
 /** `popTo('Tabs', { screen })` reaches a tab from anywhere. */
 export const useAppNavigation = () =>
   useNavigation<NativeStackNavigationProp<AppRoutes>>();
+
+/** Leaves this screen and no other: a second tap, or a slow save, can come once it has gone. */
+export function useGoBack() {
+  const navigation = useAppNavigation();
+  return useCallback(() => {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }, [navigation]);
+}

@@ -1,17 +1,16 @@
 import { isEqual } from 'es-toolkit/predicate';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { aliasProblem } from '../../people/alias';
 import { nextClub } from '../../people/clubs';
 import { useData, useFoyer } from '../../stores/hooks';
 import { PushedScreen } from '../common/Screen';
-import { useDiscardQuestion } from '../common/useDiscardQuestion';
+import { useFormExit } from '../common/useFormExit';
 import { PeoplePicker } from '../people/PeoplePicker';
 
 export function ClubFormScreen({ route }: ScreenProps<'ClubForm'>) {
-  const navigation = useAppNavigation();
   const { people, ports } = useFoyer();
   const clubs = useData(data => data.clubs);
   const [original] = useState(
@@ -20,18 +19,10 @@ export function ClubFormScreen({ route }: ScreenProps<'ClubForm'>) {
       nextClub(clubs, ports.clock.now()),
   );
   const [club, setClub] = useState(original);
-  const [isLeaving, setLeaving] = useState(false);
   const problem = aliasProblem(club.name, 'a name');
 
-  const save = async () => setLeaving(!!(await people.saveClub(club)));
-  const discardQuestion = useDiscardQuestion(
-    !isLeaving && !isEqual(club, original),
-  );
-  useEffect(() => {
-    if (isLeaving) {
-      navigation.goBack();
-    }
-  }, [isLeaving, navigation]);
+  const { setSaved, discardQuestion } = useFormExit(!isEqual(club, original));
+  const save = async () => setSaved(!!(await people.saveClub(club)));
 
   return (
     <PushedScreen

@@ -11,7 +11,11 @@ import { Segments } from '../../components/Segments';
 import { AT_A_TIME, useFirstFew } from '../../components/useFirstFew';
 import { rowsWhere } from '../../lib/rows';
 import type { Club } from '../../model/people';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import {
+  useAppNavigation,
+  useGoBack,
+  type ScreenProps,
+} from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';
 import { Page, PushedScreen } from '../common/Screen';
 import { Person } from '../people/PeopleList';
@@ -55,6 +59,7 @@ export function ClubScreen({ route }: ScreenProps<'Club'>) {
 
 function Members({ club }: { club: Club }) {
   const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const { people } = useFoyer();
   const start = useStartClubNight();
   const peers = useData(data => data.peers);
@@ -103,9 +108,7 @@ function Members({ club }: { club: Club }) {
           danger
           question="Its members, their ratings and your meetings stay."
           answer="Delete"
-          onConfirm={async () =>
-            (await people.deleteClub(club)) && navigation.goBack()
-          }
+          onConfirm={async () => (await people.deleteClub(club)) && goBack()}
         />
       </RowCard>
     </Page>

@@ -8,7 +8,7 @@ import { PixelAvatar } from '../../components/PixelAvatar';
 import { Inline, Stack } from '../../components/Stack';
 import { IsScreenOpen } from '../../components/tapGuard';
 import { Tappable } from '../../components/Tappable';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation, useGoBack } from '../../navigation/routes';
 import { useData } from '../../stores/hooks';
 import { palette, sizes, space } from '../../theme';
 import { ScreenNotice } from './Notices';
@@ -55,14 +55,12 @@ export function TabScreen({ title, action, footer, children }: Props) {
 
 /** A screen opened from another: a back arrow and a title beside it. */
 export function PushedScreen({ title, action, footer, children }: Props) {
-  const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const { bottom } = useSafeAreaInsets();
-  // A second tap can land while the screen is sliding away.
-  const back = () => navigation.isFocused() && navigation.goBack();
   return (
     <Stack fill style={{ paddingBottom: bottom }}>
       <Header>
-        <IconButton icon={ArrowLeft} label="Back" onPress={back} />
+        <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />
         <AppText
           role="heading"
           variant="title"

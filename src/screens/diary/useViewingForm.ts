@@ -1,16 +1,15 @@
 import { isEqual } from 'es-toolkit/predicate';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { dayOf } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
 import { viewingsOf, wasSeenBefore } from '../../library/diary';
 import { MAX_NOTE_CHARS, seenMark, type Viewing } from '../../model/library';
-import { useAppNavigation, type AppRoutes } from '../../navigation/routes';
+import type { AppRoutes } from '../../navigation/routes';
 import { useFoyer } from '../../stores/hooks';
-import { useDiscardQuestion } from '../common/useDiscardQuestion';
+import { useFormExit } from '../common/useFormExit';
 import { useMovie } from '../movie/useMovie';
 
 export function useViewingForm({ movieId, viewingId }: AppRoutes['Viewing']) {
-  const navigation = useAppNavigation();
   const { data, library, ports } = useFoyer();
   const movie = useMovie(movieId);
   const today = dayOf(ports.clock.now());
@@ -20,7 +19,6 @@ export function useViewingForm({ movieId, viewingId }: AppRoutes['Viewing']) {
     () => stored ?? { ...seenMark(movie.id), watchedOn: today },
   );
   const [edits, setEdits] = useState<Partial<Viewing>>({});
-  const [isDone, setDone] = useState(false);
 
   /** Until the owner says, whether a new entry is a rewatch follows from its day. */
   function edited(by: Partial<Viewing>): Viewing {
@@ -34,14 +32,9 @@ export function useViewingForm({ movieId, viewingId }: AppRoutes['Viewing']) {
     viewing.note.length > MAX_NOTE_CHARS
       ? `Use at most ${formatCount(MAX_NOTE_CHARS)} characters.`
       : null;
-  const discardQuestion = useDiscardQuestion(
-    !isDone && !isEqual(viewing, edited({})),
+  const { setSaved, discardQuestion } = useFormExit(
+    !isEqual(viewing, edited({})),
   );
-  useEffect(() => {
-    if (isDone) {
-      navigation.goBack();
-    }
-  }, [isDone, navigation]);
 
   return {
     movie,
@@ -52,7 +45,7 @@ export function useViewingForm({ movieId, viewingId }: AppRoutes['Viewing']) {
     discardQuestion,
     edit: (change: Partial<Viewing>) =>
       setEdits(before => ({ ...before, ...change })),
-    save: () => noteError || library.saveViewing(movie, viewing).then(setDone),
-    remove: () => library.deleteViewing(movie, viewing).then(setDone),
+    save: () => noteError || library.saveViewing(movie, viewing).then(setSaved),
+    remove: () => library.deleteViewing(movie, viewing).then(setSaved),
   };
 }

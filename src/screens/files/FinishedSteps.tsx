@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { effectsOf, sharingExceptions } from '../../files/import/effects';
 import { sentences } from '../../files/import/match';
-import { useAppNavigation } from '../../navigation/routes';
+import { useGoBack } from '../../navigation/routes';
 import type { StepNamed } from '../../stores/files/importFlow';
 import { Effects } from './Effects';
 import { ShareImported } from './ShareImported';
@@ -57,12 +57,5 @@ export function RestoredStep({ withIdentity }: StepNamed<'restored'>) {
 }
 
 function DoneButton() {
-  const navigation = useAppNavigation();
-  // A second tap can land while the screen is sliding away.
-  return (
-    <Button
-      label="Done"
-      onPress={() => navigation.isFocused() && navigation.goBack()}
-    />
-  );
+  return <Button label="Done" onPress={useGoBack()} />;
 }

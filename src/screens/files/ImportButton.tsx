@@ -3,15 +3,13 @@ import { Button } from '../../components/Button';
 import { effectsOf } from '../../files/import/effects';
 import { sentences } from '../../files/import/match';
 import { counted } from '../../lib/text';
+import { useGoBack } from '../../navigation/routes';
 import { useFoyer } from '../../stores/hooks';
 import type { StepNamed } from '../../stores/files/importFlow';
 
 /** Names just what a tap would store. */
-export function ImportButton({
-  plan,
-  prepared,
-  onClose,
-}: StepNamed<'preview'> & { onClose: () => void }) {
+export function ImportButton({ plan, prepared }: StepNamed<'preview'>) {
+  const goBack = useGoBack();
   const { imports } = useFoyer();
   const { movies, waiting, garbled } = effectsOf(plan);
   const label =
@@ -34,7 +32,7 @@ export function ImportButton({
       {label ? (
         <Button label={label} onPress={imports.confirm} />
       ) : (
-        <Button label="Close" variant="neutral" onPress={onClose} />
+        <Button label="Close" variant="neutral" onPress={goBack} />
       )}
     </>
   );

@@ -41,10 +41,7 @@ export function PreviewStep(step: StepNamed<'preview'>) {
   const unrivalled = plan.doubtful.filter(hasNoAlternative).length;
 
   return (
-    <StepScreen
-      title="Preview"
-      buttons={<ImportButton {...step} onClose={navigation.goBack} />}
-    >
+    <StepScreen title="Preview" buttons={<ImportButton {...step} />}>
       <List
         data={entries[shown]}
         keyExtractor={({ match }, at) => `${match.row.key} ${at}`}

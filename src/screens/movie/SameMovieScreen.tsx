@@ -6,13 +6,13 @@ import { laterGiven } from '../../library/ratingRules';
 import type { MyRating } from '../../model/library';
 import type { Movie } from '../../model/movie';
 import { titleAndYear } from '../../movies/movie';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useGoBack, type ScreenProps } from '../../navigation/routes';
 import { useData, useFoyer, useResolver } from '../../stores/hooks';
 import { MoviePicker } from '../common/MoviePicker';
 import { PushedScreen } from '../common/Screen';
 
 export function SameMovieScreen({ route }: ScreenProps<'SameMovie'>) {
-  const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const { search } = useFoyer();
   const resolver = useResolver();
   // Once joined, its id means the other movie.
@@ -25,8 +25,8 @@ export function SameMovieScreen({ route }: ScreenProps<'SameMovie'>) {
   async function join(target: Movie) {
     setAsked(null);
     const { kind } = await search.joinMovies(movie, target);
-    if (kind === 'open' && navigation.isFocused()) {
-      navigation.goBack();
+    if (kind === 'open') {
+      goBack();
     }
   }
 

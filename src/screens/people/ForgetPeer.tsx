@@ -6,7 +6,7 @@ import { Dialog } from '../../components/Dialog';
 import { TickBox } from '../../components/TickBox';
 import type { Peer } from '../../model/people';
 import { counted } from '../../lib/text';
-import { useAppNavigation } from '../../navigation/routes';
+import { useGoBack } from '../../navigation/routes';
 import { nameOf } from '../../people/alias';
 import { ratingsOf } from '../../people/ratingsOf';
 import { useData, useFoyer } from '../../stores/hooks';
@@ -29,18 +29,15 @@ export function ForgetPeer({ peer }: { peer: Peer }) {
 }
 
 function Question({ peer, onClose }: { peer: Peer; onClose: () => void }) {
-  const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const { people } = useFoyer();
   const ratings = useData(data => ratingsOf(data, peer.peerId).size);
   const [meetingsToo, setMeetingsToo] = useState(false);
 
   async function forget() {
     onClose();
-    if (
-      (await people.forget(peer, { meetingsToo })) &&
-      navigation.isFocused()
-    ) {
-      navigation.goBack();
+    if (await people.forget(peer, { meetingsToo })) {
+      goBack();
     }
   }
 

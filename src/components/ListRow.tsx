@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Movie } from '../model/movie';
-import { dotted } from '../lib/text';
+import { dotted, spokenList } from '../lib/text';
 import { palette, space } from '../theme';
 import { AppText } from './AppText';
 import { Poster } from './poster/Poster';
@@ -52,7 +52,7 @@ export function ListRow({
       <View style={styles.top}>
         {onPress ? (
           <Tappable
-            label={[title, detail, spoken].filter(Boolean).join(', ')}
+            label={spokenList(title, detail, spoken)}
             onPress={() => onPress()}
             style={styles.main}
           >

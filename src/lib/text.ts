@@ -66,7 +66,12 @@ export const countedPeople = (count: number) =>
 export const spokenStars = (stars: number) =>
   counted(Number(stars.toFixed(1)), 'star');
 
+type Fact = string | number | null | undefined | false;
+
 /** Joins the facts that are known: "1999 · Lana Wachowski". No line starts with a dot. */
-export const dotted = (
-  ...facts: (string | number | null | undefined | false)[]
-) => facts.filter(Boolean).join('\u00a0· ');
+export const dotted = (...facts: Fact[]) =>
+  facts.filter(Boolean).join('\u00a0· ');
+
+/** The same for a screen reader: "Alien, 1979, 4 stars". */
+export const spokenList = (...facts: Fact[]) =>
+  facts.filter(Boolean).join(', ');

@@ -108,11 +108,13 @@ export function* undo(
 export function isPastUndoing(data: OwnData, receipt: Receipt) {
   const { before, after } = receipt;
   const same = sameIn(data, after);
-  const savedSince = changedKeys(after.movies, data.movies).flatMap(
-    id => data.movies.get(id) ?? [],
+  const namesSavedSince = new Set(
+    changedKeys(after.movies, data.movies)
+      .flatMap(id => data.movies.get(id) ?? [])
+      .map(derivedIdOf),
   );
   const isNameInUse = (id: string) =>
-    savedSince.map(derivedIdOf).includes(derivedIdOf(before.movies.get(id)!));
+    namesSavedSince.has(derivedIdOf(before.movies.get(id)!));
   const gone = changedKeys(before.movies, after.movies).filter(
     id => !after.movies.has(id),
   );

@@ -10,7 +10,7 @@ import { Poster } from '../../components/poster/Poster';
 import { Inline, Stack } from '../../components/Stack';
 import { StarShapes } from '../../components/Stars';
 import { instantOf } from '../../lib/dates';
-import { cleanText, spokenStars } from '../../lib/text';
+import { cleanText, spokenList, spokenStars } from '../../lib/text';
 import type { Viewing } from '../../model/library';
 import type { Movie } from '../../model/movie';
 import { useAppNavigation } from '../../navigation/routes';
@@ -37,9 +37,11 @@ export const DiaryRow = memo(function DiaryRowOf({
         </>
       }
       title={movie.title}
-      spoken={[movie.year, stars && spokenStars(stars), spokenViewing(viewing)]
-        .filter(Boolean)
-        .join(', ')}
+      spoken={spokenList(
+        movie.year,
+        stars && spokenStars(stars),
+        spokenViewing(viewing),
+      )}
       onPress={() => navigation.navigate('MovieDetail', { movieId })}
       trailing={
         <IconButton

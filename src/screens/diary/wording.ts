@@ -1,4 +1,5 @@
 import { formatDay } from '../../lib/dates';
+import { spokenList } from '../../lib/text';
 import type { Viewing } from '../../model/library';
 
 const EXCERPT = /^[^]{0,280}/u;
@@ -10,10 +11,8 @@ export function excerptOf(note: string) {
 }
 
 export const spokenViewing = ({ watchedOn, rewatch, note }: Viewing) =>
-  [
+  spokenList(
     watchedOn ? `Watched ${formatDay(watchedOn)}` : 'Seen, no date',
     rewatch && 'rewatch',
     excerptOf(note),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  );

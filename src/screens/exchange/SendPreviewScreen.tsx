@@ -27,16 +27,16 @@ export function SendPreviewScreen() {
         data={ratings}
         keyExtractor={rating => rating.movieId}
         renderItem={({ item }) => <OutgoingRating rating={item} />}
-        ListHeaderComponent={<Envelope count={ratings.length} />}
+        ListHeaderComponent={<Summary count={ratings.length} />}
       />
     </PushedScreen>
   );
 }
 
-function Envelope({ count }: { count: number }) {
+function Summary({ count }: { count: number }) {
   const { alias, peerId } = useData(data => data.profile);
   return (
-    <Stack gap="xl" padded style={styles.envelope}>
+    <Stack gap="xl" padded style={styles.summary}>
       <Section
         title="About you"
         note="Private ratings, your diary, watchlist and location, and other people's ratings are never sent."
@@ -86,5 +86,5 @@ function OutgoingRating({ rating }: { rating: MyRating }) {
 }
 
 const styles = StyleSheet.create({
-  envelope: { borderBottomWidth: 1, borderColor: palette.line },
+  summary: { borderBottomWidth: 1, borderColor: palette.line },
 });

@@ -33,7 +33,7 @@ export function OnboardingScreen() {
   return (
     <SafeAreaView style={styles.screen}>
       <Page>
-        <Stack gap="s" style={styles.marquee}>
+        <Stack gap="s" style={styles.logo}>
           <FoyerMark />
           <AppText role="heading" variant="display">
             Foyer
@@ -82,7 +82,7 @@ export function OnboardingScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  marquee: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  logo: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   name: { alignItems: 'flex-start' },
   // Level with the field, under its label.
   avatar: { marginTop: 22 },

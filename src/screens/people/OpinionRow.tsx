@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { AppText } from '../../components/AppText';
 import { Inline } from '../../components/Stack';
 import { Stars } from '../../components/Stars';
-import { dotted, spokenStars } from '../../lib/text';
+import { dotted, spokenList, spokenStars } from '../../lib/text';
 import type { NewsItem } from '../../people/news';
 import { useResolver } from '../../stores/hooks';
 import { MovieLink } from '../common/MovieLink';
@@ -20,11 +20,11 @@ export const OpinionRow = memo(function OpinionRowOf({
     <MovieLink
       movie={movie}
       detail={dotted(movie.year, by ? `from ${by}` : movie.director)}
-      spoken={
-        spokenStars(theirs) +
-        (was ? `, was ${was}` : '') +
-        (mine ? `, you gave ${spokenStars(mine)}` : '')
-      }
+      spoken={spokenList(
+        spokenStars(theirs),
+        was && `was ${was}`,
+        mine && `you gave ${spokenStars(mine)}`,
+      )}
     >
       <Inline wrap>
         <Stars stars={theirs} />

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { Section } from '../../components/Card';
-import { Shortlist } from '../../components/Shortlist';
+import { FirstFewRows } from '../../components/FirstFewRows';
 import { compareTastes, type Opinions } from '../../people/comparison';
 import { ratingsOf } from '../../people/ratingsOf';
 import { useCollections, useData, useResolver } from '../../stores/hooks';
@@ -31,17 +31,17 @@ export function TasteComparison({ peerId }: { peerId: string }) {
       <TasteHeadline peerId={peerId}>
         {tallies.length > 0 && <StarPlot tallies={tallies} />}
       </TasteHeadline>
-      <Shortlist
+      <FirstFewRows
         title="Their best that you haven't seen"
         items={unseen}
         renderItem={row}
       />
-      <Shortlist
+      <FirstFewRows
         title="Shared favourites"
         items={favourites}
         renderItem={row}
       />
-      <Shortlist
+      <FirstFewRows
         title="Biggest disagreements"
         items={disagreements}
         renderItem={row}

@@ -47,7 +47,7 @@ export function NotEnough({
       ) : (
         <>
           <GoToExchange variant="outlined" />
-          <UseForYou />
+          <ForYouButton />
         </>
       )}
     </EmptyState>
@@ -98,7 +98,7 @@ export function NothingToSuggest({ run }: { run: RecommendationRun }) {
           : 'Foyer knows of no movie that you have not seen or hidden.'
       }
     >
-      {needsPeer && <UseForYou />}
+      {needsPeer && <ForYouButton />}
     </EmptyState>
   );
 }
@@ -125,7 +125,7 @@ export function UnscoredHeading({ run }: { run: RecommendationRun }) {
   );
 }
 
-function UseForYou() {
+function ForYouButton() {
   const { choose } = useFoyer().recommendations;
   return (
     <Button

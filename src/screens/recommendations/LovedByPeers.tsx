@@ -10,9 +10,9 @@ import { PosterStrip } from '../common/PosterStrip';
 export function LovedByPeers({ movies }: { movies: Movie[] }) {
   const data = useCollections('peers', 'peerRatings');
 
-  function fondestOf({ id }: Movie) {
-    const [fondest] = peerOpinions(data, id);
-    return fondest ? `${fondest.stars} from ${nameOf(fondest.peer)}` : '';
+  function highestRatingOf({ id }: Movie) {
+    const [highest] = peerOpinions(data, id);
+    return highest ? `${highest.stars} from ${nameOf(highest.peer)}` : '';
   }
 
   return (
@@ -20,7 +20,7 @@ export function LovedByPeers({ movies }: { movies: Movie[] }) {
       <PosterStrip
         title="Loved by people you met"
         movies={movies}
-        captionOf={fondestOf}
+        captionOf={highestRatingOf}
       />
     </Stack>
   );

@@ -9,7 +9,7 @@ import { Inline, Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { Tappable } from '../../components/Tappable';
 import { useLargeText } from '../../components/useLargeText';
-import { dotted } from '../../lib/text';
+import { dotted, spokenList } from '../../lib/text';
 import type { Movie } from '../../model/movie';
 import type { Suggestion } from '../../model/runs';
 import { useAppNavigation } from '../../navigation/routes';
@@ -60,7 +60,7 @@ export const PickRow = memo(function PickRowOf({
     <View testID="row" style={featured ? styles.card : styles.row}>
       <Inline style={styles.top}>
         <Tappable
-          label={spoken.filter(Boolean).join(', ')}
+          label={spokenList(...spoken)}
           onPress={() =>
             navigation.navigate('MovieDetail', { movieId: movie.id })
           }

@@ -10,7 +10,7 @@ import { Inline, Stack } from '../../components/Stack';
 import { StarPicker } from '../../components/StarPicker';
 import { Tappable } from '../../components/Tappable';
 import type { Movie } from '../../model/movie';
-import { dotted, spokenStars } from '../../lib/text';
+import { dotted, spokenList, spokenStars } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData, useFoyer } from '../../stores/hooks';
 import { palette, sizes, space } from '../../theme';
@@ -32,7 +32,7 @@ export const RatableRow = memo(function RatableRowOf({
   return (
     <View testID="row" style={styles.row}>
       <Tappable
-        label={[movie.title, detail, ...spoken].filter(Boolean).join(', ')}
+        label={spokenList(movie.title, detail, ...spoken)}
         onPress={() =>
           navigation.navigate('MovieDetail', { movieId: movie.id })
         }

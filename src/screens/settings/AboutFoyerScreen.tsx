@@ -23,7 +23,7 @@ export function AboutFoyerScreen() {
   return (
     <PushedScreen title="About">
       <Page>
-        <Stack gap="xs" style={styles.marquee}>
+        <Stack gap="xs" style={styles.logo}>
           <FoyerMark />
           <AppText variant="display">Foyer</AppText>
           <AppText variant="small" tone="soft">
@@ -69,5 +69,5 @@ export function AboutFoyerScreen() {
 }
 
 const styles = StyleSheet.create({
-  marquee: { alignItems: 'center', paddingTop: space.s },
+  logo: { alignItems: 'center', paddingTop: space.s },
 });

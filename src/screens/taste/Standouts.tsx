@@ -1,7 +1,7 @@
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { Poster } from '../../components/poster/Poster';
-import { Shortlist } from '../../components/Shortlist';
+import { FirstFewRows } from '../../components/FirstFewRows';
 import { Inline } from '../../components/Stack';
 import { Stars } from '../../components/Stars';
 import { counted, countedPeople, spokenStars } from '../../lib/text';
@@ -13,7 +13,7 @@ import { useGroupLink } from './useGroupLink';
 export function FavouriteDirectors({ taste }: { taste: Taste }) {
   const linkTo = useGroupLink(taste);
   return (
-    <Shortlist
+    <FirstFewRows
       title="Favourite directors"
       items={taste.directors}
       whenEmpty="Rate two movies by one director above your average, and they show here."
@@ -36,7 +36,7 @@ export function FavouriteDirectors({ taste }: { taste: Taste }) {
 export function Differences({ taste }: { taste: Taste }) {
   const hasMetPeople = useData(data => data.peerRatings.size > 0);
   return (
-    <Shortlist
+    <FirstFewRows
       title="Where you differ most"
       items={taste.differences}
       whenEmpty={

@@ -4,7 +4,7 @@ import { RowSection } from './RowSection';
 import { useFirstFew } from './useFirstFew';
 
 /** A section of a page that holds the first few of some rows, edge to edge. */
-export function Shortlist<Item>({
+export function FirstFewRows<Item>({
   title,
   items,
   renderItem,

@@ -36,10 +36,14 @@ export const byMovie: Record<'title' | 'newest' | 'oldest', Order<unknown>> = {
   oldest: { label: 'Oldest movie', rank: (_, movie) => movie.year ?? Infinity },
 };
 
-export const libraryOrders = {
-  recent: { label: 'Recently rated', rank: rating => -ratedInstant(rating) },
+export const byStars: Record<'best' | 'worst', Order<{ stars: number }>> = {
   best: { label: 'Most stars', rank: rating => -rating.stars },
   worst: { label: 'Fewest stars', rank: rating => rating.stars },
+};
+
+export const libraryOrders = {
+  recent: { label: 'Recently rated', rank: rating => -ratedInstant(rating) },
+  ...byStars,
   ...byMovie,
 } satisfies Record<string, Order<MyRating>>;
 

@@ -20,7 +20,7 @@ test('a viewing is logged on any day, found by its note, and never lost unasked'
   await expect(button(phone, /^Watched \d/)).toHaveCount(1);
   // A third tap this soon would be taken for part of the double tap.
   await phone.waitForTimeout(500);
-  await button(phone, /^Log a viewing/).click();
+  await button(phone, /^Add to diary/).click();
   await choose(phone, 'Earlier');
   await button(phone, 'Previous year').dblclick();
   const year = new Date().getFullYear() - 2;
@@ -44,9 +44,7 @@ test('a viewing is logged on any day, found by its note, and never lost unasked'
   await phone.getByRole('searchbox').fill('noor coat');
   await expect(button(phone, /stars$/)).toHaveText([/^Alien/]);
   await choose(phone, 'Diary');
-  await expect(phone.getByRole('heading', { name: /1 viewing$/ })).toHaveCount(
-    2,
-  );
+  await expect(phone.getByRole('heading', { name: /1 entry$/ })).toHaveCount(2);
   await button(phone, 'Filter').click();
   await phone.getByRole('searchbox').fill('coat');
   await expect(button(phone, /^Edit entry/)).toHaveCount(1);

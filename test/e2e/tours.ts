@@ -195,7 +195,7 @@ export const tours: Record<string, (open: Open, look: Look) => Promise<void>> =
     async 'diary and taste'(open, look) {
       const phone = await openCrowded(open);
       await press(phone, /^Donau/);
-      await press(phone, /^Log a viewing/);
+      await press(phone, /^Add to diary/);
       await choose(phone, 'Earlier');
       await phone.getByLabel('Note (optional)').fill(`${TITLE}\n\n`.repeat(20));
       await look('viewing', button(phone, 'Previous year'));

@@ -25,6 +25,7 @@ import { DiaryRow } from './DiaryRow';
 
 type Line = DiaryMonth | Entry<Viewing>;
 
+const countedEntries = (count: number) => counted(count, 'entry', 'entries');
 const keyOf = (line: Line) =>
   'row' in line ? line.row.id : `in ${line.month}`;
 const kindOf = (line: Line) => ('row' in line ? 'entry' : 'month');
@@ -61,7 +62,7 @@ export function Diary() {
       renderItem={draw}
       ListHeaderComponent={
         <ListHeader>
-          {controlsBeside(counted(entries.length, 'viewing'))}
+          {controlsBeside(countedEntries(entries.length))}
         </ListHeader>
       }
       ListEmptyComponent={NoMatches}
@@ -76,7 +77,7 @@ function MonthHeading({ month, count }: DiaryMonth) {
         {month ? formatMonth(month) : 'No date'}
       </AppText>
       <AppText variant="small" tone="soft">
-        {counted(count, 'viewing')}
+        {countedEntries(count)}
       </AppText>
     </Inline>
   );

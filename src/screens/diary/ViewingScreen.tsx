@@ -36,7 +36,7 @@ export function ViewingScreen({ route }: ScreenProps<'Viewing'>) {
 
   return (
     <PushedScreen
-      title={isNew ? 'Log a viewing' : 'Diary entry'}
+      title={isNew ? 'Add to diary' : 'Diary entry'}
       action={
         !isNew && (
           <IconButton

@@ -41,7 +41,7 @@ export function NoRadio() {
     <EmptyState
       icon={BluetoothOff}
       title="This phone can't exchange"
-      text="It has no Bluetooth Low Energy. You can still rate movies and get Content recommendations."
+      text="It has no Bluetooth Low Energy. You can still rate movies and get recommendations."
     />
   );
 }

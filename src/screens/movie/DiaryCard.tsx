@@ -54,7 +54,7 @@ export function DiaryCard({ movie }: { movie: Movie }) {
               onPress={() => library.logToday(movie)}
             />
           )}
-          <Action label="Log a viewing" icon={NotebookPen} onPress={open} />
+          <Action label="Add to diary" icon={NotebookPen} onPress={open} />
           {viewings.length === 0 && !isRated && (
             <Action
               label="Seen it"

@@ -7,17 +7,16 @@ import { ListHeader } from '../../components/ListHeader';
 import type { PeerRating } from '../../model/people';
 import { counted } from '../../lib/text';
 import { ratingsOf } from '../../people/ratingsOf';
-import { libraryOrders, type Order } from '../../library/sortAndFilter';
+import { byMovie, byStars, type Order } from '../../library/sortAndFilter';
 import { useData } from '../../stores/hooks';
 import { NoMatches } from '../common/NoMatches';
 import { useSortedList } from '../common/useSortedList';
 import { OpinionRow } from './OpinionRow';
 
 const ORDERS = {
-  best: { label: 'Best', rank: rating => -rating.stars },
-  worst: { label: 'Worst', rank: rating => rating.stars },
-  recent: { label: 'Latest', rank: rating => -rating.peerUpdatedAt },
-  title: libraryOrders.title,
+  ...byStars,
+  recent: { label: 'Recently rated', rank: rating => -rating.peerUpdatedAt },
+  ...byMovie,
 } satisfies Record<string, Order<PeerRating>>;
 
 const SHOWN = { all: 'All', common: 'In common', unrated: 'Not rated' };

@@ -1,12 +1,13 @@
 import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { palette, sizes, space } from '../theme';
 import { Announced } from './Announced';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconShape } from './Icon';
 import { IconButton } from './IconButton';
 import { Inline } from './Stack';
+import { useLargeText } from './useLargeText';
 
 /** A strip under the header, for a state that lasts. */
 export function Banner({
@@ -20,24 +21,26 @@ export function Banner({
   action?: ButtonProps;
   close?: Pick<ButtonProps, 'label' | 'onPress'>;
 }) {
+  const button = action && <Button variant="plain" compact {...action} />;
+  const isStacked = useLargeText();
   return (
-    <Inline style={[styles.strip, action && styles.withAction]}>
-      <Icon shape={icon} tone="info" size={16} />
-      <Announced fill style={styles.text}>
-        {text}
-      </Announced>
-      {action && <Button variant="plain" compact {...action} />}
-      {close && <IconButton icon={X} {...close} />}
-    </Inline>
+    <View style={[styles.strip, action && styles.withAction]}>
+      <Inline style={styles.line}>
+        <Icon shape={icon} tone="info" size={16} />
+        <Announced fill style={styles.text}>
+          {text}
+        </Announced>
+        {!isStacked && button}
+        {close && <IconButton icon={X} {...close} />}
+      </Inline>
+      {isStacked && button}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    minHeight: sizes.touch,
-    paddingHorizontal: space.l,
-    backgroundColor: palette.infoWash,
-  },
+  strip: { paddingHorizontal: space.l, backgroundColor: palette.infoWash },
   withAction: { paddingRight: space.xs },
+  line: { minHeight: sizes.touch },
   text: { paddingVertical: space.s },
 });

@@ -58,7 +58,7 @@ export function SwitchRow({
 export function FactRow({ label, value }: { label: string; value: string }) {
   return (
     <View accessible style={styles.row}>
-      <AppText variant="small" tone="soft">
+      <AppText variant="small" tone="soft" style={styles.name}>
         {label}
       </AppText>
       <AppText fill style={styles.value}>
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: space.m,
   },
+  name: { maxWidth: '60%' },
   value: { textAlign: 'right' },
   track: {
     width: 42,

@@ -16,7 +16,7 @@ export function Toolbar({
     <Inline style={styles.bar}>
       <Stack fill>
         {typeof lead === 'string' ? (
-          <AppText variant="strong" numberOfLines={1}>
+          <AppText variant="strong" numberOfLines={2}>
             {lead}
           </AppText>
         ) : (

@@ -47,9 +47,22 @@ export function layoutFaults() {
     });
   }
 
+  function splitsAWord({ firstChild: text }) {
+    const word = document.createRange();
+    return [...(text.nodeValue ?? '').matchAll(/\b[a-z]{4,12}\b/gi)].some(
+      ({ index, 0: { length } }) => {
+        word.setStart(text, index);
+        word.setEnd(text, index + length);
+        const [first, ...rest] = word.getClientRects();
+        return rest.some(({ top }) => top !== first.top);
+      },
+    );
+  }
+
   return [
     ...controls.filter(isSmall).map(one => `Small: ${one.ariaLabel}`),
     ...controls.filter(isCovered).map(one => `Covered: ${one.ariaLabel}`),
     ...texts.filter(isSpilt).map(one => `Spilt: ${one.textContent}`),
+    ...texts.filter(splitsAWord).map(one => `Split: ${one.textContent}`),
   ];
 }

@@ -4,6 +4,7 @@ import { Section } from '../../components/Card';
 import { Poster } from '../../components/poster/Poster';
 import { Strip } from '../../components/Strip';
 import { Tappable } from '../../components/Tappable';
+import { useLargeText } from '../../components/useLargeText';
 import type { Movie } from '../../model/movie';
 import { useAppNavigation } from '../../navigation/routes';
 import { space } from '../../theme';
@@ -21,6 +22,7 @@ export function PosterStrip({
   captionOf: (movie: Movie) => string;
 }) {
   const navigation = useAppNavigation();
+  const width = useLargeText() ? 1.5 * WIDTH : WIDTH;
   return (
     <Section title={title}>
       <Strip gap={space.m}>
@@ -31,9 +33,9 @@ export function PosterStrip({
             onPress={() =>
               navigation.push('MovieDetail', { movieId: movie.id })
             }
-            style={styles.movie}
+            style={[styles.movie, { width }]}
           >
-            <Poster movie={movie} width={WIDTH} />
+            <Poster movie={movie} width={width} />
             <AppText variant="tiny" numberOfLines={2} style={styles.title}>
               {movie.title}
             </AppText>
@@ -48,6 +50,6 @@ export function PosterStrip({
 }
 
 const styles = StyleSheet.create({
-  movie: { width: WIDTH, justifyContent: 'flex-start' },
+  movie: { justifyContent: 'flex-start' },
   title: { marginTop: space.xs },
 });

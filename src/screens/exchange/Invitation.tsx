@@ -39,23 +39,25 @@ export function Invitation() {
 
 function HowItWorks() {
   return (
-    <Stack gap="l">
-      <Point
-        icon={Users}
-        title="Both of you start"
-        text="Bluetooth is enough. No internet."
-      />
-      <Point
-        icon={Hash}
-        title="Compare a code"
-        text="No rating leaves until both accept."
-      />
-      <Point
-        icon={Lock}
-        title="Private stays private"
-        text="So do diary, watchlist and location."
-      />
-    </Stack>
+    <Section title="One to one">
+      <Stack gap="l">
+        <Point
+          icon={Users}
+          title="Both of you start"
+          text="Bluetooth is enough. No internet."
+        />
+        <Point
+          icon={Hash}
+          title="Compare a code"
+          text="No rating leaves until both accept."
+        />
+        <Point
+          icon={Lock}
+          title="Private stays private"
+          text="So do diary, watchlist and location."
+        />
+      </Stack>
+    </Section>
   );
 }
 

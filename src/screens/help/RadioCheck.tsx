@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../components/Announced';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -20,8 +21,8 @@ export function Findings({ trial }: { trial: RadioTrial }) {
     <RowCard>
       {findings.map(finding => (
         <Stack key={finding.check} gap="s" padded>
-          <Inline accessible>
-            <AppText fill>{CHECKS[finding.check]}</AppText>
+          <Inline accessible wrap style={styles.verdict}>
+            <AppText>{CHECKS[finding.check]}</AppText>
             <StatusDot {...VERDICTS[finding.verdict]} />
           </Inline>
           {finding.verdict !== 'skipped' && (
@@ -53,3 +54,7 @@ export function LastConnection({ report }: { report: LinkReport }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  verdict: { justifyContent: 'space-between' },
+});

@@ -49,6 +49,7 @@ export function Totals({ taste }: { taste: Taste }) {
                     variant="tiny"
                     tone="soft"
                     numberOfLines={2}
+                    allowFontScaling={false}
                     centered
                     style={{ width }}
                   >

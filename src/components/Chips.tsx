@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { corners, palette, space } from '../theme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
+import { useMarkFirst } from './useMarkFirst';
 
 /** A wrapping row of choices. Pass a list as `chosen` to allow several. */
 export function Chips<Value extends string>({
@@ -17,6 +18,7 @@ export function Chips<Value extends string>({
   onChoose: (value: NoInfer<Value>) => void;
 }) {
   const several = Array.isArray(chosen);
+  const { tapped, choose } = useMarkFirst(onChoose);
   return (
     <View
       role={several ? 'group' : 'radiogroup'}
@@ -24,14 +26,16 @@ export function Chips<Value extends string>({
       style={styles.row}
     >
       {(Object.keys(options) as Value[]).map(value => {
-        const on = several ? chosen.includes(value) : chosen === value;
+        const on = several
+          ? chosen.includes(value) !== (value === tapped)
+          : (tapped ?? chosen) === value;
         return (
           <Tappable
             key={value}
             role={several ? 'checkbox' : 'radio'}
             label={options[value]}
             aria-checked={on}
-            onPress={() => onChoose(value)}
+            onPress={() => choose(value)}
             style={styles.target}
           >
             <View style={[styles.chip, on && styles.chosen]}>

@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { yieldThread } from '../lib/task';
 import { corners, palette, space, textStyles } from '../theme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
+import { useMarkFirst } from './useMarkFirst';
 
 const LETTER_WIDTH_EM = 0.6;
 const MARGINS = 2 * space.s + space.xs;
@@ -25,19 +24,11 @@ export function Segments<Value extends string>({
   underHeader?: boolean;
 }) {
   const { fontScale } = useWindowDimensions();
-  const [tapped, setTapped] = useState<Value>();
+  const { tapped, choose } = useMarkFirst(onChoose);
   const marked = tapped ?? chosen;
   const look = underHeader ? underlined : boxed;
   const variant = underHeader ? 'strong' : 'small';
   const letter = textStyles[variant].fontSize * fontScale * LETTER_WIDTH_EM;
-
-  // The mark answers the tap at once, and the view that it chose follows.
-  async function choose(value: Value) {
-    setTapped(value);
-    await yieldThread();
-    onChoose(value);
-    setTapped(undefined);
-  }
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.row, look.row]}>

@@ -23,7 +23,7 @@ const LONGEST_SHIFT = 220;
 
 type Box = ReturnType<View['getBoundingClientRect']>;
 type Point = { pageX: number; pageY: number };
-type Tap = Point & { control: Control };
+type Tap = Point & { control: Control; at: number };
 
 interface Control {
   name: string;
@@ -53,6 +53,10 @@ function setLastTap(tap: Tap | null) {
   expiry = tap ? setTimeout(() => setLastTap(null), REACTION_MS) : undefined;
   reviewAll();
 }
+
+/** On a busy thread a frame can come before the overdue timer. */
+const isRecent = (tap: Tap | null) =>
+  !!tap && performance.now() - tap.at < REACTION_MS;
 
 const holds = (box: Box, { pageX: x, pageY: y }: Point) =>
   x > box.left && x < box.right && y > box.top && y < box.bottom;
@@ -92,7 +96,9 @@ export function useTapGuard(label: string) {
   useLayoutEffect(() => {
     const review = () =>
       setUnderFinger(
-        !!lastTap && isScreenOpen() && isUnderLastTap(control, ref.current),
+        isRecent(lastTap) &&
+          isScreenOpen() &&
+          isUnderLastTap(control, ref.current),
       );
     reviews.add(review);
     return () => {
@@ -112,7 +118,7 @@ export function useTapGuard(label: string) {
     if (!pageX && !pageY) {
       return true;
     }
-    const tap = { pageX, pageY, control };
+    const tap = { pageX, pageY, control, at: performance.now() };
     const isStray = justAppeared || isUnderLastTap(control, ref.current, tap);
     if (!isStray) {
       setLastTap(tap);

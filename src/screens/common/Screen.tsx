@@ -1,6 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useDeferredValue, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
@@ -27,7 +27,7 @@ export function TabScreen({ title, action, footer, children }: Props) {
   const navigation = useAppNavigation();
   const peerId = useData(data => data.profile.peerId);
   return (
-    <Stack fill>
+    <Frame>
       <Header>
         <Tappable
           label="Settings"
@@ -49,7 +49,7 @@ export function TabScreen({ title, action, footer, children }: Props) {
         <View style={styles.corner}>{action}</View>
       </Header>
       <Body footer={footer}>{children}</Body>
-    </Stack>
+    </Frame>
   );
 }
 
@@ -58,7 +58,7 @@ export function PushedScreen({ title, action, footer, children }: Props) {
   const goBack = useGoBack();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Stack fill style={{ paddingBottom: bottom }}>
+    <Frame style={{ paddingBottom: bottom }}>
       <Header>
         <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />
         <AppText
@@ -73,7 +73,7 @@ export function PushedScreen({ title, action, footer, children }: Props) {
         {action}
       </Header>
       <Body footer={footer}>{children}</Body>
-    </Stack>
+    </Frame>
   );
 }
 
@@ -90,6 +90,14 @@ export function Page({ children }: { children: ReactNode }) {
   );
 }
 
+function Frame(view: ViewProps) {
+  return (
+    <IsScreenOpen value={useAppNavigation().isFocused}>
+      <Stack fill {...view} />
+    </IsScreenOpen>
+  );
+}
+
 function Header({ children }: { children: ReactNode }) {
   const { top } = useSafeAreaInsets();
   return (
@@ -103,7 +111,7 @@ function Body({ footer, children }: Pick<Props, 'footer' | 'children'>) {
   // The header answers the tap at once, and the content follows it.
   const drawn = useDeferredValue(true, false);
   return (
-    <IsScreenOpen value={useAppNavigation().isFocused}>
+    <>
       <Stack testID="content" fill>
         {drawn && children}
       </Stack>
@@ -113,7 +121,7 @@ function Body({ footer, children }: Pick<Props, 'footer' | 'children'>) {
           {footer}
         </Stack>
       )}
-    </IsScreenOpen>
+    </>
   );
 }
 

@@ -30,6 +30,7 @@ export function useSortedList<
   const [sort, setSort] = useState(usualOrder);
   // Null while the filters are put away.
   const [filter, setFilter] = useState<MovieFilter | null>(null);
+  const hasOpened = useLagging(!!filter);
   const order = orders[sort];
   // Sorting thousands of rows waits until the tap has been answered.
   const list = useLagging(
@@ -70,7 +71,7 @@ export function useSortedList<
           />
         )}
       </Toolbar>
-      {filter && (
+      {filter && hasOpened && (
         <>
           <QueryField
             label={filterLabel}

@@ -15,7 +15,7 @@ import { NotComputed, NotEnough } from './EmptyStates';
 import { Explainer } from './Explainer';
 import { Options } from './Options';
 import { Picks } from './Picks';
-import { useRefreshOnArrival } from './useRefreshOnArrival';
+import { RefreshOnArrival } from './RefreshOnArrival';
 
 export function RecommendationsScreen() {
   const [explaining, setExplaining] = useState(false);
@@ -33,6 +33,7 @@ export function RecommendationsScreen() {
     >
       <Controls />
       <Results />
+      <RefreshOnArrival />
       {explaining && <Explainer onDismiss={() => setExplaining(false)} />}
     </TabScreen>
   );
@@ -46,7 +47,6 @@ function Results() {
     useCollections('ratings', 'peerRatings'),
     algorithm,
   );
-  useRefreshOnArrival(ready && !shortfall);
   // Kept here, since each new list draws its options afresh.
   const [wantsFilters, setWantsFilters] = useState(false);
   const options = (

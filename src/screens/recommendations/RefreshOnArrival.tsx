@@ -1,15 +1,23 @@
 import { useFocusEffect, useNavigationState } from '@react-navigation/native';
 import { useCallback, useLayoutEffect } from 'react';
-import { useFoyer } from '../../stores/hooks';
+import { shortfallOf } from '../../recommend/needs';
+import {
+  useCollectedReady,
+  useCollections,
+  useFoyer,
+} from '../../stores/hooks';
 import { useRecommendations } from '../../stores/recommendationHooks';
 
 /**
  * Arriving is choosing this tab, or another algorithm. Coming back from a movie
- * is not, so the owner keeps their place in the list.
+ * is not, so the owner keeps their place in the list. It is a component, so that
+ * leaving the tab does not redraw the list.
  */
-export function useRefreshOnArrival(canCompute: boolean) {
+export function RefreshOnArrival() {
   const { refresh } = useFoyer().recommendations;
   const { algorithm, candidates, run } = useRecommendations();
+  const data = useCollections('ratings', 'peerRatings');
+  const canCompute = useCollectedReady() && !shortfallOf(data, algorithm);
   const isChosenTab = useNavigationState(
     ({ routes, index }) => routes[index]?.name === 'Recommendations',
   );
@@ -31,4 +39,5 @@ export function useRefreshOnArrival(canCompute: boolean) {
       }
     }, [lacksList, refresh]),
   );
+  return null;
 }

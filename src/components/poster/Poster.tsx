@@ -80,9 +80,10 @@ const styles = StyleSheet.create({
   frame: {
     overflow: 'hidden',
     borderRadius: corners.small,
-    // Holds the edge of a dark poster on the dark page.
-    outlineWidth: 1,
-    outlineStyle: 'solid',
-    outlineColor: palette.line,
+    // Holds the edge of a dark poster on the dark page. An outline is slower to paint.
+    boxSizing: 'content-box',
+    margin: -1,
+    borderWidth: 1,
+    borderColor: palette.line,
   },
 });

@@ -23,7 +23,7 @@ export const isSeenMark = ({
 
 /** A viewing with no day comes last. */
 const latestFirstRank = ({ watchedOn }: Viewing) =>
-  watchedOn ? -Number(watchedOn.replace(/-/g, '')) : 0;
+  watchedOn ? -Date.parse(watchedOn) : Number.MAX_SAFE_INTEGER;
 
 export const diaryOrders = {
   recent: { label: 'Recently watched', rank: latestFirstRank },

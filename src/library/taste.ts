@@ -43,7 +43,10 @@ export function* tasteOf(
   movies: MovieResolver,
   year: string | null,
 ) {
-  const watched = yield* bestFirst(yield* watchedIn(data, movies, year));
+  const watched = yield* highestFirst(
+    yield* watchedIn(data, movies, year),
+    byStarsThenFame,
+  );
   const all = groupOf('', watched);
 
   function* by(namesOf: (one: Watched) => string[]): Task<Group[]> {
@@ -95,20 +98,24 @@ export function* diaryYears(diary: Rows<Viewing>): Task<string[]> {
   return Array.from(byYear.keys()).sort().reverse();
 }
 
-/** Among equal stars, the better known first. Sorted a few at a time, so that it can pause. */
-function* bestFirst(watched: readonly Watched[]): Task<Watched[]> {
-  const byStars = yield* groupInSteps(watched, ({ stars }) => [stars ?? 0]);
+/** Sorted a few at a time, so that it can pause. */
+function* highestFirst<Item extends { movie: Movie }>(
+  items: readonly Item[],
+  rankOf: (item: Item) => number,
+): Task<Item[]> {
+  const byRank = yield* groupInSteps(items, item => [rankOf(item)]);
   const sorted = yield* mapInSteps(
-    Array.from(byStars).sort(([a], [b]) => b - a),
-    ([, equals]) =>
-      equals.sort(
-        ({ movie: a }, { movie: b }) =>
-          (b.popularity ?? 0) - (a.popularity ?? 0) || (a.id < b.id ? -1 : 1),
-      ),
-    1,
+    Array.from(byRank.keys()).sort((a, b) => b - a),
+    rank =>
+      byRank.get(rank)!.sort((a, b) => (a.movie.id < b.movie.id ? -1 : 1)),
+    5,
   );
   return sorted.flat();
 }
+
+/** Among equal stars, the better known ranks higher. */
+const byStarsThenFame = ({ stars = 0, movie }: Watched) =>
+  100 * stars + (movie.popularity ?? 0);
 
 const byName = (a: Group, b: Group) => (a.name < b.name ? -1 : 1);
 const largestFirst = (a: Group, b: Group) =>
@@ -133,7 +140,10 @@ function* watchedIn(
       stars: ratings.get(movieId)?.stars,
       days: [],
     };
-    watched.set(movieId, day ? { ...one, days: [...one.days, day] } : one);
+    watched.set(movieId, one);
+    if (day) {
+      one.days.push(day);
+    }
   }
   yield* eachInSteps(year ? [] : listOf(ratings), ({ movieId }) =>
     add(movieId),
@@ -189,12 +199,8 @@ function* differencesFrom(
     1,
   );
   const gap = ({ stars, theirMean }: Difference) => Math.abs(stars - theirMean);
-  return listOf(found)
-    .filter(one => one.people > 0 && gap(one) >= LEAST_DIFFERENCE)
-    .map(one => ({ one, weight: shrunk(gap(one), one.people) }))
-    .sort(
-      (a, b) =>
-        b.weight - a.weight || (a.one.movie.id < b.one.movie.id ? -1 : 1),
-    )
-    .map(({ one }) => one);
+  return yield* highestFirst(
+    listOf(found).filter(one => one.people > 0 && gap(one) >= LEAST_DIFFERENCE),
+    one => Math.round(100 * shrunk(gap(one), one.people)),
+  );
 }

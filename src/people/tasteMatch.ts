@@ -21,19 +21,24 @@ export type TasteMatch = { inCommon: number } & (
 export const FEWEST_IN_COMMON = 5;
 const SHRINKAGE = 3;
 
-export function pairUp(mine: StarsByMovie, theirs: StarsByMovie): Pair[] {
-  const pairs: Pair[] = [];
-  const [fewer, more] =
-    mine.size < theirs.size ? [mine, theirs] : [theirs, mine];
-  fewer.forEach((_, movieId) => {
-    if (more.has(movieId)) {
-      pairs.push({
-        movieId,
-        mine: mine.get(movieId)!.stars,
-        theirs: theirs.get(movieId)!.stars,
-      });
+function eachInCommon(
+  mine: StarsByMovie,
+  theirs: StarsByMovie,
+  visit: (myStars: number, theirStars: number, movieId: string) => void,
+) {
+  theirs.forEach((rating, movieId) => {
+    const own = mine.get(movieId);
+    if (own) {
+      visit(own.stars, rating.stars, movieId);
     }
   });
+}
+
+export function pairUp(own: StarsByMovie, other: StarsByMovie): Pair[] {
+  const pairs: Pair[] = [];
+  eachInCommon(own, other, (mine, theirs, movieId) =>
+    pairs.push({ movieId, mine, theirs }),
+  );
   return pairs;
 }
 
@@ -44,15 +49,18 @@ export function pairUp(mine: StarsByMovie, theirs: StarsByMovie): Pair[] {
  * a generous rater can match. The last factor pulls a score that rests on few
  * movies towards 50%, which means "unrelated".
  */
-function score(pairs: Pair[]): TasteMatch {
-  const inCommon = pairs.length;
+function score(mine: StarsByMovie, theirs: StarsByMovie): TasteMatch {
+  const xs = new Float32Array(theirs.size);
+  const ys = new Float32Array(theirs.size);
+  let inCommon = 0;
+  eachInCommon(mine, theirs, (x, y) => {
+    xs[inCommon] = x;
+    ys[inCommon++] = y;
+  });
   if (inCommon < FEWEST_IN_COMMON) {
     return { kind: 'tooFew', inCommon };
   }
-  const r = pearson(
-    pairs.map(pair => pair.mine),
-    pairs.map(pair => pair.theirs),
-  );
+  const r = pearson(xs.subarray(0, inCommon), ys.subarray(0, inCommon));
   if (Number.isNaN(r)) {
     return { kind: 'flat', inCommon };
   }
@@ -61,7 +69,7 @@ function score(pairs: Pair[]): TasteMatch {
 }
 
 const matches = memoizeWeak((mine: StarsByMovie) =>
-  memoizeWeak((theirs: StarsByMovie) => score(pairUp(mine, theirs))),
+  memoizeWeak((theirs: StarsByMovie) => score(mine, theirs)),
 );
 
 export const tasteMatch = (mine: StarsByMovie, theirs: StarsByMovie) =>

@@ -60,7 +60,9 @@ export function* repage(
       rewrites.push({ number: pages.length, page, text });
       pages.push(page);
     }
-    yield;
+    if (!few || pages[pages.length - 1] !== old) {
+      yield;
+    }
   }
 
   while (pages[pages.length - 1]?.rows.length === 0) {

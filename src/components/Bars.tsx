@@ -36,8 +36,8 @@ export function Bars({ bars }: { bars: Bar[] }) {
           onPress={onPress}
           style={styles.bar}
         >
-          <Inline gap="m">
-            <AppText fill>{name}</AppText>
+          <Inline wrap style={styles.words}>
+            <AppText style={styles.name}>{name}</AppText>
             <AppText variant="small" tone="quiet">
               {detail}
             </AppText>
@@ -107,6 +107,8 @@ export function Columns({ bars }: { bars: Bar[] }) {
 const styles = StyleSheet.create({
   chart: { paddingVertical: space.s },
   bar: { gap: space.xs, paddingHorizontal: space.l, paddingVertical: space.s },
+  words: { justifyContent: 'flex-end', columnGap: space.m, rowGap: 0 },
+  name: { flexGrow: 1 },
   columns: { flexDirection: 'row', flexWrap: 'wrap' },
   column: {
     alignItems: 'center',

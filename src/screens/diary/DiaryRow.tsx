@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { Poster } from '../../components/poster/Poster';
 import { Inline, Stack } from '../../components/Stack';
 import { StarShapes } from '../../components/Stars';
+import { useLargeText } from '../../components/useLargeText';
 import { instantOf } from '../../lib/dates';
 import { cleanText, spokenList, spokenStars } from '../../lib/text';
 import type { Viewing } from '../../model/library';
@@ -25,6 +26,7 @@ export const DiaryRow = memo(function DiaryRowOf({
   viewing: Viewing;
 }) {
   const navigation = useAppNavigation();
+  const largeText = useLargeText();
   const movieId = movie.id;
   const stars = useData(data => data.ratings.get(movieId)?.stars);
   const { id: viewingId, watchedOn, rewatch, note } = viewing;
@@ -33,7 +35,7 @@ export const DiaryRow = memo(function DiaryRowOf({
       picture={
         <>
           {!!watchedOn && <DayStamp day={watchedOn} />}
-          <Poster movie={movie} width={44} />
+          {!largeText && <Poster movie={movie} width={44} />}
         </>
       }
       title={movie.title}

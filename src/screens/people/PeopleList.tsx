@@ -21,7 +21,6 @@ const ORDERS = { match: 'Taste match', lastSeen: 'Last met' };
 export function PeopleList() {
   const peers = useData(data => data.peers);
   const [order, setOrder] = useState<PeopleOrder>('match');
-  const people = useEveryoneMet(peers, order);
   return (
     <>
       <Inline wrap style={[styles.row, styles.header]}>
@@ -35,14 +34,20 @@ export function PeopleList() {
           {countedPeople(peers.size)}
         </AppText>
       </Inline>
-      <List
-        // A new order starts from the top.
-        key={order}
-        data={people}
-        keyExtractor={({ peer }) => peer.peerId}
-        renderItem={({ item }) => <Person {...item} />}
-      />
+      {/* A new order starts from the top. */}
+      <People key={order} order={order} />
     </>
+  );
+}
+
+function People({ order }: { order: PeopleOrder }) {
+  const peers = useData(data => data.peers);
+  return (
+    <List
+      data={useEveryoneMet(peers, order)}
+      keyExtractor={({ peer }) => peer.peerId}
+      renderItem={({ item }) => <Person {...item} />}
+    />
   );
 }
 

@@ -100,7 +100,9 @@ export function createRatingsImport(
       if (effects.movies > 0) {
         state.setState({ receipt });
       }
-      log.note(`Imported from ${file.source}: ${JSON.stringify(effects)}`);
+      log.note(
+        `Imported from ${file.source}: ${effects.ratings} ratings, ${effects.diary} diary entries, ${effects.listed} to watch, ${effects.waiting} to answer, ${effects.leftOut} left out`,
+      );
       return { name: 'imported', plan, share };
     });
 

@@ -17,6 +17,8 @@ export default defineConfig({
     baseURL,
     viewport: { width: 390, height: 844 },
     launchOptions: chromiumOptions(),
+    // Or the server would compress every file for every phone.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

@@ -47,6 +47,9 @@ export function layoutFaults() {
     });
   }
 
+  /** A name that may be cut short may also be split. */
+  const isWhole = text => getComputedStyle(text).textOverflow !== 'ellipsis';
+
   function splitsAWord({ firstChild: text }) {
     const word = document.createRange();
     return [...(text.nodeValue ?? '').matchAll(/\b[a-z]{4,12}\b/gi)].some(
@@ -63,6 +66,9 @@ export function layoutFaults() {
     ...controls.filter(isSmall).map(one => `Small: ${one.ariaLabel}`),
     ...controls.filter(isCovered).map(one => `Covered: ${one.ariaLabel}`),
     ...texts.filter(isSpilt).map(one => `Spilt: ${one.textContent}`),
-    ...texts.filter(splitsAWord).map(one => `Split: ${one.textContent}`),
+    ...texts
+      .filter(isWhole)
+      .filter(splitsAWord)
+      .map(one => `Split: ${one.textContent}`),
   ];
 }

@@ -8,6 +8,8 @@ const UNWANTED_FEATURES = [
   // Every window would spend a second on an address bar that nobody sees.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
+  // A spare renderer dies unused with its test.
+  'SpareRendererForSitePerProcess',
   // These call Google.
   'AimEnabled',
   'NetworkTimeServiceQuerying',

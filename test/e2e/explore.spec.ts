@@ -211,8 +211,8 @@ test("a person's best go on past five, and the movies in common can be listed", 
   await exchangeBetween(ana, ben);
   await button(ana, 'See their ratings').click();
   await choose(ana, 'In common');
-  await expect(button(ana, /stars$/)).toHaveCount(1);
-  await expect(button(ana, /stars$/)).toHaveAccessibleName(
+  await expect(button(ana, /\d stars$/)).toHaveCount(1);
+  await expect(button(ana, /\d stars$/)).toHaveAccessibleName(
     /^Alien.*you gave 2 stars$/,
   );
 

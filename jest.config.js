@@ -6,6 +6,7 @@ const shared = {
 
 module.exports = {
   testTimeout: 30000,
+  maxWorkers: '100%',
   projects: [
     {
       ...shared,

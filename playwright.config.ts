@@ -19,6 +19,8 @@ export default defineConfig({
     launchOptions: chromiumOptions(),
     // Or the server would compress every file for every phone.
     extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
+    // Without a GPU, a pulsing dot takes a fifth of a core.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

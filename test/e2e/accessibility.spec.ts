@@ -12,11 +12,7 @@ const PHONES = [
   { ...SMALLEST, textSize: 1 },
 ];
 
-test.use({
-  viewport: SMALLEST,
-  isMobile: true,
-  contextOptions: { reducedMotion: 'reduce' },
-});
+test.use({ viewport: SMALLEST, isMobile: true });
 
 async function seriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })

@@ -9,6 +9,8 @@ import {
   text,
 } from './phones';
 
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 const BERLIN = { lat: 52.52, lon: 13.41, placeLabel: 'Berlin' };
 const HAMBURG = { lat: 53.55, lon: 10, placeLabel: 'Hamburg' };
 const LISBON = { lat: 38.72, lon: -9.14, placeLabel: 'Lisbon' };

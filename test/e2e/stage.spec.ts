@@ -8,7 +8,10 @@ import {
   text,
 } from './phones';
 
-test.use({ viewport: { width: 1280, height: 900 } });
+test.use({
+  viewport: { width: 1280, height: 900 },
+  contextOptions: { reducedMotion: 'no-preference' },
+});
 
 test('on the two-phone page, a newcomer rates five movies, meets a sample person and gets a list', async ({
   page,

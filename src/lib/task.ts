@@ -56,15 +56,6 @@ export async function runInSlices<Result>(
   throw new Error('Cancelled');
 }
 
-/** For work that is known to be short. */
-export function runAtOnce<Result>(task: Task<Result>): Result {
-  let step = task.next();
-  while (!step.done) {
-    step = task.next();
-  }
-  return step.value;
-}
-
 /** Visits every item, offering a pause after each `stride` of them. */
 export function* eachInSteps<Item>(
   items: readonly Item[],

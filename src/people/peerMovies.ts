@@ -14,7 +14,7 @@ import {
   underLocalId,
   versionsOf,
 } from './heldRating';
-import { joinable } from './joinable';
+import { joinable } from '../movies/joinable';
 
 /**
  * Works the aliases out afresh, and moves peers' ratings to match. So a peer's

@@ -1,4 +1,4 @@
-import { runAtOnce } from '../../../src/lib/task';
+import { finish } from '../../../scripts/finish';
 import { diaryYears, tasteOf } from '../../../src/library/taste';
 import { films, fixedSource } from '../../stand-ins/movies';
 import { withMeetings, withRatings } from '../../support/history';
@@ -13,7 +13,7 @@ const opinions = (...pairs) =>
 
 let phone;
 const taste = year =>
-  runAtOnce(tasteOf(phone.data.get(), phone.movies.resolver(), year));
+  finish(tasteOf(phone.data.get(), phone.movies.resolver(), year));
 const listed = groups =>
   groups.map(
     ({ name, movies }) =>
@@ -64,10 +64,7 @@ test('all time holds every rated or seen movie, and dates it by the diary alone'
 });
 
 test('a year holds what was watched in it, by month', () => {
-  expect(runAtOnce(diaryYears(phone.data.get().diary))).toEqual([
-    '2026',
-    '2025',
-  ]);
+  expect(finish(diaryYears(phone.data.get().diary))).toEqual(['2026', '2025']);
   const { all, hours, periods, directors } = taste('2026');
   expect([all.mean, hours, directors]).toEqual([5, 6, []]);
   expect(periods.map(({ movies }) => movies.length).join('')).toBe(

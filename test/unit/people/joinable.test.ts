@@ -1,9 +1,9 @@
 import { rowsBy } from '../../../src/lib/rows';
-import { runAtOnce } from '../../../src/lib/task';
+import { finish } from '../../../scripts/finish';
 import { findJoins } from '../../../src/movies/joins';
 import { partialMovie } from '../../../src/movies/movie';
 import { deriveId } from '../../../src/movies/movieId';
-import { joinable } from '../../../src/people/joinable';
+import { joinable } from '../../../src/movies/joinable';
 import fc from '../../support/fastCheck';
 
 const anyTitle = fc.constantFrom('Abel', 'ABEL!', 'Heat', 'Alien', 'Сталкер');
@@ -28,10 +28,10 @@ test('the joinable movies give the same joins as all of them', () => {
   fc.assert(
     fc.property(anyMovies, anyMovies, anyMovies, (movies, ...lists) => {
       const trusted = lists.map(list => rowsBy(list, 'id'));
-      const kept = runAtOnce(joinable(movies, trusted));
+      const kept = finish(joinable(movies, trusted));
 
-      expect(runAtOnce(findJoins(kept, trusted))).toEqual(
-        runAtOnce(findJoins(movies, trusted)),
+      expect(finish(findJoins(kept, trusted))).toEqual(
+        finish(findJoins(movies, trusted)),
       );
     }),
     { numRuns: 500 },
@@ -45,7 +45,7 @@ test('a movie with an IMDb id is joinable only beside a namesake without one', (
     { id: 'abel-1986', title: 'Abel', year: 1986 },
   ].map(partialMovie);
 
-  expect(runAtOnce(joinable([abel, heat], [rowsBy([derived], 'id')]))).toEqual([
+  expect(finish(joinable([abel, heat], [rowsBy([derived], 'id')]))).toEqual([
     abel,
   ]);
 });

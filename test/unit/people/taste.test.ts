@@ -1,5 +1,5 @@
 import { compareTastes } from '../../../src/people/comparison';
-import { runAtOnce } from '../../../src/lib/task';
+import { finish } from '../../../scripts/finish';
 import { everyoneMet } from '../../../src/people/everyone';
 import { tasteMatch, verdictOn } from '../../../src/people/tasteMatch';
 
@@ -69,7 +69,7 @@ test('people sort by match, the unscored last, or by when they were last seen', 
     ]),
   );
   const sorted = order =>
-    runAtOnce(
+    finish(
       everyoneMet({ peers, peerRatings, ratings: rated(1, 2, 3, 4, 5) }, order),
     ).map(({ peer }) => peer.peerId);
 

@@ -2,8 +2,8 @@ import { memoizeWeakTask } from '../lib/memoize';
 import { listOf, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
 import type { Movie } from '../model/movie';
-import { isImdbId, titleKey } from '../movies/movieId';
-import { titlesOf } from '../movies/titleIndex';
+import { isImdbId, titleKey } from './movieId';
+import { titlesOf } from './titleIndex';
 
 /**
  * Those of `movies` that `findJoins` needs to see. Its search is slow, and every

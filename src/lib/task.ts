@@ -37,21 +37,26 @@ export async function runInSlices<Result>(
     // So that the tap is answered before the first slice.
     await yieldThread();
   }
+  let step: IteratorResult<number | void, Result> | undefined;
   while (!options.signal?.aborted) {
+    if (step?.done) {
+      return step.value;
+    }
     const sliceStart = performance.now();
     let progress: number | undefined;
     do {
-      const step = task.next();
-      if (step.done) {
-        return step.value;
-      }
-      progress = step.value ?? progress;
-    } while (performance.now() - sliceStart < SLICE_MS);
+      step = task.next();
+      progress = step.done ? undefined : (step.value ?? progress);
+    } while (!step.done && performance.now() - sliceStart < SLICE_MS);
+
     if (progress !== undefined && sliceStart >= nextReport) {
       nextReport = sliceStart + REPORT_EVERY_MS;
       options.onProgress?.(progress);
     }
-    await yieldThread();
+    // After a long last slice too, or the caller's next task would lengthen it.
+    if (performance.now() - sliceStart > SLICE_MS / 2) {
+      await yieldThread();
+    }
   }
   throw new Error('Cancelled');
 }

@@ -1,5 +1,5 @@
 import { changedKeys, listOf, type Rows } from '../../lib/rows';
-import type { Task } from '../../lib/task';
+import { eachInSteps, type Task } from '../../lib/task';
 import {
   forgetUnlisted,
   joinOwnMovies,
@@ -50,15 +50,20 @@ function* changesIdentities(
   data: Data,
   catalogue: Rows<Movie>,
 ): Task<boolean> {
-  const [id, ...more] = changedKeys(before.movies, data.movies).filter(key => {
-    const [saved, listed] = [data.movies.get(key), catalogue.get(key)];
-    return !listed || (saved && !hasSameFacts(saved, listed));
+  const unlisted: string[] = [];
+  yield* eachInSteps(changedKeys(before.movies, data.movies), key => {
+    const saved = data.movies.get(key);
+    const listed = catalogue.get(key);
+    if (!listed || (saved && !hasSameFacts(saved, listed))) {
+      unlisted.push(key);
+    }
   });
+  const id = unlisted[0];
   if (!id) {
     return false;
   }
   const added =
-    more.length === 0 && !before.movies.has(id) && data.movies.get(id);
+    unlisted.length === 1 && !before.movies.has(id) && data.movies.get(id);
   if (
     !added ||
     idAgreeingWithName(added) !== id ||

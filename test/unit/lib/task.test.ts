@@ -9,8 +9,7 @@ function* busyUntil(finished) {
 
 test('a task reports its progress and lets timers run', async () => {
   let fired = false;
-  setTimeout(() => (fired = true));
-  const onProgress = jest.fn();
+  const onProgress = jest.fn(() => setTimeout(() => (fired = true)));
   await expect(
     runInSlices(
       busyUntil(() => fired),

@@ -43,7 +43,7 @@ export function* randomSteps(owners, seed) {
 }
 
 /** Drops runs of steps, then single ones, for as long as the rest still fails. */
-export async function shrink(failure) {
+async function shrink(failure) {
   let shortest = failure;
   for (const size of [8, 4, 2, 1]) {
     for (let at = shortest.steps.length - size; at >= 0; at--) {
@@ -56,7 +56,7 @@ export async function shrink(failure) {
   return shortest === failure ? failure : shrink(shortest);
 }
 
-export const inWords = ({ steps, error }) =>
+const inWords = ({ steps, error }) =>
   steps
     .map(
       ({ name, operation, args, isDiskFull }, at) =>

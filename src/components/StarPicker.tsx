@@ -7,6 +7,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { yieldThread } from '../lib/task';
 import { spokenStars } from '../lib/text';
 import { StarShapes } from './Stars';
 import { useTapGuard } from './tapGuard';
@@ -50,6 +51,7 @@ export function StarPicker({
 
   async function pick(picked: number) {
     setDraft(picked);
+    await yieldThread();
     await onPick(picked);
     setDraft(latest => (latest === picked ? null : latest));
   }

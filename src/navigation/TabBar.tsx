@@ -8,6 +8,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconShape } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
+import { useMarkFirst } from '../components/useMarkFirst';
 import { palette, sizes, space } from '../theme';
 import type { TabRoutes } from './routes';
 
@@ -22,10 +23,11 @@ const icons: Record<keyof TabRoutes, IconShape> = {
 /** Tabs are as wide as their labels: "Recommendations" does not fit a fifth. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const narrow = useWindowDimensions().width < 360;
+  const { tapped, choose } = useMarkFirst<string>(navigation.navigate);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
-        const selected = index === state.index;
+        const selected = tapped ? name === tapped : index === state.index;
         const tone = selected ? 'gold' : 'soft';
         return (
           <Tappable
@@ -35,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             aria-selected={selected}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={name}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => choose(name)}
             style={styles.tab}
           >
             <Icon

@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
+import { useTicked } from '../../components/useTicked';
 import type { ScreenProps } from '../../navigation/routes';
 import { aliasProblem } from '../../people/alias';
 import { nextClub } from '../../people/clubs';
@@ -18,8 +19,10 @@ export function ClubFormScreen({ route }: ScreenProps<'ClubForm'>) {
       clubs.get(route.params?.clubId ?? '') ??
       nextClub(clubs, ports.clock.now()),
   );
-  const [club, setClub] = useState(original);
-  const problem = aliasProblem(club.name, 'a name');
+  const [name, setName] = useState(original.name);
+  const [memberIds, toggle] = useTicked(original.memberIds);
+  const club = { ...original, name, memberIds };
+  const problem = aliasProblem(name, 'a name');
 
   const { setSaved, discardQuestion } = useFormExit(!isEqual(club, original));
   const save = async () => setSaved(!!(await people.saveClub(club)));
@@ -30,21 +33,17 @@ export function ClubFormScreen({ route }: ScreenProps<'ClubForm'>) {
       footer={
         <Button
           label="Save"
-          disabled={!!problem || club.memberIds.length === 0}
+          disabled={!!problem || memberIds.length === 0}
           onPress={save}
         />
       }
     >
-      <PeoplePicker
-        title="Members"
-        chosen={club.memberIds}
-        onChange={memberIds => setClub({ ...club, memberIds })}
-      >
+      <PeoplePicker title="Members" chosen={memberIds} onToggle={toggle}>
         <TextField
           label="Club name"
           hint="The name and the members stay on this phone."
-          value={club.name}
-          onChangeText={name => setClub({ ...club, name })}
+          value={name}
+          onChangeText={setName}
           error={problem}
         />
       </PeoplePicker>

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit/math';
 import { upperFirst } from 'es-toolkit/string';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chips } from '../../components/Chips';
@@ -50,7 +50,7 @@ const OPTIONS: Record<Field, Record<string, string>> = {
 };
 
 /** A row of five buttons, each of which narrows a list of movies in one way. */
-export function FilterBar({
+export const FilterBar = memo(function FilterBarOf({
   filter,
   onChange,
 }: {
@@ -107,7 +107,7 @@ export function FilterBar({
       )}
     </Strip>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { flexGrow: 1 },

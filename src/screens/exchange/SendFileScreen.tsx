@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useState } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowCard, Section } from '../../components/Card';
 import { PressRow } from '../../components/CardRows';
 import { EmptyState } from '../../components/EmptyState';
+import { useTicked } from '../../components/useTicked';
 import { tallyOutgoing } from '../../exchange/outgoing';
 import { MAX_READERS } from '../../files/sealed/sealedRatings';
 import { listOf } from '../../lib/rows';
@@ -25,7 +25,7 @@ export function SendFileScreen({ route }: ScreenProps<'SendFile'>) {
   const { backup } = useFoyer();
   const peers = useData(data => data.peers);
   const { sent, later } = useData(data => tallyOutgoing(data.ratings));
-  const [chosen, setChosen] = useState(route.params?.peerIds ?? []);
+  const [chosen, toggle] = useTicked(route.params?.peerIds);
   const reachable = listOf(peers).filter(hasKey);
   const readers = reachable.filter(({ peerId }) => chosen.includes(peerId));
 
@@ -60,12 +60,7 @@ export function SendFileScreen({ route }: ScreenProps<'SendFile'>) {
         />
       }
     >
-      <PeoplePicker
-        title="For"
-        chosen={chosen}
-        onChange={setChosen}
-        only={hasKey}
-      >
+      <PeoplePicker title="For" chosen={chosen} onToggle={toggle} only={hasKey}>
         <AppText tone="soft">
           Send it any way you like. Only the people you choose can open it, with
           Import or restore.

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chips } from '../../components/Chips';
@@ -69,7 +69,11 @@ export function Ratings() {
 }
 
 /** Sums up the ratings on show, and leads to Your taste. */
-function Summary({ entries }: { entries: readonly Entry<MyRating>[] }) {
+const Summary = memo(function SummaryOf({
+  entries,
+}: {
+  entries: readonly Entry<MyRating>[];
+}) {
   const navigation = useAppNavigation();
   const { counts, mean } = useMemo(
     () => summarize(entries.map(({ row }) => row)),
@@ -101,7 +105,7 @@ function Summary({ entries }: { entries: readonly Entry<MyRating>[] }) {
       </Inline>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { justifyContent: 'space-between', paddingTop: space.s },

@@ -1,4 +1,3 @@
-import { xor } from 'es-toolkit/array';
 import { useMemo, type ReactNode } from 'react';
 import { Section } from '../../components/Card';
 import { List } from '../../components/List';
@@ -13,13 +12,14 @@ import { PersonTickBox } from './PersonTickBox';
 export function PeoplePicker({
   title,
   chosen,
-  onChange,
+  onToggle,
   only,
   children,
 }: {
   title: string;
   chosen: string[];
-  onChange: (peerIds: string[]) => void;
+  /** Memoize it, so that a tick redraws one row. */
+  onToggle: (peerId: string) => void;
   only?: (peer: Peer) => boolean;
   children: ReactNode;
 }) {
@@ -47,7 +47,7 @@ export function PeoplePicker({
           peer={peer}
           detail={`Last met ${formatDay(peer.lastSeen)}`}
           ticked={chosen.includes(peer.peerId)}
-          onChange={() => onChange(xor(chosen, [peer.peerId]))}
+          onToggle={onToggle}
         />
       )}
     />

@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { PixelAvatar } from '../../components/PixelAvatar';
 import { Stack } from '../../components/Stack';
@@ -7,23 +7,27 @@ import type { Peer } from '../../model/people';
 import { nameOf } from '../../people/alias';
 import { palette, space } from '../../theme';
 
-export function PersonTickBox({
+export const PersonTickBox = memo(function PersonTickBoxOf({
   peer,
+  onToggle,
   ...box
-}: { peer: Peer } & Pick<
-  ComponentProps<typeof TickBox>,
-  'detail' | 'ticked' | 'onChange'
->) {
+}: {
+  peer: Peer;
+  detail: string;
+  ticked: boolean;
+  onToggle: (peerId: string) => void;
+}) {
   return (
     <Stack style={styles.row}>
       <TickBox
         {...box}
         label={nameOf(peer)}
         picture={<PixelAvatar peerId={peer.peerId} />}
+        onChange={() => onToggle(peer.peerId)}
       />
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -56,7 +56,7 @@ function People({ people }: { people: Peer[] }) {
     <List
       data={people.filter(peer => fold(nameOf(peer)).includes(fold(filter)))}
       keyExtractor={({ peerId }) => peerId}
-      renderItem={({ item }) => <GuestRow {...item} />}
+      renderItem={({ item }) => <GuestRow peer={item} />}
       ListHeaderComponent={
         <Stack gap="s" padded>
           <AppText role="heading" variant="title">
@@ -114,7 +114,7 @@ function Presets({ everyone }: { everyone: string[] }) {
   );
 }
 
-function GuestRow(peer: Peer) {
+function GuestRow({ peer }: { peer: Peer }) {
   const { peerId } = peer;
   const { state, toggleGuest } = useFoyer().together;
   const here = useStore(state, ({ guests }) => guests.includes(peerId));
@@ -124,7 +124,7 @@ function GuestRow(peer: Peer) {
       peer={peer}
       detail={counted(ratings, 'rating')}
       ticked={here}
-      onChange={() => toggleGuest(peerId)}
+      onToggle={toggleGuest}
     />
   );
 }

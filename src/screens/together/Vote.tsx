@@ -1,5 +1,3 @@
-import { xor } from 'es-toolkit/array';
-import { useState } from 'react';
 import { useStore } from 'zustand';
 import { Announced } from '../../components/Announced';
 import { AppText } from '../../components/AppText';
@@ -9,6 +7,7 @@ import { PixelAvatar } from '../../components/PixelAvatar';
 import { Poster } from '../../components/poster/Poster';
 import { Inline, Stack } from '../../components/Stack';
 import { TickBox } from '../../components/TickBox';
+import { useTicked } from '../../components/useTicked';
 import { counted, dotted } from '../../lib/text';
 import { nameOf } from '../../people/alias';
 import { tally } from '../../recommend/vote';
@@ -35,7 +34,7 @@ function BallotPaper({ turn }: { turn: number }) {
   const voter = useData(
     data => data.peers.get(guests[turn - 1] ?? '') ?? data.profile,
   );
-  const [ticked, setTicked] = useState<string[]>([]);
+  const [ticked, toggle] = useTicked();
   return (
     <PushedScreen
       title={`Vote ${turn + 1} of ${guests.length + 1}`}
@@ -70,7 +69,7 @@ function BallotPaper({ turn }: { turn: number }) {
               detail={dotted(movie.year, formatRuntime(movie.runtime))}
               picture={<Poster movie={movie} width={44} />}
               ticked={ticked.includes(movie.id)}
-              onChange={() => setTicked(xor(ticked, [movie.id]))}
+              onChange={() => toggle(movie.id)}
             />
           ))}
         </Stack>

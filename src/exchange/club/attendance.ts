@@ -78,18 +78,21 @@ export function attendanceOf(
   const hasMoreToSend = listOf(evening.calls).some(
     ({ answered }) => answered?.outgoing?.remaining,
   );
+  /** Nothing is left to pass either way. */
+  const isFinishedWith = (some: Attendee[]) =>
+    some.length > 0 &&
+    !hasMoreToSend &&
+    some.every(
+      ({ session }) => session?.deliveryConfirmed && !session.remainingCount,
+    );
   return {
     attendees,
     /** In range, and not part of this evening. */
     others,
     done: expected.filter(({ session }) => session).length,
     expected: expected.length,
-    /** Nothing is left to pass either way. */
-    isComplete:
-      expected.length > 0 &&
-      !hasMoreToSend &&
-      expected.every(
-        ({ session }) => session?.deliveryConfirmed && !session.remainingCount,
-      ),
+    isComplete: isFinishedWith(expected),
+    /** Complete but for members who are away. */
+    isRoomDone: isFinishedWith(expected.filter(one => one.status !== 'away')),
   };
 }

@@ -17,6 +17,7 @@ import { NearbyPeerRow } from '../exchange/NearbyPeerRow';
 import { MissedCallsBanner, RadioBanner } from '../exchange/Obstacles';
 import { SendSummary } from '../exchange/SendSummary';
 import { useExchange } from '../exchange/useExchange';
+import { adviceOn, adviceOnOutsiders } from './advice';
 import { AttendeeRow } from './AttendeeRow';
 import { useAttendance } from './useClubNight';
 
@@ -33,7 +34,7 @@ export function ClubNight({ evening }: { evening: Evening }) {
         evening.isExchanging ? (
           <Button
             label="End club night"
-            variant={attendance.isComplete ? 'filled' : 'neutral'}
+            variant={attendance.isRoomDone ? 'filled' : 'neutral'}
             onPress={clubNight.end}
           />
         ) : (
@@ -63,7 +64,7 @@ export function ClubNight({ evening }: { evening: Evening }) {
       <RadioBanner />
       <MissedCallsBanner />
       <Page>
-        <Headline isExchanging={evening.isExchanging} {...attendance} />
+        <Headline evening={evening} attendance={attendance} />
         {!!evening.phrase && <Phrase phrase={evening.phrase} />}
         {!evening.isExchanging && <SendSummary />}
         <RowSection
@@ -72,7 +73,10 @@ export function ClubNight({ evening }: { evening: Evening }) {
             <AttendeeRow key={attendee.key} attendee={attendee} />
           ))}
         />
-        <Outsiders others={attendance.others} />
+        <Outsiders
+          others={attendance.others}
+          note={adviceOnOutsiders(evening)}
+        />
         {evening.isExchanging && <SendSummary />}
       </Page>
     </TabScreen>
@@ -80,17 +84,16 @@ export function ClubNight({ evening }: { evening: Evening }) {
 }
 
 function Headline({
-  isExchanging,
-  attendees,
-  done,
-  expected,
-  isComplete,
-}: Attendance & { isExchanging: boolean }) {
+  evening,
+  attendance,
+}: {
+  evening: Evening;
+  attendance: Attendance;
+}) {
+  const { isExchanging } = evening;
+  const { attendees, done, expected } = attendance;
   const joined = attendees.filter(({ status }) => status === 'here').length;
   const count = isExchanging ? `${done} of ${expected}` : `${joined} here`;
-  const advice = isComplete
-    ? 'That is everyone so far. Anyone who comes late is added.'
-    : 'Keep Foyer open. It works through everyone by itself.';
   return (
     <Stack gap="s">
       <AppText role="heading" variant="display" tone="gold">
@@ -99,11 +102,7 @@ function Headline({
       {isExchanging && (
         <ProgressBar label="Club night" done={done / (expected || 1)} />
       )}
-      <Announced tone="soft">
-        {isExchanging
-          ? advice
-          : 'Nothing is sent until you start. Leave out anyone you like.'}
-      </Announced>
+      <Announced tone="soft">{adviceOn(evening, attendance)}</Announced>
     </Stack>
   );
 }
@@ -123,12 +122,16 @@ function Phrase({ phrase }: { phrase: string }) {
   );
 }
 
-function Outsiders({ others }: Pick<Attendance, 'others'>) {
+function Outsiders({
+  others,
+  note,
+}: Pick<Attendance, 'others'> & { note: string }) {
   const earlier = useExchange(state => state.earlier);
   const encounter = useExchange(state => state.encounter);
   return (
     <RowSection
       title="Also nearby"
+      note={note}
       rows={listNearbyPeers(others, earlier, encounter)
         .filter(({ inRange }) => inRange)
         .map(nearbyPeer => (

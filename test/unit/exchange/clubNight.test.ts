@@ -2,6 +2,7 @@ import { EVENING_HOURS } from '../../../src/exchange/club/evening';
 import { newPhrase, phraseProblem } from '../../../src/exchange/club/phrase';
 import { WORDS } from '../../../src/exchange/club/words';
 import { withMembers } from '../../../src/people/clubs';
+import { adviceOn } from '../../../src/screens/club/advice';
 import { films, manyFilms } from '../../stand-ins/movies';
 import { createSimulatedRadio } from '../../stand-ins/simulatedRadio';
 import { attendanceOn, clubOf, until } from '../../support/clubNight';
@@ -111,6 +112,20 @@ test('the owner sees who has joined before anything leaves, and can leave anyone
     ana.clubNight.letIn(ofBo);
     await pass(10_000);
     expect(attendanceOn(ana)).toMatchObject({ done: 2, expected: 2 });
+  }));
+
+test('with a member away, the owner is told once the room is done', () =>
+  inFakeTime(async () => {
+    const { room, ana } = await members();
+    const advice = () =>
+      adviceOn(ana.clubNight.state.getState().evening, attendanceOn(ana));
+    await join(ana);
+    expect(advice()).toMatch(/^Keep Foyer open/);
+
+    await join(await room.startPhone({ alias: 'Cy' }));
+    await pass(20_000);
+    expect(statuses(ana)).toEqual(['Bo away', 'Cy done']);
+    expect(advice()).toMatch(/^That is everyone who has joined/);
   }));
 
 test('a member who is left out gets nothing by hiding their ID behind the phrase', () =>

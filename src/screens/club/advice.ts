@@ -1,0 +1,28 @@
+import type { Attendance } from '../../exchange/club/attendance';
+import type { Terms } from '../../exchange/club/evening';
+
+/** What the owner can do at this point of a club night. */
+export function adviceOn(
+  { phrase, isExchanging }: Terms,
+  { attendees, isComplete, isRoomDone }: Attendance,
+) {
+  if (!isExchanging) {
+    return attendees.length > 0
+      ? 'Nothing is sent until you start. Leave out anyone you like.'
+      : 'People show here as they join. Nothing is sent until you start.';
+  }
+  if (isComplete) {
+    return phrase
+      ? 'That is everyone so far. Anyone who comes late is added.'
+      : 'That is everyone.';
+  }
+  return isRoomDone
+    ? 'That is everyone who has joined. Wait for the rest, or end the night.'
+    : 'Keep Foyer open. It exchanges with each person once they start too.';
+}
+
+/** Why someone in range is not part of the evening, and how they can be. */
+export const adviceOnOutsiders = ({ phrase }: Terms) =>
+  phrase
+    ? 'They have not typed this phrase. If they meant to, compare the words and their order.'
+    : 'They are not at this club night. To take them in, end it and tap Welcome newcomers.';

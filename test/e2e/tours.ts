@@ -135,7 +135,7 @@ export const tours: Record<string, (open: Open, look: Look) => Promise<void>> =
       await look('club form', phone.getByRole('checkbox'));
       await press(phone, 'Save');
       await choose(phone, 'Members');
-      await look('members', button(phone, /^Welcome newcomers/));
+      await look('members', button(phone, /^See who is here/));
       await press(phone, /^Send as a file/);
       await look('send as a file', phone.getByRole('checkbox'));
     },

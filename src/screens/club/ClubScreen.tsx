@@ -71,15 +71,9 @@ function Members({ club }: { club: Club }) {
     'match',
   );
   const { shown, more } = useFirstFew(members ?? [], VIEWS.members, AT_A_TIME);
-  const params = { clubId: club.id };
   return (
     <Page>
       <RowCard>
-        <PressRow
-          label="Welcome newcomers"
-          detail="A club night with a phrase"
-          onPress={() => navigation.navigate('ClubPhrase', params)}
-        />
         <PressRow
           label="See who is here first"
           detail="To leave someone out tonight"

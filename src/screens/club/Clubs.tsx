@@ -17,8 +17,19 @@ export function Clubs() {
         <RowCard key={club.id}>
           <PressRow
             label={club.name}
-            detail={`You and ${counted(club.memberIds.length, 'other')}`}
+            detail={
+              club.memberIds.length > 0
+                ? `You and ${counted(club.memberIds.length, 'other')}`
+                : 'Only you'
+            }
             onPress={() => navigation.navigate('Club', { clubId: club.id })}
+          />
+          <PressRow
+            label="Welcome newcomers"
+            detail="Everyone types one phrase"
+            onPress={() =>
+              navigation.navigate('ClubPhrase', { clubId: club.id })
+            }
           />
           <Button
             label="Start club night"

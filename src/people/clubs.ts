@@ -1,16 +1,18 @@
 import { union } from 'es-toolkit/array';
 import { v4 as uuid } from 'uuid';
-import { withRow } from '../lib/rows';
+import { listOf, withRow } from '../lib/rows';
 import type { Data } from '../model/data';
 import type { Club, ExchangeSession } from '../model/people';
 
 /** A new club, under a name that needs no typing. */
-export const nextClub = ({ size }: Data['clubs'], createdAt: number): Club => ({
-  id: uuid(),
-  name: size > 0 ? `Movie club ${size + 1}` : 'Movie club',
-  memberIds: [],
-  createdAt,
-});
+export function nextClub(clubs: Data['clubs'], createdAt: number): Club {
+  const taken = listOf(clubs).map(club => club.name);
+  let name = 'Movie club';
+  for (let number = 2; taken.includes(name); number++) {
+    name = `Movie club ${number}`;
+  }
+  return { id: uuid(), name, memberIds: [], createdAt };
+}
 
 /** Stores the club too, if it is new. */
 export function withMembers(

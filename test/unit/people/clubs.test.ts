@@ -90,3 +90,10 @@ describe("a club's taste", () => {
     ]);
   });
 });
+
+test('a new club takes a name that no other has', () => {
+  const nameBeside = (...names) =>
+    nextClub(new Map(names.map(name => [name, { name }])), 0).name;
+  expect(nameBeside('Movie club', 'Movie club 3')).toBe('Movie club 2');
+  expect(nameBeside('Movie club 2')).toBe('Movie club');
+});

@@ -12,7 +12,6 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useData } from '../../stores/hooks';
 import { Clubs } from '../club/Clubs';
 import { Page } from '../common/Screen';
-import { ShareImported } from '../files/ShareImported';
 import { ScanRings } from './ScanRings';
 import { SendSummary } from './SendSummary';
 
@@ -30,7 +29,6 @@ export function Invitation() {
         </Stack>
       )}
       <SendSummary />
-      <ShareImported />
       <Clubs />
       {met === 0 ? <HowItWorks /> : <PeopleLinks met={met} />}
     </Page>

@@ -1,9 +1,11 @@
 import { RowCard } from '../../components/Card';
 import { PressRow } from '../../components/CardRows';
+import { Stack } from '../../components/Stack';
 import { tallyOutgoing } from '../../exchange/outgoing';
 import { counted, dotted, formatCount } from '../../lib/text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useData } from '../../stores/hooks';
+import { ShareImported } from '../files/ShareImported';
 
 export function useSendSummary() {
   const { sent, kept, later } = useData(data => tallyOutgoing(data.ratings));
@@ -37,11 +39,14 @@ export function useSendPromise(peerId: string | null) {
 export function SendSummary() {
   const navigation = useAppNavigation();
   return (
-    <RowCard>
-      <PressRow
-        {...useSendSummary()}
-        onPress={() => navigation.navigate('SendPreview')}
-      />
-    </RowCard>
+    <Stack gap="s">
+      <RowCard>
+        <PressRow
+          {...useSendSummary()}
+          onPress={() => navigation.navigate('SendPreview')}
+        />
+      </RowCard>
+      <ShareImported />
+    </Stack>
   );
 }

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { union, without, xor } from 'es-toolkit/array';
 import { createStore } from 'zustand/vanilla';
 import type { Movie } from '../model/movie';
@@ -6,6 +7,8 @@ import type { GroupPlan } from '../recommend/together';
 import { MAX_SHORTLIST, type Ballot } from '../recommend/vote';
 import type { Core } from './core';
 
+const NIGHT_MS = 12 * millisecondsInHour;
+
 interface TogetherState extends GroupPlan {
   vetoed: readonly string[];
   shortlist: readonly string[];
@@ -13,8 +16,8 @@ interface TogetherState extends GroupPlan {
   ballots: readonly Ballot[];
 }
 
-/** Tonight's group, wishes and vote. They last until the app is closed. */
-export function createTogetherStore({ data, notices, lifetime }: Core) {
+/** Tonight's group, wishes and vote. None of it is stored. */
+export function createTogetherStore({ data, notices, lifetime, ports }: Core) {
   const state = createStore<TogetherState>(() => ({
     guests: [],
     aim: 'leastHappy',
@@ -24,6 +27,7 @@ export function createTogetherStore({ data, notices, lifetime }: Core) {
     shortlist: [],
     ballots: [],
   }));
+  let openedAt = 0;
 
   const holdsRatingsOf = (peerId: string) =>
     !!data.state.getState().data?.peerRatings.get(peerId)?.size;
@@ -49,6 +53,15 @@ export function createTogetherStore({ data, notices, lifetime }: Core) {
   return {
     state,
     plan,
+
+    /** A phone can keep the app alive from one movie night to the next. */
+    dropEarlierNight() {
+      const now = ports.clock.now();
+      if (now - openedAt > NIGHT_MS) {
+        change({ vetoed: [], shortlist: [] });
+      }
+      openedAt = now;
+    },
 
     toggleGuest: (peerId: string) =>
       plan({ guests: xor(state.getState().guests, [peerId]) }),

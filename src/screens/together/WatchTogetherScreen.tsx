@@ -1,10 +1,13 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useFoyer } from '../../stores/hooks';
 import { useStepBack } from '../common/useStepBack';
 import { GroupPicks } from './GroupPicks';
 import { GuestList } from './GuestList';
 import { Vote } from './Vote';
 
 export function WatchTogetherScreen() {
+  const { dropEarlierNight } = useFoyer().together;
+  useEffect(dropEarlierNight, [dropEarlierNight]);
   const [step, setStep] = useState<'guests' | 'picks' | 'vote'>('guests');
   useStepBack(step !== 'guests', () =>
     setStep(step === 'vote' ? 'picks' : 'guests'),

@@ -145,3 +145,19 @@ test('a veto of a movie that is not in the vote leaves the ballots alone', async
   veto(funny);
   expect(now().ballots).toEqual([[scary.id]]);
 });
+
+test('vetoes and the vote last the night, and no longer', async () => {
+  const { dropEarlierNight, toggleShortlisted, veto, vote, conditions, now } =
+    await evening();
+  dropEarlierNight();
+  veto(funny);
+  toggleShortlisted(scary.id);
+  vote(0, [scary.id]);
+  conditions.clockShift = 3 * 3_600_000;
+  dropEarlierNight();
+  expect(now()).toMatchObject({ vetoed: [funny.id], ballots: [[scary.id]] });
+
+  conditions.clockShift = 24 * 3_600_000;
+  dropEarlierNight();
+  expect(now()).toMatchObject({ vetoed: [], shortlist: [], ballots: [] });
+});

@@ -248,4 +248,9 @@ test('a club vetoes a movie, shortlists two, and passes the phone to vote', asyn
   await button(phone, 'Back').click();
   await button(phone, 'Back').click();
   await expect(tickBox('Wren')).toBeChecked();
+
+  await button(phone, /^Find movies/).click();
+  await button(phone, 'Vote on 2 movies').click();
+  await button(phone, 'Done').click();
+  await expect(button(phone, 'Compute')).toBeVisible();
 });

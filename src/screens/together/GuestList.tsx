@@ -63,8 +63,8 @@ function People({ people }: { people: Peer[] }) {
             Who is here with you?
           </AppText>
           <AppText variant="small" tone="soft">
-            The ratings they shared are enough. Their phones can stay in their
-            pockets.
+            These people have shared ratings with you. Their phones can stay in
+            their pockets.
           </AppText>
           <Presets everyone={people.map(({ peerId }) => peerId)} />
           {people.length >= FILTER_FROM && (

@@ -9,6 +9,7 @@ import { Inline, Stack } from '../../components/Stack';
 import { TickBox } from '../../components/TickBox';
 import { useTicked } from '../../components/useTicked';
 import { counted, dotted } from '../../lib/text';
+import { useAppNavigation } from '../../navigation/routes';
 import { nameOf } from '../../people/alias';
 import { tally } from '../../recommend/vote';
 import { useData, useFoyer, useResolver } from '../../stores/hooks';
@@ -79,6 +80,7 @@ function BallotPaper({ turn }: { turn: number }) {
 }
 
 function Result() {
+  const navigation = useAppNavigation();
   const { state, clearBallots } = useFoyer().together;
   const { shortlist, ballots } = useStore(state);
   const resolver = useResolver();
@@ -89,7 +91,15 @@ function Result() {
     <PushedScreen
       title="The votes are in"
       footer={
-        <Button label="Vote again" variant="neutral" onPress={clearBallots} />
+        <Inline wrap>
+          <Button
+            label="Vote again"
+            variant="neutral"
+            grow
+            onPress={clearBallots}
+          />
+          <Button label="Done" grow onPress={() => navigation.popTo('Tabs')} />
+        </Inline>
       }
     >
       <List

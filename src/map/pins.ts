@@ -4,7 +4,7 @@ import { formatDay } from '../lib/dates';
 import { memoizeWeak } from '../lib/memoize';
 import { counted } from '../lib/text';
 import { newestFirst, type Meeting } from '../people/meetings';
-import { titleOf, type Occasion } from '../people/occasions';
+import { countedOccasions, titleOf, type Occasion } from '../people/occasions';
 import { describePlace, spotOf } from './places/placeLabel';
 import {
   CITY_ZOOM,
@@ -80,6 +80,6 @@ export const describeCluster = memoizeWeak((group: PinCluster) => {
   const where = places.length > 1 ? counted(places.length, 'place') : places[0];
   const first = group.members[0]!;
   return group.members.length > 1
-    ? `${counted(group.members.length, 'meeting')}, ${where}`
+    ? `${countedOccasions(group.members)}, ${where}`
     : `${titleOf(first)}, ${where}, ${formatDay(first.session.startedAt)}`;
 });

@@ -1,7 +1,7 @@
 /** What the map and the timeline show as one thing: a meeting, or a whole club night. */
 import { groupBy, partition, uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import { counted, countedPeople } from '../lib/text';
+import { counted, countedPeople, dotted } from '../lib/text';
 import type { Data } from '../model/data';
 import { nameOf } from './alias';
 import { nameOfEvening } from './clubs';
@@ -32,7 +32,7 @@ export function occasionsOf(
     .sort((a, b) => newestFirst(a.session, b.session));
 }
 
-export const meetingsAt = (occasion: Occasion) =>
+const meetingsAt = (occasion: Occasion) =>
   occasion.clubNight?.meetings ?? [occasion];
 
 export const titleOf = ({ clubNight, peer }: Occasion) =>
@@ -47,4 +47,13 @@ export function countsOf(occasion: Occasion) {
     'rating',
   );
   return occasion.clubNight ? [countedPeople(people), ratings] : [ratings];
+}
+
+/** "3 meetings", or "2 club nights · 1 meeting". */
+export function countedOccasions(occasions: readonly Occasion[]) {
+  const [nights, others] = partition(occasions, one => !!one.clubNight);
+  return dotted(
+    nights.length > 0 && counted(nights.length, 'club night'),
+    others.length > 0 && counted(others.length, 'meeting'),
+  );
 }

@@ -9,8 +9,13 @@ import { Inline } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { useLargeText } from '../../components/useLargeText';
 import { formatDayAndTime } from '../../lib/dates';
-import { counted, dotted } from '../../lib/text';
-import { countsOf, titleOf, type Occasion } from '../../people/occasions';
+import { dotted } from '../../lib/text';
+import {
+  countedOccasions,
+  countsOf,
+  titleOf,
+  type Occasion,
+} from '../../people/occasions';
 import { palette, space } from '../../theme';
 import { OccasionFace, useOpenOccasion } from './OccasionFace';
 import { useAndroidBack } from './useAndroidBack';
@@ -38,7 +43,7 @@ export function MeetingDrawer({
   const openOccasion = useOpenOccasion();
   const window = useWindowDimensions();
   const largeText = useLargeText();
-  const count = counted(meetings.length, 'meeting');
+  const count = countedOccasions(meetings);
   const landed = meetings.findIndex(({ session }) => session.id === landedId);
   const height = Math.min(
     meetings.length * ROW_HEIGHT * window.fontScale,

@@ -3,6 +3,7 @@ import { nextClub } from '../../../src/people/clubs';
 import { clubTaste } from '../../../src/people/clubTaste';
 import { meetingsOf } from '../../../src/people/meetings';
 import { newsOf } from '../../../src/people/news';
+import { countedOccasions } from '../../../src/people/occasions';
 import { films } from '../../stand-ins/movies';
 import { startPhone } from '../../support/phone';
 import { swap } from '../../support/swap';
@@ -96,4 +97,12 @@ test('a new club takes a name that no other has', () => {
     nextClub(new Map(names.map(name => [name, { name }])), 0).name;
   expect(nameBeside('Movie club', 'Movie club 3')).toBe('Movie club 2');
   expect(nameBeside('Movie club 2')).toBe('Movie club');
+});
+
+test('a club night is not counted as one meeting', () => {
+  const [night, meeting] = [{ clubNight: {} }, {}];
+  expect(countedOccasions([night])).toBe('1 club night');
+  expect(countedOccasions([night, meeting, night])).toMatch(
+    /^2 club nights\s· 1 meeting$/,
+  );
 });

@@ -1,7 +1,7 @@
 /** Reading the diary. It says when a movie was watched; a rating's date never does. */
 import { compact, groupBy } from 'es-toolkit/array';
 import { memoizeWeak } from '../lib/memoize';
-import { listOf, type Rows } from '../lib/rows';
+import { listOf, rowsWhere, type Rows } from '../lib/rows';
 import { groupInSteps } from '../lib/task';
 import type { Viewing } from '../model/library';
 import { plainWords, wordsOf } from '../movies/words';
@@ -20,6 +20,9 @@ export const isSeenMark = ({
   watchedOn,
   note,
 }: Pick<Viewing, 'watchedOn' | 'note'>) => watchedOn === null && note === '';
+
+export const diaryEntries = (diary: Rows<Viewing>) =>
+  rowsWhere(diary, viewing => !isSeenMark(viewing));
 
 /** A viewing with no day comes last. */
 const latestFirstRank = ({ watchedOn }: Viewing) =>

@@ -7,11 +7,10 @@ import { List } from '../../components/List';
 import { ListHeader } from '../../components/ListHeader';
 import { Inline } from '../../components/Stack';
 import { formatMonth } from '../../lib/dates';
-import { rowsWhere } from '../../lib/rows';
 import { counted } from '../../lib/text';
 import {
+  diaryEntries,
   diaryOrders,
-  isSeenMark,
   underMonths,
   type DiaryMonth,
 } from '../../library/diary';
@@ -38,10 +37,7 @@ const draw = ({ item }: { item: Line }) =>
 
 export function Diary() {
   const diary = useData(data => data.diary);
-  const logged = useMemo(
-    () => rowsWhere(diary, viewing => !isSeenMark(viewing)),
-    [diary],
-  );
+  const logged = useMemo(() => diaryEntries(diary), [diary]);
   const { entries, controlsBeside } = useSortedList(
     logged,
     diaryOrders,

@@ -10,6 +10,7 @@ import { PixelAvatar } from '../../components/PixelAvatar';
 import { Inline, Stack } from '../../components/Stack';
 import { formatDayAndTime } from '../../lib/dates';
 import { cleanText, counted, countedPeople, formatCount } from '../../lib/text';
+import { diaryEntries } from '../../library/diary';
 import { meetingsOf } from '../../people/meetings';
 import { useData, useFoyer } from '../../stores/hooks';
 import type { StepNamed } from '../../stores/files/importFlow';
@@ -63,7 +64,7 @@ export function RestoreStep({ snapshot }: StepNamed<'restorable'>) {
             />
             <FactRow
               label="Diary entries"
-              value={formatCount(snapshot.diary.size)}
+              value={formatCount(diaryEntries(snapshot.diary).size)}
             />
             <FactRow
               label="Watchlist"

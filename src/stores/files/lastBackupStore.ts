@@ -4,7 +4,7 @@ import type { ShareOutcome } from '../../ports/Files';
 import type { Core } from '../core';
 
 /** When the owner last saved an encrypted backup, and was last reminded to. */
-export function createLastBackupStore({ data, ports }: Core) {
+export function createLastBackupStore({ data, notices, ports }: Core) {
   const state = createStore(() => ({
     /** When a backup was made that only the owner knows the fate of. */
     unconfirmedAt: null as number | null,
@@ -14,8 +14,8 @@ export function createLastBackupStore({ data, ports }: Core) {
 
   async function record(outcome: ShareOutcome, madeAt: number) {
     state.setState({ unconfirmedAt: outcome === 'unknown' ? madeAt : null });
-    if (outcome === 'shared') {
-      await update({ backedUpAt: madeAt });
+    if (outcome === 'shared' && (await update({ backedUpAt: madeAt }))) {
+      notices.show({ text: 'Backed up. Keep the file off this phone.' });
     }
   }
 

@@ -51,7 +51,7 @@ export function SendFileScreen({ route }: ScreenProps<'SendFile'>) {
       title={TITLE}
       footer={
         <Button
-          label={label}
+          label={readers.length > 0 ? label : 'Choose who it is for'}
           icon={Lock}
           disabled={readers.length === 0 || readers.length > MAX_READERS}
           onPress={() =>

@@ -45,7 +45,7 @@ export function ImportScreen() {
       {asking && holdsAnswers && (
         <Dialog
           title="Discard your answers?"
-          text="Nothing has been imported yet."
+          text="They have not been saved yet."
           danger
           dismissLabel="Keep going"
           onDismiss={() => setAsking(false)}

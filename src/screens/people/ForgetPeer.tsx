@@ -4,12 +4,14 @@ import { RowCard, Section } from '../../components/Card';
 import { PressRow } from '../../components/CardRows';
 import { Dialog } from '../../components/Dialog';
 import { TickBox } from '../../components/TickBox';
+import { sentences } from '../../files/import/match';
 import type { Peer } from '../../model/people';
 import { counted } from '../../lib/text';
 import { useGoBack } from '../../navigation/routes';
 import { nameOf } from '../../people/alias';
 import { ratingsOf } from '../../people/ratingsOf';
 import { useData, useFoyer } from '../../stores/hooks';
+import { useClubs } from '../common/useClubs';
 
 export function ForgetPeer({ peer }: { peer: Peer }) {
   const [asking, setAsking] = useState(false);
@@ -32,6 +34,9 @@ function Question({ peer, onClose }: { peer: Peer; onClose: () => void }) {
   const goBack = useGoBack();
   const { people } = useFoyer();
   const ratings = useData(data => ratingsOf(data, peer.peerId).size);
+  const isMember = useClubs().some(club =>
+    club.memberIds.includes(peer.peerId),
+  );
   const [meetingsToo, setMeetingsToo] = useState(false);
 
   async function forget() {
@@ -46,15 +51,17 @@ function Question({ peer, onClose }: { peer: Peer; onClose: () => void }) {
       danger
       icon={UserX}
       title={`Forget ${nameOf(peer)}?`}
-      text={
+      text={sentences(
         ratings > 0
-          ? `This deletes their ${counted(ratings, 'rating')} and any saved recommendations built on them. It can't be undone.`
-          : 'You hold none of their ratings, so only your meetings are left.'
-      }
+          ? `This deletes their ${counted(ratings, 'rating')} and any saved recommendations built on them.`
+          : 'You hold none of their ratings.',
+        isMember && 'They leave your clubs.',
+        "It can't be undone.",
+      )}
       confirm={{
         label: 'Forget',
         onPress: forget,
-        disabled: ratings === 0 && !meetingsToo,
+        disabled: ratings === 0 && !isMember && !meetingsToo,
       }}
       onDismiss={onClose}
     >

@@ -22,6 +22,8 @@ body,
 #root {
   display: flex;
   flex-direction: column;
+  /* On a phone, a double tap selects no text. */
+  user-select: none;
 }
 
 /* Phones draw their scroll bars over the content. */

@@ -15,6 +15,7 @@ import {
 } from '../../stores/recommendationHooks';
 import { palette, space } from '../../theme';
 import { AlgorithmDialog } from './AlgorithmDialog';
+import { useShortfall } from './useShortfall';
 
 /** The picker and Compute, which stay in view. A warning takes the subtitle's place, so no row moves. */
 export function Controls() {
@@ -27,6 +28,7 @@ export function Controls() {
   const warning =
     trouble && !computing ? `${trouble}. Tap Compute.` : undefined;
   useAnnouncement(warning);
+  const isNextStep = !useShortfall() && (!run || !!warning);
   return (
     <Inline style={styles.controls}>
       <Tappable
@@ -51,7 +53,7 @@ export function Controls() {
       </Tappable>
       <Button
         label="Compute"
-        variant={run && !warning ? 'outlined' : 'filled'}
+        variant={isNextStep ? 'filled' : 'outlined'}
         compact
         disabled={computing}
         onPress={compute}

@@ -41,12 +41,11 @@ export function NotEnough({
       {ratings > 0 ? (
         <Button
           label="Find a movie to rate"
-          variant="outlined"
           onPress={() => navigation.navigate('MovieSearch')}
         />
       ) : (
         <>
-          <GoToExchange variant="outlined" />
+          <GoToExchange />
           <ForYouButton />
         </>
       )}

@@ -136,6 +136,7 @@ const styles = StyleSheet.create({
     marginHorizontal: space.l,
     marginVertical: space.xs,
     paddingTop: space.m,
+    paddingBottom: space.xs,
     paddingLeft: space.m,
     borderRadius: corners.regular,
     borderWidth: 1,

@@ -2,8 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { Loading } from '../../components/Loading';
-import { shortfallOf } from '../../recommend/needs';
-import { useCollectedReady, useCollections } from '../../stores/hooks';
+import { useCollectedReady } from '../../stores/hooks';
 import {
   useCatalogueSettled,
   useRecommendations,
@@ -16,6 +15,7 @@ import { Explainer } from './Explainer';
 import { Options } from './Options';
 import { Picks } from './Picks';
 import { RefreshOnArrival } from './RefreshOnArrival';
+import { useShortfall } from './useShortfall';
 
 export function RecommendationsScreen() {
   const [explaining, setExplaining] = useState(false);
@@ -43,10 +43,7 @@ function Results() {
   const { algorithm, computing, run } = useRecommendations();
   const ready = useCollectedReady();
   const settled = useCatalogueSettled();
-  const shortfall = shortfallOf(
-    useCollections('ratings', 'peerRatings'),
-    algorithm,
-  );
+  const shortfall = useShortfall();
   // Kept here, since each new list draws its options afresh.
   const [wantsFilters, setWantsFilters] = useState(false);
   const options = (

@@ -1,12 +1,8 @@
 import { useFocusEffect, useNavigationState } from '@react-navigation/native';
 import { useCallback, useLayoutEffect } from 'react';
-import { shortfallOf } from '../../recommend/needs';
-import {
-  useCollectedReady,
-  useCollections,
-  useFoyer,
-} from '../../stores/hooks';
+import { useCollectedReady, useFoyer } from '../../stores/hooks';
 import { useRecommendations } from '../../stores/recommendationHooks';
+import { useShortfall } from './useShortfall';
 
 /**
  * Arriving is choosing this tab, or another algorithm. Coming back from a movie
@@ -16,8 +12,8 @@ import { useRecommendations } from '../../stores/recommendationHooks';
 export function RefreshOnArrival() {
   const { refresh } = useFoyer().recommendations;
   const { algorithm, candidates, run } = useRecommendations();
-  const data = useCollections('ratings', 'peerRatings');
-  const canCompute = useCollectedReady() && !shortfallOf(data, algorithm);
+  const shortfall = useShortfall();
+  const canCompute = useCollectedReady() && !shortfall;
   const isChosenTab = useNavigationState(
     ({ routes, index }) => routes[index]?.name === 'Recommendations',
   );

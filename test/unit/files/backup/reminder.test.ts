@@ -22,9 +22,11 @@ test('only an encrypted backup that left the share sheet counts, here and where 
   phone.files.sheet.outcome = 'cancelled';
   await phone.backup.exportEncrypted(PASSPHRASE);
   expect(backedUpAt(phone)).toBeUndefined();
+  expect(phone.notice().text).not.toMatch(/^Backed up/);
 
   phone.files.sheet.outcome = 'shared';
   await phone.backup.exportEncrypted(PASSPHRASE);
+  expect(phone.notice().text).toMatch(/^Backed up/);
   expect(unsavedOn(phone).ratings).toBe(0);
   await phone.library.rate(films.alien, 3);
   expect(unsavedOn(phone).ratings).toBe(1);

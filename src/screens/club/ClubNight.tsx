@@ -34,7 +34,7 @@ export function ClubNight({ evening }: { evening: Evening }) {
         evening.isExchanging ? (
           <Button
             label="End club night"
-            variant={attendance.isRoomDone ? 'filled' : 'neutral'}
+            variant={attendance.isComplete ? 'filled' : 'neutral'}
             onPress={clubNight.end}
           />
         ) : (
@@ -97,7 +97,7 @@ function Headline({
   return (
     <Stack gap="s">
       <AppText role="heading" variant="display" tone="gold">
-        {attendees.length > 0 ? count : 'Nobody yet'}
+        {(isExchanging ? expected : joined) > 0 ? count : 'Nobody yet'}
       </AppText>
       {isExchanging && (
         <ProgressBar label="Club night" done={done / (expected || 1)} />

@@ -4,8 +4,11 @@ import type { Terms } from '../../exchange/club/evening';
 /** What the owner can do at this point of a club night. */
 export function adviceOn(
   { phrase, isExchanging }: Terms,
-  { attendees, isComplete, isRoomDone }: Attendance,
+  { attendees, others, isComplete, isRoomDone }: Attendance,
 ) {
+  if (phrase && attendees.length === 0 && others.length > 0) {
+    return 'Nobody nearby has this phrase. If you typed it, check the words and their order.';
+  }
   if (!isExchanging) {
     return attendees.length > 0
       ? 'Nothing is sent until you start. Leave out anyone you like.'
@@ -21,8 +24,8 @@ export function adviceOn(
     : 'Keep Foyer open. It exchanges with each person once they start too.';
 }
 
-/** Why someone in range is not part of the evening, and how they can be. */
+/** Why someone in range is not part of the evening. */
 export const adviceOnOutsiders = ({ phrase }: Terms) =>
   phrase
-    ? 'They have not typed this phrase. If they meant to, compare the words and their order.'
+    ? 'They have not typed this phrase.'
     : 'They are not at this club night. To take them in, end it and tap Welcome newcomers.';

@@ -26,6 +26,8 @@ const statuses = phone =>
   attendanceOn(phone).attendees.map(
     ({ alias, status }) => `${alias} ${status}`,
   );
+const adviceTo = phone =>
+  adviceOn(phone.clubNight.state.getState().evening, attendanceOn(phone));
 const start = (phone, options?) =>
   phone.clubNight.start(clubOf(phone), options);
 const allEnded = phones => until(() => !phones.some(attendanceOn));
@@ -117,15 +119,13 @@ test('the owner sees who has joined before anything leaves, and can leave anyone
 test('with a member away, the owner is told once the room is done', () =>
   inFakeTime(async () => {
     const { room, ana } = await members();
-    const advice = () =>
-      adviceOn(ana.clubNight.state.getState().evening, attendanceOn(ana));
     await join(ana);
-    expect(advice()).toMatch(/^Keep Foyer open/);
+    expect(adviceTo(ana)).toMatch(/^Keep Foyer open/);
 
     await join(await room.startPhone({ alias: 'Cy' }));
     await pass(20_000);
     expect(statuses(ana)).toEqual(['Bo away', 'Cy done']);
-    expect(advice()).toMatch(/^That is everyone who has joined/);
+    expect(adviceTo(ana)).toMatch(/^That is everyone who has joined/);
   }));
 
 test('a member who is left out gets nothing by hiding their ID behind the phrase', () =>
@@ -160,6 +160,7 @@ test.each([
       attendees: [],
       others: [{ label: 'Bo' }],
     });
+    expect(adviceTo(ana)).toMatch(/^Nobody nearby has this phrase/);
 
     await call(bo, 'Ana');
     await Promise.all([reaches(ana, 'asking'), reaches(bo, 'asking')]);

@@ -87,16 +87,22 @@ function Result({ session, peer }: { session: ExchangeSession; peer: Peer }) {
         )}
       </ResultCard>
       {isRepeat && news}
-      <TasteHeadline peerId={peerId}>
-        <Button
-          label="See their ratings"
-          variant="outlined"
-          compact
-          onPress={() =>
-            navigation.navigate('PeerDetail', { peerId, view: 'ratings' })
-          }
-        />
-      </TasteHeadline>
+      {held === 0 ? (
+        <AppText tone="soft" centered>
+          They have shared no ratings yet.
+        </AppText>
+      ) : (
+        <TasteHeadline peerId={peerId}>
+          <Button
+            label="See their ratings"
+            variant="outlined"
+            compact
+            onPress={() =>
+              navigation.navigate('PeerDetail', { peerId, view: 'ratings' })
+            }
+          />
+        </TasteHeadline>
+      )}
       {!isRepeat && news}
     </Page>
   );

@@ -130,7 +130,9 @@ test("clearing collected data takes peers and their lists, and leaves the owner'
 
   await button(phone, 'Settings').click();
   await button(phone, 'Clear collected data').click();
-  await expect(phone.getByRole('dialog')).toContainText('6 people, 8 meetings');
+  await expect(phone.getByRole('dialog')).toContainText(
+    /6 people, 8 meetings.*clubs/,
+  );
   await confirm(phone, 'Clear');
   await expect.poll(sizes).toEqual([80, 6, 0, 0, 0]);
 });

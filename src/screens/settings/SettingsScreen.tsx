@@ -111,7 +111,7 @@ function ClearSection() {
           icon={Trash}
           danger
           disabled={isEmpty}
-          question={`This deletes the ratings of ${countedPeople(people)}, ${counted(meetings, 'meeting')} and the recommendations built on them. Only meeting again brings ratings back.`}
+          question={`This deletes the ratings of ${countedPeople(people)}, ${counted(meetings, 'meeting')} and the recommendations built on them, with any clubs and nicknames. Only meeting again brings ratings back.`}
           answer="Clear"
           onConfirm={profile.clearCollected}
         />

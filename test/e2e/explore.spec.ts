@@ -44,6 +44,7 @@ test('acceptance 8: the pin of an exchange opens Peer Detail', async ({
   const [ana, ben] = [await open('Ana'), await open('Ben')];
   await giveRatings(ben, { tt0133093: 4.5 });
   await exchangeBetween(ana, ben);
+  await expect(text(ben, 'They have shared no ratings')).toBeVisible();
 
   await ana.bringToFront();
   await button(ana, 'Done').click();

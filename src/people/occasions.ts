@@ -32,7 +32,7 @@ export function occasionsOf(
     .sort((a, b) => newestFirst(a.session, b.session));
 }
 
-const meetingsAt = (occasion: Occasion) =>
+export const meetingsAt = (occasion: Occasion) =>
   occasion.clubNight?.meetings ?? [occasion];
 
 export const titleOf = ({ clubNight, peer }: Occasion) =>

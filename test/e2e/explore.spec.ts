@@ -83,9 +83,9 @@ test.describe('in Auckland', () => {
     await choose(phone, 'Timeline');
 
     await expect(heading(phone, /\d{4}/)).toHaveText([
-      'Tuesday 13 Jan 2026',
-      'Monday 12 Jan 2026',
-      'Wednesday 31 Dec 2025',
+      /^Tuesday 13 Jan 2026\s*2 meetings\s· 42 new ratings$/,
+      /^Monday 12 Jan 2026\s*1 meeting\s· 1 new rating$/,
+      /^Wednesday 31 Dec 2025\s*1 meeting\s· 20 new ratings$/,
     ]);
     await button(phone, 'Ben, 30 ratings, Auckland, 06:00').click();
     await expect(heading(phone, 'Ben')).toBeVisible();

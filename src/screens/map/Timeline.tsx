@@ -6,8 +6,13 @@ import { AppText } from '../../components/AppText';
 import { List } from '../../components/List';
 import { Inline, Stack } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
-import { dotted } from '../../lib/text';
-import { countsOf, titleOf, type Occasion } from '../../people/occasions';
+import { counted, dotted } from '../../lib/text';
+import {
+  countedOccasions,
+  countsOf,
+  titleOf,
+  type Occasion,
+} from '../../people/occasions';
 import { byDay, type Day } from '../../people/timeline';
 import { describePlace } from '../../map/places/placeLabel';
 import { corners, palette, space } from '../../theme';
@@ -40,15 +45,17 @@ function DayHeader({ day, first }: { day: Day; first: boolean }) {
   return (
     <View style={styles.row}>
       <Axis from={first ? '50%' : '0%'} major />
-      <AppText
-        role="heading"
-        variant="strong"
-        tone="gold"
-        fill
-        style={styles.day}
-      >
-        {format(day.start, 'EEEE d MMM yyyy')}
-      </AppText>
+      <Stack accessible role="heading" fill style={styles.day}>
+        <AppText variant="strong" tone="gold">
+          {format(day.start, 'EEEE d MMM yyyy')}
+        </AppText>
+        <AppText variant="small" tone="quiet">
+          {dotted(
+            countedOccasions(day.meetings),
+            counted(day.ratings, 'new rating'),
+          )}
+        </AppText>
+      </Stack>
     </View>
   );
 }
@@ -117,7 +124,7 @@ function Axis({ from = '0%', to = '100%', major = false }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.m, paddingHorizontal: space.l },
   axis: { width: AXIS_WIDTH },
-  day: { paddingVertical: space.l },
+  day: { paddingTop: 26, paddingBottom: space.s },
   card: {
     flex: 1,
     flexDirection: 'row',

@@ -55,10 +55,14 @@ test('the timeline parts finished sessions at local midnight, newest first', asy
   const { phone } = await phoneWithAPast();
   const days = byDay(meetingsOf(phone.data.get()));
   expect(
-    days.map(day => [day.start, day.meetings.map(({ session }) => session.id)]),
+    days.map(day => [
+      day.start,
+      day.ratings,
+      day.meetings.map(({ session }) => session.id),
+    ]),
   ).toEqual([
-    [may(2, 0), ['c', 'b']],
-    [may(1, 0), ['a']],
+    [may(2, 0), 3, ['c', 'b']],
+    [may(1, 0), 1, ['a']],
   ]);
 });
 

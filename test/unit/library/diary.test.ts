@@ -2,6 +2,7 @@ import { dayOf } from '../../../src/lib/dates';
 import { listOf } from '../../../src/lib/rows';
 import {
   diaryOrders,
+  diaryEntries,
   rowsNoted,
   seenButUnrated,
   underMonths,
@@ -30,6 +31,15 @@ test('"Watched today" logs once, as a rewatch if the movie was seen, and can be 
   ]);
   await phone.notice().undo();
   expect(diaryOf(phone)).toMatchObject([{ watchedOn: null }]);
+});
+
+test('a movie marked as seen is no entry', async () => {
+  const phone = await startPhone();
+  await phone.library.markSeen(heat);
+  await phone.library.logToday(films.alien);
+  expect([...diaryEntries(phone.data.get().diary).values()]).toMatchObject([
+    { movieId: films.alien.id },
+  ]);
 });
 
 test('stars neither make, change nor remove an entry', async () => {

@@ -75,3 +75,6 @@ export const dotted = (...facts: Fact[]) =>
 /** The same for a screen reader: "Alien, 1979, 4 stars". */
 export const spokenList = (...facts: Fact[]) =>
   facts.filter(Boolean).join(', ');
+
+/** Those that apply, as a paragraph. */
+export const sentences = (...some: Fact[]) => some.filter(Boolean).join(' ');

@@ -3,10 +3,9 @@ import { partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { memoizeWeak } from '../../lib/memoize';
 import { changedKeys } from '../../lib/rows';
-import { counted } from '../../lib/text';
+import { counted, sentences } from '../../lib/text';
 import { isSeenMark } from '../../library/diary';
 import type { Receipt } from '../../library/undo';
-import { sentences } from './match';
 import { entriesToWrite, type Entry, type Plan } from './plan';
 
 export const effectsOf = memoizeWeak((plan: Plan) => {

@@ -32,6 +32,3 @@ export const doubtful = (
   options: uniqBy(candidates.concat(written), ({ id }) => id),
   doubt,
 });
-
-export const sentences = (...some: (string | false | undefined)[]) =>
-  some.filter(Boolean).join(' ');

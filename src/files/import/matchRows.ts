@@ -6,7 +6,8 @@ import type { OwnData } from '../../model/data';
 import type { Movie } from '../../model/movie';
 import { titleAndYear } from '../../movies/movie';
 import { hasOwnLink, type FileRow } from './fileRow';
-import { certain, doubtful, sentences, type Guess, type Match } from './match';
+import { certain, doubtful, type Guess, type Match } from './match';
+import { sentences } from '../../lib/text';
 import { createGuesser } from './matchTitle';
 
 /** Of two rows, the one whose rating counts. A rewatch replaces an earlier rating. */

@@ -16,7 +16,8 @@ import { idApartFromNamesakes, isImdbId } from '../../movies/movieId';
 import { ownResolver } from '../../movies/resolver';
 import { quoted } from '../fileError';
 import type { FileRow } from './fileRow';
-import { certain, doubtful, sentences, type Guess } from './match';
+import { certain, doubtful, type Guess } from './match';
+import { sentences } from '../../lib/text';
 
 const REMARKS: Record<Doubt, (written: Movie) => string> = {
   namesakes: () => 'More than one movie has this title and year.',

@@ -1,14 +1,14 @@
 /** What importing each of a file's movies would do. Nothing here changes any data. */
 import type { Rows } from '../../lib/rows';
 import { eachInSteps, mapInSteps, type Task } from '../../lib/task';
-import { spokenStars } from '../../lib/text';
+import { spokenStars, sentences } from '../../lib/text';
 import { isSeenMark, viewingsByMovie } from '../../library/diary';
 import { wasPrivate } from '../../library/ratingRules';
 import type { UnansweredRow } from '../../model/imports';
 import type { ImportMatch, MyRating, Viewing } from '../../model/library';
 import { settler, type Choice, type Settled } from './answers';
 import type { FileRow } from './fileRow';
-import { sentences, type Match } from './match';
+import type { Match } from './match';
 import { laterRated } from './matchRows';
 import type { Prepared } from './prepare';
 import { stillUnanswered } from './unanswered';

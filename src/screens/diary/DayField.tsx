@@ -12,7 +12,7 @@ const CHOICES = {
   today: 'Today',
   yesterday: 'Yesterday',
   other: 'Earlier',
-  none: 'No date',
+  none: 'No\u00a0date',
 };
 
 export function DayField({

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { effectsOf, sharingExceptions } from '../../files/import/effects';
-import { sentences } from '../../files/import/match';
+import { sentences } from '../../lib/text';
 import { useGoBack } from '../../navigation/routes';
 import type { StepNamed } from '../../stores/files/importFlow';
 import { Effects } from './Effects';

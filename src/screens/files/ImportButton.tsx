@@ -1,8 +1,7 @@
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { effectsOf } from '../../files/import/effects';
-import { sentences } from '../../files/import/match';
-import { counted } from '../../lib/text';
+import { counted, sentences } from '../../lib/text';
 import { useGoBack } from '../../navigation/routes';
 import { useFoyer } from '../../stores/hooks';
 import type { StepNamed } from '../../stores/files/importFlow';

@@ -8,8 +8,7 @@ import {
   hasGarbledText,
   sharingExceptions,
 } from '../../files/import/effects';
-import { sentences } from '../../files/import/match';
-import { counted, dotted, formatCount } from '../../lib/text';
+import { counted, dotted, formatCount, sentences } from '../../lib/text';
 import { useFoyer } from '../../stores/hooks';
 import type { StepNamed } from '../../stores/files/importFlow';
 import { HowItWasRead } from './HowItWasRead';

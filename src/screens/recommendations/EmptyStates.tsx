@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Stack } from '../../components/Stack';
-import { counted } from '../../lib/text';
+import { counted, sentences } from '../../lib/text';
 import type { Algorithm, RecommendationRun } from '../../model/runs';
 import { isFiltering, NO_FILTER } from '../../movies/filter';
 import { useAppNavigation } from '../../navigation/routes';
@@ -36,7 +36,7 @@ export function NotEnough({
     <EmptyState
       icon={Sparkles}
       title={`Need at least ${MIN_RATINGS} of your ratings${ALGORITHMS[algorithm].needsPeer ? ' and 1 peer' : ''}`}
-      text={steps.filter(Boolean).join(' ')}
+      text={sentences(...steps)}
     >
       {ratings > 0 ? (
         <Button

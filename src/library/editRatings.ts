@@ -109,7 +109,8 @@ export function* editRatings(
       ? (moved.sharedAs ?? []).concat(moved.movieId)
       : moved.sharedAs;
     // A rating shared under a tombstone's own name was the owner's later choice.
-    const isLater = !met && tombstones.get(to)?.name === moved.movieId;
+    const name = tombstones.get(to)?.name ?? '';
+    const isLater = !met && data.ratings.get(name)?.shared;
     const isOverruled = moved.shared
       ? !isLater && pastOf(to)?.shared === false
       : met || hasPrivatePast(movieAt(to), formerIds);

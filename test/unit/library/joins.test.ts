@@ -30,6 +30,20 @@ describe('a newer catalogue', () => {
     expect(heldBy(bo, later)).toEqual({ 'Abel 1986': 4 });
   });
 
+  test('keeps two shared ratings shared, if one was given after a private one was deleted', async () => {
+    const ana = await startPhone({ source: fixedSource([]) });
+    const { id, title, year } = films.jaws;
+    await ana.library.rate(withImdbId(id, title, year), 3, false);
+    await ana.library.deleteRating(id);
+    await addAndRate(ana, facts('Der weisse Hai', year), 4.5, true);
+    await addAndRate(ana, facts(title, year), 3.5, true);
+    const later = await startPhone({
+      disk: ana.disk,
+      source: fixedSource([{ ...films.jaws, otherTitles: ['Der weisse Hai'] }]),
+    });
+    expect(libraryOf(later)).toEqual({ 'Jaws 1975': '3.5 shared' });
+  });
+
   test('takes over added, imported and received films, and shares nothing', async () => {
     const { ana, bo } = await anaAndBo({ source: fixedSource([]) });
     await addAndRate(ana, facts('Der Weiße Hai', 1975), 3, false);

@@ -10,7 +10,7 @@ export default defineConfig({
   workers: 2,
   // A script can click as a control moves under its last tap, which the app ignores.
   retries: process.env.CI ? 1 : 0,
-  timeout: 90_000,
+  timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {

@@ -20,7 +20,6 @@ const figure = (page, name) => page.getByRole('img', { name, exact: true });
 test('four phones hold a first evening with a phrase, and the next with one tap', async ({
   open,
 }) => {
-  test.slow();
   const phones = [];
   for (const name of ['Ana', 'Bo', 'Cy', 'Di']) {
     phones.push(await open(name));

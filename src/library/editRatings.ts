@@ -58,7 +58,13 @@ export function* editRatings(
     const old = ratings.get(movieId);
     if (old && 'moveTo' in edit) {
       ratings.delete(movieId);
-      tombstones.delete(movieId);
+      // The deleted rating may have been of a namesake, which stays private.
+      const staysPrivate =
+        !old.shared && tombstones.get(movieId)?.shared === false;
+      tombstones.put(
+        movieId,
+        staysPrivate ? { movieId, shared: false } : undefined,
+      );
     } else if (old && 'remove' in edit) {
       ratings.delete(movieId);
       if (edit.remove === 'deleted') {

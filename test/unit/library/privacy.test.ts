@@ -108,6 +108,19 @@ test('new stars after a deleted private rating are private, unless the owner sha
   });
 });
 
+test('a deleted private rating comes back private, though a namesake has had its id since', async () => {
+  const phone = await startPhone();
+  const { id } = await addAndRate(phone, facts('Abel', 1986), 5, false);
+  await phone.library.deleteRating(id);
+  const namesake = await addAndRate(phone, facts('Abel', 1986), 3, false);
+  await phone.search.correctMovie(namesake, facts('Cain', 1986));
+  await addAndRate(phone, facts('Abel', 1986), 5);
+  expect(libraryOf(phone)).toEqual({
+    'Abel 1986': '5 private',
+    'Cain 1986': '3 private',
+  });
+});
+
 test('a rating shared after a private one was deleted stays shared when their ids are joined', async () => {
   const phone = await startPhone();
   const abel = withImdbId('tt0090579', 'Abel', 1986);

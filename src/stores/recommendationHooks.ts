@@ -1,11 +1,11 @@
-import { omit, pick } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Task } from '../lib/task';
 import type { RecommendationRun } from '../model/runs';
 import { digestInputs, INPUTS, type Sources } from '../recommend/inputs';
-import { useData, useFoyer, useJob } from './hooks';
+import { useCollections, useData, useFoyer, useJob } from './hooks';
 import { shownRun } from './recommendationStore';
 
 /** Leaves out the progress, which changes many times a second. */
@@ -22,7 +22,7 @@ export function useRecommender<Result>(
   task: (sources: Sources) => Task<Result>,
 ) {
   const { recommendations, movies } = useFoyer();
-  const inputs = useData(useShallow(data => pick(data, INPUTS)));
+  const inputs = useCollections(...INPUTS);
   const listed = useStore(movies.state, ({ catalogue }) => catalogue.size);
   return useJob(
     useCallback(

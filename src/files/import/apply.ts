@@ -45,16 +45,9 @@ export function* applyPlan(
     }
     entry.viewings.forEach(viewing => diary.set(viewing.id, viewing));
   });
-  const rated = yield* editRatings(
-    { ...data, movies: movies.rows() },
-    edits,
-    now,
-  );
-  // That ends with a long step, and the save begins with another.
-  yield;
   return {
     ...data,
-    ...rated,
+    ...(yield* editRatings({ ...data, movies: movies.rows() }, edits, now)),
     watchlist: watchlist.rows(),
     hidden: hidden.rows(),
     diary: diary.rows(),

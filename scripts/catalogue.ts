@@ -1,7 +1,7 @@
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { createBundledSource } from '../src/movies/catalogue/bundledSource';
 import type { Movie } from '../src/model/movie';
+import { asGiven } from './asGiven';
 import { addFilms } from './catalogue/add';
 import { CATALOGUE_FOLDER } from './catalogue/shardFiles';
 
@@ -29,7 +29,7 @@ async function run([command, ...rest]: string[]): Promise<string> {
   if (command === 'add' && positionals.length === 1) {
     // npm runs scripts from the project's root, wherever it was called.
     return addFilms(
-      resolve(process.env.INIT_CWD ?? '', positionals[0]!),
+      asGiven(positionals[0]!),
       CATALOGUE_FOLDER,
       values.encoding,
     );

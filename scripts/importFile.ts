@@ -1,7 +1,7 @@
 /** The app's importer, for a command line. */
 import { createReadStream } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
-import { basename, resolve } from 'node:path';
+import { basename } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { mapValues } from 'es-toolkit/object';
 import { restored } from '../src/files/backup/restore';
@@ -20,6 +20,7 @@ import type { Movie } from '../src/model/movie';
 import { createBundledSource } from '../src/movies/catalogue/bundledSource';
 import { newOwner } from '../src/people/newOwner';
 import { OPENING_BYTES } from '../src/ports/Files';
+import { asGiven } from './asGiven';
 import { finish } from './finish';
 
 /** For `parseArgs`: an option for each thing that the app can ask about a file. */
@@ -63,8 +64,7 @@ export async function importFile(
   path: string,
   answers: Answers = {},
 ): Promise<ImportedLibrary> {
-  // npm runs scripts from the project's root, wherever it was called.
-  const absolute = resolve(process.env.INIT_CWD ?? '', path);
+  const absolute = asGiven(path);
   const loaded = await loadFile({
     name: basename(absolute),
     size: (await stat(absolute)).size,

@@ -4,6 +4,17 @@ const shared = {
   ],
 };
 
+// Much quicker than Babel, whose output the Hermes and bundle checks run.
+const sucrase = {
+  '\\.(m?js|tsx?)$': ['@sucrase/jest-plugin', { jsxRuntime: 'automatic' }],
+};
+
+// These hold worklets, or Flow that Sucrase cannot read.
+const babel = {
+  '/(@?react-native|react-native-gesture-handler|src/(screens|components))/.*\\.[jt]sx?$':
+    'babel-jest',
+};
+
 module.exports = {
   testTimeout: 30000,
   maxWorkers: '100%',
@@ -12,8 +23,9 @@ module.exports = {
       ...shared,
       displayName: 'unit',
       testMatch: ['<rootDir>/test/{unit,model}/**/*.test.ts'],
-      // Much quicker than Babel, whose output the Hermes and bundle checks run.
-      transform: { '\\.[jt]sx?$': '@sucrase/jest-plugin' },
+      transform: sucrase,
+      // Jest's sandbox makes every use of a global slow.
+      sandboxInjectedGlobals: ['Array', 'Map', 'Math', 'Number', 'Object'],
     },
     {
       ...shared,
@@ -22,7 +34,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
-      transform: { '\\.mjs$': 'babel-jest' },
+      transform: { ...babel, ...sucrase },
     },
   ],
 };

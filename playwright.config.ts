@@ -6,6 +6,7 @@ const baseURL = `http://127.0.0.1:${port}`;
 
 export default defineConfig({
   testDir: 'test/e2e',
+  globalSetup: './test/e2e/wellKnownFilms.ts',
   fullyParallel: true,
   workers: 2,
   // A script can click as a control moves under its last tap, which the app ignores.

@@ -1,15 +1,10 @@
 import { createBundledSource } from '../src/movies/catalogue/bundledSource';
-import type { Row } from '../src/movies/catalogue/row';
 
-const { films } = window;
+/** A browser test can name a file of fewer films than the whole catalogue. */
+const films = new URLSearchParams(window.location.search).get('films');
 
 export const catalogue = createBundledSource(
-  films && [async () => ({ default: films })],
+  films
+    ? [async () => ({ default: await (await fetch(films)).json() })]
+    : undefined,
 );
-
-declare global {
-  interface Window {
-    /** A browser test can hand in fewer films than the whole catalogue. */
-    films?: Row[];
-  }
-}

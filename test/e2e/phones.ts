@@ -6,7 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { wellKnownFilms } from './wellKnownFilms';
+import { WELL_KNOWN_FILMS } from './wellKnownFilms';
 
 export { expect };
 
@@ -53,10 +53,8 @@ export const test = base.extend<{
   open: ({ context, wholeCatalogue }, provide) =>
     provide(async (name, start = 'onboarded') => {
       const page = await newWindow(context);
-      if (!wholeCatalogue) {
-        await page.addInitScript(`window.films = ${wellKnownFilms}`);
-      }
-      await page.goto(`/?phone=${encodeURIComponent(name)}`);
+      const films = wholeCatalogue ? '' : WELL_KNOWN_FILMS;
+      await page.goto(`/?${new URLSearchParams({ phone: name, films })}`);
       await page.getByLabel('Your alias').waitFor();
       if (start !== 'fresh') {
         await (start === 'sample'

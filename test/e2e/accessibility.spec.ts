@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { layoutFaults } from './layoutFaults';
 import { expect, test } from './phones';
 import { tours } from './tours';
@@ -15,14 +14,19 @@ const PHONES = [
 test.use({ viewport: SMALLEST, isMobile: true });
 
 async function seriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    // The default mode opens a tab for every scan, to reach frames that a phone lacks.
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  // Once a page, since loading axe takes longer than a scan.
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  }
+  return page.evaluate(async () => {
+    const { violations } = await window.axe.run({
+      resultTypes: ['violations'],
+      selectors: false,
+    });
+    return violations
+      .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  });
 }
 
 /** Contrast can be judged only once a dialog or a notice has faded in. */

@@ -23,7 +23,9 @@ const LONGEST_SHIFT = 220;
 
 type Box = ReturnType<View['getBoundingClientRect']>;
 type Point = { pageX: number; pageY: number };
-type Tap = Point & { control: Control; at: number };
+/** A phone says `timestamp` and a browser `timeStamp`, each by a clock of its own. */
+type Touch = Point & { timestamp: number; timeStamp: number };
+type Tap = Point & { control: Control; madeAt: number; heardAt: number };
 
 interface Control {
   name: string;
@@ -47,16 +49,23 @@ function reviewAll() {
   frame = requestAnimationFrame(() => reviews.forEach(review => review()));
 }
 
-function setLastTap(tap: Tap | null) {
+function setLastTap(tap: Tap) {
   lastTap = tap;
   clearTimeout(expiry);
-  expiry = tap ? setTimeout(() => setLastTap(null), REACTION_MS) : undefined;
+  expiry = setTimeout(() => {
+    expiry = undefined;
+    reviewAll();
+  }, REACTION_MS);
   reviewAll();
 }
 
 /** On a busy thread a frame can come before the overdue timer. */
-const isRecent = (tap: Tap | null) =>
-  !!tap && performance.now() - tap.at < REACTION_MS;
+const justTapped = () =>
+  !!expiry && performance.now() - lastTap!.heardAt < REACTION_MS;
+
+/** And the second half of a double tap can be heard after it. */
+const followsLastTap = ({ madeAt }: Tap) =>
+  !!expiry || (!!lastTap && madeAt - lastTap.madeAt < REACTION_MS);
 
 const holds = (box: Box, { pageX: x, pageY: y }: Point) =>
   x > box.left && x < box.right && y > box.top && y < box.bottom;
@@ -96,9 +105,7 @@ export function useTapGuard(label: string) {
   useLayoutEffect(() => {
     const review = () =>
       setUnderFinger(
-        isRecent(lastTap) &&
-          isScreenOpen() &&
-          isUnderLastTap(control, ref.current),
+        justTapped() && isScreenOpen() && isUnderLastTap(control, ref.current),
       );
     reviews.add(review);
     return () => {
@@ -108,18 +115,22 @@ export function useTapGuard(label: string) {
 
   // A control that is drawn or removed may have moved any other.
   useLayoutEffect(() => {
-    const followLayout = () => (lastTap ? reviewAll() : undefined);
+    const followLayout = () => (expiry ? reviewAll() : undefined);
     followLayout();
     return followLayout;
   });
 
   /** A key or a screen reader presses at no point, and is always heard. */
-  function accepts({ pageX = 0, pageY = 0 }: Partial<Point> = {}) {
+  function accepts(touch: Partial<Touch> = {}) {
+    const { pageX = 0, pageY = 0 } = touch;
     if (!pageX && !pageY) {
       return true;
     }
-    const tap = { pageX, pageY, control, at: performance.now() };
-    const isStray = justAppeared || isUnderLastTap(control, ref.current, tap);
+    const madeAt = touch.timestamp ?? touch.timeStamp ?? NaN;
+    const tap = { pageX, pageY, control, madeAt, heardAt: performance.now() };
+    const isStray =
+      justAppeared ||
+      (followsLastTap(tap) && isUnderLastTap(control, ref.current, tap));
     if (!isStray) {
       setLastTap(tap);
     }

@@ -17,16 +17,25 @@ const THREE = { tt0078748: 5, tt0073195: 3, tt0068646: 4 };
 async function middleOf(control) {
   await control.tap({ trial: true });
   const { x, y, width, height } = await control.boundingBox();
-  return [x + width / 2, y + height / 2];
+  return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Taps two spots 150 ms apart, whatever lies at the second by then. */
-async function tapTwice(control, other = control) {
+/** Taps two spots 150 ms apart by the screen's clock, whatever lies at the second by then. */
+async function tapTwice(control, { other = control, heardAfter = 150 } = {}) {
   const phone = control.page();
+  const screen = await phone.context().newCDPSession(phone);
+  const tap = (point, timestamp) =>
+    Promise.all(
+      [
+        { type: 'touchStart', touchPoints: [point], timestamp },
+        { type: 'touchEnd', touchPoints: [], timestamp },
+      ].map(touch => screen.send('Input.dispatchTouchEvent', touch)),
+    );
   const [second, first] = [await middleOf(other), await middleOf(control)];
+  const seconds = Date.now() / 1000;
   await Promise.all([
-    phone.touchscreen.tap(...first),
-    phone.waitForTimeout(150).then(() => phone.touchscreen.tap(...second)),
+    tap(first, seconds),
+    phone.waitForTimeout(heardAfter).then(() => tap(second, seconds + 0.15)),
   ]);
 }
 
@@ -102,7 +111,7 @@ test("quick taps on two rows' stars, or on one switch, all count", async ({
   const phone = await open('Ana');
   await button(phone, 'Search').tap();
   const stars = phone.getByRole('slider');
-  await tapTwice(stars.nth(0), stars.nth(1));
+  await tapTwice(stars.nth(0), { other: stars.nth(1) });
   await expect(button(phone, /^Delete my rating of/)).toHaveCount(2);
   await button(phone, /^Delete my rating of/)
     .first()
@@ -142,6 +151,18 @@ test('a double tap on Delete my rating spares the button that takes its place', 
   await tapTwice(button(phone, 'Delete my rating'));
   expect(await stored(phone, 'ratings')).toEqual([]);
   expect(await stored(phone, 'watchlist')).toEqual([]);
+});
+
+test('a double tap counts once even if a busy phone hears its second half late', async ({
+  open,
+}) => {
+  const phone = await open('Ana');
+  await giveRatings(phone, THREE, false);
+  await choose(phone, 'Private');
+  const topSwitch = phone.getByRole('switch', { name: 'Share The Godfather' });
+  await tapTwice(topSwitch, { heardAfter: 900 });
+  await expect(text(phone, /^2 ratings$/)).toBeVisible();
+  expect(await sharedCount(phone)).toBe(1);
 });
 
 test('a double tap on Save, Unhide or Forget does only that', async ({

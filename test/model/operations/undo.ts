@@ -63,6 +63,18 @@ function expectUndone(owner, act, count) {
     }
   }
 
+  // A name that was called the same movie means it again, with what was added under it since.
+  if (owner.calledSame.some(([one, same]) => one === to && same === from)) {
+    LISTS.filter(list => expected.library[list][to]).forEach(list => {
+      expected.allowToo(list, to, undefined);
+      expected.allowToo(
+        list,
+        from,
+        ...expected.returned(list, from, expected.library[list][to]),
+      );
+    });
+  }
+
   // However much of a move goes back, what it moved is on one of its films.
   const films = [from, ...reachable(to, since)];
   for (const list of from === to ? [] : LISTS) {

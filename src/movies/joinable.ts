@@ -1,3 +1,4 @@
+/** Quick ways to rule out a join, since the search for one is slow. */
 import { memoizeWeakTask } from '../lib/memoize';
 import { listOf, type Rows } from '../lib/rows';
 import { eachInSteps, type Task } from '../lib/task';
@@ -5,14 +6,29 @@ import type { Movie } from '../model/movie';
 import { isImdbId, titleKey } from './movieId';
 import { titlesOf } from './titleIndex';
 
-/**
- * Those of `movies` that `findJoins` needs to see. Its search is slow, and every
- * join has a derived id on one side, which few movies have.
- */
+/** Two IMDb ids are two movies. */
+export const idsMayJoin = (a: Movie, b: Movie) =>
+  !isImdbId(a.id) || !isImdbId(b.id);
+
+/** False only if it can be none of these movies of its year. */
+export function couldJoinAny(movie: Movie, ofYear: readonly Movie[]) {
+  const keys = new Set(titlesOf(movie).map(titleKey));
+  return ofYear.some(
+    other =>
+      other.id !== movie.id &&
+      idsMayJoin(movie, other) &&
+      hasTitleIn(other, keys),
+  );
+}
+
+/** Those of `movies` with a derived id, or a namesake that has one. Few movies do. */
 export function* joinable(
   movies: Movie[],
   trusted: Rows<Movie>[],
 ): Task<Movie[]> {
+  if (movies.length === 0) {
+    return [];
+  }
   const indexes = [yield* indexDerived(movies)];
   for (const collection of trusted) {
     indexes.push(yield* indexTrusted(collection));

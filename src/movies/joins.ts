@@ -1,23 +1,11 @@
 /** When two ids are one movie, with nobody asked. */
-import { memoizeWeakTask } from '../lib/memoize';
-import { listOf, rowsBy, type Rows } from '../lib/rows';
-import { eachInSteps, type Task } from '../lib/task';
+import { rowsBy, type Rows } from '../lib/rows';
+import type { Task } from '../lib/task';
 import type { Movie } from '../model/movie';
 import { directorsAgree } from './credits';
+import { idsMayJoin, joinable } from './joinable';
 import { isImdbId, isKeptApart, titleKey } from './movieId';
-import { namesakes, titlesOf } from './titleIndex';
-
-/** Two IMDb ids are two movies, so a movie that has one can only be one of these. */
-export const withoutImdbIds = memoizeWeakTask(function* (
-  movies: Rows<Movie>,
-): Task<Rows<Movie>> {
-  const kept = new Map<string, Movie>();
-  yield* eachInSteps(
-    listOf(movies),
-    movie => isImdbId(movie.id) || kept.set(movie.id, movie),
-  );
-  return kept;
-});
+import { namesakes } from './titleIndex';
 
 /**
  * Finds which of `movies` are another of the same title and year: one in the
@@ -28,8 +16,9 @@ export function* findJoins(
   movies: Movie[],
   trusted: Rows<Movie>[],
 ): Task<Rows<Movie>> {
+  const sought = yield* joinable(movies, trusted);
   const identified = rowsBy(
-    movies.filter(({ id }) => isImdbId(id)),
+    sought.filter(({ id }) => isImdbId(id)),
     'id',
   );
 
@@ -41,9 +30,8 @@ export function* findJoins(
       return undefined;
     }
     for (const collection of trusted) {
-      const among = hasId ? yield* withoutImdbIds(collection) : collection;
-      const candidates = (yield* namesakes(among, title, year)).filter(
-        ({ id }) => !isKeptApart(id),
+      const candidates = (yield* namesakes(collection, title, year)).filter(
+        other => !isKeptApart(other.id) && idsMayJoin(movie, other),
       );
       if (candidates.length > 0) {
         return theOneMeant(movie, candidates);
@@ -54,7 +42,7 @@ export function* findJoins(
   }
 
   const joins = new Map<string, Movie>();
-  for (const movie of movies) {
+  for (const movie of sought) {
     const target = yield* targetOf(movie);
     if (target) {
       joins.set(movie.id, target);
@@ -62,18 +50,6 @@ export function* findJoins(
     yield;
   }
   return joins;
-}
-
-/** False only if `findJoins` could pair it with none of these movies of its year. */
-export function couldJoinAny(movie: Movie, ofYear: readonly Movie[]) {
-  const hasId = isImdbId(movie.id);
-  const keys = titlesOf(movie).map(titleKey);
-  return ofYear.some(
-    other =>
-      other.id !== movie.id &&
-      !(hasId && isImdbId(other.id)) &&
-      titlesOf(other).some(title => keys.includes(titleKey(title))),
-  );
 }
 
 /** Of some namesakes, the only one by that director, or the only one whose main title it is. */

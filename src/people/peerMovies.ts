@@ -14,7 +14,6 @@ import {
   underLocalId,
   versionsOf,
 } from './heldRating';
-import { joinable } from '../movies/joinable';
 
 /**
  * Works the aliases out afresh, and moves peers' ratings to match. So a peer's
@@ -63,11 +62,8 @@ const findTargets = memoizeWeakTask(function* (
       targets.set(movie.id, known);
     }
   });
-  if (unknown.length > 0) {
-    const trusted = [catalogue, movies];
-    const joins = yield* findJoins(yield* joinable(unknown, trusted), trusted);
-    joins.forEach((target, id) => targets.set(id, target));
-  }
+  const joins = yield* findJoins(unknown, [catalogue, movies]);
+  joins.forEach((target, id) => targets.set(id, target));
   return targets;
 });
 

@@ -1,11 +1,10 @@
 /** What the matcher's answer means for a file's row. */
 import { onceInSteps } from '../../lib/memoize';
 import { hashOf } from '../../lib/random';
-import type { Rows } from '../../lib/rows';
-import type { Task } from '../../lib/task';
+import { listOf, type Rows } from '../../lib/rows';
+import { eachInSteps, type Task } from '../../lib/task';
 import type { OwnData } from '../../model/data';
 import type { Movie } from '../../model/movie';
-import { withoutImdbIds } from '../../movies/joins';
 import {
   createMatcher,
   type Doubt,
@@ -98,6 +97,16 @@ function reissueOf(
   const isNear =
     Math.abs(Number(first.year) - Number(year)) <= MAX_YEARS_TO_REISSUE;
   return { movies, confidence: isNear ? 'likely' : 'possible', doubt: 'year' };
+}
+
+/** A row whose IMDb id is unknown here can only be one of these. */
+function* withoutImdbIds(movies: Rows<Movie>): Task<Rows<Movie>> {
+  const kept = new Map<string, Movie>();
+  yield* eachInSteps(
+    listOf(movies),
+    movie => isImdbId(movie.id) || kept.set(movie.id, movie),
+  );
+  return kept;
 }
 
 /** Finds a row's movie by its id, or else by its title. */

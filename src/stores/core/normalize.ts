@@ -7,7 +7,7 @@ import {
 } from '../../library/normalize';
 import type { Data } from '../../model/data';
 import type { Movie } from '../../model/movie';
-import { couldJoinAny } from '../../movies/joins';
+import { couldJoinAny } from '../../movies/joinable';
 import { hasSameFacts, hasSameSentFacts } from '../../movies/movie';
 import { idAgreeingWithName } from '../../movies/movieId';
 import { byYear } from '../../movies/titleIndex';

@@ -1,9 +1,8 @@
 import { rowsBy } from '../../../src/lib/rows';
 import { finish } from '../../../scripts/finish';
-import { findJoins } from '../../../src/movies/joins';
 import { partialMovie } from '../../../src/movies/movie';
 import { deriveId } from '../../../src/movies/movieId';
-import { joinable } from '../../../src/movies/joinable';
+import { couldJoinAny, joinable } from '../../../src/movies/joinable';
 import fc from '../../support/fastCheck';
 
 const anyTitle = fc.constantFrom('Abel', 'ABEL!', 'Heat', 'Alien', 'Сталкер');
@@ -24,14 +23,18 @@ const anyMovies = fc.uniqueArray(
   { selector: ({ id }) => id, maxLength: 6 },
 );
 
-test('the joinable movies give the same joins as all of them', () => {
+test('every movie that could join another is joinable', () => {
   fc.assert(
     fc.property(anyMovies, anyMovies, anyMovies, (movies, ...lists) => {
       const trusted = lists.map(list => rowsBy(list, 'id'));
       const kept = finish(joinable(movies, trusted));
 
-      expect(finish(findJoins(kept, trusted))).toEqual(
-        finish(findJoins(movies, trusted)),
+      const ofYear = year =>
+        [movies, ...lists].flat().filter(one => one.year === year);
+      expect(kept).toEqual(
+        expect.arrayContaining(
+          movies.filter(movie => couldJoinAny(movie, ofYear(movie.year))),
+        ),
       );
     }),
     { numRuns: 500 },

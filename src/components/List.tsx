@@ -5,6 +5,7 @@ import {
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
 import { useCallback, type Ref } from 'react';
+import { HeldWhileCovered } from './HeldWhileCovered';
 import { RowKey } from './tapGuard';
 import { useLagging } from './useLagging';
 
@@ -15,7 +16,10 @@ const HEADER_ONLY = {
   ListFooterComponent: null,
 };
 
-/** A list that draws only the rows in view. It reuses rows, so they hold no state. */
+/**
+ * A list that draws only the rows in view. It reuses rows, so they hold no
+ * state. Under another screen it waits, so a row can outlive what it shows.
+ */
 export function List<Item>({
   renderItem,
   keyExtractor,
@@ -32,16 +36,18 @@ export function List<Item>({
     [renderItem, keyExtractor],
   );
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      // Otherwise a row added at the top appears out of view.
-      maintainVisibleContentPosition={FOLLOW_THE_TOP}
-      // As on a phone. FlashList would double it in a browser.
-      drawDistance={250}
-      {...list}
-      {...(!hasRows && HEADER_ONLY)}
-      keyExtractor={keyExtractor}
-      renderItem={renderRow}
-    />
+    <HeldWhileCovered>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        // Otherwise a row added at the top appears out of view.
+        maintainVisibleContentPosition={FOLLOW_THE_TOP}
+        // As on a phone. FlashList would double it in a browser.
+        drawDistance={250}
+        {...list}
+        {...(!hasRows && HEADER_ONLY)}
+        keyExtractor={keyExtractor}
+        renderItem={renderRow}
+      />
+    </HeldWhileCovered>
   );
 }

@@ -1,12 +1,11 @@
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 
 /** Milliseconds since 1970, or a calendar day (`2019-03-01`) that is the same everywhere. */
 export type Moment = number | string;
 
 /** A calendar day counts as its first instant in the phone's time zone. */
 export const instantOf = (moment: Moment) =>
-  typeof moment === 'number' ? moment : parseISO(moment).getTime();
+  typeof moment === 'number' ? moment : Date.parse(`${moment}T00:00`);
 
 /** The phone's calendar day, as `2026-01-13`. */
 export const dayOf = (moment: Moment) =>
@@ -26,4 +25,4 @@ export const formatDayAndTime = (instant: number) =>
 
 /** "January 2026", for `2026-01`. */
 export const formatMonth = (month: string) =>
-  format(parseISO(month), 'MMMM yyyy');
+  format(instantOf(`${month}-01`), 'MMMM yyyy');

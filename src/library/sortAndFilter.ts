@@ -26,9 +26,6 @@ export const keyOfEntry = ({ movie }: Entry<unknown>) => movie.id;
 const sortTitle = memoizeWeak((movie: Movie) =>
   titleKey(movie.title.replace(/^(the|an?) /i, '')),
 );
-const ratedInstant = memoizeWeak((rating: MyRating) =>
-  instantOf(rating.ratedAt ?? 0),
-);
 
 export const byMovie: Record<'title' | 'newest' | 'oldest', Order<unknown>> = {
   title: { label: 'Title', rank: (_, movie) => sortTitle(movie) },
@@ -42,7 +39,10 @@ export const byStars: Record<'best' | 'worst', Order<{ stars: number }>> = {
 };
 
 export const libraryOrders = {
-  recent: { label: 'Recently rated', rank: rating => -ratedInstant(rating) },
+  recent: {
+    label: 'Recently rated',
+    rank: rating => -instantOf(rating.ratedAt ?? 0),
+  },
   ...byStars,
   ...byMovie,
 } satisfies Record<string, Order<MyRating>>;

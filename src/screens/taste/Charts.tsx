@@ -18,7 +18,7 @@ export function Charts({ taste }: { taste: Taste }) {
     ...linkTo(group),
   });
   const monthBarOf = (month: Group) =>
-    barOf({ ...month, name: format(instantOf(month.name), 'MMM') });
+    barOf({ ...month, name: format(instantOf(`${month.name}-01`), 'MMM') });
 
   return (
     <>

@@ -8,7 +8,7 @@ import type { Movie } from '../model/movie';
 import { directorsOf } from '../movies/credits';
 import type { MovieResolver } from '../movies/resolver';
 
-interface Watched {
+export interface Watched {
   movie: Movie;
   stars?: number;
   /** From the diary, within the period. */
@@ -25,21 +25,12 @@ export interface Group {
   mean: number;
 }
 
-interface Difference {
-  movie: Movie;
-  stars: number;
-  theirMean: number;
-  people: number;
-}
-
 export type Taste =
   ReturnType<typeof tasteOf> extends Task<infer Result> ? Result : never;
 
-const LEAST_DIFFERENCE = 1;
-
 /** Of all time, or of the movies that the diary has in one year. */
 export function* tasteOf(
-  data: Pick<Data, 'ratings' | 'diary' | 'peerRatings'>,
+  data: Pick<Data, 'ratings' | 'diary'>,
   movies: MovieResolver,
   year: string | null,
 ) {
@@ -86,7 +77,6 @@ export function* tasteOf(
     /** By code, as `fr`. */
     languages: languages.sort(largestFirst),
     directors: favouritesAmong(directors, all.mean),
-    differences: yield* differencesFrom(data.peerRatings, watched),
   };
 }
 
@@ -99,7 +89,7 @@ export function* diaryYears(diary: Rows<Viewing>): Task<string[]> {
 }
 
 /** Sorted a few at a time, so that it can pause. */
-function* highestFirst<Item extends { movie: Movie }>(
+export function* highestFirst<Item extends { movie: Movie }>(
   items: readonly Item[],
   rankOf: (item: Item) => number,
 ): Task<Item[]> {
@@ -167,7 +157,7 @@ function groupOf(name: string, movies: Watched[]): Group {
 }
 
 /** A mean of `n` ratings counts for n / (n + 2) of itself, so that a few weigh less than many. */
-const shrunk = (mean: number, n: number) => (mean * n) / (n + 2);
+export const shrunk = (mean: number, n: number) => (mean * n) / (n + 2);
 
 /** Those with two rated movies or more, by how far they lie above the owner's own mean. */
 function favouritesAmong(groups: Group[], usual: number) {
@@ -175,32 +165,4 @@ function favouritesAmong(groups: Group[], usual: number) {
   return groups
     .filter(({ rated, mean }) => rated >= 2 && mean >= usual)
     .sort((a, b) => lead(b) - lead(a) || largestFirst(a, b));
-}
-
-function* differencesFrom(
-  peerRatings: Data['peerRatings'],
-  watched: readonly Watched[],
-): Task<Difference[]> {
-  const found = new Map<string, Difference>();
-  yield* eachInSteps(
-    watched,
-    ({ movie, stars }) =>
-      stars && found.set(movie.id, { movie, stars, theirMean: 0, people: 0 }),
-  );
-  yield* eachInSteps(
-    listOf(peerRatings),
-    theirs =>
-      theirs.forEach(({ stars }, movieId) => {
-        const one = found.get(movieId);
-        if (one) {
-          one.theirMean += (stars - one.theirMean) / ++one.people;
-        }
-      }),
-    1,
-  );
-  const gap = ({ stars, theirMean }: Difference) => Math.abs(stars - theirMean);
-  return yield* highestFirst(
-    listOf(found).filter(one => one.people > 0 && gap(one) >= LEAST_DIFFERENCE),
-    one => Math.round(100 * shrunk(gap(one), one.people)),
-  );
 }

@@ -1,5 +1,5 @@
 import { listOf } from '../lib/rows';
-import { eachInSteps, mapInSteps, type Task } from '../lib/task';
+import type { Task } from '../lib/task';
 import type { Data } from '../model/data';
 import type { Opinions } from './comparison';
 import type { Meeting } from './meetings';
@@ -16,32 +16,38 @@ export interface News extends Meeting {
 const interest = ({ was, mine, theirs }: NewsItem) =>
   (was ? 20 : 0) + (mine ? 10 : 0) + theirs;
 
-/** What each meeting brought and no later one has replaced. Meetings with nothing are left out. */
+const mostInterestingFirst = (a: NewsItem, b: NewsItem) =>
+  interest(b) - interest(a) || (a.movieId < b.movieId ? -1 : 1);
+
+/** The feed gathers this many meetings at a time. */
+export const FEED_PAGE = 5;
+
+/**
+ * What each meeting brought and no later one has replaced, for the first
+ * `limit` of them that have anything.
+ */
 export function* newsOf(
   data: Pick<Data, 'ratings' | 'peerRatings'>,
   meetings: readonly Meeting[],
+  limit = Infinity,
 ): Task<News[]> {
-  const bySession = new Map<string, News>(
-    meetings.map(meeting => [meeting.session.id, { ...meeting, items: [] }]),
-  );
-  for (const peerId of new Set(meetings.map(({ peer }) => peer.peerId))) {
-    yield* eachInSteps(listOf(ratingsOf(data, peerId)), rating =>
-      bySession.get(rating.receivedSessionId)?.items.push({
+  const news: News[] = [];
+  for (const meeting of meetings.filter(one => one.session.receivedCount > 0)) {
+    const items = listOf(ratingsOf(data, meeting.peer.peerId))
+      .filter(rating => rating.receivedSessionId === meeting.session.id)
+      .map(rating => ({
         movieId: rating.movieId,
         theirs: rating.stars,
         was: rating.previousStars,
         mine: data.ratings.get(rating.movieId)?.stars,
-      }),
-    );
+      }));
+    yield;
+    if (items.length > 0) {
+      news.push({ ...meeting, items: items.sort(mostInterestingFirst) });
+    }
+    if (news.length === limit) {
+      break;
+    }
   }
-  return yield* mapInSteps(
-    listOf(bySession).filter(({ items }) => items.length > 0),
-    news => ({
-      ...news,
-      items: news.items.sort(
-        (a, b) => interest(b) - interest(a) || (a.movieId < b.movieId ? -1 : 1),
-      ),
-    }),
-    1,
-  );
+  return news;
 }

@@ -112,3 +112,26 @@ test('a sealed file reaches someone who is away, under their nickname, and only 
   await importIt();
   await expect(text(bo, /^You have imported this file before/)).toBeVisible();
 });
+
+test('the feed goes back to the first meeting as it is scrolled', async ({
+  open,
+}) => {
+  const phone = await open('Ana');
+  await phone.evaluate(async id => {
+    const { foyer, history, catalogue } = window.phone;
+    const opinions = [{ movie: await catalogue.get(id), stars: 4 }];
+    const meetings = Array.from({ length: 40 }, (_, n) => ({
+      alias: `Guest ${n}`,
+      startedAt: 1.7e12 + n * 1e8,
+      opinions,
+    }));
+    await foyer.data.changeAll(data => history.withMeetings(data, meetings));
+  }, ALIEN);
+  await goTo(phone, 'Exchange');
+  await button(phone, /^Since last time/).click();
+  await button(phone, /^Guest 39,/).hover();
+  await expect(async () => {
+    await phone.mouse.wheel(0, 2000);
+    await expect(button(phone, /^Guest 0,/)).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 15_000 });
+});

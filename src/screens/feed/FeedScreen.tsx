@@ -1,5 +1,5 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,7 +9,7 @@ import { formatDay } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { nameOf } from '../../people/alias';
-import type { News, NewsItem } from '../../people/news';
+import { FEED_PAGE, type News, type NewsItem } from '../../people/news';
 import { palette } from '../../theme';
 import { PushedScreen } from '../common/Screen';
 import { useMeetings } from '../common/useMeetings';
@@ -38,7 +38,8 @@ function rowsOf(news: News, limit: number): Row[] {
 }
 
 export function FeedScreen({ route }: ScreenProps<'Feed'>) {
-  const all = useNews(useMeetings(route.params?.within));
+  const [limit, setLimit] = useState(FEED_PAGE);
+  const all = useNews(useMeetings(route.params?.within), limit);
   const rows = useMemo(
     () =>
       all?.flatMap(news =>
@@ -59,6 +60,8 @@ export function FeedScreen({ route }: ScreenProps<'Feed'>) {
       ) : (
         <List
           data={rows}
+          onEndReached={() => setLimit(all!.length + FEED_PAGE)}
+          onEndReachedThreshold={2}
           getItemType={({ kind }) => kind}
           keyExtractor={({ key }) => key}
           renderItem={({ item }) => <FeedRow row={item} />}

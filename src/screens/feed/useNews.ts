@@ -4,7 +4,9 @@ import { newsOf } from '../../people/news';
 import { useCollections, useTask } from '../../stores/hooks';
 
 /** Undefined until it has been gathered. Memoize `meetings`. */
-export function useNews(meetings: readonly Meeting[]) {
+export function useNews(meetings: readonly Meeting[], limit?: number) {
   const data = useCollections('ratings', 'peerRatings');
-  return useTask(useCallback(() => newsOf(data, meetings), [data, meetings]));
+  return useTask(
+    useCallback(() => newsOf(data, meetings, limit), [data, meetings, limit]),
+  );
 }

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { Poster } from '../../components/poster/Poster';
@@ -5,8 +6,9 @@ import { FirstFewRows } from '../../components/FirstFewRows';
 import { Inline } from '../../components/Stack';
 import { Stars } from '../../components/Stars';
 import { counted, countedPeople, spokenStars } from '../../lib/text';
+import { differencesFrom } from '../../library/differences';
 import type { Taste } from '../../library/taste';
-import { useData } from '../../stores/hooks';
+import { useData, useTask } from '../../stores/hooks';
 import { MovieLink } from '../common/MovieLink';
 import { useGroupLink } from './useGroupLink';
 
@@ -34,13 +36,22 @@ export function FavouriteDirectors({ taste }: { taste: Taste }) {
 }
 
 export function Differences({ taste }: { taste: Taste }) {
-  const hasMetPeople = useData(data => data.peerRatings.size > 0);
+  const peerRatings = useData(data => data.peerRatings);
+  const differences = useTask(
+    useCallback(
+      () => differencesFrom(peerRatings, taste.all.movies),
+      [peerRatings, taste],
+    ),
+  );
+  if (!differences) {
+    return null;
+  }
   return (
     <FirstFewRows
       title="Where you differ most"
-      items={taste.differences}
+      items={differences}
       whenEmpty={
-        hasMetPeople
+        peerRatings.size > 0
           ? 'On none of these are you a star or more from the people you met.'
           : 'Exchange ratings with someone to see where you disagree.'
       }

@@ -13,7 +13,7 @@ import { Differences, FavouriteDirectors } from './Standouts';
 import { Totals } from './Totals';
 
 export function TasteScreen() {
-  const data = useCollections('ratings', 'diary', 'peerRatings');
+  const data = useCollections('ratings', 'diary');
   const movies = useResolver();
   const years =
     useTask(useCallback(() => diaryYears(data.diary), [data.diary])) ?? [];

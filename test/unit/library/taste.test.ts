@@ -1,4 +1,5 @@
 import { finish } from '../../../scripts/finish';
+import { differencesFrom } from '../../../src/library/differences';
 import { diaryYears, tasteOf } from '../../../src/library/taste';
 import { films, fixedSource } from '../../stand-ins/movies';
 import { withMeetings, withRatings } from '../../support/history';
@@ -79,7 +80,10 @@ test('a favourite director needs two movies', () => {
 });
 
 test('a difference from two people outranks a slightly wider one from one', () => {
-  expect(taste(null).differences).toMatchObject([
+  const { peerRatings } = phone.data.get();
+  expect(
+    finish(differencesFrom(peerRatings, taste(null).all.movies)),
+  ).toMatchObject([
     { movie: { title: 'Heat' }, stars: 1, theirMean: 3.5, people: 2 },
     { movie: { title: 'Alien' }, stars: 5, theirMean: 2, people: 1 },
   ]);

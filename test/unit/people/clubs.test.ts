@@ -33,6 +33,9 @@ test('the news names what is new and what changed, beside our own stars', async 
     ],
     [{ movieId: heat.id, theirs: 3 }],
   ]);
+  expect(finish(newsOf(data, meetingsOf(data), 1))).toMatchObject([
+    { items: { length: 2 } },
+  ]);
 });
 
 test('a nickname outlasts an exchange, and Forget takes someone out of a club', async () => {

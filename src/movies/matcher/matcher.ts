@@ -40,24 +40,29 @@ interface Tier {
   doubt: Doubt;
   yearsApart: number;
   /** Whether the only movie found is likely, where no director confirms it. */
-  suffices?(title: string, movie: Movie): boolean;
+  suffices?(written: Written, movie: Movie): boolean;
 }
 
 /** One word is too little to go by: 2020 has both Father and The Father. */
-const hasSeveralWords = (title: string) =>
+const hasSeveralWords = ({ title }: Written) =>
   wordsOf(title).filter(word => !isArticle(word)).length > 1;
 
-const isDistinct = (title: string, movie: Movie) =>
-  hasSeveralWords(title) ||
-  titlesOf(movie).map(titleKey).includes(titleKey(title));
+const isDistinct = (written: Written, movie: Movie) =>
+  hasSeveralWords(written) ||
+  titlesOf(movie).map(titleKey).includes(titleKey(written.title));
+
+/** A release follows its premiere, as Casablanca's did in 1943. Whiplash 2013 is the short. */
+const mayBeItsRelease = (written: Written, movie: Movie) =>
+  Number(written.year) > (movie.year ?? Infinity)
+    ? isDistinct(written, movie)
+    : hasSeveralWords(written);
 
 /** The first tier that finds anything answers. */
 // prettier-ignore
 const TIERS: Tier[] = [
   { likeness: 'sameWords', doubt: 'wording', yearsApart: 0, suffices: isDistinct },
   { likeness: 'longer', doubt: 'wording', yearsApart: 0, suffices: hasSeveralWords },
-  // One site counts the festival and another the release, but Whiplash 2013 is the short.
-  { likeness: 'sameWords', doubt: 'year', yearsApart: 1, suffices: hasSeveralWords },
+  { likeness: 'sameWords', doubt: 'year', yearsApart: 1, suffices: mayBeItsRelease },
   { likeness: 'garbled', doubt: 'spelling', yearsApart: 0 },
   // 2012 has both Tai Chi Zero and Tai Chi Hero.
   { likeness: 'misspelt', doubt: 'spelling', yearsApart: 0 },
@@ -178,7 +183,7 @@ function nearMatch(
   const isLikely =
     movies.filter(agrees).length === 1 &&
     ((written.director !== '' && first.director !== '') ||
-      suffices?.(written.title, first));
+      suffices?.(written, first));
   return {
     movies: movies.slice(0, MAX_OFFERED),
     confidence: isLikely ? 'likely' : 'possible',

@@ -45,6 +45,8 @@ test.each([
   ['Pulp Fiction', 1995, 'Mara Voss', 'possible year Pulp Fiction (1994)'],
   ['Pulp Fiction', 1996, '', 'possible year Pulp Fiction (1994)'],
   ['Inception', 2009, '', 'possible year Inception (2010)'],
+  ['Inception', 2011, '', 'likely year Inception (2010)'],
+  ['Matrix', 2000, '', 'possible year The Matrix (1999)'],
   ['Shawshank Redemtion', 1994, '', 'possible spelling The Shawshank Redemption (1994)'],
   ['Y Tu Mam? Tambi?n', 2001, '', 'possible spelling Y Tu Mamá También (2001)'],
   ['Pulp Fiction', 2020, '', 'none'],

@@ -22,6 +22,8 @@ interface RecommendationState extends Request {
   progress: number | null;
 }
 
+const NOT_ENOUGH = { text: 'There is not enough to go on yet.' };
+
 export function createRecommendationStore({
   ports: { clock },
   data,
@@ -68,7 +70,7 @@ export function createRecommendationStore({
     const computing = watch();
     const sources = await readSources();
     if (shortfallOf(sources, algorithm)) {
-      return notices.show({ text: 'There is not enough to go on yet.' });
+      return notices.show(NOT_ENOUGH);
     }
     const startedAt = clock.now();
     const run = {
@@ -113,6 +115,7 @@ export function createRecommendationStore({
     const candidates = ALGORITHMS[algorithm].liftWeight ? wanted : 'safeBets';
     if (algorithm !== before.algorithm || candidates !== before.candidates) {
       job.cancel();
+      notices.dismissIf(notice => notice === NOT_ENOUGH);
       state.setState({ algorithm, candidates, filtered: undefined });
     }
   }

@@ -187,3 +187,13 @@ test('a list made while the movie source was unreachable says so, and is made ag
   await phone.recommendations.refresh();
   expect(runsOn(phone)).toMatchObject([{ offline: false }]);
 });
+
+test('the notice that an algorithm lacks data goes when another is chosen', async () => {
+  const phone = await startPhone({ alias: 'Ana', source });
+  const notice = () => phone.notices.state.getState().notice;
+  await compute(phone, 'mf');
+  expect(notice().text).toMatch(/not enough/);
+
+  phone.recommendations.choose({ algorithm: 'forYou' });
+  expect(notice()).toBeNull();
+});

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit/promise';
 import { startExchange } from './exchanging';
 import {
   button,
@@ -20,8 +21,11 @@ async function middleOf(control) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Taps two spots 150 ms apart by the screen's clock, whatever lies at the second by then. */
-async function tapTwice(control, { other = control, heardAfter = 150 } = {}) {
+/** Taps two spots 150 ms apart by the screen's clock. The app hears the second after `between`. */
+async function tapTwice(
+  control,
+  { other = control, between = () => delay(150) } = {},
+) {
   const phone = control.page();
   const screen = await phone.context().newCDPSession(phone);
   const tap = (point, timestamp) =>
@@ -35,7 +39,7 @@ async function tapTwice(control, { other = control, heardAfter = 150 } = {}) {
   const seconds = Date.now() / 1000;
   await Promise.all([
     tap(first, seconds),
-    phone.waitForTimeout(heardAfter).then(() => tap(second, seconds + 0.15)),
+    between().then(() => tap(second, seconds + 0.15)),
   ]);
 }
 
@@ -60,9 +64,10 @@ test('a double tap leaves alone the row that moves under the finger', async ({
     }
   }, Object.keys(THREE));
   await choose(phone, 'Private');
-  await tapTwice(phone.getByRole('switch', { name: 'Share The Godfather' }));
+  await tapTwice(phone.getByRole('switch', { name: 'Share The Godfather' }), {
+    between: () => text(phone, /^2 ratings$/).waitFor(),
+  });
   expect(await sharedCount(phone)).toBe(1);
-  await expect(text(phone, /^2 ratings$/)).toBeVisible();
 
   await goTo(phone, 'Watchlist');
   await tapTwice(button(phone, 'Remove The Godfather'));
@@ -159,9 +164,12 @@ test('a double tap counts once even if a busy phone hears its second half late',
   const phone = await open('Ana');
   await giveRatings(phone, THREE, false);
   await choose(phone, 'Private');
-  const topSwitch = phone.getByRole('switch', { name: 'Share The Godfather' });
-  await tapTwice(topSwitch, { heardAfter: 900 });
-  await expect(text(phone, /^2 ratings$/)).toBeVisible();
+  await tapTwice(phone.getByRole('switch', { name: 'Share The Godfather' }), {
+    between: () =>
+      text(phone, /^2 ratings$/)
+        .waitFor()
+        .then(() => delay(600)),
+  });
   expect(await sharedCount(phone)).toBe(1);
 });
 

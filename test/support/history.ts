@@ -67,12 +67,14 @@ export function withMeetings(data: Data, meetings: Meeting[]): Data {
         stars,
         at = startedAt,
       }) => {
-        held.set(movieId, {
-          movieId,
-          stars,
-          peerUpdatedAt: at,
-          receivedSessionId: id,
-        });
+        if (held.get(movieId)?.stars !== stars) {
+          held.set(movieId, {
+            movieId,
+            stars,
+            peerUpdatedAt: at,
+            receivedSessionId: id,
+          });
+        }
         if (!peerMovies.has(movieId)) {
           peerMovies.set(
             movieId,

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit/function';
 import { Mutex } from 'es-toolkit/promise';
 import { createStore } from 'zustand/vanilla';
+import { yieldThread } from '../../lib/task';
 import { newOwner } from '../../people/newOwner';
 import { nothingCollected, type Data, type OwnData } from '../../model/data';
 import type { Identity } from '../../model/owner';
@@ -73,6 +74,8 @@ export function openStoredData(
       collectedReady: false,
       trouble: own.whole ? null : 'damaged',
     });
+    // Behind the drawing of the first screen.
+    await yieldThread();
     const collected = await database.read(COLLECTED);
     state.setState({
       data: { ...get(), ...collected.data },

@@ -1,7 +1,7 @@
 /** One session while it runs: the events of the protocol, and the state that they add up to. */
 import { v4 as uuid } from 'uuid';
 import type { ExchangeSession } from '../model/people';
-import type { LinkProgress, NearbyPhone } from '../ports/PeerLink';
+import type { NearbyPhone } from '../ports/PeerLink';
 import type { Origin } from './channel/secureChannel';
 import type { Introduction } from './hello';
 import { FAILURES, type Outcome, type Outgoing } from './outcomes';
@@ -11,7 +11,6 @@ export type SessionEvent =
   | { type: 'introduced'; peer: Introduction }
   | { type: 'proved'; peerId: string }
   | { type: 'sending'; count: number; remaining: number }
-  | ({ type: 'progress' } & LinkProgress)
   | { type: 'busy' | 'asked' | 'accepted' | 'sent' | 'received' | 'confirmed' }
   | { type: 'ended'; outcome: Outcome };
 
@@ -32,8 +31,6 @@ export interface Encounter extends NearbyPhone {
     /** Both payloads have crossed, and it is too late to cancel. */
     | 'saving';
   peer: Introduction | null;
-  /** Of each payload, from 0 to 1. */
-  progress: { in: number; out: number };
   /** Null until our payload starts to leave. */
   outgoing: Outgoing | null;
   /** Null while it goes on. */
@@ -51,7 +48,6 @@ export const newEncounter = (
   isAutomatic: origin === 'automatic',
   stage: 'connecting',
   peer: null,
-  progress: { in: 0, out: 0 },
   outgoing: null,
   outcome: null,
 });
@@ -63,7 +59,7 @@ export function reduceEncounter(now: Encounter, event: SessionEvent) {
 }
 
 function changeOf(
-  { peer, progress, outgoing }: Encounter,
+  { peer, outgoing }: Encounter,
   event: SessionEvent,
 ): Partial<Encounter> | null {
   switch (event.type) {
@@ -86,18 +82,11 @@ function changeOf(
       const { count, remaining } = event;
       return { outgoing: { count, remaining, state: 'sending' } };
     }
-    case 'progress': {
-      // In whole percents, so that a thousand frames redraw a hundred times.
-      const done = Math.floor((100 * event.bytes) / event.total) / 100;
-      return done > progress[event.direction]
-        ? { progress: { ...progress, [event.direction]: done } }
-        : null;
-    }
     case 'sent':
     case 'confirmed':
       return { outgoing: outgoing && { ...outgoing, state: event.type } };
     case 'received':
-      return { stage: 'saving', progress: { in: 1, out: 1 } };
+      return { stage: 'saving' };
     case 'ended':
       return { outcome: event.outcome };
   }

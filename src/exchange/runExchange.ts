@@ -3,6 +3,7 @@ import type { Rows } from '../lib/rows';
 import { runInSlices } from '../lib/task';
 import type { Identity } from '../model/owner';
 import type { Peer } from '../model/people';
+import type { LinkProgress } from '../ports/PeerLink';
 import { fail, reasonOf, type Refusal } from './channel/channelError';
 import {
   secure,
@@ -39,6 +40,7 @@ export interface Party extends Greeter {
   cursorOf(peer: ProvedPeer): Promise<string | undefined>;
   /** Called only once both have accepted and proved their keys. */
   release(theirCursor?: string): Promise<EncodedPayload>;
+  onProgress(progress: LinkProgress): void;
   keep(peer: ProvedPeer, received: Received): Promise<unknown>;
 }
 
@@ -114,7 +116,7 @@ export async function runExchange(
     const { cursor } = await receiveJson(channel, 'request');
     const unsubscribe = wire.onProgress(progress => {
       watchdog.feed();
-      emit({ type: 'progress', ...progress });
+      me.onProgress(progress);
     });
     const [received] = await Promise.all([
       take(channel, peer),

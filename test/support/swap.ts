@@ -37,6 +37,11 @@ export function when<Found>(
   });
 }
 
+export const isHalfway = ({ exchange }: Exchanger) =>
+  new Promise<void>(resolve =>
+    exchange.percents.subscribe(({ out }) => out >= 50 && resolve()),
+  );
+
 /** Returns how to stop accepting. */
 export const acceptEveryone = ({ exchange }: Exchanger) =>
   exchange.state.subscribe(

@@ -5,11 +5,13 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { StatusDot } from '../../components/StatusDot';
 import type { Attendee } from '../../exchange/club/attendance';
+import type { Encounter } from '../../exchange/encounter';
 import { FAILURES } from '../../exchange/outcomes';
 import { dotted } from '../../lib/text';
 import { describeChanges } from '../../people/meetings';
 import { useData, useFoyer } from '../../stores/hooks';
 import { PeerFace } from '../exchange/PeerFace';
+import { usePercent } from '../exchange/useExchange';
 
 export function AttendeeRow({ attendee }: { attendee: Attendee }) {
   const { leaveOut, letIn } = useFoyer().clubNight;
@@ -31,9 +33,21 @@ export function AttendeeRow({ attendee }: { attendee: Attendee }) {
         )
       }
     >
-      <StatusDot {...dotFor(attendee)} />
+      {status === 'transferring' ? (
+        <Transferring encounter={attendee.encounter!} />
+      ) : (
+        <StatusDot {...dotFor(attendee)} />
+      )}
     </ListRow>
   );
+}
+
+function Transferring({ encounter }: { encounter: Encounter }) {
+  const percent = Math.min(
+    usePercent(encounter, 'in'),
+    usePercent(encounter, 'out'),
+  );
+  return <StatusDot word={`Transferring ${percent}%`} tone="info" pulsing />;
 }
 
 function dotFor({
@@ -44,11 +58,6 @@ function dotFor({
   switch (status) {
     case 'done':
       return { word: dotted('Done', describeChanges(session!)), tone: 'good' };
-    case 'transferring': {
-      const { progress } = encounter!;
-      const percent = Math.round(100 * Math.min(progress.in, progress.out));
-      return { word: `Transferring ${percent}%`, tone: 'info', pulsing: true };
-    }
     case 'leftOut':
       return {
         word: encounter?.outgoing?.count
@@ -58,7 +67,7 @@ function dotFor({
       };
     case 'away':
       return { word: 'Has not joined', tone: 'quiet' };
-    case 'here': {
+    default: {
       const outcome = encounter?.outcome;
       return !outcome ||
         outcome === 'done' ||

@@ -21,7 +21,7 @@ export function EncounterSheet() {
   if (!encounter?.peer || encounter.outcome) {
     return null;
   }
-  const { sessionId, peer, stage, progress } = encounter;
+  const { sessionId, peer, stage } = encounter;
   if (statusOf(encounter) === 'connecting') {
     return (
       <Question key={sessionId} peer={peer} isAccepted={stage === 'waiting'} />
@@ -35,7 +35,7 @@ export function EncounterSheet() {
         onDismiss={exchange.cancel}
         insistent
       >
-        <TransferProgress progress={progress} />
+        <TransferProgress encounter={encounter} />
       </Dialog>
     )
   );

@@ -120,7 +120,7 @@ function Details({ encounter }: { encounter: Encounter }) {
   return (
     statusOf(encounter) === 'transferring' && (
       <Stack style={styles.details}>
-        <TransferProgress progress={encounter.progress} />
+        <TransferProgress encounter={encounter} />
       </Stack>
     )
   );

@@ -1,5 +1,5 @@
 import { createNanoEvents } from 'nanoevents';
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FailureReason } from '../../exchange/channel/channelError';
 import type { Origin } from '../../exchange/channel/secureChannel';
 import type { Wire } from '../../exchange/channel/wire';
@@ -41,6 +41,8 @@ export function createCalls(core: Core, state: State, locate: Locate) {
   const events = createNanoEvents<{ change(encounter: Encounter): void }>();
   /** One at most is connected. Another may be dialling, or still being stored. */
   const live = new Set<Session>();
+  /** Whole percents of the connected call's payloads. Apart, so that a step redraws little. */
+  const percents = createStore(() => ({ in: 0, out: 0 }));
   const dialer = createDialer(core.ports.link, (wire, handle) =>
     run(handle, 'incoming', wire),
   );
@@ -61,9 +63,13 @@ export function createCalls(core: Core, state: State, locate: Locate) {
       origin,
       mayAsk,
       invitation,
+      onProgress: ({ direction, bytes, total }) =>
+        percents.setState({ [direction]: Math.floor((100 * bytes) / total) }),
       onChange(encounter, event) {
         if (event.type === 'accepted') {
           addPlace(session, invitation?.evening.id);
+        } else if (event.type === 'proved') {
+          percents.setState(percents.getInitialState());
         }
         if (mayAsk && !encounter.isAutomatic) {
           countMissed(encounter, event, origin);
@@ -127,6 +133,7 @@ export function createCalls(core: Core, state: State, locate: Locate) {
     /** Resolves when the call is over. It does nothing while the owner is in another. */
     connect: async (handle: string, origin: Origin = 'owner') =>
       isEngaged() ? undefined : run(handle, origin),
+    percents,
     isBusy: () => live.size > 0,
     accept: () => shown?.accept(),
     /** Declines, or calls off the exchange on screen. The radio stays on. */

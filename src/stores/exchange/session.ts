@@ -38,7 +38,7 @@ export interface Invitation {
   verdictOn(peer: Introduction): Verdict;
 }
 
-interface CallOptions {
+interface CallOptions extends Pick<Party, 'onProgress'> {
   phone: NearbyPhone;
   origin: Origin;
   /** Whether it may open the accept sheet. */
@@ -112,6 +112,7 @@ export function createSession(
       cursorOf: record.cursorOf,
       release: cursor =>
         isStillAccepted() ? record.release(cursor) : fail('cancelled'),
+      onProgress: options.onProgress,
       keep: record.keep,
     };
   }

@@ -4,7 +4,13 @@ import { manyFilms } from '../../stand-ins/movies';
 import { createSimulatedRadio } from '../../stand-ins/simulatedRadio';
 import { withRatings } from '../../support/history';
 import { startPhone } from '../../support/phone';
-import { acceptEveryone, nextSession, swap, when } from '../../support/swap';
+import {
+  acceptEveryone,
+  isHalfway,
+  nextSession,
+  swap,
+  when,
+} from '../../support/swap';
 import {
   call,
   expectNothingCollected,
@@ -186,11 +192,26 @@ test('a third phone waits its turn, and busy is not recorded', () =>
     expectAllOf(cy, bo);
   }));
 
+test('each transfer counts up from 0%, and its steps leave the screen alone', () =>
+  inFakeTime(async () => {
+    const { ana, bo } = await club({}, 300);
+    const [percents, redraw] = [[], jest.fn()];
+    ana.exchange.percents.subscribe(now => percents.push(now.in));
+    ana.exchange.state.subscribe(redraw);
+    await swap(ana, bo);
+    expect(percents.at(-1)).toBe(100);
+    expect(redraw.mock.calls.length).toBeLessThan(percents.length);
+
+    percents.length = 0;
+    await swap(ana, bo);
+    expect(percents[0]).toBe(0);
+  }));
+
 test('Bluetooth switched off in the middle fails both, though the radio says nothing', () =>
   inFakeTime(async () => {
     const { ana, bo } = await club({}, 300);
     const sessions = swap(ana, bo);
-    await when(ana, ({ encounter }) => encounter?.progress.in > 0.3);
+    await isHalfway(ana);
     ana.setPower('off');
 
     expect(await sessions).toMatchObject([

@@ -1,5 +1,5 @@
 import { standInRadio } from '../../stand-ins/link';
-import { nextSession, swap, when } from '../../support/swap';
+import { isHalfway, nextSession, swap, when } from '../../support/swap';
 import {
   call,
   expectNothingCollected,
@@ -13,8 +13,6 @@ import { inFakeTime, pass } from './time';
 
 const TIMED_OUT = { state: 'failed', error: 'Timed out' };
 const lasted = session => session.endedAt - session.startedAt;
-const isHalfway = phone =>
-  when(phone, ({ encounter }) => encounter?.progress.out === 0.5);
 
 test('both sheets show the same code, and the ID and alias of someone met before', async () => {
   const { ana, bo } = await pair({ alias: '🎬'.repeat(24) });

@@ -31,10 +31,11 @@ export function* undo(
     id => before.movies.has(id) && same.stars(id) && same.facts(id),
   );
   yield;
-  const edits = yield* mapInSteps(
-    ratedBy(receipt).filter(same.stars),
-    revertedRating,
+  const rated = ratedBy(receipt);
+  const areRatingsAsLeft = rated.every(
+    id => data.ratings.get(id) === after.ratings.get(id),
   );
+  const edits = yield* mapInSteps(rated.filter(same.stars), revertedRating);
   return {
     ...(yield* editRatings({ ...data, movies: movies.rows() }, edits, now)),
     watchlist: revertedList(state => state.watchlist, idIn),
@@ -61,7 +62,11 @@ export function* undo(
   function revertedRating(id: string): RatingEdit {
     const was = before.ratings.get(id);
     if (was) {
-      return broughtBack(was);
+      // The owner may have chosen privacy while it was under another id.
+      const isUndecided = after.ratings.has(id) || areRatingsAsLeft;
+      return broughtBack(
+        isUndecided ? was : { ...was, privateByDefault: false },
+      );
     }
     const added = after.ratings.get(id);
     const isAsGiven = data.ratings.get(id) === added && !added?.givenAt;

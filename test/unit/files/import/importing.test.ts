@@ -188,6 +188,23 @@ describe('sharing', () => {
     return phone;
   }
 
+  test('a rating made private under a corrected name is not offered once that is undone', async () => {
+    const phone = await startPhone();
+    await importing(phone, sheet('Salt Raod,2015,4,'), false);
+    const movie = phone.movies.resolver().get(offered(phone)[0]);
+    const { movieId } = await phone.search.correctMovie(movie, {
+      ...movie,
+      title: 'Salt Road',
+    });
+    const correction = phone.notice();
+    await phone.library.setShared([movieId], true);
+    await phone.library.setShared([movieId], false);
+
+    await correction.undo();
+    expect(ratingOf(phone, movie).shared).toBe(false);
+    expect(offered(phone)).toEqual([]);
+  });
+
   test.each([true, false])(
     'is as the preview said, where the choice is %s',
     async share => {

@@ -30,6 +30,7 @@ export function strangerOn(link: PeerLink, identity = newIdentity()) {
       screen: () => null,
       decide: async () => 'accept',
       cursorOf: async () => undefined,
+      onProgress() {},
       release: async () => ({
         bytes: typeof sends === 'string' ? deflateSync(strToU8(sends)) : sends,
         count: 0,

@@ -39,11 +39,12 @@ export function wasPrivate({
 }: Pick<OwnData, 'ratings' | 'tombstones'>) {
   const privateNames = once(() => {
     const names = new Set<string>();
-    const add = ({ movieId, shared, sharedAs = [], name }: Tombstone) =>
-      shared ||
+    const add = ({ movieId, sharedAs = [], name }: Tombstone) =>
       sharedAs.concat(movieId, name ?? []).forEach(id => names.add(id));
-    ratings.forEach(rating => rating.sharedAs && add(rating));
-    tombstones.forEach((tombstone, id) => ratings.has(id) || add(tombstone));
+    ratings.forEach(one => !one.shared && one.sharedAs && add(one));
+    tombstones.forEach(
+      (one, id) => !one.shared && !ratings.has(id) && add(one),
+    );
     return names;
   });
   return (movie: MovieName, formerIds: string[] = []) =>

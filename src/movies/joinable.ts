@@ -7,17 +7,14 @@ import { isImdbId, titleKey } from './movieId';
 import { titlesOf } from './titleIndex';
 
 /** Two IMDb ids are two movies. */
-export const idsMayJoin = (a: Movie, b: Movie) =>
-  !isImdbId(a.id) || !isImdbId(b.id);
+export const whoseIdsMayJoin = (movie: Movie, others: Movie[]) =>
+  isImdbId(movie.id) ? others.filter(({ id }) => !isImdbId(id)) : others;
 
 /** False only if it can be none of these movies of its year. */
-export function couldJoinAny(movie: Movie, ofYear: readonly Movie[]) {
+export function couldJoinAny(movie: Movie, ofYear: Movie[]) {
   const keys = new Set(titlesOf(movie).map(titleKey));
-  return ofYear.some(
-    other =>
-      other.id !== movie.id &&
-      idsMayJoin(movie, other) &&
-      hasTitleIn(other, keys),
+  return whoseIdsMayJoin(movie, ofYear).some(
+    other => other.id !== movie.id && hasTitleIn(other, keys),
   );
 }
 

@@ -3,7 +3,7 @@ import { rowsBy, type Rows } from '../lib/rows';
 import type { Task } from '../lib/task';
 import type { Movie } from '../model/movie';
 import { directorsAgree } from './credits';
-import { idsMayJoin, joinable } from './joinable';
+import { joinable, whoseIdsMayJoin } from './joinable';
 import { isImdbId, isKeptApart, titleKey } from './movieId';
 import { namesakes } from './titleIndex';
 
@@ -30,8 +30,9 @@ export function* findJoins(
       return undefined;
     }
     for (const collection of trusted) {
-      const candidates = (yield* namesakes(collection, title, year)).filter(
-        other => !isKeptApart(other.id) && idsMayJoin(movie, other),
+      const named = yield* namesakes(collection, title, year);
+      const candidates = whoseIdsMayJoin(movie, named).filter(
+        ({ id }) => !isKeptApart(id),
       );
       if (candidates.length > 0) {
         return theOneMeant(movie, candidates);

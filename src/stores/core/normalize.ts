@@ -75,11 +75,13 @@ function* changesIdentities(
     return true;
   }
   const { year } = added;
-  const ofYear = [
-    yield* byYear(catalogue),
-    yield* byYear(data.peerMovies),
-  ].flatMap(index => index.get(year) ?? []);
+  const saved = (yield* byYear(data.peerMovies)).get(year)?.slice() ?? [];
   // These change with every movie saved, so an index of them would never be used twice.
-  data.movies.forEach(own => own.year === year && ofYear.push(own));
-  return couldJoinAny(added, ofYear);
+  data.movies.forEach(own => own.year === year && saved.push(own));
+  return couldJoinAny(
+    added,
+    saved
+      .filter(movie => !catalogue.has(movie.id))
+      .concat((yield* byYear(catalogue)).get(year) ?? []),
+  );
 }

@@ -1,5 +1,5 @@
 /** What the matcher's answer means for a file's row. */
-import { onceInSteps } from '../../lib/memoize';
+import { memoizeWeakTask, onceInSteps } from '../../lib/memoize';
 import { hashOf } from '../../lib/random';
 import { listOf, type Rows } from '../../lib/rows';
 import { eachInSteps, type Task } from '../../lib/task';
@@ -100,14 +100,16 @@ function reissueOf(
 }
 
 /** A row whose IMDb id is unknown here can only be one of these. */
-function* withoutImdbIds(movies: Rows<Movie>): Task<Rows<Movie>> {
+const withoutImdbIds = memoizeWeakTask(function* (
+  movies: Rows<Movie>,
+): Task<Rows<Movie>> {
   const kept = new Map<string, Movie>();
   yield* eachInSteps(
     listOf(movies),
     movie => isImdbId(movie.id) || kept.set(movie.id, movie),
   );
   return kept;
-}
+});
 
 /** Finds a row's movie by its id, or else by its title. */
 export function createGuesser(catalogue: Rows<Movie>, data: OwnData) {

@@ -16,9 +16,16 @@ export function* findJoins(
   movies: Movie[],
   trusted: Rows<Movie>[],
 ): Task<Rows<Movie>> {
-  const sought = yield* joinable(movies, trusted);
+  return yield* searchForJoins(yield* joinable(movies, trusted), trusted);
+}
+
+/** `findJoins`, with no movie ruled out first. */
+export function* searchForJoins(
+  movies: Movie[],
+  trusted: Rows<Movie>[],
+): Task<Rows<Movie>> {
   const identified = rowsBy(
-    sought.filter(({ id }) => isImdbId(id)),
+    movies.filter(({ id }) => isImdbId(id)),
     'id',
   );
 
@@ -43,7 +50,7 @@ export function* findJoins(
   }
 
   const joins = new Map<string, Movie>();
-  for (const movie of sought) {
+  for (const movie of movies) {
     const target = yield* targetOf(movie);
     if (target) {
       joins.set(movie.id, target);

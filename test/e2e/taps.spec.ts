@@ -68,6 +68,7 @@ test('a double tap leaves alone the row that moves under the finger', async ({
     between: () => text(phone, /^2 ratings$/).waitFor(),
   });
   expect(await sharedCount(phone)).toBe(1);
+  await expect(text(phone, /^2 ratings$/)).toBeVisible();
 
   await goTo(phone, 'Watchlist');
   await tapTwice(button(phone, 'Remove The Godfather'));

@@ -37,9 +37,12 @@ export function when<Found>(
   });
 }
 
-export const isHalfway = ({ exchange }: Exchanger) =>
+export const whenCrossed = (
+  { exchange }: Exchanger,
+  isEnough: (percents: { in: number; out: number }) => boolean,
+) =>
   new Promise<void>(resolve =>
-    exchange.percents.subscribe(({ out }) => out >= 50 && resolve()),
+    exchange.percents.subscribe(percents => isEnough(percents) && resolve()),
   );
 
 /** Returns how to stop accepting. */

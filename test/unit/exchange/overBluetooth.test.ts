@@ -6,10 +6,10 @@ import { withRatings } from '../../support/history';
 import { startPhone } from '../../support/phone';
 import {
   acceptEveryone,
-  isHalfway,
   nextSession,
   swap,
   when,
+  whenCrossed,
 } from '../../support/swap';
 import {
   call,
@@ -211,7 +211,7 @@ test('Bluetooth switched off in the middle fails both, though the radio says not
   inFakeTime(async () => {
     const { ana, bo } = await club({}, 300);
     const sessions = swap(ana, bo);
-    await isHalfway(ana);
+    await whenCrossed(ana, percents => percents.in > 30);
     ana.setPower('off');
 
     expect(await sessions).toMatchObject([

@@ -1,5 +1,5 @@
 import { standInRadio } from '../../stand-ins/link';
-import { isHalfway, nextSession, swap, when } from '../../support/swap';
+import { nextSession, swap, when, whenCrossed } from '../../support/swap';
 import {
   call,
   expectNothingCollected,
@@ -13,6 +13,7 @@ import { inFakeTime, pass } from './time';
 
 const TIMED_OUT = { state: 'failed', error: 'Timed out' };
 const lasted = session => session.endedAt - session.startedAt;
+const isHalfway = phone => whenCrossed(phone, ({ out }) => out === 50);
 
 test('both sheets show the same code, and the ID and alias of someone met before', async () => {
   const { ana, bo } = await pair({ alias: '🎬'.repeat(24) });

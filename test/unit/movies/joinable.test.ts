@@ -1,5 +1,6 @@
 import { rowsBy } from '../../../src/lib/rows';
 import { finish } from '../../../scripts/finish';
+import { findJoins, searchForJoins } from '../../../src/movies/joins';
 import { partialMovie } from '../../../src/movies/movie';
 import { deriveId } from '../../../src/movies/movieId';
 import { couldJoinAny, joinable } from '../../../src/movies/joinable';
@@ -23,12 +24,15 @@ const anyMovies = fc.uniqueArray(
   { selector: ({ id }) => id, maxLength: 6 },
 );
 
-test('every movie that could join another is joinable', () => {
+test('the joinable movies give the same joins as all of them, and hold any that could join', () => {
   fc.assert(
     fc.property(anyMovies, anyMovies, anyMovies, (movies, ...lists) => {
       const trusted = lists.map(list => rowsBy(list, 'id'));
       const kept = finish(joinable(movies, trusted));
 
+      expect(finish(findJoins(movies, trusted))).toEqual(
+        finish(searchForJoins(movies, trusted)),
+      );
       const ofYear = year =>
         [movies, ...lists].flat().filter(one => one.year === year);
       expect(kept).toEqual(
